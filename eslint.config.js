@@ -1,0 +1,51 @@
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+// A directory of src/ imports only from its own layer and the layers after it.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['contexts'],
+  ['services', 'lib', 'design-system'],
+];
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+const toPaths = (directories) => directories.map((directory) => `./src/${directory}`);
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: toPaths(layer),
+  from: toPaths(LAYERS.slice(0, index + 1).flat()),
+  message: `Imports point down: ${LAYERS.map((names) => names.join(', ')).join(' > ')}.`,
+}));
+
+const developmentZone = {
+  target: ['./src', './index.ts'],
+  from: ['./dev', './e2e'],
+  message: 'Production code imports nothing from dev/ or e2e/.',
+};
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'server', 'android', 'ios', 'src/lib/api/generated']),
+  expoConfig,
+  prettierConfig,
+  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    files: ['*.config.js', 'dev/*.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['index.ts', '{src,dev}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, developmentZone] }],
+    },
+  },
+]);
