@@ -1,0 +1,30 @@
+from fastapi import APIRouter
+
+from trellis.auth import service
+from trellis.auth.dependencies import CurrentUserAndToken
+from trellis.auth.schemas import CodeRequest, CodeSent, CodeVerification, SessionToken
+from trellis.auth.sessions import SessionStrategy
+from trellis.core.client_address import ClientAddress
+from trellis.runtime import RuntimeDependency
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/code")
+async def request_code(
+    body: CodeRequest, client_address: ClientAddress, runtime: RuntimeDependency
+) -> CodeSent:
+    wait_seconds = await service.send_code(runtime, body.email, client_address)
+    return CodeSent(resend_after_seconds=wait_seconds)
+
+
+@router.post("/verify")
+async def verify_code(body: CodeVerification, runtime: RuntimeDependency) -> SessionToken:
+    await service.consume_code(runtime, body.email, body.code)
+    return SessionToken(token=await service.create_session(runtime, body.email))
+
+
+@router.post("/sign-out", status_code=204)
+async def sign_out(user_and_token: CurrentUserAndToken, runtime: RuntimeDependency) -> None:
+    user, token = user_and_token
+    await SessionStrategy(runtime).destroy_token(token, user)

@@ -1,0 +1,76 @@
+"""PostgreSQL access. Sessions are short: none stays open while a gateway or a socket is awaited."""
+
+from collections.abc import Iterable
+from contextlib import AbstractAsyncContextManager
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from trellis.core.settings import Settings
+
+CONNECT_TIMEOUT_SECONDS = 2
+POOL_TIMEOUT_SECONDS = 5
+STATEMENT_TIMEOUT_SECONDS = 10
+
+
+def list_enum_values(members: Iterable[StrEnum]) -> list[str]:
+    return [member.value for member in members]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012
+        str: Text,
+        datetime: DateTime(timezone=True),
+        # Stored as text, so a new member needs no migration.
+        StrEnum: Enum(StrEnum, native_enum=False, length=40, values_callable=list_enum_values),
+    }
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+asyncpg")
+
+
+class Database:
+    def __init__(self, settings: Settings) -> None:
+        self.engine = create_async_engine(
+            build_driver_url(settings.database_url),
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            pool_timeout=POOL_TIMEOUT_SECONDS,
+            hide_parameters=True,
+            connect_args={
+                "timeout": CONNECT_TIMEOUT_SECONDS,
+                "command_timeout": STATEMENT_TIMEOUT_SECONDS,
+            },
+        )
+        self._sessions = async_sessionmaker(self.engine, expire_on_commit=False)
+        self._autocommit_sessions = async_sessionmaker(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
+        )
+
+    def read(self) -> AsyncSession:
+        """Return an autocommit session, which saves the BEGIN and ROLLBACK round trips."""
+        return self._autocommit_sessions()
+
+    def transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """Return a session that commits on exit and rolls back on an exception."""
+        return self._sessions.begin()
+
+    def create_session(self) -> AsyncSession:
+        """Return a session that the caller commits. It holds no connection after a commit."""
+        return self._sessions()
+
+    async def close(self) -> None:
+        await self.engine.dispose()

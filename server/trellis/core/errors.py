@@ -1,0 +1,62 @@
+"""The errors that the API returns. A code is stable, and determines the HTTP status."""
+
+from enum import StrEnum
+from typing import Self
+
+from trellis.core.schemas import ApiModel
+
+
+class ErrorCode(StrEnum):
+    status: int
+
+    def __new__(cls, value: str, status: int) -> Self:
+        member = str.__new__(cls, value)
+        member._value_ = value
+        member.status = status
+        return member
+
+    BAD_REQUEST = "bad_request", 400
+    UNAUTHORIZED = "unauthorized", 401
+    OWNER_ONLY = "owner_only", 403
+    NOT_FOUND = "not_found", 404
+    METHOD_NOT_ALLOWED = "method_not_allowed", 405
+    BODY_TOO_LARGE = "body_too_large", 413
+    VALIDATION_FAILED = "validation_failed", 422
+    RATE_LIMITED = "rate_limited", 429
+    INTERNAL_ERROR = "internal_error", 500
+    MAIL_FAILED = "mail_failed", 502
+    SERVICE_UNAVAILABLE = "service_unavailable", 503
+
+    CODE_INCORRECT = "code_incorrect", 400
+    CODE_EXPIRED = "code_expired", 400
+
+    GATEWAY_OFFLINE = "gateway_offline", 409
+    GATEWAY_REFUSED = "gateway_refused", 502
+    GATEWAY_TIMEOUT = "gateway_timeout", 504
+
+    LOCATION_NOT_FOUND = "location_not_found", 404
+
+
+class ErrorBody(ApiModel):
+    code: ErrorCode
+    message: str
+    fields: dict[str, str] | None = None
+    attempts_left: int | None = None
+
+
+class ApiError(Exception):
+    def __init__(
+        self,
+        code: ErrorCode,
+        message: str,
+        *,
+        fields: dict[str, str] | None = None,
+        attempts_left: int | None = None,
+        headers: dict[str, str] | None = None,
+    ) -> None:
+        super().__init__(message)
+        self.code = code
+        self.body = ErrorBody(
+            code=code, message=message, fields=fields, attempts_left=attempts_left
+        )
+        self.headers = headers

@@ -1,0 +1,118 @@
+"""Redis publish and subscribe, over one subscriber connection per process."""
+
+import asyncio
+from collections.abc import AsyncIterator, Callable
+from contextlib import asynccontextmanager, suppress
+from dataclasses import dataclass, field
+from typing import Self
+
+import structlog
+from redis import RedisError
+from redis.asyncio import Redis
+
+RECONNECT_DELAY_SECONDS = 0.5
+SUBSCRIBE_TIMEOUT_SECONDS = 2
+
+MessageHandler = Callable[[bytes], None]
+
+logger = structlog.get_logger()
+
+
+@dataclass
+class Subscription:
+    handlers: list[MessageHandler] = field(default_factory=list)
+    confirmed: asyncio.Event = field(default_factory=asyncio.Event)
+
+
+class PubSub:
+    def __init__(self, redis: Redis, prefix: str) -> None:
+        self._redis = redis
+        self._prefix = prefix
+        self._subscriber = redis.pubsub()
+        self._subscriptions: dict[str, Subscription] = {}
+        self._reconnect_callbacks: set[Callable[[], None]] = set()
+        self._is_connected = asyncio.Event()
+
+    async def __aenter__(self) -> Self:
+        self._reader = asyncio.create_task(self._read_forever())
+        return self
+
+    async def __aexit__(self, *_: object) -> None:
+        self._reader.cancel()
+        await asyncio.wait([self._reader])
+
+    async def publish(self, channel: str, payload: bytes) -> int:
+        """Publish `payload` and return the number of processes that received it."""
+        return await self._redis.publish(f"{self._prefix}:{channel}", payload)
+
+    @asynccontextmanager
+    async def subscribe(self, channel: str, handler: MessageHandler) -> AsyncIterator[None]:
+        """Call `handler`, which must not block, for each message. Enters once Redis confirms."""
+        key = f"{self._prefix}:{channel}"
+        subscription = self._subscriptions.setdefault(key, Subscription())
+        subscription.handlers.append(handler)
+        try:
+            await self._confirm_subscription(key, subscription)
+            yield
+        finally:
+            subscription.handlers.remove(handler)
+            if not subscription.handlers:
+                del self._subscriptions[key]
+                await self._unsubscribe(key)
+
+    def on_reconnect(self, callback: Callable[[], None]) -> Callable[[], None]:
+        """Register `callback` for after a gap in which messages were lost; return its remover."""
+        self._reconnect_callbacks.add(callback)
+        return lambda: self._reconnect_callbacks.discard(callback)
+
+    async def _confirm_subscription(self, key: str, subscription: Subscription) -> None:
+        if subscription.confirmed.is_set():
+            return
+        try:
+            async with asyncio.timeout(SUBSCRIBE_TIMEOUT_SECONDS):
+                await self._is_connected.wait()
+                await self._subscriber.subscribe(key)
+                await subscription.confirmed.wait()
+        except TimeoutError as error:
+            raise RedisError(f"Redis did not confirm the subscription to {key}") from error
+
+    async def _unsubscribe(self, key: str) -> None:
+        # A lost connection has dropped the subscription already.
+        if self._is_connected.is_set():
+            with suppress(RedisError):
+                await self._subscriber.unsubscribe(key)
+
+    async def _read_forever(self) -> None:
+        while True:
+            try:
+                await self._read_until_disconnected()
+            except RedisError as error:
+                logger.warning("Redis subscriber disconnected", error=str(error))
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+    async def _read_until_disconnected(self) -> None:
+        async with self._redis.pubsub() as self._subscriber:
+            # `listen` ends when no channel is subscribed, so one always is.
+            await self._subscriber.subscribe(f"{self._prefix}:idle", *self._subscriptions)
+            self._is_connected.set()
+            try:
+                if any(entry.confirmed.is_set() for entry in self._subscriptions.values()):
+                    for callback in list(self._reconnect_callbacks):
+                        callback()
+                async for message in self._subscriber.listen():
+                    self._dispatch_message(message["type"], message["channel"], message["data"])
+            finally:
+                self._is_connected.clear()
+
+    def _dispatch_message(self, message_type: str, channel: bytes, payload: bytes) -> None:
+        subscription = self._subscriptions.get(channel.decode())
+        if subscription is None:
+            return
+        if message_type == "subscribe":
+            subscription.confirmed.set()
+        elif message_type == "message":
+            for handler in list(subscription.handlers):
+                try:
+                    handler(payload)
+                except Exception:
+                    logger.exception("Message handler failed", channel=channel.decode())
