@@ -68,7 +68,7 @@ async def open_runtime(settings: Settings, clock: Clock) -> AsyncIterator[Runtim
             cipher=Cipher(settings),
             rate_limiter=RateLimiter(settings, redis),
             jobs=CeleryJobQueue(stack.enter_context(create_celery(settings))),
-            usp=await stack.enter_async_context(UspRouter(settings, redis, pubsub)),
+            usp=await stack.enter_async_context(UspRouter(settings, pubsub)),
         )
 
 

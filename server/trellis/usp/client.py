@@ -3,12 +3,14 @@
 import asyncio
 import time
 from collections.abc import AsyncIterator, Callable, Iterable, Mapping, Sequence
-from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from contextlib import AbstractAsyncContextManager, asynccontextmanager, suppress
 from typing import Protocol
 from uuid import uuid4
 
+from redis import RedisError
+
 from trellis.usp import responses
-from trellis.usp.errors import GatewayRefusedError, GatewayTimeoutError
+from trellis.usp.errors import GatewayError, GatewayRefusedError, GatewayTimeoutError
 from trellis.usp.generated.usp_msg_pb2 import (
     Add,
     Body,
@@ -21,7 +23,10 @@ from trellis.usp.generated.usp_msg_pb2 import (
     Response,
     Set,
 )
+from trellis.usp.messages import FLUSH_REQUEST
 from trellis.usp.responses import Parameters, SupportedObject
+
+COMMAND_FLUSH_INTERVAL_SECONDS = 1
 
 
 class UspTransport(Protocol):
@@ -122,10 +127,20 @@ class UspClient:
             if not results[0].HasField("req_obj_path"):
                 return responses.parse_command_result(results[0], command)
             is_running = True
-            completion = await completions.get()
+            async with asyncio.TaskGroup() as tasks:
+                flush_task = tasks.create_task(self._flush_periodically())
+                completion = await completions.get()
+                flush_task.cancel()
         if completion is None:
             raise GatewayTimeoutError(f"The gateway restarted during {command}")
         return responses.parse_command_result(completion, command)
+
+    async def _flush_periodically(self) -> None:
+        while True:
+            await asyncio.sleep(COMMAND_FLUSH_INTERVAL_SECONDS)
+            # The command can outlive its connection and report its result on the next one.
+            with suppress(GatewayError, RedisError):
+                await self._send(FLUSH_REQUEST)
 
     async def _send(self, request: Request) -> Response:
         async with self._enforce_deadline():

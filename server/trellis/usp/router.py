@@ -1,0 +1,160 @@
+"""Delivery of requests to the process that holds a gateway's socket."""
+
+import asyncio
+from collections.abc import AsyncIterator, Callable, Coroutine
+from contextlib import AsyncExitStack, asynccontextmanager
+from functools import partial
+from typing import Any, Self
+from uuid import uuid4
+
+import structlog
+from redis.exceptions import RedisError
+from starlette.websockets import WebSocket
+
+from trellis.core.pubsub import PubSub
+from trellis.core.settings import Settings
+from trellis.usp.client import UspClient
+from trellis.usp.connection import GatewayConnection
+from trellis.usp.errors import GatewayOfflineError, GatewayTimeoutError
+from trellis.usp.generated.routing_pb2 import GatewayEnvelope, RoutedReply, RoutedRequest
+from trellis.usp.generated.usp_msg_pb2 import Body, Notify, Request
+from trellis.usp.records import USP_SUBPROTOCOL
+
+logger = structlog.get_logger()
+
+
+def _get_gateway_channel(endpoint_id: str) -> str:
+    return f"usp:gateway:{endpoint_id}"
+
+
+def _get_command_channel(endpoint_id: str) -> str:
+    return f"usp:commands:{endpoint_id}"
+
+
+class UspRouter:
+    """One per process. The holder of a socket subscribes to that gateway's Redis channel."""
+
+    def __init__(self, settings: Settings, pubsub: PubSub) -> None:
+        self._controller_id = settings.controller_endpoint_id
+        self._pubsub = pubsub
+        self._reply_channel = f"usp:replies:{uuid4().hex}"
+        self._connections: dict[str, GatewayConnection] = {}
+        self._replies: dict[str, asyncio.Queue[RoutedReply]] = {}
+        self._tasks: set[asyncio.Task[None]] = set()
+        self._exit_stack = AsyncExitStack()
+
+    async def __aenter__(self) -> Self:
+        subscription = self._pubsub.subscribe(self._reply_channel, self._handle_reply)
+        await self._exit_stack.enter_async_context(subscription)
+        return self
+
+    async def __aexit__(self, *exception_info: object) -> None:
+        for task in self._tasks:
+            task.cancel()
+        await asyncio.gather(*self._tasks, return_exceptions=True)
+        await self._exit_stack.aclose()
+
+    def create_client(self, endpoint_id: str, timeout_seconds: float) -> UspClient:
+        return UspClient(self, endpoint_id, timeout_seconds)
+
+    @asynccontextmanager
+    async def accept_connection(
+        self, websocket: WebSocket, endpoint_id: str
+    ) -> AsyncIterator[GatewayConnection]:
+        """Accept an authenticated gateway, replacing its older connection in any process."""
+        connection = GatewayConnection(
+            websocket, endpoint_id, self._controller_id, self._publish_command_notify
+        )
+        channel = _get_gateway_channel(endpoint_id)
+        announcement = GatewayEnvelope(connected_at=connection.connected_at)
+        # Redis comes first: accepting and then failing would reset the gateway's back-off.
+        await self._pubsub.publish(channel, announcement.SerializeToString())
+        await websocket.accept(subprotocol=USP_SUBPROTOCOL)
+        if previous := self._connections.get(endpoint_id):
+            previous.close()
+        self._connections[endpoint_id] = connection
+        try:
+            async with self._pubsub.subscribe(channel, partial(self._handle_envelope, connection)):
+                yield connection
+        finally:
+            connection.close()
+            if self._connections.get(endpoint_id) is connection:
+                del self._connections[endpoint_id]
+
+    async def send_request(self, endpoint_id: str, request: Request, deadline: float) -> Body:
+        connection = self._connections.get(endpoint_id)
+        if connection and not connection.is_closed:
+            return await connection.send_request(request, deadline)
+        routed_request = RoutedRequest(
+            request_id=uuid4().hex,
+            reply_channel=self._reply_channel,
+            deadline=deadline,
+            usp_request=request.SerializeToString(),
+        )
+        return await self._route_request(endpoint_id, routed_request)
+
+    @asynccontextmanager
+    async def watch_commands(
+        self, endpoint_id: str, handler: Callable[[Notify], None]
+    ) -> AsyncIterator[None]:
+        # The result can arrive on a later connection, and so in any process.
+        channel = _get_command_channel(endpoint_id)
+        async with self._pubsub.subscribe(channel, lambda data: handler(Notify.FromString(data))):
+            yield
+
+    async def _route_request(self, endpoint_id: str, request: RoutedRequest) -> Body:
+        replies = self._replies[request.request_id] = asyncio.Queue[RoutedReply]()
+        envelope = GatewayEnvelope(request=request).SerializeToString()
+        try:
+            receiver_count = await self._pubsub.publish(_get_gateway_channel(endpoint_id), envelope)
+            # While a connection is being replaced, the closed one answers NOT_SENT as well.
+            for _ in range(receiver_count):
+                reply = await replies.get()
+                if reply.HasField("usp_body"):
+                    return Body.FromString(reply.usp_body)
+                if reply.failure == RoutedReply.OUTCOME_UNKNOWN:
+                    raise GatewayTimeoutError(f"{endpoint_id} did not answer")
+            raise GatewayOfflineError(f"{endpoint_id} is not connected")
+        finally:
+            del self._replies[request.request_id]
+
+    def _handle_reply(self, data: bytes) -> None:
+        reply = RoutedReply.FromString(data)
+        if replies := self._replies.get(reply.request_id):
+            replies.put_nowait(reply)
+
+    def _handle_envelope(self, connection: GatewayConnection, data: bytes) -> None:
+        envelope = GatewayEnvelope.FromString(data)
+        if envelope.HasField("request"):
+            # Two connections of a gateway in this process count as one receiver in Redis.
+            if self._connections.get(connection.endpoint_id, connection) is connection:
+                self._start_task(self._relay_request(connection, envelope.request))
+        elif envelope.connected_at > connection.connected_at:
+            connection.close()
+
+    async def _relay_request(self, connection: GatewayConnection, request: RoutedRequest) -> None:
+        reply = RoutedReply(request_id=request.request_id)
+        try:
+            usp_request = Request.FromString(request.usp_request)
+            body = await connection.send_request(usp_request, request.deadline)
+            reply.usp_body = body.SerializeToString()
+        except GatewayOfflineError:
+            reply.failure = RoutedReply.NOT_SENT
+        except GatewayTimeoutError:
+            reply.failure = RoutedReply.OUTCOME_UNKNOWN
+        await self._publish_result(request.reply_channel, reply.SerializeToString())
+
+    async def _publish_command_notify(self, endpoint_id: str, notify: Notify) -> None:
+        await self._publish_result(_get_command_channel(endpoint_id), notify.SerializeToString())
+
+    async def _publish_result(self, channel: str, data: bytes) -> None:
+        try:
+            await self._pubsub.publish(channel, data)
+        except RedisError as error:
+            # The waiting caller times out, and the gateway stays connected.
+            logger.warning("gateway_result_lost", channel=channel, error=str(error))
+
+    def _start_task(self, coroutine: Coroutine[Any, Any, None]) -> None:
+        task = asyncio.create_task(coroutine)
+        self._tasks.add(task)
+        task.add_done_callback(self._tasks.discard)
