@@ -1,0 +1,26 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '@/app';
+import { cameraLabelScanner } from '@/services/camera-label-scanner';
+import { deviceKeystore } from '@/services/keystore';
+import { deviceNetworkStatus } from '@/services/network-status';
+import type { Services } from '@/services/services';
+import { createHttpTransport } from '@/services/transport';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set to the address of the Trellis server');
+}
+
+const services: Services = {
+  keystore: deviceKeystore,
+  labelScanner: cameraLabelScanner,
+  networkStatus: deviceNetworkStatus,
+  transport: createHttpTransport(apiUrl),
+};
+
+registerRootComponent(() =>
+  createElement(SafeAreaProvider, null, createElement(App, { services })),
+);

@@ -1,0 +1,86 @@
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+
+import { configureApiClient } from '@/lib/api/send-request';
+import { clearAccountData, loadSession, saveSession, type Session } from '@/lib/session-storage';
+import { showInfoToast } from '@/lib/toast';
+
+import { useServices } from './services-context';
+import { useRequiredContext } from './use-required-context';
+
+interface SessionContextValue {
+  session: Session | null;
+  startSession(session: Session): Promise<void>;
+  /** Returns to Sign-in and deletes the account's data from the phone. */
+  endSession(): void;
+  /** Ends a session that the server no longer accepts, and tells the user. */
+  expireSession(): void;
+}
+
+const SessionContext = createContext<SessionContextValue | null>(null);
+
+export function SessionProvider({ children }: PropsWithChildren): ReactElement | null {
+  const { keystore, transport } = useServices();
+  // Undefined until the keystore has been read.
+  const [session, setSession] = useState<Session | null>();
+  const [hasEnded, setHasEnded] = useState(false);
+
+  useEffect(() => {
+    // Android's keystore becomes unreadable when its key is lost; signing in again repairs it.
+    loadSession(keystore).then(setSession, () => setSession(null));
+  }, [keystore]);
+
+  // As an effect, this runs after the signed-in screens have unmounted and stopped writing.
+  useEffect(() => {
+    if (hasEnded) {
+      void clearAccountData(keystore);
+    }
+  }, [hasEnded, keystore]);
+
+  async function startSession(newSession: Session): Promise<void> {
+    // The app may have been closed before the last sign-out finished.
+    await clearAccountData(keystore);
+    await saveSession(keystore, newSession);
+    setHasEnded(false);
+    setSession(newSession);
+  }
+
+  const endSession = useCallback(() => {
+    setSession(null);
+    setHasEnded(true);
+  }, []);
+
+  const expireSession = useCallback(() => {
+    endSession();
+    showInfoToast('You were signed out. Sign in again to continue.');
+  }, [endSession]);
+
+  // A layout effect runs before the screens' effects send their first requests.
+  useLayoutEffect(() => {
+    configureApiClient({ transport, token: session?.token ?? null, onUnauthorized: expireSession });
+  }, [transport, session, expireSession]);
+
+  if (session === undefined) {
+    return null;
+  }
+  return (
+    // The key discards every screen and cached query of the previous session.
+    <SessionContext
+      key={session?.token}
+      value={{ session, startSession, endSession, expireSession }}
+    >
+      {children}
+    </SessionContext>
+  );
+}
+
+export function useSession(): SessionContextValue {
+  return useRequiredContext(SessionContext, 'SessionProvider');
+}

@@ -1,0 +1,12 @@
+import type { Keystore } from './keystore';
+import type { LabelScanner } from './label-scanner';
+import type { NetworkStatus } from './network-status';
+import type { Transport } from './transport';
+
+/** The phone's capabilities, which the entry point hands to the app. */
+export interface Services {
+  keystore: Keystore;
+  labelScanner: LabelScanner;
+  networkStatus: NetworkStatus;
+  transport: Transport;
+}
