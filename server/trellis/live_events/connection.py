@@ -67,7 +67,7 @@ class EventConnection:
         return user.id
 
     async def _subscribe_to_locations(self) -> set[UUID]:
-        """Check the session and its memberships; subscribe to new locations and return their ids."""
+        """Check the session and its memberships; subscribe to and return the new location ids."""
         user_id = await self._authenticate_user()
         statement = select(AdminMembership.location_id).where(AdminMembership.user_id == user_id)
         async with self._runtime.database.read() as session:

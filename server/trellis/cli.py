@@ -1,0 +1,106 @@
+"""The `trellis` command: the production processes and the operator's tasks."""
+
+import asyncio
+import csv
+import json
+import sys
+from pathlib import Path
+from typing import Annotated, NoReturn
+
+import typer
+from pydantic import ValidationError
+
+from trellis.app import build_api, create_app
+from trellis.core.clock import SystemClock
+from trellis.core.logging import configure_logging
+from trellis.core.settings import Settings
+from trellis.equipment.csv_import import EquipmentEntry, EquipmentImportError, parse_equipment_csv
+from trellis.equipment.registry import import_equipment
+from trellis.jobs import QueueName
+from trellis.runtime import open_runtime
+from trellis.schema_migrations import upgrade_database
+from trellis.serving import create_server
+from trellis.worker import create_celery_app
+
+OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(message, err=True)
+    raise typer.Exit(1)
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        exit_with_error(
+            "\n".join(f"{str(entry['loc'][0]).upper()}: {entry['msg']}" for entry in error.errors())
+        )
+
+
+@cli.command("api")
+def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Serve the API and the gateways' sockets."""
+    configure_logging()
+    create_server(create_app(load_settings(), SystemClock()), host, port).run()
+
+
+@cli.command("worker")
+def run_worker(queue: QueueName = "default") -> None:
+    """Run the jobs of one queue."""
+    configure_logging()
+    celery = create_celery_app(load_settings(), SystemClock())
+    celery.start(["--quiet", "worker", f"--queues={queue}", f"--hostname={queue}@%h"])
+
+
+@cli.command("beat")
+def run_beat() -> None:
+    """Enqueue the periodic jobs. Run exactly one."""
+    configure_logging()
+    create_celery_app(load_settings(), SystemClock()).start(["--quiet", "beat"])
+
+
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Upgrade the database to the newest schema."""
+    upgrade_database(load_settings().database_url)
+
+
+@cli.command("export-openapi")
+def export_openapi(output_path: Annotated[Path, typer.Argument()] = OPENAPI_PATH) -> None:
+    """Write the OpenAPI file."""
+    output_path.write_text(json.dumps(build_api().openapi(), indent=2) + "\n")
+
+
+@cli.command("import-equipment")
+def import_equipment_file(
+    csv_path: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
+) -> None:
+    """Register the units of a CSV file, and print the new gateways' tokens, once, as CSV."""
+    try:
+        entries = parse_equipment_csv(csv_path.read_text(encoding="utf-8-sig"))
+        new_count = asyncio.run(register_entries(load_settings(), entries))
+    except UnicodeDecodeError as error:
+        exit_with_error(f"{csv_path} is not UTF-8 at byte {error.start}; save it as CSV UTF-8")
+    except (EquipmentImportError, csv.Error) as error:
+        exit_with_error(f"{error}\nNothing was imported.")
+    typer.echo(f"Registered {new_count} units; {len(entries) - new_count} were known.", err=True)
+
+
+async def register_entries(settings: Settings, entries: dict[int, EquipmentEntry]) -> int:
+    async with (
+        open_runtime(settings, SystemClock()) as runtime,
+        runtime.database.transaction() as session,
+    ):
+        tokens = await import_equipment(session, entries)
+        # Written before the commit, so a failed write cannot lose the only copy of a token.
+        writer = csv.writer(sys.stdout, lineterminator="\n")
+        writer.writerow(["serial", "mac", "endpoint_id", "token"])
+        for entry, token in tokens.items():
+            if token:
+                writer.writerow([entry.serial, entry.mac, entry.endpoint_id, token])
+        sys.stdout.flush()
+    return len(tokens)

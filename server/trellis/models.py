@@ -1,0 +1,12 @@
+"""Imports every model, so that Alembic sees all tables."""
+
+import trellis.accounts.models
+import trellis.auth.models
+import trellis.devices.models
+import trellis.equipment.models
+import trellis.locations.models
+import trellis.profiles.models
+import trellis.wifi.models  # noqa: F401
+from trellis.core.database import Base
+
+metadata = Base.metadata

@@ -1,0 +1,17 @@
+"""Runs the Alembic migrations in server/migrations."""
+
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
+
+
+def upgrade_database(database_url: str, revision: str = "head") -> None:
+    """Blocks and runs its own event loop; from async code, call it in a thread."""
+    command.upgrade(create_alembic_config(database_url), revision)

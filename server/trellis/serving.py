@@ -1,0 +1,22 @@
+"""The uvicorn configuration that production, development and tests share."""
+
+import uvicorn
+from fastapi import FastAPI
+
+from trellis.usp.records import MAX_RECORD_BYTES
+
+
+def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
+    return uvicorn.Server(
+        uvicorn.Config(
+            app,
+            host=host,
+            port=port,
+            log_config=None,
+            ws_max_size=MAX_RECORD_BYTES,
+            # Compression doubles a socket's memory, and hides the header in which Agents before
+            # USP 1.3 send their endpoint ID.
+            ws_per_message_deflate=False,
+            timeout_graceful_shutdown=15,
+        )
+    )
