@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Button } from './button';
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { InlineError } from './inline-error';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+interface ConfirmSheetProps {
+  isVisible: boolean;
+  title: string;
+  /** States the consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  icon?: IconName;
+  /** `danger` also colors the confirm button. */
+  tone?: 'warning' | 'danger' | 'info';
+  /** While true, the sheet cannot be closed, so that the user sees the outcome. */
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  error?: string | null;
+  onConfirm: () => void;
+  onClose: () => void;
+  onHidden?: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  icon = 'alert-outline',
+  tone = 'warning',
+  isLoading = false,
+  isDisabled,
+  error,
+  onConfirm,
+  onClose,
+  onHidden,
+  children,
+}: ConfirmSheetProps): ReactElement {
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={() => {
+        if (!isLoading) onClose();
+      }}
+      onHidden={onHidden}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={tone === 'danger' ? 'danger' : 'primary'}
+            isLoading={isLoading}
+            isDisabled={isDisabled}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            isDisabled={isLoading}
+            onPress={onClose}
+          />
+        </>
+      }
+    >
+      <IconTile icon={icon} tone={tone} />
+      <Text variant="heading">{title}</Text>
+      <Text color="textMuted">{message}</Text>
+      {children}
+      <InlineError message={error} />
+    </Sheet>
+  );
+}

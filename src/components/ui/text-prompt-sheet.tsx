@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from './button';
+import { FormTextField } from './form-field';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+interface TextPromptSheetProps {
+  isVisible: boolean;
+  title: string;
+  label: string;
+  initialValue: string;
+  schema: z.ZodType<string, string>;
+  hint?: string;
+  submitLabel?: string;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  error?: string | null;
+  onSubmit: (value: string) => void;
+  onClose: () => void;
+}
+
+/** A sheet that edits one line of text, and asks before it discards an edit. */
+export function TextPromptSheet({
+  isVisible,
+  title,
+  label,
+  initialValue,
+  schema,
+  hint,
+  submitLabel = 'Save',
+  isLoading = false,
+  isDisabled = false,
+  error,
+  onSubmit,
+  onClose,
+}: TextPromptSheetProps): ReactElement {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const {
+    control,
+    handleSubmit,
+    reset,
+    formState: { isDirty },
+  } = useForm({
+    resolver: zodResolver(z.object({ text: schema })),
+    defaultValues: { text: initialValue },
+  });
+
+  // A live update of `initialValue` must not replace text that is being typed.
+  const resetText = useEffectEvent(() => reset({ text: initialValue }));
+  useEffect(() => {
+    if (isVisible) resetText();
+  }, [isVisible]);
+
+  function submitText(): void {
+    if (!isLoading && !isDisabled) void handleSubmit(({ text }) => onSubmit(text))();
+  }
+
+  function requestClose(): void {
+    if (isLoading) return;
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  const footer = isConfirmingDiscard ? (
+    <>
+      <Text variant="bodyStrong" role="alert" align="center">
+        Discard your change?
+      </Text>
+      <Button
+        label="Keep editing"
+        variant="secondary"
+        onPress={() => setIsConfirmingDiscard(false)}
+      />
+      <Button label="Discard" variant="dangerText" onPress={onClose} />
+    </>
+  ) : (
+    <Button
+      label={submitLabel}
+      isLoading={isLoading}
+      isDisabled={isDisabled}
+      onPress={submitText}
+    />
+  );
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      footer={footer}
+      onClose={requestClose}
+      onHidden={() => setIsConfirmingDiscard(false)}
+    >
+      <FormTextField
+        control={control}
+        name="text"
+        label={label}
+        hint={hint}
+        error={error}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={submitText}
+      />
+    </Sheet>
+  );
+}

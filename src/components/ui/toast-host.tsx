@@ -1,0 +1,71 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { radius, shadows, sizes, spacing, type Tone, useTheme } from '@/design-system';
+import { forgetToast, restoreToast } from '@/lib/notify';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface ToastCardProps {
+  icon: IconName;
+  tone: Tone;
+  text1?: string;
+  isVisible: boolean;
+}
+
+function ToastCard({ icon, tone, text1: message, isVisible }: ToastCardProps): ReactElement | null {
+  const { colors } = useTheme();
+  if (!message) return null;
+  return (
+    <View
+      aria-hidden={!isVisible}
+      style={[styles.card, { backgroundColor: colors.surfaceRaised, borderColor: colors.border }]}
+    >
+      <Icon name={icon} color={tone} />
+      <Text variant="bodyStrong" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  success: (params) => <ToastCard icon="check-circle" tone="primary" {...params} />,
+  error: (params) => <ToastCard icon="alert-circle" tone="danger" {...params} />,
+  info: (params) => <ToastCard icon="information" tone="info" {...params} />,
+};
+
+function ThemedToast({ onUnmount }: { onUnmount: () => void }): ReactElement {
+  const insets = useSafeAreaInsets();
+  useEffect(() => onUnmount, [onUnmount]);
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+}
+
+/** Displays the messages of `notify`. Mount it once, as the last child of the app's root. */
+export function ToastHost(): ReactElement {
+  return <ThemedToast onUnmount={forgetToast} />;
+}
+
+/** A native modal covers the root host, so an open sheet has its own and passes its toast on when it closes. */
+export function SheetToastHost(): ReactElement {
+  return <ThemedToast onUnmount={restoreToast} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: sizes.control,
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    ...shadows.floating,
+  },
+  message: { flexShrink: 1 },
+});
