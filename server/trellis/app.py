@@ -35,8 +35,7 @@ def build_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
         # The interactive pages load their scripts from third parties.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     add_error_handlers(app)
     for router in ROUTERS:

@@ -1,0 +1,44 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from trellis.auth.models import UserSession
+
+
+async def test_request_without_a_token_is_unauthorized(client):
+    response = await client.get("/account")
+
+    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+
+
+async def test_sign_out_ends_the_session(user):
+    await user.post("/auth/sign-out")
+
+    assert (await user.get("/account")).status_code == 401
+
+
+async def test_sign_out_keeps_the_other_sessions(user, sign_in):
+    second_phone = await sign_in(user.email)
+
+    await user.post("/auth/sign-out")
+
+    assert (await second_phone.get("/account")).status_code == 200
+
+
+async def test_session_ends_after_90_days_without_use(user, clock):
+    clock.advance(timedelta(days=90))
+
+    assert (await user.get("/account")).status_code == 401
+
+
+async def test_use_extends_the_session(user, clock):
+    clock.advance(timedelta(days=60))
+    await user.get("/account")
+    clock.advance(timedelta(days=60))
+
+    assert (await user.get("/account")).status_code == 200
+
+
+async def test_token_is_stored_hashed(user, runtime):
+    async with runtime.database.read() as session:
+        assert user.token not in await session.scalar(select(UserSession.token_hash))

@@ -1,0 +1,9 @@
+from trellis.core.logging import redact_secret_paths
+
+
+def test_gateway_token_is_redacted_from_a_logged_path():
+    entry = {"event": '"WebSocket /usp/0a1b2c?eid=os::1" [accepted]'}
+
+    redacted = redact_secret_paths(None, "info", entry)
+
+    assert redacted["event"] == '"WebSocket /usp/[redacted]?eid=os::1" [accepted]'
