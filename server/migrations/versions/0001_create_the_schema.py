@@ -10,6 +10,12 @@ down_revision: str | None = None
 
 def upgrade() -> None:
     op.create_table(
+        "api_processes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_api_processes")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -139,6 +145,7 @@ def upgrade() -> None:
         sa.Column("disconnected_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("public_ip", sa.Text(), nullable=True),
         sa.Column("is_clock_synchronized", sa.Boolean(), nullable=False),
+        sa.Column("is_time_zone_applied", sa.Boolean(), nullable=False),
         sa.Column("location_id", sa.Uuid(), nullable=True),
         sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_release_pending", sa.Boolean(), nullable=False),
@@ -311,7 +318,11 @@ def upgrade() -> None:
         sa.Column("absent_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("node_id", sa.Uuid(), nullable=True),
         sa.Column("is_wired", sa.Boolean(), nullable=False),
-        sa.Column("band", sa.Text(), nullable=True),
+        sa.Column(
+            "band",
+            sa.Enum("2.4", "5", "6", name="band", native_enum=False, length=40),
+            nullable=True,
+        ),
         sa.Column("signal_dbm", sa.Integer(), nullable=True),
         sa.Column("ip", sa.Text(), nullable=True),
         sa.Column("profile_id", sa.Uuid(), nullable=True),
