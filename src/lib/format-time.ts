@@ -1,0 +1,87 @@
+import { tz } from '@date-fns/tz';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameYear } from 'date-fns/isSameYear';
+import { getCalendars } from 'expo-localization';
+
+/** A date, an ISO 8601 timestamp or milliseconds since the epoch. */
+type Instant = Date | string | number;
+
+const NEARBY_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/**
+ * Returns the date-fns options for `utcOffset`, such as "-05:00"; without one, the phone's zone
+ * applies. Offsets are used because the `Intl` of Hermes does not resolve every IANA zone name.
+ */
+function getZoneOptions(utcOffset: string | undefined): { in?: ReturnType<typeof tz> } {
+  return utcOffset ? { in: tz(utcOffset) } : {};
+}
+
+export function is24HourClock(): boolean {
+  return getCalendars()[0].uses24hourClock === true;
+}
+
+/** Returns "9:12 PM" or "21:12", by the phone's clock format. */
+export function formatTime(instant: Instant, utcOffset?: string): string {
+  return format(instant, is24HourClock() ? 'HH:mm' : 'h:mm a', getZoneOptions(utcOffset));
+}
+
+/** Formats `wallTime`, given as "HH:mm", like `formatTime`. */
+export function formatWallTime(wallTime: string): string {
+  return formatTime(`2000-01-01T${wallTime}Z`, '+00:00');
+}
+
+/** Returns "Jan 3". */
+export function formatShortDate(instant: Instant, utcOffset?: string): string {
+  return format(instant, 'MMM d', getZoneOptions(utcOffset));
+}
+
+/** Returns "Today", "Yesterday", "Tomorrow", a weekday within six days of `now`, or else a date. */
+export function formatDay(instant: Instant, now: Instant, utcOffset?: string): string {
+  const options = getZoneOptions(utcOffset);
+  const dayOffset = differenceInCalendarDays(instant, now, options);
+  if (Math.abs(dayOffset) < 7)
+    return NEARBY_DAY_NAMES[dayOffset] ?? format(instant, 'EEEE', options);
+  return format(instant, isSameYear(instant, now, options) ? 'MMM d' : 'MMM d, yyyy', options);
+}
+
+/** Returns "Today, 6:04 AM". */
+export function formatDayAndTime(instant: Instant, now: Instant, utcOffset?: string): string {
+  return `${formatDay(instant, now, utcOffset)}, ${formatTime(instant, utcOffset)}`;
+}
+
+/** Returns text that can follow "until" or "since": "7:00 AM", "tomorrow 7:00 AM" or "Jan 3, 7:00 AM". */
+export function formatMoment(instant: Instant, now: Instant, utcOffset?: string): string {
+  const dayOffset = differenceInCalendarDays(instant, now, getZoneOptions(utcOffset));
+  const time = formatTime(instant, utcOffset);
+  if (dayOffset === 0) return time;
+  const dayName = NEARBY_DAY_NAMES[dayOffset];
+  return dayName ? `${dayName.toLowerCase()} ${time}` : formatDayAndTime(instant, now, utcOffset);
+}
+
+/** Returns "just now" or "3 days ago". An `instant` after `now`, which clock skew causes, is "just now". */
+export function formatTimeAgo(instant: Instant, now: Instant): string {
+  if (differenceInSeconds(now, instant) < 60) return 'just now';
+  return formatDistanceStrict(instant, now, { addSuffix: true, roundingMethod: 'floor' });
+}
+
+const DURATION_UNITS = [
+  { label: 'd', seconds: 86_400 },
+  { label: 'hr', seconds: 3600 },
+  { label: 'min', seconds: 60 },
+];
+
+/** Returns the two largest units of `totalSeconds`: "45 sec", "12 min", "1 hr 30 min" or "2 d 3 hr". */
+export function formatDuration(totalSeconds: number): string {
+  let remainingSeconds = Math.floor(totalSeconds);
+  const parts = DURATION_UNITS.filter((unit) => totalSeconds >= unit.seconds)
+    .slice(0, 2)
+    .flatMap((unit) => {
+      const count = Math.floor(remainingSeconds / unit.seconds);
+      remainingSeconds %= unit.seconds;
+      return count > 0 ? [`${count} ${unit.label}`] : [];
+    });
+  return parts.join(' ') || `${remainingSeconds} sec`;
+}
