@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { useTheme } from '@/design-system';
+
+import { GatewayShape } from './gateway-shape';
+import type { LightState } from './hardware-colors';
+import { Illustration } from './illustration';
+import { SignalRings } from './signal-rings';
+
+const DESCRIPTIONS: Record<LightState, string> = {
+  white: 'A gateway with a solid white light',
+  amber: 'A gateway with a blinking amber light',
+  red: 'A gateway with a red light',
+  off: 'A gateway with its light off',
+};
+
+// Below this height the outer ring is dropped, so that the gateway stays large enough to read.
+const COMPACT_HEIGHT = 260;
+
+interface GatewayIllustrationProps {
+  light: LightState;
+  height: number;
+}
+
+export function GatewayIllustration({ light, height }: GatewayIllustrationProps): ReactElement {
+  const { colors } = useTheme();
+  const ringColors = {
+    white: colors.primary,
+    amber: colors.warning,
+    red: colors.danger,
+    off: colors.primary,
+  };
+  const isCompact = height < COMPACT_HEIGHT;
+
+  return (
+    <Illustration
+      description={DESCRIPTIONS[light]}
+      viewBox={isCompact ? '-118 -118 236 236' : '-170 -170 340 340'}
+      height={height}
+    >
+      <SignalRings
+        x={0}
+        y={0}
+        radii={isCompact ? [92, 116] : [104, 136, 168]}
+        color={ringColors[light]}
+      />
+      <GatewayShape x={0} y={0} light={light} />
+    </Illustration>
+  );
+}
