@@ -1,4 +1,4 @@
-import type { ErrorResponse } from '@/lib/api/generated/models';
+import type { ErrorBody } from '@/lib/api/generated/models';
 
 import type { ApiState } from './state';
 
@@ -17,7 +17,7 @@ export type RouteHandler = (context: RouteContext<never>) => unknown;
 
 export type Routes = Record<RouteName, RouteHandler>;
 
-export type RefusalBody = Pick<ErrorResponse, 'code'> & Partial<ErrorResponse>;
+export type RefusalBody = Pick<ErrorBody, 'code'> & Partial<ErrorBody>;
 
 /** Thrown by a handler to answer with an error. */
 export class Refusal extends Error {

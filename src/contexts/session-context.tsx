@@ -10,7 +10,7 @@ import {
 
 import { configureApiClient } from '@/lib/api/send-request';
 import { clearAccountData, loadSession, saveSession, type Session } from '@/lib/session-storage';
-import { showInfoToast } from '@/lib/toast';
+import { notify } from '@/lib/notify';
 
 import { useServices } from './services-context';
 import { useRequiredContext } from './use-required-context';
@@ -59,7 +59,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
 
   const expireSession = useCallback(() => {
     endSession();
-    showInfoToast('You were signed out. Sign in again to continue.');
+    notify.info('You were signed out. Sign in again to continue.');
   }, [endSession]);
 
   // A layout effect runs before the screens' effects send their first requests.

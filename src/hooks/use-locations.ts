@@ -2,9 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ApiError } from '@/lib/api/api-error';
 import { useListLocations } from '@/lib/api/generated/endpoints/locations';
-import type { Location } from '@/lib/api/generated/models';
+import type { LocationResponse } from '@/lib/api/generated/models';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
 
-export function useLocations(): UseQueryResult<Location[], ApiError> {
+export function useLocations(): UseQueryResult<LocationResponse[], ApiError> {
   return useListLocations({ query: PERSISTED_QUERY });
 }

@@ -5,7 +5,6 @@ import { useLocationSelection } from '@/contexts/current-location-context';
 import { useServices } from '@/contexts/services-context';
 import { isLocationQuery } from '@/lib/api/invalidation';
 import { clearLocationData } from '@/lib/session-storage';
-import { showInfoToast } from '@/lib/toast';
 
 import { useLocations } from './use-locations';
 
@@ -31,7 +30,6 @@ export function useLostLocationCleanup(): void {
       void clearLocationData(keystore, id);
       if (id === locationId) {
         selectLocation(null);
-        showInfoToast('That location is no longer in your list.');
       }
     }
     knownIds.current = currentIds;

@@ -2,6 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useLocationSelection } from '@/contexts/current-location-context';
 
+export const LOCATION_HOME_STATE = {
+  index: 1,
+  routes: [{ name: 'Locations' as const }, { name: 'Tabs' as const }],
+};
+
 /** Returns a function that makes a location the current one and shows its Home. */
 export function useOpenLocation(): (locationId: string) => void {
   const navigation = useNavigation();
@@ -9,6 +14,6 @@ export function useOpenLocation(): (locationId: string) => void {
 
   return (locationId) => {
     selectLocation(locationId);
-    navigation.reset({ index: 1, routes: [{ name: 'Locations' }, { name: 'Tabs' }] });
+    navigation.reset(LOCATION_HOME_STATE);
   };
 }

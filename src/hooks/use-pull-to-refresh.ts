@@ -1,32 +1,29 @@
-import { useState } from 'react';
+import { onlineManager } from '@tanstack/react-query';
 
 import { useConnection } from '@/contexts/connection-context';
-import { showErrorToast } from '@/lib/toast';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import { notify } from '@/lib/notify';
 
-interface PullToRefresh {
-  isRefreshing: boolean;
-  refresh(): Promise<void>;
+/** Returns a screen's `onRefresh` for a query's `refetch`. */
+export function usePullToRefresh(
+  refetch: () => Promise<{ error: Error | null }>,
+): () => Promise<void> {
+  const { status, checkConnection } = useConnection();
+
+  // Queries wait while offline, and refetch by themselves once the check succeeds.
+  return status === 'online' ? () => refetchUntilOffline(refetch) : checkConnection;
 }
 
-/** State for a refresh control, which spins for the user's pull and not for background fetches. */
-export function usePullToRefresh(refetch: () => Promise<{ error: Error | null }>): PullToRefresh {
-  const { status, checkConnection } = useConnection();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refresh(): Promise<void> {
-    setIsRefreshing(true);
-    if (status === 'online') {
-      const { error } = await refetch();
+function refetchUntilOffline(refetch: () => Promise<{ error: Error | null }>): Promise<void> {
+  return new Promise((resolve) => {
+    // A refetch that loses the connection stays pending until the connection returns.
+    const unsubscribe = onlineManager.subscribe(() => resolve());
+    void refetch().then(({ error }) => {
+      unsubscribe();
       if (error) {
-        showErrorToast(error);
+        notify.error(getErrorMessage(error));
       }
-    } else {
-      // Queries wait while offline, and refetch by themselves if this check succeeds.
-      await checkConnection();
-    }
-    setIsRefreshing(false);
-  }
-
-  // A refetch that the loss of the connection interrupts stays pending until it returns.
-  return { isRefreshing: isRefreshing && status !== 'offline', refresh };
+      resolve();
+    });
+  });
 }

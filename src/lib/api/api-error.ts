@@ -1,4 +1,4 @@
-import type { ErrorCode, ErrorResponse } from './generated/models';
+import type { ErrorCode, ErrorBody } from './generated/models';
 
 /** Failures for which the server sent no error body. */
 type ClientErrorCode = 'network_error' | 'timeout' | 'unexpected_response';
@@ -7,7 +7,7 @@ export type ApiErrorCode = ErrorCode | ClientErrorCode;
 
 interface ResponseDetails {
   status?: number;
-  body?: ErrorResponse;
+  body?: ErrorBody;
   retryAfterSeconds?: number;
 }
 
@@ -15,7 +15,7 @@ export class ApiError extends Error {
   readonly code: ApiErrorCode;
   /** Undefined when no response arrived. */
   readonly status?: number;
-  readonly body?: ErrorResponse;
+  readonly body?: ErrorBody;
   readonly retryAfterSeconds?: number;
 
   constructor(code: ApiErrorCode, message: string, details: ResponseDetails = {}) {

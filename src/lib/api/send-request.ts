@@ -1,6 +1,6 @@
 import type { Transport } from '../../services/transport';
 import { ApiError } from './api-error';
-import type { ErrorResponse } from './generated/models';
+import type { ErrorBody } from './generated/models';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -78,7 +78,7 @@ function parseBody(response: Response, text: string): unknown {
 }
 
 function createResponseError(response: Response, text: string): ApiError {
-  const body = parseBody(response, text) as ErrorResponse | undefined;
+  const body = parseBody(response, text) as ErrorBody | undefined;
   if (!body?.code) {
     return createUnexpectedResponseError(response);
   }

@@ -1,0 +1,48 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '@/app';
+import { saveSession } from '@/lib/session-storage';
+import type { Services } from '@/services/services';
+import { createHttpTransport } from '@/services/transport';
+
+import { PreviewInsets } from './preview-insets';
+import { FakeLabelScanner } from './services/fake-label-scanner';
+import { FakeNetworkStatus } from './services/fake-network-status';
+import { FakeNetworkTransport } from './services/fake-network-transport';
+import { FakePersistentKeystore } from './services/fake-persistent-keystore';
+
+const API_PORT = 8000;
+
+const config = globalThis.trellisDevConfig ?? {};
+const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? location.hostname;
+const apiUrl = config.apiUrl ?? `http://${metroHost}:${API_PORT}`;
+
+const networkStatus = new FakeNetworkStatus(config.connection, config.ipAddress);
+const labelScanner = new FakeLabelScanner(async () => {
+  const response = await fetch(`${apiUrl}/dev/equipment/unclaimed`);
+  return response.json();
+});
+labelScanner.isPermissionGranted = !config.isCameraDenied;
+globalThis.trellisFakes = { labelScanner, networkStatus };
+
+const services: Services = {
+  keystore: new FakePersistentKeystore(),
+  labelScanner,
+  networkStatus,
+  transport: new FakeNetworkTransport(createHttpTransport(apiUrl), networkStatus),
+};
+
+if (config.token) {
+  // The address only tells one account's cache from another's, which the token does too.
+  void saveSession(services.keystore, { token: config.token, email: config.token });
+}
+
+registerRootComponent(() => (
+  <SafeAreaProvider>
+    <PreviewInsets>
+      <App services={services} />
+    </PreviewInsets>
+  </SafeAreaProvider>
+));

@@ -1,0 +1,54 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { Button, ConfirmSheet } from '@/components/ui';
+import { useManagement } from '@/hooks/use-management';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import { getListLocationsQueryKey } from '@/lib/api/generated/endpoints/locations';
+import { useDiscardSetup } from '@/lib/api/generated/endpoints/setup';
+import type { LocationResponse } from '@/lib/api/generated/models';
+import { notify } from '@/lib/notify';
+
+export function DiscardSetupButton({ location }: { location: LocationResponse }): ReactElement {
+  const queryClient = useQueryClient();
+  const { isEnabled } = useManagement({ requiresGateway: false });
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discard = useDiscardSetup({
+    mutation: {
+      onSuccess() {
+        queryClient.setQueryData<LocationResponse[]>(getListLocationsQueryKey(), (locations) =>
+          locations?.filter(({ id }) => id !== location.id),
+        );
+        notify.success('Setup discarded');
+      },
+    },
+  });
+
+  return (
+    <>
+      <Button
+        label="Discard setup"
+        accessibilityLabel={`Discard setup of ${location.name}`}
+        variant="dangerText"
+        size="small"
+        isDisabled={!isEnabled}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        tone="danger"
+        icon="trash-can-outline"
+        title="Discard this setup?"
+        message={`“${location.name}” and its progress will be deleted. You can set up its gateway again later.`}
+        confirmLabel="Discard"
+        cancelLabel="Keep setup"
+        isLoading={discard.isPending}
+        isDisabled={!isEnabled}
+        error={discard.error && getErrorMessage(discard.error)}
+        onConfirm={() => discard.mutate({ locationId: location.id })}
+        onClose={() => setIsConfirming(false)}
+        onHidden={discard.reset}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { IconName } from '@/components/ui';
+import type { Tone } from '@/design-system';
+import type { Dwelling, LocationResponse, LocationStatus } from '@/lib/api/generated/models';
+
+const STATUSES: Record<LocationStatus, { statusLabel: string; tone: Tone }> = {
+  online: { statusLabel: 'Online', tone: 'primary' },
+  offline: { statusLabel: 'Offline', tone: 'danger' },
+  setup: { statusLabel: 'Setup', tone: 'info' },
+};
+
+const ICONS: Record<Dwelling, IconName> = {
+  house: 'home-outline',
+  townhouse: 'home-city-outline',
+  apartment: 'office-building-outline',
+};
+
+interface LocationAppearance {
+  icon: IconName;
+  statusLabel: string;
+  tone: Tone;
+}
+
+export function getLocationAppearance({ status, layout }: LocationResponse): LocationAppearance {
+  return { ...STATUSES[status], icon: ICONS[layout?.dwelling ?? 'house'] };
+}

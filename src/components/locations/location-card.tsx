@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Icon, IconTile, Separator, StatusPill, Text } from '@/components/ui';
+import { spacing } from '@/design-system';
+import { useNow } from '@/hooks/use-now';
+import type { LocationResponse } from '@/lib/api/generated/models';
+import { describeLocation, describeLocationStatus } from '@/lib/location-text';
+
+import { getLocationAppearance } from './location-appearance';
+
+interface LocationCardProps {
+  location: LocationResponse;
+  onPress: () => void;
+}
+
+export function LocationCard({ location, onPress }: LocationCardProps): ReactElement {
+  const { icon, statusLabel, tone } = getLocationAppearance(location);
+  const description = describeLocation(location);
+  const statusDescription = describeLocationStatus(location, useNow());
+
+  return (
+    <Card
+      accessibilityLabel={[location.name, statusLabel, description, statusDescription].join(', ')}
+      onPress={onPress}
+    >
+      <View style={styles.row}>
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.text}>
+          <Text variant="subheading" numberOfLines={2}>
+            {location.name}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        </View>
+        <StatusPill label={statusLabel} tone={tone} />
+      </View>
+      <Separator />
+      <View style={styles.row}>
+        <Text variant="caption" color="textMuted" style={styles.text}>
+          {statusDescription}
+        </Text>
+        <Icon name="chevron-right" size={20} color="textMuted" />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { useConnectionStatus } from '@/contexts/connection-context';
+import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useNow } from '@/hooks/use-now';
+import { describeOutage } from '@/lib/location-text';
+
+import { ChecklistBanner } from './checklist-banner';
+import { PhoneConnectionBanner, type ConnectionBannerProps } from './phone-connection-banner';
+
+/** Says why the current location is read-only. Renders nothing while it is not. */
+export function ConnectionBanner({ updatedAt }: ConnectionBannerProps): ReactElement | null {
+  const status = useConnectionStatus();
+  const location = useCurrentLocation();
+  const now = useNow();
+
+  if (status !== 'online') {
+    return <PhoneConnectionBanner updatedAt={updatedAt} />;
+  }
+  if (location?.status !== 'offline') {
+    return null;
+  }
+  return (
+    <ChecklistBanner
+      tone="danger"
+      icon="router-wireless-off"
+      title="This location is offline"
+      message={`${describeOutage(location, now)}. You can look around, but not make changes.`}
+      hint="Trellis reconnects by itself and restores your settings when the gateway is back."
+    />
+  );
+}

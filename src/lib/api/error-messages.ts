@@ -1,0 +1,55 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+import { ApiError, type ApiErrorCode } from './api-error';
+
+const GENERAL_MESSAGE = 'Something went wrong. Try again in a moment.';
+
+const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
+  network_error: 'Couldn’t reach Trellis. Check your connection and try again.',
+  timeout: 'Trellis took too long to answer. Check your connection and try again.',
+  unexpected_response: 'Trellis isn’t available right now. Try again in a moment.',
+
+  bad_request: GENERAL_MESSAGE,
+  unauthorized: 'You were signed out. Sign in again to continue.',
+  owner_only: 'Only the owner of this location can do that.',
+  not_found: 'That’s no longer here. It may have been removed.',
+  method_not_allowed: GENERAL_MESSAGE,
+  body_too_large: 'That’s too much to send at once.',
+  validation_failed: 'Something you entered isn’t valid. Check it and try again.',
+  rate_limited: getRateLimitMessage,
+  internal_error: 'Something went wrong on our side. Try again in a moment.',
+  mail_failed: 'We couldn’t send the e-mail. Check the address and try again.',
+  service_unavailable: 'Trellis isn’t available right now. Try again in a moment.',
+
+  code_incorrect: getIncorrectCodeMessage,
+  code_expired: 'That code no longer works. Send a new one.',
+
+  gateway_offline: 'Your gateway is offline, so nothing was changed.',
+  gateway_refused: 'Your gateway didn’t accept that, so nothing was changed. Try again.',
+  gateway_timeout: 'Your gateway didn’t answer in time, so the change wasn’t saved. Try again.',
+
+  location_not_found: 'That location is no longer in your list.',
+};
+
+/** Says what went wrong in the user's words. */
+export function getErrorMessage(error: unknown): string {
+  // A newer server can send a code that this version does not know.
+  if (!(error instanceof ApiError) || !(error.code in MESSAGES)) {
+    return GENERAL_MESSAGE;
+  }
+  const message = MESSAGES[error.code];
+  return typeof message === 'string' ? message : message(error);
+}
+
+function getRateLimitMessage({ retryAfterSeconds = 60 }: ApiError): string {
+  const duration = formatDistanceStrict(retryAfterSeconds * 1000, 0, { roundingMethod: 'ceil' });
+  return `Too many tries. Try again in ${duration}.`;
+}
+
+function getIncorrectCodeMessage({ body }: ApiError): string {
+  const attemptsLeft = body?.attemptsLeft;
+  if (!attemptsLeft) {
+    return 'That code isn’t right, and there are no tries left. Send a new code.';
+  }
+  return `That code isn’t right. ${attemptsLeft} ${attemptsLeft === 1 ? 'try' : 'tries'} left.`;
+}

@@ -1,0 +1,31 @@
+import type { AdminRole, LocationResponse } from './api/generated/models';
+import { formatCount, joinDetails } from './format-quantity';
+import { formatMoment } from './format-time';
+
+const SETUP_STEP_COUNT = 8;
+
+export const ROLE_LABELS: Record<AdminRole, string> = { owner: 'Owner', admin: 'Admin' };
+
+export function describeLocation({ deviceCount, role }: LocationResponse): string {
+  return joinDetails(
+    deviceCount === 0 ? 'No devices yet' : formatCount(deviceCount, 'device'),
+    ROLE_LABELS[role],
+  );
+}
+
+export function describeOutage({ offlineSince }: LocationResponse, now: Date): string {
+  return offlineSince
+    ? `Unreachable since ${formatMoment(new Date(offlineSince), now)}`
+    : 'Unreachable';
+}
+
+export function describeLocationStatus(location: LocationResponse, now: Date): string {
+  switch (location.status) {
+    case 'online':
+      return `${formatCount(location.onlineDeviceCount, 'device')} connected`;
+    case 'offline':
+      return describeOutage(location, now);
+    case 'setup':
+      return `Continue at step ${location.setupStep} of ${SETUP_STEP_COUNT}`;
+  }
+}

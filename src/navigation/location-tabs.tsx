@@ -1,0 +1,50 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+
+import { LocationSwitcher } from '@/components/locations/location-switcher';
+import { Icon, Text, type IconName } from '@/components/ui';
+import { DashboardScreen } from '@/screens/dashboard/dashboard-screen';
+import { DevicesScreen } from '@/screens/devices/devices-screen';
+
+import { AppHeader } from './app-header';
+
+function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={icon} size={24} color={focused ? 'primary' : 'textMuted'} />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <Text
+        variant="micro"
+        color={focused ? 'primary' : 'textMuted'}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {title}
+      </Text>
+    ),
+  };
+}
+
+export const LocationTabs = createBottomTabNavigator({
+  screenOptions: {
+    header: ({ route, options }) => <AppHeader routeName={route.name} options={options} />,
+    headerTransparent: true,
+    headerTitleAlign: 'left',
+    tabBarLabelPosition: 'below-icon',
+  },
+  screens: {
+    Home: {
+      screen: DashboardScreen,
+      options: {
+        ...createTabOptions('Home', 'home-outline'),
+        headerTitle: () => <LocationSwitcher />,
+      },
+    },
+    Devices: { screen: DevicesScreen, options: createTabOptions('Devices', 'devices') },
+  },
+});

@@ -1,0 +1,75 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { SettingsButton } from '@/components/locations/settings-button';
+import { useSession } from '@/contexts/session-context';
+import { DeviceDetailScreen } from '@/screens/devices/device-detail-screen';
+import { LocationsScreen } from '@/screens/locations/locations-screen';
+import { SettingsScreen } from '@/screens/settings/settings-screen';
+import { SetupScreen } from '@/screens/setup/setup-screen';
+import { SignInCodeScreen } from '@/screens/sign-in/sign-in-code-screen';
+import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
+
+import { AppHeader } from './app-header';
+import { LocationGuard } from './location-guard';
+import { LocationTabs } from './location-tabs';
+
+function useIsSignedIn(): boolean {
+  return useSession().session !== null;
+}
+
+function useIsSignedOut(): boolean {
+  return !useIsSignedIn();
+}
+
+/** Every route. Its parameters are inferred from its screen's `StaticScreenProps`. */
+export const RootStack = createNativeStackNavigator({
+  screenOptions: {
+    header: ({ route, options, navigation, back }) => (
+      <AppHeader routeName={route.name} options={options} onBack={back && navigation.goBack} />
+    ),
+    headerTransparent: true,
+  },
+  groups: {
+    signedOut: {
+      if: useIsSignedOut,
+      screens: {
+        SignIn: { screen: SignInScreen, options: { title: 'Sign in', headerShown: false } },
+        SignInCode: {
+          screen: SignInCodeScreen,
+          options: { title: 'Sign in', headerTitle: () => null },
+        },
+      },
+    },
+    account: {
+      if: useIsSignedIn,
+      screens: {
+        Locations: {
+          screen: LocationsScreen,
+          options: {
+            title: 'Locations',
+            headerTitleAlign: 'left',
+            headerRight: () => <SettingsButton />,
+          },
+        },
+        Setup: { screen: SetupScreen, options: { title: 'Setup', headerShown: false } },
+        Settings: { screen: SettingsScreen, options: { title: 'Settings' } },
+      },
+    },
+    // These screens belong to the current location and may call useLocationId.
+    location: {
+      if: useIsSignedIn,
+      screenLayout: ({ children }) => <LocationGuard>{children}</LocationGuard>,
+      screens: {
+        Tabs: { screen: LocationTabs, options: { headerShown: false } },
+        DeviceDetail: { screen: DeviceDetailScreen, options: { title: 'Device' } },
+      },
+    },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges the route types
+  interface RootNavigator extends RootStackType {}
+}

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+
+import { useLocationSelection } from '@/contexts/current-location-context';
+import { useLiveEvents } from '@/hooks/use-live-events';
+import { useLostLocationCleanup } from '@/hooks/use-lost-location-cleanup';
+import { notify } from '@/lib/notify';
+
+import { navigationRef } from './navigation-ref';
+
+/** Work that runs for as long as a user is signed in, whichever screen is open. */
+export function SessionEffects(): null {
+  useLiveEvents();
+  useLostLocationCleanup();
+  useLostLocationExit();
+  return null;
+}
+
+function useLostLocationExit(): void {
+  const { locationId } = useLocationSelection();
+
+  useEffect(() => {
+    const routes = navigationRef.isReady() ? navigationRef.getRootState().routes : [];
+    if (locationId === null && routes.some(({ name }) => name === 'Tabs')) {
+      navigationRef.reset({ routes: [{ name: 'Locations' }] });
+      notify.info('That location is no longer in your list.');
+    }
+  }, [locationId]);
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { GatewayIllustration } from '@/components/illustrations/gateway-illustration';
+import { DiscardSetupButton } from '@/components/locations/discard-setup-button';
+import { LocationCard } from '@/components/locations/location-card';
+import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
+import { QueryContent } from '@/components/status/query-content';
+import { Button, EmptyState, Screen, SkeletonCard } from '@/components/ui';
+import { useLocations } from '@/hooks/use-locations';
+import { useManagement } from '@/hooks/use-management';
+import { useOpenLocation } from '@/hooks/use-open-location';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import type { LocationResponse } from '@/lib/api/generated/models';
+
+const CARD_HEIGHT = 120;
+
+export function LocationsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const query = useLocations();
+  const refresh = usePullToRefresh(query.refetch);
+  const { isEnabled } = useManagement({ requiresGateway: false });
+  const isEmpty = query.data?.length === 0;
+
+  return (
+    <Screen
+      onRefresh={refresh}
+      footer={
+        query.data && (
+          <Button
+            label={isEmpty ? 'Set up my network' : 'Add location'}
+            icon={isEmpty ? undefined : 'plus'}
+            isDisabled={!isEnabled}
+            onPress={() => navigation.navigate('Setup', {})}
+          />
+        )
+      }
+    >
+      <PhoneConnectionBanner updatedAt={query.dataUpdatedAt} />
+      <QueryContent
+        query={query}
+        skeleton={
+          <>
+            <SkeletonCard height={CARD_HEIGHT} />
+            <SkeletonCard height={CARD_HEIGHT} />
+          </>
+        }
+      >
+        {(locations) =>
+          isEmpty ? (
+            <NoLocations />
+          ) : (
+            locations.map((location) => <LocationItem key={location.id} location={location} />)
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function NoLocations(): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <EmptyState
+      illustration={<GatewayIllustration light="off" height={height * 0.38} />}
+      title="No network yet"
+      message="Have your gateway and its coax cable ready. We’ll guide you through each step."
+    />
+  );
+}
+
+function LocationItem({ location }: { location: LocationResponse }): ReactElement {
+  const navigation = useNavigation();
+  const openLocation = useOpenLocation();
+
+  if (location.status !== 'setup') {
+    return <LocationCard location={location} onPress={() => openLocation(location.id)} />;
+  }
+  return (
+    <View>
+      <LocationCard
+        location={location}
+        onPress={() => navigation.navigate('Setup', { locationId: location.id })}
+      />
+      <DiscardSetupButton location={location} />
+    </View>
+  );
+}
