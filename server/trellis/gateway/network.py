@@ -1,0 +1,74 @@
+"""Reading the state of a home network."""
+
+from trellis.gateway.access_points import parse_access_points
+from trellis.gateway.associations import list_association_paths
+from trellis.gateway.capabilities import Capabilities
+from trellis.gateway.data_model import DataModel, read_data_model
+from trellis.gateway.hosts import list_host_paths, parse_hosts
+from trellis.gateway.led import LED_PATHS, parse_led_state
+from trellis.gateway.mesh import BACKHAUL_PATHS, parse_extenders, parse_mesh_nodes
+from trellis.gateway.mesh_ssids import MESH_SSIDS, parse_mesh_ssids
+from trellis.gateway.notifications import Notification
+from trellis.gateway.state import Host, NetworkState
+from trellis.usp.client import UspClient
+
+_ROUTES = "Device.Routing.Router.*.IPv4Forwarding."
+_STATUS_PATHS = [
+    "Device.DeviceInfo.UpTime",
+    "Device.Time.",
+    f"{_ROUTES}*.",
+    "Device.IP.Interface.*.IPv4Address.*.IPAddress",
+]
+
+
+async def read_network_state(client: UspClient, capabilities: Capabilities) -> NetworkState:
+    paths = [*_STATUS_PATHS, *list_host_paths(), *list_association_paths(capabilities)]
+    if capabilities.has_mesh:
+        paths += [*BACKHAUL_PATHS, f"{MESH_SSIDS}*."]
+    if capabilities.has_leds:
+        paths += LED_PATHS
+    return parse_network_state(await read_data_model(client, paths))
+
+
+async def read_notified_host(
+    client: UspClient, capabilities: Capabilities, notification: Notification
+) -> Host | None:
+    """Read only the host that `notification` names. Return None if it is not connected."""
+    mac = notification.mac
+    if mac is None and notification.host_path:
+        model = await read_data_model(client, [f"{notification.host_path}PhysAddress"])
+        mac = model.get_object(notification.host_path).get_mac("PhysAddress")
+    if mac is None:
+        return None
+    paths = [*list_host_paths(mac), *list_association_paths(capabilities, mac)]
+    model = await read_data_model(client, paths)
+    hosts = parse_hosts(model, parse_mesh_nodes(model))
+    return next((host for host in hosts if host.mac == mac), None)
+
+
+def parse_network_state(model: DataModel) -> NetworkState:
+    nodes = parse_mesh_nodes(model)
+    return NetworkState(
+        extenders=parse_extenders(nodes),
+        hosts=parse_hosts(model, nodes),
+        ssids=_parse_enabled_ssids(model),
+        led_state=parse_led_state(model),
+        wan_address=_parse_wan_address(model),
+        is_clock_synchronized=model.get_object("Device.Time.").get_raw("Status") == "Synchronized",
+        uptime_seconds=model.get_object("Device.DeviceInfo.").get_unsigned("UpTime"),
+    )
+
+
+def _parse_enabled_ssids(model: DataModel) -> frozenset[str]:
+    networks = parse_mesh_ssids(model) or parse_access_points(model)
+    return frozenset(network.ssid for network in networks if network.ssid and network.is_enabled)
+
+
+def _parse_wan_address(model: DataModel) -> str | None:
+    for route in model.get_rows(_ROUTES):
+        destination = {route.get_raw("DestIPAddress"), route.get_raw("DestSubnetMask")}
+        if destination <= {"", "0.0.0.0"} and route.get_boolean("Enable") is not False:
+            for row in route.follow_reference("Interface").get_rows("IPv4Address."):
+                if address := row.get_ip_address("IPAddress"):
+                    return address
+    return None

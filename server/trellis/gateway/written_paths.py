@@ -1,0 +1,13 @@
+"""The setting that a written parameter, table or command belongs to."""
+
+
+def is_access_path(path: str) -> bool:
+    return path.startswith(("Device.Hosts.AccessControl.", "Device.Schedules."))
+
+
+def is_time_zone_path(path: str) -> bool:
+    return path.startswith("Device.Time.")
+
+
+def is_wifi_credentials_path(path: str) -> bool:
+    return path.endswith((".SetSSID()", ".SSID", "Passphrase"))
