@@ -12,7 +12,7 @@ class Throttle:
         self._updated_at = time.monotonic()
 
     async def consume(self, cost: float) -> None:
-        """Take `cost` tokens. Always yields to the event loop, so that other gateways get a turn."""
+        """Take `cost` tokens. Always yields to the event loop, so that other tasks run."""
         now = time.monotonic()
         refill = (now - self._updated_at) * self._tokens_per_second
         self._tokens = min(self._capacity, self._tokens + refill) - cost

@@ -1,0 +1,1 @@
+"""Stores what connected gateways report, and restores the settings they should have."""

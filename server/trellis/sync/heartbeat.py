@@ -1,0 +1,43 @@
+"""Heartbeats of API processes, which tell the server's downtime from a gateway's."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, func, insert, select, update
+
+from trellis.runtime import Runtime
+from trellis.sync.models import ApiProcess
+from trellis.sync.presence import extend_offline_deadlines, release_process_connections
+
+HEARTBEAT_TIMEOUT = timedelta(seconds=15)
+
+_IS_STALE = ApiProcess.heartbeat_at < func.now() - HEARTBEAT_TIMEOUT
+
+
+async def store_heartbeat(runtime: Runtime, process_id: UUID) -> bool:
+    """Return whether the process is new to the table, as it is after being taken for dead."""
+    # No gateway can connect without Redis, so its outage counts as the server's downtime.
+    await runtime.redis.ping()
+    async with runtime.database.transaction() as session:
+        if await session.scalar(select(func.bool_and(_IS_STALE))):
+            await extend_offline_deadlines(session, runtime.clock.now())
+            # Other processes may have survived the gap too. They get one timeout to show it.
+            await session.execute(update(ApiProcess).values(heartbeat_at=func.now()))
+        updated_id = await session.scalar(
+            update(ApiProcess)
+            .where(ApiProcess.id == process_id)
+            .values(heartbeat_at=func.now())
+            .returning(ApiProcess.id)
+        )
+        if updated_id is None:
+            await session.execute(insert(ApiProcess).values(id=process_id, heartbeat_at=func.now()))
+    return updated_id is None
+
+
+async def remove_dead_processes(runtime: Runtime) -> None:
+    async with runtime.database.transaction() as session:
+        dead_ids = await session.scalars(
+            delete(ApiProcess).where(_IS_STALE).returning(ApiProcess.id)
+        )
+        for process_id in dead_ids.all():
+            await release_process_connections(session, process_id, runtime.clock.now())

@@ -1,0 +1,104 @@
+"""The gateway sessions of one API process, and the periodic sweep over them."""
+
+import asyncio
+from collections import deque
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from starlette import status
+
+from trellis.core.dependency_errors import DEPENDENCY_ERRORS
+from trellis.runtime import Runtime
+from trellis.sync import presence, steps
+from trellis.sync.admission import AdmissionLimiter
+from trellis.sync.context import ConnectedGateway
+from trellis.sync.failures import log_failure
+from trellis.sync.heartbeat import remove_dead_processes, store_heartbeat
+from trellis.sync.restore_steps import list_gateways_to_restore
+from trellis.sync.session import GatewaySession
+
+# Together they leave part of the database pool to phones during a reconnect storm.
+HANDSHAKE_CONCURRENCY = 3
+BACKGROUND_CONCURRENCY = 4
+MAX_SLOT_HOLD_SECONDS = 1
+# Keeps a sweep far shorter than the heartbeat timeout when a whole region disconnects.
+MAX_DISCONNECTIONS_PER_SWEEP = 500
+
+
+class SyncService:
+    def __init__(self, runtime: Runtime) -> None:
+        self.process_id = uuid4()
+        self.sessions: dict[UUID, GatewaySession] = {}
+        self.handshake_limiter = AdmissionLimiter(HANDSHAKE_CONCURRENCY, MAX_SLOT_HOLD_SECONDS)
+        self._background_limiter = AdmissionLimiter(BACKGROUND_CONCURRENCY, MAX_SLOT_HOLD_SECONDS)
+        self._runtime = runtime
+        # Equipment ID, connection ID and time. They wait here until the database accepts them.
+        self._disconnections: deque[tuple[UUID, UUID, datetime]] = deque()
+        self._sweep_lock = asyncio.Lock()
+
+    async def serve_gateway(self, gateway: ConnectedGateway) -> None:
+        """Keep `gateway` synchronized until its connection closes."""
+        session = GatewaySession(
+            self._runtime, gateway, self.handshake_limiter, self._background_limiter
+        )
+        self.sessions[gateway.equipment_id] = session
+        close_code = None
+        try:
+            async with session:
+                close_code = await gateway.connection.serve(session)
+        finally:
+            if self.sessions.get(gateway.equipment_id) is session:
+                del self.sessions[gateway.equipment_id]
+            # The server's own shutdown is recorded by `stop`, with a longer grace period.
+            if close_code != status.WS_1012_SERVICE_RESTART:
+                now = self._runtime.clock.now()
+                self._disconnections.append((gateway.equipment_id, gateway.connection_id, now))
+
+    async def run_sweep(self) -> None:
+        runtime = self._runtime
+        async with self._sweep_lock:
+            await self._record_disconnections()
+            # The heartbeat comes first: after a gap it postpones the offline deadlines.
+            if await store_heartbeat(runtime, self.process_id):
+                for session in self.sessions.values():
+                    session.request_background_steps(steps.ON_POLL)
+            await remove_dead_processes(runtime)
+            await presence.mark_overdue_locations_offline(runtime)
+            for equipment_id in await list_gateways_to_restore(runtime, self.process_id):
+                if equipment_id in self.sessions:
+                    self.sessions[equipment_id].request_restore()
+
+    async def sweep_forever(self) -> None:
+        while True:
+            try:
+                await self.run_sweep()
+            except Exception as error:
+                log_failure("Sync sweep failed", error)
+            await asyncio.sleep(self._runtime.settings.sync_sweep_interval_seconds)
+
+    async def stop(self) -> None:
+        # Without the database, another process does this once the heartbeat is stale.
+        with suppress(*DEPENDENCY_ERRORS):
+            await self._record_disconnections()
+            async with self._runtime.database.transaction() as session:
+                now = self._runtime.clock.now()
+                await presence.release_process_connections(session, self.process_id, now)
+
+    async def _record_disconnections(self) -> None:
+        for _ in range(min(len(self._disconnections), MAX_DISCONNECTIONS_PER_SWEEP)):
+            await presence.record_disconnection(self._runtime, *self._disconnections[0])
+            self._disconnections.popleft()
+
+
+@asynccontextmanager
+async def run_sync(runtime: Runtime) -> AsyncIterator[SyncService]:
+    service = SyncService(runtime)
+    sweeper = asyncio.create_task(service.sweep_forever())
+    try:
+        yield service
+    finally:
+        sweeper.cancel()
+        await asyncio.wait([sweeper])
+        await service.stop()

@@ -1,0 +1,98 @@
+"""Steps that write the stored settings back to a gateway."""
+
+from collections.abc import Awaitable, Callable, Collection, Iterable
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, or_, select, text, union
+
+from trellis.equipment.models import Equipment
+from trellis.equipment.release import complete_release
+from trellis.gateway import written_paths
+from trellis.locations.models import GatewaySetting, Location
+from trellis.locations.time_zone import restore_time_zone
+from trellis.pauses.enforcement import restore_access
+from trellis.runtime import Runtime
+from trellis.sync.context import SyncContext
+from trellis.usp.errors import GatewayRefusedError
+from trellis.wifi.restore import restore_wifi
+
+
+@dataclass(frozen=True)
+class Restorer:
+    # Takes the location's lease, writes the stored value and clears the unconfirmed marker.
+    restore: Callable[[Runtime, UUID], Awaitable[None]]
+    owns_path: Callable[[str], bool]
+
+
+# In order of restoration: schedules are in local time, and clients rejoin to the right policy.
+RESTORERS = {
+    GatewaySetting.TIME_ZONE: Restorer(restore_time_zone, written_paths.is_time_zone_path),
+    GatewaySetting.ACCESS: Restorer(restore_access, written_paths.is_access_path),
+    GatewaySetting.WIFI: Restorer(restore_wifi, written_paths.is_wifi_credentials_path),
+}
+
+
+def find_written_settings(paths: Iterable[str]) -> set[GatewaySetting]:
+    return {
+        setting
+        for path in paths
+        for setting, restorer in RESTORERS.items()
+        if restorer.owns_path(path)
+    }
+
+
+async def list_gateways_to_restore(runtime: Runtime, process_id: UUID) -> list[UUID]:
+    """Return the IDs of the process's gateways that have unconfirmed settings or a release."""
+    gateways = select(Equipment.id).where(Equipment.process_id == process_id)
+    query = union(
+        gateways.join(Location).where(_needs_restore(runtime.clock.now())),
+        gateways.where(Equipment.is_release_pending),
+    )
+    async with runtime.database.read() as session:
+        return list(await session.scalars(query))
+
+
+async def restore_unconfirmed_settings(context: SyncContext) -> None:
+    runtime = context.runtime
+    if context.is_release_pending:
+        await complete_release(runtime, context.gateway.equipment_id)
+    if context.location_id is None:
+        return
+    async with runtime.database.read() as session:
+        settings = await session.scalar(
+            select(Location.unconfirmed_settings).where(
+                Location.id == context.location_id, _needs_restore(runtime.clock.now())
+            )
+        )
+    await _restore_settings(runtime, context.location_id, settings or ())
+
+
+async def mark_late_writes(context: SyncContext) -> None:
+    """A write that was applied after its call failed may have overwritten the restored value."""
+    settings = set(context.gateway.late_written_settings)
+    await context.mark_for_restore(*settings)
+    context.gateway.late_written_settings -= settings
+
+
+def _needs_restore(now: datetime) -> ColumnElement[bool]:
+    """While the lease is held, the markers may belong to a write that is still in progress."""
+    return and_(
+        # A literal, so that the planner can use the partial index.
+        Location.unconfirmed_settings != text("'{}'"),
+        or_(Location.lease_expires_at.is_(None), Location.lease_expires_at <= now),
+    )
+
+
+async def _restore_settings(runtime: Runtime, location_id: UUID, settings: Collection[str]) -> None:
+    """Restore every setting that the gateway accepts, then raise the first refusal."""
+    refusals = []
+    for setting, restorer in RESTORERS.items():
+        if setting in settings:
+            try:
+                await restorer.restore(runtime, location_id)
+            except GatewayRefusedError as error:
+                refusals.append(error)
+    if refusals:
+        raise refusals[0]

@@ -1,0 +1,59 @@
+"""The WebSocket endpoint that gateways connect to."""
+
+from uuid import UUID
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from sqlalchemy import select
+
+from trellis.core.dependency_errors import DEPENDENCY_ERRORS
+from trellis.core.encryption import hash_token
+from trellis.equipment.models import Equipment
+from trellis.runtime import Runtime, RuntimeDependency
+from trellis.sync.context import ConnectedGateway
+from trellis.sync.failures import log_failure
+from trellis.sync.lifecycle import SyncService
+from trellis.usp.handshake import get_claimed_endpoint_id, offers_usp_subprotocol
+
+router = APIRouter()
+
+
+@router.websocket("/usp/{token}")
+async def connect_gateway(websocket: WebSocket, token: str, runtime: RuntimeDependency) -> None:
+    # Refusals precede `accept`, as HTTP 403: an accepted connection resets the Agent's back-off.
+    endpoint_id = get_claimed_endpoint_id(websocket)
+    if endpoint_id is None or not offers_usp_subprotocol(websocket):
+        await websocket.close(status.WS_1002_PROTOCOL_ERROR)
+        return
+    try:
+        await _authenticate_and_serve(runtime, websocket, endpoint_id, hash_token(token))
+    except WebSocketDisconnect:
+        return
+    except DEPENDENCY_ERRORS as error:
+        log_failure("Gateway connection failed", error)
+        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+
+
+async def _authenticate_and_serve(
+    runtime: Runtime, websocket: WebSocket, endpoint_id: str, token_hash: str
+) -> None:
+    service: SyncService = websocket.app.state.sync
+    async with service.handshake_limiter.admit():
+        equipment_id = await _find_gateway_id(runtime, endpoint_id, token_hash)
+    if equipment_id is None:
+        await websocket.close(status.WS_1008_POLICY_VIOLATION)
+        return
+    public_ip = websocket.client.host if websocket.client else None
+    async with runtime.usp.accept_connection(websocket, endpoint_id) as connection:
+        await service.serve_gateway(
+            ConnectedGateway(connection, equipment_id, token_hash, public_ip, service.process_id)
+        )
+
+
+async def _find_gateway_id(runtime: Runtime, endpoint_id: str, token_hash: str) -> UUID | None:
+    async with runtime.database.read() as session:
+        result = await session.execute(
+            select(Equipment.id, Equipment.endpoint_id).where(Equipment.token_hash == token_hash)
+        )
+    # Compared here because PostgreSQL rejects text that contains NUL.
+    row = result.one_or_none()
+    return row.id if row and row.endpoint_id == endpoint_id else None
