@@ -1,6 +1,10 @@
 """Imports every tasks module, so that JOBS lists all jobs."""
 
-import trellis.auth.tasks  # noqa: F401
+import trellis.auth.tasks
+import trellis.devices.tasks
+import trellis.locations.tasks
+import trellis.pauses.tasks
+import trellis.wifi.tasks  # noqa: F401
 from trellis.jobs import JOBS
 
 __all__ = ["JOBS"]

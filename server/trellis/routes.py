@@ -2,12 +2,28 @@
 
 from trellis.accounts.router import router as accounts_router
 from trellis.auth.router import router as auth_router
+from trellis.dashboard.router import router as dashboard_router
+from trellis.devices.router import router as devices_router
+from trellis.equipment.router import router as equipment_router
 from trellis.health.router import router as health_router
 from trellis.live_events.router import router as live_events_router
+from trellis.locations.router import router as locations_router
+from trellis.locations.setup_router import router as setup_router
+from trellis.pauses.router import router as pauses_router
+from trellis.profiles.router import router as profiles_router
+from trellis.wifi.router import router as wifi_router
 
 ROUTERS = [
     health_router,
     auth_router,
     accounts_router,
+    locations_router,
+    setup_router,
+    dashboard_router,
+    equipment_router,
+    devices_router,
+    pauses_router,
+    profiles_router,
+    wifi_router,
     live_events_router,
 ]

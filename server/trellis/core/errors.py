@@ -20,6 +20,7 @@ class ErrorCode(StrEnum):
     OWNER_ONLY = "owner_only", 403
     NOT_FOUND = "not_found", 404
     METHOD_NOT_ALLOWED = "method_not_allowed", 405
+    ID_CONFLICT = "id_conflict", 409
     BODY_TOO_LARGE = "body_too_large", 413
     VALIDATION_FAILED = "validation_failed", 422
     RATE_LIMITED = "rate_limited", 429
@@ -35,6 +36,22 @@ class ErrorCode(StrEnum):
     GATEWAY_TIMEOUT = "gateway_timeout", 504
 
     LOCATION_NOT_FOUND = "location_not_found", 404
+    LOCATION_LIMIT_REACHED = "location_limit_reached", 409
+    SETUP_STEP_SKIPPED = "setup_step_skipped", 409
+    SETUP_COMPLETE = "setup_complete", 409
+
+    EQUIPMENT_NOT_FOUND = "equipment_not_found", 404
+    EQUIPMENT_CLAIMED = "equipment_claimed", 409
+    EQUIPMENT_ROLE_MISMATCH = "equipment_role_mismatch", 409
+
+    DEVICE_NOT_FOUND = "device_not_found", 404
+    PROFILE_NOT_FOUND = "profile_not_found", 404
+    PROFILE_LIMIT_REACHED = "profile_limit_reached", 409
+    SCHEDULE_NOT_FOUND = "schedule_not_found", 404
+    SCHEDULE_LIMIT_REACHED = "schedule_limit_reached", 409
+
+    WIFI_CHANGE_NOT_FOUND = "wifi_change_not_found", 404
+    WIFI_CHANGE_PENDING = "wifi_change_pending", 409
 
 
 class ErrorBody(ApiModel):

@@ -19,6 +19,8 @@ class Topic(StrEnum):
     SETUP = "setup"
     NODES = "nodes"
     DEVICES = "devices"
+    PROFILES = "profiles"
+    NEW_DEVICE_POLICY = "new-device-policy"
     WIFI = "wifi"
 
 

@@ -1,0 +1,11 @@
+from trellis.core.schemas import ApiModel
+from trellis.equipment.schemas import NodeResponse
+from trellis.locations.schemas import LocationResponse
+
+
+class DashboardResponse(ApiModel):
+    location: LocationResponse
+    device_count: int
+    online_device_count: int
+    paused_device_count: int
+    nodes: list[NodeResponse]

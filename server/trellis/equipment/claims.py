@@ -1,0 +1,70 @@
+"""A claim ties registered equipment to one location."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from trellis.core.errors import ApiError, ErrorCode
+from trellis.core.rate_limits import Quota
+from trellis.equipment.models import Equipment, Node, NodeRole
+from trellis.equipment.schemas import ClaimRequest
+from trellis.runtime import Runtime
+
+
+async def count_claim_attempt(runtime: Runtime, user_id: UUID) -> None:
+    quota = Quota(runtime.settings.claim_rate_limit, f"claim:{user_id}")
+    await runtime.rate_limiter.count_attempt(quota)
+
+
+async def lock_claimable_equipment(
+    session: AsyncSession, location_id: UUID, label: ClaimRequest, role: NodeRole
+) -> Equipment:
+    """Return the unit with this label, if it is unclaimed or already the location's own."""
+    equipment = await session.scalar(
+        select(Equipment)
+        .where(Equipment.mac == label.mac, Equipment.serial == label.serial)
+        .with_for_update(key_share=True)
+    )
+    # Anyone nearby can learn a MAC, so the answer must not reveal that only the serial is wrong.
+    if equipment is None:
+        raise ApiError(ErrorCode.EQUIPMENT_NOT_FOUND, "No equipment has this mac and serial")
+    if equipment.role is not role:
+        raise ApiError(
+            ErrorCode.EQUIPMENT_ROLE_MISMATCH, f"role is {equipment.role}; {role} is required"
+        )
+    if equipment.location_id not in (None, location_id):
+        raise ApiError(ErrorCode.EQUIPMENT_CLAIMED, "Another location has claimed this equipment")
+    return equipment
+
+
+def claim_equipment(
+    session: AsyncSession, equipment: Equipment, location_id: UUID, now: datetime
+) -> None:
+    equipment.location_id = location_id
+    equipment.claimed_at = now
+    equipment.is_time_zone_applied = False
+    session.add(
+        Node(
+            location_id=location_id,
+            mac=equipment.mac,
+            serial=equipment.serial,
+            role=equipment.role,
+            name=equipment.role.capitalize(),
+            created_at=now,
+        )
+    )
+
+
+async def release_equipment(session: AsyncSession, location_id: UUID) -> None:
+    """End the location's claims. `sync` clears the gateway's settings once it is connected."""
+    await session.execute(
+        update(Equipment)
+        .where(Equipment.location_id == location_id)
+        .values(
+            location_id=None,
+            claimed_at=None,
+            is_release_pending=Equipment.role == NodeRole.GATEWAY,
+        )
+    )

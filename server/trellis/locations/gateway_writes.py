@@ -1,0 +1,173 @@
+"""The protocol of every write to a location's gateway.
+
+1. `hold_lease` serializes the location's writes and marks the settings as unconfirmed.
+2. The caller writes to the gateway through `Lease.start_write`, holding no database connection.
+3. `Lease.commit` stores the new state, clears the marks and releases the lease, atomically.
+
+After a failure or a crash the marks remain, and `sync` restores the stored state.
+"""
+
+import asyncio
+import time
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, String, func, literal, or_, select, update
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from trellis.equipment.models import Equipment
+from trellis.gateway.capabilities import Capabilities
+from trellis.locations.models import GatewaySetting, Location
+from trellis.runtime import Runtime
+from trellis.usp.client import UspClient
+from trellis.usp.errors import GatewayOfflineError, GatewayTimeoutError
+
+# Covers the commit that follows an answer received just before the timeout.
+LEASE_MARGIN = timedelta(seconds=5)
+LEASE_POLL_SECONDS = 0.02
+
+IS_GATEWAY_READY = Equipment.connection_id.is_not(None) & Equipment.capabilities.is_not(None)
+
+
+class Lease:
+    """`location` and `gateway` are detached entities; `commit` stores changes to them."""
+
+    def __init__(
+        self,
+        runtime: Runtime,
+        location: Location,
+        gateway: Equipment,
+        settings: Sequence[GatewaySetting],
+        deadline: float,
+    ) -> None:
+        self.location = location
+        self.gateway = gateway
+        self.capabilities = Capabilities.model_validate(gateway.capabilities)
+        self.is_committed = False
+
+        self._runtime = runtime
+        self._settings = settings
+        self._deadline = deadline
+        self._location_id = location.id
+        self._id = location.lease_id
+        self._mark_count = len(location.unconfirmed_settings)
+        self._is_write_started = False
+        self.earlier_marks = set(location.unconfirmed_settings[: self._mark_count - len(settings)])
+
+    def start_write(self) -> UspClient:
+        self._is_write_started = True
+        timeout_seconds = self._deadline - time.monotonic()
+        return self._runtime.usp.create_client(str(self.gateway.endpoint_id), timeout_seconds)
+
+    @asynccontextmanager
+    async def commit(self) -> AsyncIterator[AsyncSession]:
+        async with self._runtime.database.transaction() as session:
+            if not await self._release(session, self.earlier_marks.difference(self._settings)):
+                raise GatewayTimeoutError(f"The lease of location {self._location_id} expired")
+            session.add_all([self.location, self.gateway])
+            yield session
+        self.is_committed = True
+
+    async def abandon(self) -> None:
+        own_marks = self._settings if self._is_write_started else ()
+        async with self._runtime.database.transaction() as session:
+            if not await self._release(session, self.earlier_marks.union(own_marks)):
+                # The next holder may have confirmed its state before this write arrived.
+                await mark_unconfirmed(session, self._location_id, *own_marks)
+
+    async def _release(self, session: AsyncSession, marks: set[str]) -> bool:
+        # Only the holder removes marks, and everyone else appends. The marks after those that
+        # this lease saw are therefore newer than the state it wrote, and must stay.
+        column = Location.unconfirmed_settings
+        newer_marks = column[self._mark_count + 1 : func.cardinality(column)]
+        released_id = await session.scalar(
+            update(Location)
+            .where(Location.id == self._location_id, Location.lease_id == self._id)
+            .values(
+                lease_id=None,
+                lease_expires_at=None,
+                unconfirmed_settings=_to_array(sorted(marks)) + newer_marks,
+            )
+            .returning(Location.id)
+            .execution_options(synchronize_session=False)
+        )
+        return released_id is not None
+
+
+@asynccontextmanager
+async def hold_lease(
+    runtime: Runtime,
+    location_id: UUID,
+    *settings: GatewaySetting,
+    timeout_seconds: float | None = None,
+) -> AsyncIterator[Lease]:
+    """Wait for the location's lease. The wait and the gateway's answers share one timeout."""
+    if timeout_seconds is None:
+        timeout_seconds = runtime.settings.gateway_timeout_seconds
+    deadline = time.monotonic() + timeout_seconds
+    while not (lease := await _acquire_lease(runtime, location_id, settings, deadline)):
+        async with runtime.database.read() as session:
+            await get_connected_gateway(session, location_id)
+        await asyncio.sleep(LEASE_POLL_SECONDS)
+        if time.monotonic() >= deadline:
+            raise GatewayTimeoutError(f"Another write holds the lease of location {location_id}")
+
+    try:
+        yield lease
+    finally:
+        if not lease.is_committed:
+            await lease.abandon()
+
+
+async def get_connected_gateway(session: AsyncSession, location_id: UUID) -> Equipment:
+    gateway = await session.scalar(
+        select(Equipment).where(Equipment.location_id == location_id, IS_GATEWAY_READY)
+    )
+    if gateway is None:
+        raise GatewayOfflineError(f"Location {location_id} has no connected gateway")
+    return gateway
+
+
+async def mark_unconfirmed(
+    session: AsyncSession, location_id: UUID, *settings: GatewaySetting
+) -> None:
+    """Have `sync` write the stored `settings` to the gateway."""
+    await session.execute(
+        update(Location)
+        .where(Location.id == location_id)
+        .values(unconfirmed_settings=Location.unconfirmed_settings + _to_array(settings))
+        .execution_options(synchronize_session=False)
+    )
+
+
+async def _acquire_lease(
+    runtime: Runtime, location_id: UUID, settings: Sequence[GatewaySetting], deadline: float
+) -> Lease | None:
+    now = runtime.clock.now()
+    statement = (
+        update(Location)
+        .where(
+            Location.id == location_id,
+            or_(Location.lease_id.is_(None), Location.lease_expires_at <= now),
+            Equipment.location_id == Location.id,
+            IS_GATEWAY_READY,
+        )
+        .values(
+            lease_id=uuid4(),
+            lease_expires_at=now + timedelta(seconds=deadline - time.monotonic()) + LEASE_MARGIN,
+            unconfirmed_settings=Location.unconfirmed_settings + _to_array(settings),
+        )
+        .returning(Location, Equipment)
+        .execution_options(synchronize_session=False)
+    )
+    # A single statement is atomic on the autocommit session, which saves two round trips.
+    async with runtime.database.read() as session:
+        row = (await session.execute(statement)).one_or_none()
+    return Lease(runtime, row.Location, row.Equipment, settings, deadline) if row else None
+
+
+def _to_array(settings: Sequence[str]) -> ColumnElement[Sequence[str]]:
+    return literal(list(settings), ARRAY(String))

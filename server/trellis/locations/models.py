@@ -1,0 +1,82 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, Index, String, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from trellis.core.database import Base
+
+
+class LocationStatus(StrEnum):
+    SETUP = "setup"
+    ONLINE = "online"
+    OFFLINE = "offline"
+
+
+class AdminRole(StrEnum):
+    OWNER = "owner"
+    ADMIN = "admin"
+
+
+class NewDevicePolicy(StrEnum):
+    ALLOW = "allow"
+    ASSIGN = "assign"
+    APPROVE = "approve"
+
+
+class GatewaySetting(StrEnum):
+    """A group of gateway parameters that is written, and restored, as a unit."""
+
+    ACCESS = "access"
+    TIME_ZONE = "time_zone"
+    WIFI = "wifi"
+
+
+class Location(Base):
+    __tablename__ = "locations"
+    __table_args__ = (
+        Index(
+            "ix_locations_unconfirmed", "id", postgresql_where=text("unconfirmed_settings <> '{}'")
+        ),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    name: Mapped[str]
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    time_zone: Mapped[str]
+    layout: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    created_at: Mapped[datetime]
+
+    status: Mapped[LocationStatus] = mapped_column(default=LocationStatus.SETUP)
+    # The first step that has not been completed.
+    setup_step: Mapped[int] = mapped_column(default=2)
+    activated_at: Mapped[datetime | None]
+    offline_since: Mapped[datetime | None]
+
+    new_device_policy: Mapped[NewDevicePolicy] = mapped_column(default=NewDevicePolicy.ALLOW)
+    new_device_profile_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("profiles.id", ondelete="SET NULL", use_alter=True)
+    )
+    # When a pause next starts or ends, or the gateway's access policy has to be rewritten.
+    next_access_boundary_at: Mapped[datetime | None] = mapped_column(index=True)
+
+    lease_id: Mapped[UUID | None]
+    lease_expires_at: Mapped[datetime | None]
+    # The GatewaySetting values for which the gateway may differ from the database.
+    unconfirmed_settings: Mapped[list[str]] = mapped_column(ARRAY(String), default=list)
+
+
+class AdminMembership(Base):
+    __tablename__ = "admin_memberships"
+
+    location_id: Mapped[UUID] = mapped_column(
+        ForeignKey("locations.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    role: Mapped[AdminRole]
+    added_at: Mapped[datetime]

@@ -1,0 +1,73 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, Field
+
+from trellis.core.schemas import ApiModel, Name
+from trellis.gateway.state import LedState
+from trellis.locations.layout import Layout, LayoutAdvice
+from trellis.locations.models import AdminRole, LocationStatus
+from trellis.wifi.schemas import WifiChangeResponse
+
+# "localtime" is a link to the server's own zone, not an IANA name.
+TIME_ZONE_NAMES = frozenset(available_timezones() - {"localtime"})
+
+
+def validate_time_zone(name: str) -> str:
+    if name not in TIME_ZONE_NAMES:
+        raise ValueError("must be an IANA time zone name, such as America/Chicago")
+    return name
+
+
+TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
+
+
+class LocationCreate(ApiModel):
+    id: UUID | None = Field(default=None, description="Makes a repeated request idempotent.")
+    name: Name
+    time_zone: TimeZoneName = "UTC"
+
+
+class LocationResponse(ApiModel):
+    id: UUID
+    name: str
+    owner_id: UUID
+    role: AdminRole
+    status: LocationStatus
+    offline_since: datetime | None
+    setup_step: int = Field(ge=1, le=8)
+    layout: Layout | None
+    time_zone: str
+    utc_offset_minutes: int
+    device_count: int
+    online_device_count: int
+    created_at: datetime
+
+
+class SetupNameUpdate(ApiModel):
+    name: Name
+
+
+class SetupStepUpdate(ApiModel):
+    step: Literal[3, 6, 7, 8] = Field(
+        description="The step reached. The claim leads to step 4 and the layout to step 5."
+    )
+
+
+class SetupGateway(ApiModel):
+    mac: str
+    serial: str
+    is_connected: bool
+    led_state: LedState | None = Field(description="Null unless the gateway reports it.")
+
+
+class SetupResponse(ApiModel):
+    name: str
+    step: int = Field(ge=1, le=8, description="The furthest step reached.")
+    is_complete: bool
+    gateway: SetupGateway | None
+    layout: Layout | None
+    advice: LayoutAdvice | None
+    wifi_change: WifiChangeResponse | None = Field(description="The latest attempt at step 8.")

@@ -1,0 +1,47 @@
+"""Manual pauses and allowances. These change an `AccessState` inside `change_access`."""
+
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from trellis.devices.models import Device
+from trellis.pauses.rules import add_whole_minutes, compute_pause_end
+from trellis.pauses.schemas import PauseDuration
+from trellis.pauses.state import AccessState
+from trellis.profiles.models import Profile
+
+
+def start_pause(state: AccessState, subject: Device | Profile, duration: PauseDuration) -> None:
+    subject.paused = True
+    subject.paused_until = compute_pause_end(
+        duration, ZoneInfo(state.location.time_zone), state.now
+    )
+    end_allowance(state, subject)
+
+
+def end_pause(subject: Device | Profile) -> None:
+    subject.paused = False
+    subject.paused_until = None
+
+
+def start_allowance(state: AccessState, subject: Device | Profile, minutes: int) -> None:
+    for item in _include_devices(state, subject):
+        item.allowed_until = add_whole_minutes(state.now, minutes)
+
+
+def end_allowance(state: AccessState, subject: Device | Profile) -> None:
+    for item in _include_devices(state, subject):
+        item.allowed_until = None
+
+
+def assign_profile(state: AccessState, device: Device, profile_id: UUID | None) -> None:
+    profile = state.get_profile(profile_id) if profile_id else None
+    if device.profile_id != profile_id:
+        device.profile_id = profile_id
+        # An allowance from the previous profile must not lift the pauses of the new one.
+        device.allowed_until = profile.allowed_until if profile else None
+
+
+def _include_devices(state: AccessState, subject: Device | Profile) -> list[Device | Profile]:
+    if isinstance(subject, Profile):
+        return [subject, *state.get_profile_devices(subject.id)]
+    return [subject]

@@ -1,0 +1,59 @@
+"""The operations on one device's internet access."""
+
+from uuid import UUID
+
+from trellis.devices.schemas import DeviceResponse
+from trellis.devices.service import build_device_response
+from trellis.locations.access import Access
+from trellis.pauses import changes
+from trellis.pauses.enforcement import change_access
+from trellis.pauses.schemas import PauseDuration
+from trellis.pauses.state import AccessState
+from trellis.runtime import Runtime
+
+
+async def pause_device(
+    runtime: Runtime, access: Access, device_id: UUID, duration: PauseDuration
+) -> DeviceResponse:
+    async with change_access(runtime, access.location.id, [device_id]) as state:
+        changes.start_pause(state, state.get_device(device_id), duration)
+    return _build_response(state, device_id)
+
+
+async def resume_device(runtime: Runtime, access: Access, device_id: UUID) -> DeviceResponse:
+    async with change_access(runtime, access.location.id, [device_id]) as state:
+        changes.end_pause(state.get_device(device_id))
+    return _build_response(state, device_id)
+
+
+async def start_device_allowance(
+    runtime: Runtime, access: Access, device_id: UUID, minutes: int
+) -> DeviceResponse:
+    async with change_access(runtime, access.location.id, [device_id]) as state:
+        changes.start_allowance(state, state.get_device(device_id), minutes)
+    return _build_response(state, device_id)
+
+
+async def end_device_allowance(runtime: Runtime, access: Access, device_id: UUID) -> DeviceResponse:
+    async with change_access(runtime, access.location.id, [device_id]) as state:
+        changes.end_allowance(state, state.get_device(device_id))
+    return _build_response(state, device_id)
+
+
+async def approve_device(runtime: Runtime, access: Access, device_id: UUID) -> DeviceResponse:
+    async with change_access(runtime, access.location.id, [device_id]) as state:
+        state.get_device(device_id).is_awaiting_approval = False
+    return _build_response(state, device_id)
+
+
+async def set_device_profile(
+    runtime: Runtime, access: Access, device_id: UUID, profile_id: UUID | None
+) -> DeviceResponse:
+    async with change_access(runtime, access.location.id, [device_id]) as state:
+        changes.assign_profile(state, state.get_device(device_id), profile_id)
+    return _build_response(state, device_id)
+
+
+def _build_response(state: AccessState, device_id: UUID) -> DeviceResponse:
+    device = state.get_device(device_id)
+    return build_device_response(device, state.location, state.create_evaluator())

@@ -1,0 +1,115 @@
+"""Builds the pause rules of devices and profiles, from entities or from selected columns."""
+
+from collections.abc import Iterable, Mapping
+from datetime import datetime
+from typing import Any, NamedTuple
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import Row, bindparam, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from trellis.devices.models import Device
+from trellis.pauses.rules import FOREVER, NEVER, NamedWindow, PauseRules, compute_pause_state
+from trellis.pauses.schemas import PauseState
+from trellis.profiles.models import PauseSchedule, Profile
+from trellis.profiles.schedule import PauseWindow
+
+DEVICE_PAUSE_COLUMNS = (
+    Device.profile_id,
+    Device.paused,
+    Device.paused_until,
+    Device.allowed_until,
+    Device.is_awaiting_approval,
+)
+
+HAS_PAUSE_RULES = or_(
+    Device.profile_id.is_not(None),
+    Device.paused,
+    Device.allowed_until.is_not(None),
+    Device.is_awaiting_approval,
+)
+
+PROFILE_SUMMARY_QUERY = (
+    select(
+        Profile.id,
+        Profile.name.label("profile_name"),
+        Profile.paused,
+        Profile.paused_until,
+        Profile.allowed_until,
+        PauseSchedule.name,
+        PauseSchedule.days,
+        PauseSchedule.start,
+        PauseSchedule.end,
+        PauseSchedule.enabled,
+    )
+    .outerjoin(Profile.schedules)
+    .where(Profile.location_id == bindparam("location_id"))
+    .order_by(PauseSchedule.created_at, PauseSchedule.id)
+)
+
+AnyRow = Row[*tuple[Any, ...]]
+
+
+class ProfileSummary(NamedTuple):
+    name: str
+    rules: PauseRules
+
+
+class PauseEvaluator:
+    """Computes pause states at one instant, once for all devices that share their rules."""
+
+    def __init__(
+        self, profiles: Mapping[UUID, ProfileSummary], time_zone: str, now: datetime
+    ) -> None:
+        self.profiles = profiles
+        self.time_zone = ZoneInfo(time_zone)
+        self.now = now
+        self._states: dict[PauseRules, PauseState] = {}
+
+    def get_rules(self, device: Device | AnyRow) -> PauseRules:
+        profile = self.profiles.get(device.profile_id) if device.profile_id else None
+        # A profile's allowance is copied to its devices, where a device's pause can cancel it.
+        return PauseRules(
+            approval_until=FOREVER if device.is_awaiting_approval else NEVER,
+            device_until=_get_pause_end(device),
+            profile_until=profile.rules.profile_until if profile else NEVER,
+            schedules=profile.rules.schedules if profile else (),
+            allowed_until=device.allowed_until or NEVER,
+        )
+
+    def get_state(self, rules: PauseRules) -> PauseState:
+        state = self._states.get(rules)
+        if state is None:
+            state = self._states[rules] = compute_pause_state(rules, self.time_zone, self.now)
+        return state
+
+
+def build_profile_rules(
+    profile: Profile | AnyRow, schedules: Iterable[PauseSchedule | AnyRow]
+) -> PauseRules:
+    return PauseRules(
+        profile_until=_get_pause_end(profile),
+        allowed_until=profile.allowed_until or NEVER,
+        schedules=tuple(
+            NamedWindow(item.name, PauseWindow(frozenset(item.days), item.start, item.end))
+            for item in schedules
+            if item.enabled
+        ),
+    )
+
+
+async def load_profile_summaries(
+    session: AsyncSession, location_id: UUID
+) -> dict[UUID, ProfileSummary]:
+    rows_by_profile: dict[UUID, list[AnyRow]] = {}
+    for row in await session.execute(PROFILE_SUMMARY_QUERY, {"location_id": location_id}):
+        rows_by_profile.setdefault(row.id, []).append(row)
+    return {
+        profile_id: ProfileSummary(rows[0].profile_name, build_profile_rules(rows[0], rows))
+        for profile_id, rows in rows_by_profile.items()
+    }
+
+
+def _get_pause_end(subject: Device | Profile | AnyRow) -> datetime:
+    return (subject.paused_until or FOREVER) if subject.paused else NEVER

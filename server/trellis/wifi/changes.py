@@ -1,0 +1,102 @@
+"""Requesting a Wi-Fi change, and reading its status."""
+
+from collections.abc import Callable
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from trellis.core.errors import ApiError, ErrorCode
+from trellis.core.events import Topic
+from trellis.locations.gateway_writes import get_connected_gateway
+from trellis.locations.models import Location
+from trellis.locations.service import lock_location
+from trellis.runtime import Runtime
+from trellis.wifi.models import WifiChange, WifiChangeFailure, WifiChangeStatus
+from trellis.wifi.schemas import WifiChangeCreate, WifiChangeResponse
+
+CHANGE_TIMEOUT = timedelta(seconds=60)
+APPLY_JOB_NAME = "apply_wifi_change"
+
+IS_PENDING = WifiChange.status == WifiChangeStatus.PENDING
+
+
+async def request_wifi_change(
+    runtime: Runtime,
+    location_id: UUID,
+    request: WifiChangeCreate,
+    check_location: Callable[[Location], None],
+) -> WifiChangeResponse:
+    """Store the change and enqueue it. `check_location` raises if the location cannot have one."""
+    now = runtime.clock.now()
+    async with runtime.database.transaction() as session:
+        location = await lock_location(session, location_id)
+        if request.id and (earlier_change := await session.get(WifiChange, request.id)):
+            if (earlier_change.location_id, earlier_change.ssid) != (location_id, request.ssid):
+                raise ApiError(ErrorCode.ID_CONFLICT, f"id {request.id} is already in use")
+            return build_change_response(earlier_change, now)
+
+        check_location(location)
+        await get_connected_gateway(session, location_id)
+        is_own_change = WifiChange.location_id == location_id
+        await fail_changes(
+            session, WifiChangeFailure.GATEWAY_TIMEOUT, is_own_change, WifiChange.deadline_at <= now
+        )
+        if await session.scalar(select(WifiChange.id).where(is_own_change, IS_PENDING)):
+            raise ApiError(ErrorCode.WIFI_CHANGE_PENDING, "Another Wi-Fi change is pending")
+
+        change = WifiChange(
+            id=request.id or uuid4(),
+            location_id=location_id,
+            ssid=request.ssid,
+            encrypted_password=runtime.cipher.encrypt(request.password),
+            created_at=now,
+            deadline_at=now + CHANGE_TIMEOUT,
+        )
+        session.add(change)
+    await runtime.jobs.enqueue(APPLY_JOB_NAME, change_id=str(change.id))
+    await runtime.events.publish(location_id, Topic.WIFI, Topic.SETUP)
+    return build_change_response(change, now)
+
+
+async def get_change(runtime: Runtime, location_id: UUID, change_id: UUID) -> WifiChangeResponse:
+    async with runtime.database.read() as session:
+        change = await session.get(WifiChange, change_id)
+    if change is None or change.location_id != location_id:
+        raise ApiError(ErrorCode.WIFI_CHANGE_NOT_FOUND, f"The location has no change {change_id}")
+    return build_change_response(change, runtime.clock.now())
+
+
+async def find_latest_change(
+    session: AsyncSession, location_id: UUID, now: datetime
+) -> WifiChangeResponse | None:
+    change = await session.scalar(
+        select(WifiChange)
+        .where(WifiChange.location_id == location_id)
+        .order_by(WifiChange.created_at.desc())
+        .limit(1)
+    )
+    return build_change_response(change, now) if change else None
+
+
+async def fail_changes(
+    session: AsyncSession, failure: WifiChangeFailure, *conditions: ColumnElement[bool]
+) -> list[UUID]:
+    """Fail the pending changes that meet `conditions`, and return their locations' ids."""
+    location_ids = await session.scalars(
+        update(WifiChange)
+        .where(IS_PENDING, *conditions)
+        .values(status=WifiChangeStatus.FAILED, failure=failure, encrypted_password=None)
+        .returning(WifiChange.location_id)
+    )
+    return list(location_ids)
+
+
+def build_change_response(change: WifiChange, now: datetime) -> WifiChangeResponse:
+    response = WifiChangeResponse.model_validate(change)
+    # The deadline holds even while no worker runs to record it.
+    if change.status is WifiChangeStatus.PENDING and change.deadline_at <= now:
+        response.status = WifiChangeStatus.FAILED
+        response.failure = WifiChangeFailure.GATEWAY_TIMEOUT
+    return response

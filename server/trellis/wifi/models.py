@@ -1,0 +1,59 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from trellis.core.database import Base
+
+
+class WifiChangeStatus(StrEnum):
+    PENDING = "pending"
+    APPLIED = "applied"
+    FAILED = "failed"
+
+
+class WifiChangeFailure(StrEnum):
+    GATEWAY_OFFLINE = "gateway_offline"
+    GATEWAY_REFUSED = "gateway_refused"
+    GATEWAY_TIMEOUT = "gateway_timeout"
+
+
+class WifiConfig(Base):
+    """The last name and password that the gateway confirmed."""
+
+    __tablename__ = "wifi_configs"
+
+    location_id: Mapped[UUID] = mapped_column(
+        ForeignKey("locations.id", ondelete="CASCADE"), primary_key=True
+    )
+    ssid: Mapped[str]
+    encrypted_password: Mapped[str]
+    updated_at: Mapped[datetime]
+
+
+class WifiChange(Base):
+    """A requested change. It is a row because applying it disconnects the phone that asked."""
+
+    __tablename__ = "wifi_changes"
+    __table_args__ = (
+        Index(
+            "uq_wifi_changes_pending",
+            "location_id",
+            unique=True,
+            postgresql_where=text("status = 'pending'"),
+        ),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    location_id: Mapped[UUID] = mapped_column(
+        ForeignKey("locations.id", ondelete="CASCADE"), index=True
+    )
+    ssid: Mapped[str]
+    # Cleared when the change ends.
+    encrypted_password: Mapped[str | None]
+    status: Mapped[WifiChangeStatus] = mapped_column(default=WifiChangeStatus.PENDING)
+    failure: Mapped[WifiChangeFailure | None]
+    created_at: Mapped[datetime]
+    deadline_at: Mapped[datetime]

@@ -1,0 +1,52 @@
+import unicodedata
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from trellis.core.schemas import ApiModel
+from trellis.wifi.models import WifiChangeFailure, WifiChangeStatus
+
+MAX_SSID_BYTES = 32
+
+
+def validate_ssid(ssid: str) -> str:
+    if any(unicodedata.category(character) == "Cc" for character in ssid):
+        raise ValueError("must not contain control characters")
+    byte_count = len(ssid.encode())
+    if byte_count > MAX_SSID_BYTES:
+        raise ValueError(f"must be at most {MAX_SSID_BYTES} UTF-8 bytes, but is {byte_count}")
+    return ssid
+
+
+def validate_password(password: str) -> str:
+    for character in password:
+        if not " " <= character <= "~":
+            raise ValueError(f"must be printable ASCII, but contains {character!r}")
+    if password != password.strip():
+        raise ValueError("must not start or end with a space")
+    if not any(character.isalpha() for character in password):
+        raise ValueError("must contain at least one letter")
+    if not any(character.isdigit() for character in password):
+        raise ValueError("must contain at least one digit")
+    return password
+
+
+Ssid = Annotated[str, Field(min_length=1, max_length=MAX_SSID_BYTES), AfterValidator(validate_ssid)]
+WifiPassword = Annotated[str, Field(min_length=8, max_length=63), AfterValidator(validate_password)]
+
+
+class WifiChangeCreate(ApiModel):
+    id: UUID | None = Field(default=None, description="Makes a repeated request idempotent.")
+    ssid: Ssid
+    password: WifiPassword = Field(repr=False)
+
+
+class WifiChangeResponse(ApiModel):
+    id: UUID
+    ssid: str
+    status: WifiChangeStatus
+    failure: WifiChangeFailure | None
+    created_at: datetime
+    deadline_at: datetime
