@@ -1,0 +1,1 @@
+"""Development stand-ins and tooling. Production code imports nothing from this package."""

@@ -1,0 +1,36 @@
+"""Locations that have finished setup."""
+
+import pytest
+from dev.simulator import CapabilitySet
+
+from dev.homes import set_up_home
+
+for_each_capability_set = pytest.mark.parametrize("capability_set", list(CapabilitySet))
+
+
+@pytest.fixture
+def create_home(runtime, sign_in, create_gateway, capability_set):
+    async def create_finished_home(
+        owner=None, capability_set=capability_set, server=None, **options
+    ):
+        gateway = await create_gateway(capability_set, server)
+        home = await set_up_home(runtime, owner or await sign_in(), gateway, **options)
+        gateway.writes.clear()
+        return home
+
+    return create_finished_home
+
+
+@pytest.fixture
+async def home(create_home):
+    return await create_home()
+
+
+@pytest.fixture
+def add_admin(sign_in):
+    async def add_new_admin(home):
+        client = await sign_in()
+        await home.add_admin(client)
+        return client
+
+    return add_new_admin
