@@ -141,8 +141,11 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("connection_id", sa.Uuid(), nullable=True),
+        sa.Column("process_id", sa.Uuid(), nullable=True),
         sa.Column("connected_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("disconnected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("offline_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("software_version", sa.Text(), nullable=True),
         sa.Column("public_ip", sa.Text(), nullable=True),
         sa.Column("is_clock_synchronized", sa.Boolean(), nullable=False),
         sa.Column("is_time_zone_applied", sa.Boolean(), nullable=False),
@@ -162,6 +165,10 @@ def upgrade() -> None:
         sa.UniqueConstraint("token_hash", name=op.f("uq_equipment_token_hash")),
     )
     op.create_index(op.f("ix_equipment_location_id"), "equipment", ["location_id"], unique=False)
+    op.create_index(
+        op.f("ix_equipment_offline_due_at"), "equipment", ["offline_due_at"], unique=False
+    )
+    op.create_index(op.f("ix_equipment_process_id"), "equipment", ["process_id"], unique=False)
     op.create_index(
         "uq_equipment_location_gateway",
         "equipment",
