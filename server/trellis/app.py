@@ -14,6 +14,7 @@ from trellis.core.settings import Settings
 from trellis.error_handlers import add_error_handlers
 from trellis.routes import ROUTERS
 from trellis.runtime import open_runtime
+from trellis.sync.lifecycle import run_sync
 
 MAX_BODY_BYTES = 64 * 1024
 
@@ -22,7 +23,8 @@ MAX_BODY_BYTES = 64 * 1024
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     async with open_runtime(app.state.settings, app.state.clock) as runtime:
         app.state.runtime = runtime
-        yield
+        async with run_sync(runtime) as app.state.sync:
+            yield
 
 
 def build_api() -> FastAPI:

@@ -11,6 +11,7 @@ from trellis.locations.router import router as locations_router
 from trellis.locations.setup_router import router as setup_router
 from trellis.pauses.router import router as pauses_router
 from trellis.profiles.router import router as profiles_router
+from trellis.sync.router import router as sync_router
 from trellis.wifi.router import router as wifi_router
 
 ROUTERS = [
@@ -26,4 +27,5 @@ ROUTERS = [
     profiles_router,
     wifi_router,
     live_events_router,
+    sync_router,
 ]

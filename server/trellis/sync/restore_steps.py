@@ -1,6 +1,6 @@
 """Steps that write the stored settings back to a gateway."""
 
-from collections.abc import Awaitable, Callable, Collection, Iterable
+from collections.abc import Awaitable, Callable, Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -55,18 +55,22 @@ async def list_gateways_to_restore(runtime: Runtime, process_id: UUID) -> list[U
 
 
 async def restore_unconfirmed_settings(context: SyncContext) -> None:
-    runtime = context.runtime
+    """Restore every setting that the gateway accepts, then raise the first refusal."""
+    runtime, location_id = context.runtime, context.location_id
     if context.is_release_pending:
         await complete_release(runtime, context.gateway.equipment_id)
-    if context.location_id is None:
+    if location_id is None:
         return
-    async with runtime.database.read() as session:
-        settings = await session.scalar(
-            select(Location.unconfirmed_settings).where(
-                Location.id == context.location_id, _needs_restore(runtime.clock.now())
-            )
-        )
-    await _restore_settings(runtime, context.location_id, settings or ())
+    refusals = []
+    for setting, restorer in RESTORERS.items():
+        # Checked each time, because restoring one setting can confirm another.
+        if await _is_unconfirmed(runtime, location_id, setting):
+            try:
+                await restorer.restore(runtime, location_id)
+            except GatewayRefusedError as error:
+                refusals.append(error)
+    if refusals:
+        raise refusals[0]
 
 
 async def mark_late_writes(context: SyncContext) -> None:
@@ -85,14 +89,9 @@ def _needs_restore(now: datetime) -> ColumnElement[bool]:
     )
 
 
-async def _restore_settings(runtime: Runtime, location_id: UUID, settings: Collection[str]) -> None:
-    """Restore every setting that the gateway accepts, then raise the first refusal."""
-    refusals = []
-    for setting, restorer in RESTORERS.items():
-        if setting in settings:
-            try:
-                await restorer.restore(runtime, location_id)
-            except GatewayRefusedError as error:
-                refusals.append(error)
-    if refusals:
-        raise refusals[0]
+async def _is_unconfirmed(runtime: Runtime, location_id: UUID, setting: GatewaySetting) -> bool:
+    query = select(Location.unconfirmed_settings).where(
+        Location.id == location_id, _needs_restore(runtime.clock.now())
+    )
+    async with runtime.database.read() as session:
+        return setting in (await session.scalar(query) or ())

@@ -94,7 +94,7 @@ class GatewayConnection:
 
         message = build_request_message(request)
         msg_id = message.header.msg_id
-        future = self._pending[msg_id] = asyncio.get_running_loop().create_future()
+        future = self._pending[msg_id] = asyncio.Future[Body | None]()
         self._write_log.record_request(msg_id, request, deadline)
         try:
             async with asyncio.timeout(deadline - time.time()):
