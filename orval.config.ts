@@ -1,3 +1,5 @@
+// orval calls Map.groupBy, which Node 20 lacks.
+import 'core-js/actual/map/group-by.js';
 import { defineConfig } from 'orval';
 
 const INPUT = './server/openapi.json';

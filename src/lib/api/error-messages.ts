@@ -29,6 +29,25 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
   gateway_timeout: 'Your gateway didn’t answer in time, so the change wasn’t saved. Try again.',
 
   location_not_found: 'That location is no longer in your list.',
+  location_limit_reached: 'You’ve reached the limit of 50 locations. Remove one to add another.',
+  setup_step_skipped: 'An earlier step isn’t finished. Go back and complete it first.',
+  setup_complete: 'This location is already set up.',
+
+  equipment_not_found:
+    'That MAC address and serial number don’t match any equipment we know. Check both against the label.',
+  equipment_claimed:
+    'This equipment is already in use at another location. If it’s yours, contact your provider to release it.',
+  equipment_role_mismatch:
+    'That label belongs to a different kind of equipment. The gateway is the one with the coax port.',
+
+  device_not_found: 'That device is no longer on this network.',
+  profile_not_found: 'That profile has been deleted.',
+  profile_limit_reached: 'A location can have up to 20 profiles. Delete one to add another.',
+  schedule_not_found: 'That schedule has been deleted.',
+  schedule_limit_reached: 'A profile can have up to 10 schedules. Delete one to add another.',
+
+  wifi_change_not_found: 'We couldn’t find that Wi-Fi change. Try again.',
+  wifi_change_pending: 'A Wi-Fi change is already under way. Wait for it to finish.',
 };
 
 /** Says what went wrong in the user's words. */
