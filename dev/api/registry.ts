@@ -1,9 +1,13 @@
 import { authRoutes } from './auth';
+import { dashboardRoutes } from './dashboard';
+import { deviceRoutes } from './devices';
 import { locationRoutes } from './locations';
 import type { Routes } from './routes';
 
 export const ROUTES: Routes = {
   'GET /health': () => ({ status: 'ok' }),
   ...authRoutes,
+  ...dashboardRoutes,
+  ...deviceRoutes,
   ...locationRoutes,
 };

@@ -1,4 +1,9 @@
-import type { Account, LocationResponse } from '@/lib/api/generated/models';
+import type {
+  Account,
+  DeviceResponse,
+  NodeResponse,
+  LocationResponse,
+} from '@/lib/api/generated/models';
 
 import { buildAccount } from './auth';
 
@@ -6,11 +11,15 @@ import { buildAccount } from './auth';
 export interface ApiState {
   account: Account;
   locations: LocationResponse[];
+  devices: DeviceResponse[];
+  nodes: NodeResponse[];
 }
 
 export function createApiState(): ApiState {
   return {
     account: buildAccount(),
     locations: [],
+    devices: [],
+    nodes: [],
   };
 }

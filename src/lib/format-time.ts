@@ -12,11 +12,13 @@ type Instant = Date | string | number;
 const NEARBY_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /**
- * Returns the date-fns options for `utcOffset`, such as "-05:00"; without one, the phone's zone
- * applies. Offsets are used because the `Intl` of Hermes does not resolve every IANA zone name.
+ * Returns the date-fns options for a location's UTC offset; without one, the phone's zone applies.
+ * An offset is used because the `Intl` of Hermes does not resolve every IANA zone name.
  */
-function getZoneOptions(utcOffset: string | undefined): { in?: ReturnType<typeof tz> } {
-  return utcOffset ? { in: tz(utcOffset) } : {};
+function getZoneOptions(utcOffsetMinutes: number | undefined): { in?: ReturnType<typeof tz> } {
+  if (utcOffsetMinutes === undefined) return {};
+  const magnitude = format(Math.abs(utcOffsetMinutes) * 60_000, 'HH:mm', { in: tz('+00:00') });
+  return { in: tz(`${utcOffsetMinutes < 0 ? '-' : '+'}${magnitude}`) };
 }
 
 export function is24HourClock(): boolean {
@@ -24,23 +26,23 @@ export function is24HourClock(): boolean {
 }
 
 /** Returns "9:12 PM" or "21:12", by the phone's clock format. */
-export function formatTime(instant: Instant, utcOffset?: string): string {
-  return format(instant, is24HourClock() ? 'HH:mm' : 'h:mm a', getZoneOptions(utcOffset));
+export function formatTime(instant: Instant, utcOffsetMinutes?: number): string {
+  return format(instant, is24HourClock() ? 'HH:mm' : 'h:mm a', getZoneOptions(utcOffsetMinutes));
 }
 
 /** Formats `wallTime`, given as "HH:mm", like `formatTime`. */
 export function formatWallTime(wallTime: string): string {
-  return formatTime(`2000-01-01T${wallTime}Z`, '+00:00');
+  return formatTime(`2000-01-01T${wallTime}Z`, 0);
 }
 
 /** Returns "Jan 3". */
-export function formatShortDate(instant: Instant, utcOffset?: string): string {
-  return format(instant, 'MMM d', getZoneOptions(utcOffset));
+export function formatShortDate(instant: Instant, utcOffsetMinutes?: number): string {
+  return format(instant, 'MMM d', getZoneOptions(utcOffsetMinutes));
 }
 
 /** Returns "Today", "Yesterday", "Tomorrow", a weekday within six days of `now`, or else a date. */
-export function formatDay(instant: Instant, now: Instant, utcOffset?: string): string {
-  const options = getZoneOptions(utcOffset);
+export function formatDay(instant: Instant, now: Instant, utcOffsetMinutes?: number): string {
+  const options = getZoneOptions(utcOffsetMinutes);
   const dayOffset = differenceInCalendarDays(instant, now, options);
   if (Math.abs(dayOffset) < 7)
     return NEARBY_DAY_NAMES[dayOffset] ?? format(instant, 'EEEE', options);
@@ -48,17 +50,23 @@ export function formatDay(instant: Instant, now: Instant, utcOffset?: string): s
 }
 
 /** Returns "Today, 6:04 AM". */
-export function formatDayAndTime(instant: Instant, now: Instant, utcOffset?: string): string {
-  return `${formatDay(instant, now, utcOffset)}, ${formatTime(instant, utcOffset)}`;
+export function formatDayAndTime(
+  instant: Instant,
+  now: Instant,
+  utcOffsetMinutes?: number,
+): string {
+  return `${formatDay(instant, now, utcOffsetMinutes)}, ${formatTime(instant, utcOffsetMinutes)}`;
 }
 
 /** Returns text that can follow "until" or "since": "7:00 AM", "tomorrow 7:00 AM" or "Jan 3, 7:00 AM". */
-export function formatMoment(instant: Instant, now: Instant, utcOffset?: string): string {
-  const dayOffset = differenceInCalendarDays(instant, now, getZoneOptions(utcOffset));
-  const time = formatTime(instant, utcOffset);
+export function formatMoment(instant: Instant, now: Instant, utcOffsetMinutes?: number): string {
+  const dayOffset = differenceInCalendarDays(instant, now, getZoneOptions(utcOffsetMinutes));
+  const time = formatTime(instant, utcOffsetMinutes);
   if (dayOffset === 0) return time;
   const dayName = NEARBY_DAY_NAMES[dayOffset];
-  return dayName ? `${dayName.toLowerCase()} ${time}` : formatDayAndTime(instant, now, utcOffset);
+  return dayName
+    ? `${dayName.toLowerCase()} ${time}`
+    : formatDayAndTime(instant, now, utcOffsetMinutes);
 }
 
 /** Returns "just now" or "3 days ago". An `instant` after `now`, which clock skew causes, is "just now". */

@@ -1,16 +1,15 @@
-export interface SignalQuality {
+import type { SignalQuality } from './api/generated/models';
+
+interface SignalAppearance {
   /** The number of filled signal bars. */
-  level: 1 | 2 | 3 | 4;
-  label: 'Excellent' | 'Good' | 'Fair' | 'Weak';
+  level: number;
+  label: string;
   tone: 'primary' | 'warning';
 }
 
-/** The server alerts on an extender's link below this level. */
-export const WEAK_SIGNAL_DBM = -72;
-
-export function getSignalQuality(signalDbm: number): SignalQuality {
-  if (signalDbm >= -55) return { level: 4, label: 'Excellent', tone: 'primary' };
-  if (signalDbm >= -65) return { level: 3, label: 'Good', tone: 'primary' };
-  if (signalDbm >= WEAK_SIGNAL_DBM) return { level: 2, label: 'Fair', tone: 'primary' };
-  return { level: 1, label: 'Weak', tone: 'warning' };
-}
+export const SIGNAL_QUALITIES: Record<SignalQuality, SignalAppearance> = {
+  excellent: { level: 4, label: 'Excellent', tone: 'primary' },
+  good: { level: 3, label: 'Good', tone: 'primary' },
+  fair: { level: 2, label: 'Fair', tone: 'primary' },
+  weak: { level: 1, label: 'Weak', tone: 'warning' },
+};

@@ -1,0 +1,13 @@
+import type { DashboardResponse } from '@/lib/api/generated/models';
+
+import { findById, type Routes } from './routes';
+
+export const dashboardRoutes: Routes = {
+  'GET /locations/:locationId/dashboard': ({ state, params }): DashboardResponse => ({
+    location: findById(state.locations, params.locationId),
+    deviceCount: state.devices.length,
+    onlineDeviceCount: state.devices.filter((device) => device.online).length,
+    pausedDeviceCount: state.devices.filter((device) => device.pauseState.isPaused).length,
+    nodes: state.nodes,
+  }),
+};

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName, Text } from '@/components/ui';
+import { getTint, radius, spacing, type Tone, useTheme, withAlpha } from '@/design-system';
+import type { Position } from '@/lib/mini-topology-layout';
+
+interface TopologyNodeProps {
+  position: Position;
+  icon: IconName;
+  tone: Tone;
+  label?: { name: string; suffix?: string; width: number };
+}
+
+export function TopologyNode({ position, icon, tone, label }: TopologyNodeProps): ReactElement {
+  const { colors } = useTheme();
+  const { x, y } = position;
+  const color = colors[tone];
+  const ringWidth = Math.round(position.radius / 4);
+  const glowAlpha = tone === 'textMuted' ? 0 : 0.28;
+
+  return (
+    <>
+      <View
+        style={[
+          styles.circle,
+          {
+            left: x - position.radius,
+            top: y - position.radius,
+            width: 2 * position.radius,
+            height: 2 * position.radius,
+            backgroundColor: colors.surface,
+            borderColor: color,
+            boxShadow: `0 0 0 ${ringWidth}px ${getTint(color)}, 0 0 ${position.radius}px ${withAlpha(color, glowAlpha)}`,
+          },
+        ]}
+      >
+        <Icon name={icon} size={Math.max(14, position.radius)} color={tone} />
+      </View>
+      {label && (
+        <View
+          style={[
+            styles.label,
+            {
+              left: x - label.width / 2,
+              top: y + position.radius + ringWidth + spacing.xs,
+              width: label.width,
+            },
+          ]}
+        >
+          <View style={[styles.labelText, { backgroundColor: withAlpha(colors.surface, 0.7) }]}>
+            <Text
+              variant="micro"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={styles.name}
+            >
+              {label.name}
+            </Text>
+            {label.suffix ? (
+              <Text
+                variant="micro"
+                color="textMuted"
+                maxFontSizeMultiplier={1.2}
+                style={styles.suffix}
+              >
+                · {label.suffix}
+              </Text>
+            ) : null}
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    borderWidth: 1.5,
+  },
+  label: { position: 'absolute', alignItems: 'center' },
+  labelText: { maxWidth: '100%', flexDirection: 'row', gap: 3, borderRadius: radius.full },
+  name: { flexShrink: 1 },
+  suffix: { flexShrink: 0 },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { Card, CardHeader, Icon, Text } from '@/components/ui';
+import { useDashboard } from '@/hooks/use-dashboard';
+import type { DeviceResponse } from '@/lib/api/generated/models';
+import { formatDbm, joinDetails } from '@/lib/format-quantity';
+import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
+
+import { describeLink } from './device-appearance';
+import { LinkIndicator } from './link-indicator';
+
+function getTitle({ isWired, signalQuality }: DeviceResponse): string {
+  if (isWired) return 'Connected by cable';
+  return signalQuality ? `${SIGNAL_QUALITIES[signalQuality].label} signal` : 'Connected to Wi-Fi';
+}
+
+export function ConnectionCard({ device }: { device: DeviceResponse }): ReactElement {
+  const nodeName = useDashboard().data?.nodes.find((node) => node.id === device.nodeId)?.name;
+
+  return (
+    <Card>
+      {device.online ? (
+        <CardHeader
+          title={getTitle(device)}
+          subtitle={joinDetails(
+            nodeName,
+            describeLink(device),
+            device.signalDbm !== null && formatDbm(device.signalDbm),
+          )}
+          trailing={<LinkIndicator isWired={device.isWired} quality={device.signalQuality} />}
+        />
+      ) : (
+        <CardHeader
+          title="Not connected"
+          subtitle="It may be turned off, asleep or away from home."
+          trailing={<Icon name="wifi-off" color="textMuted" />}
+        />
+      )}
+      {device.online && device.signalQuality === 'weak' && (
+        <Text variant="caption" color="warning">
+          It may feel slow here. Move it closer to your gateway or an extender.
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import type { IconName } from '@/components/ui';
+import type { Tone } from '@/design-system';
+import type { DeviceResponse, DeviceType } from '@/lib/api/generated/models';
+
+export const DEVICE_TYPES: Record<DeviceType, { label: string; icon: IconName }> = {
+  phone: { label: 'Phone', icon: 'cellphone' },
+  tablet: { label: 'Tablet', icon: 'tablet' },
+  laptop: { label: 'Laptop', icon: 'laptop' },
+  desktop: { label: 'Desktop', icon: 'monitor' },
+  tv: { label: 'TV', icon: 'television' },
+  console: { label: 'Console', icon: 'gamepad-variant-outline' },
+  iot: { label: 'Smart home', icon: 'home-automation' },
+  other: { label: 'Other', icon: 'devices' },
+};
+
+export const DEVICE_STATUSES = {
+  awaitingApproval: { label: 'Waiting', tone: 'warning' },
+  paused: { label: 'Paused', tone: 'info' },
+  offline: { label: 'Offline', tone: 'textMuted' },
+  new: { label: 'New', tone: 'warning' },
+  online: { label: 'Online', tone: 'primary' },
+} satisfies Record<string, { label: string; tone: Tone }>;
+
+export type DeviceStatus = keyof typeof DEVICE_STATUSES;
+
+/** Returns the first status that applies, in the order of `DEVICE_STATUSES`. */
+export function getDeviceStatus(device: DeviceResponse): DeviceStatus {
+  if (device.pauseState.reason === 'approval') return 'awaitingApproval';
+  if (device.pauseState.isPaused) return 'paused';
+  if (!device.online) return 'offline';
+  return device.isNew ? 'new' : 'online';
+}
+
+/** Returns "Wired", a band such as "5 GHz", or "Wi-Fi" when the gateway reports no band. */
+export function describeLink({ isWired, band }: DeviceResponse): string {
+  if (isWired) return 'Wired';
+  return band ? `${band} GHz` : 'Wi-Fi';
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { FactRow, ListGroup } from '@/components/ui';
+import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useManagement } from '@/hooks/use-management';
+import { useNow } from '@/hooks/use-now';
+import type { DeviceResponse } from '@/lib/api/generated/models';
+import { formatDayAndTime } from '@/lib/format-time';
+
+import { DEVICE_TYPES } from './device-appearance';
+
+export function DeviceFacts({ device }: { device: DeviceResponse }): ReactElement {
+  const now = useNow();
+  const utcOffsetMinutes = useCurrentLocation()?.utcOffsetMinutes;
+  // While the phone or the gateway is offline, `device.online` may be out of date.
+  const isSeenNow = useManagement().isEnabled && device.online;
+  return (
+    <ListGroup>
+      <FactRow label="Type" value={DEVICE_TYPES[device.type].label} />
+      {device.ip !== null && <FactRow label="IP address" value={device.ip} />}
+      <FactRow label="MAC address" value={device.mac} />
+      <FactRow
+        label="Last seen"
+        value={isSeenNow ? 'Now' : formatDayAndTime(device.lastSeen, now, utcOffsetMinutes)}
+      />
+      <FactRow
+        label="First joined"
+        value={formatDayAndTime(device.firstSeen, now, utcOffsetMinutes)}
+      />
+    </ListGroup>
+  );
+}

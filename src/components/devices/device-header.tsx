@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile, StatusPill, Text } from '@/components/ui';
+import { spacing } from '@/design-system';
+import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useNow } from '@/hooks/use-now';
+import type { DeviceResponse } from '@/lib/api/generated/models';
+import { describePause } from '@/lib/pause-text';
+
+import { DEVICE_STATUSES, DEVICE_TYPES, getDeviceStatus } from './device-appearance';
+
+export function DeviceHeader({ device }: { device: DeviceResponse }): ReactElement {
+  const now = useNow();
+  const utcOffsetMinutes = useCurrentLocation()?.utcOffsetMinutes;
+  const { label, tone } = DEVICE_STATUSES[getDeviceStatus(device)];
+  const pauseText = describePause(device.pauseState, {
+    profileName: device.profileName,
+    now,
+    utcOffsetMinutes,
+  });
+
+  return (
+    <View style={styles.header}>
+      <IconTile icon={DEVICE_TYPES[device.type].icon} tone={tone} size="large" />
+      <Text variant="title" align="center" style={styles.name}>
+        {device.name}
+      </Text>
+      <StatusPill label={pauseText ?? label} tone={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
+  name: { maxWidth: '100%' },
+});

@@ -1,0 +1,23 @@
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import { useLocationId } from '@/contexts/current-location-context';
+import { getListDevicesQueryKey, useListDevices } from '@/lib/api/generated/endpoints/devices';
+import type { DeviceResponse } from '@/lib/api/generated/models';
+import { invalidateTopics } from '@/lib/api/invalidation';
+import { PERSISTED_QUERY } from '@/lib/api/persistence';
+
+export function useDevices(): UseQueryResult<DeviceResponse[]> {
+  return useListDevices(useLocationId(), { query: PERSISTED_QUERY });
+}
+
+/** Returns the `onSuccess` handler for a mutation that responds with the changed device. */
+export function useStoreDevice(): (device: DeviceResponse) => void {
+  const queryClient = useQueryClient();
+  return (device) => {
+    queryClient.setQueryData<DeviceResponse[]>(
+      getListDevicesQueryKey(device.locationId),
+      (devices) => devices?.map((candidate) => (candidate.id === device.id ? device : candidate)),
+    );
+    void invalidateTopics(queryClient, device.locationId, ['devices', 'profiles']);
+  };
+}

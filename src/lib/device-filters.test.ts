@@ -1,0 +1,22 @@
+import { buildDevice } from '@dev/api/devices';
+
+import { searchDevices } from './device-filters';
+
+const tablet = buildDevice({
+  name: 'Zoë’s iPad',
+  profileName: 'Kids',
+  mac: '3C:22:FB:10:7E:41',
+  ip: '192.168.1.42',
+});
+const television = buildDevice({ name: 'Lounge TV', mac: '00:00:5E:01:42:A1', ip: '192.168.1.7' });
+
+test.each(["zoe's", ' IPAD ', 'ipad zoë', 'kids', '1.42', '3c:22', '3C-22-FB', '3c22.fb10'])(
+  'finds only the tablet for "%s"',
+  (query) => {
+    expect(searchDevices([tablet, television], query)).toEqual([tablet]);
+  },
+);
+
+test('treats pattern characters as text', () => {
+  expect(searchDevices([tablet, television], '.*')).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import type { DeviceResponse } from './api/generated/models';
+
+export const DEVICE_FILTERS = {
+  all: () => true,
+  online: (device) => device.online,
+  offline: (device) => !device.online,
+  paused: (device) => device.pauseState.isPaused,
+} satisfies Record<string, (device: DeviceResponse) => boolean>;
+
+export type DeviceFilter = keyof typeof DEVICE_FILTERS;
+
+const MAC_FRAGMENT_PATTERN = /^[0-9a-f]{2}[0-9a-f:.\s-]{2,}$/;
+
+/** Lowercases `text` and removes accents and apostrophes, which phones type in several forms. */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'‘’]/g, '')
+    .toLowerCase();
+}
+
+function keepHexDigits(text: string): string {
+  return text.toLowerCase().replace(/[^0-9a-f]/g, '');
+}
+
+/** Returns the devices whose name and profile hold every word of `query`, or whose IP or MAC holds it. */
+export function searchDevices(
+  devices: readonly DeviceResponse[],
+  query: string,
+): readonly DeviceResponse[] {
+  const text = normalizeText(query).trim();
+  if (text === '') return devices;
+
+  const words = text.split(/\s+/);
+  const isIpFragment = /^[\d.]+$/.test(text) && text.includes('.');
+  const macFragment = MAC_FRAGMENT_PATTERN.test(text) && !isIpFragment ? keepHexDigits(text) : null;
+
+  return devices.filter((device) => {
+    const names = normalizeText(`${device.name} ${device.profileName ?? ''}`);
+    return (
+      words.every((word) => names.includes(word)) ||
+      device.ip?.includes(text) ||
+      (macFragment !== null && keepHexDigits(device.mac).includes(macFragment))
+    );
+  });
+}

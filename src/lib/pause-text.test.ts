@@ -1,0 +1,30 @@
+import { buildPauseState } from '@dev/api/devices';
+
+import { describePause } from './pause-text';
+
+const context = {
+  profileName: 'Kids',
+  now: Date.parse('2027-01-12T06:00:00Z'),
+  utcOffsetMinutes: 0,
+};
+const END = '2027-01-12T07:00:00Z';
+
+test.each([
+  [{ reason: 'approval' }, 'Paused until you approve it'],
+  [{ reason: 'device' }, 'Paused until you resume it'],
+  [{ reason: 'device', resumesAt: END }, 'Paused until 7:00 AM'],
+  [{ reason: 'profile', resumesAt: END }, 'Paused with Kids until 7:00 AM'],
+  [
+    { reason: 'schedule', scheduleName: 'Bedtime', resumesAt: END },
+    'Paused by Bedtime until 7:00 AM',
+  ],
+  [{ reason: 'schedule' }, 'Paused by a schedule'],
+] as const)('says why and until when for %j', (overrides, expected) => {
+  expect(describePause(buildPauseState({ isPaused: true, ...overrides }), context)).toBe(expected);
+});
+
+test('says when an allowance ends', () => {
+  expect(describePause(buildPauseState({ allowedUntil: END }), context)).toBe(
+    'Allowed until 7:00 AM',
+  );
+});

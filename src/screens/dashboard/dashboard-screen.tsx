@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { DevicesCard } from '@/components/dashboard/devices-card';
+import { NetworkCard } from '@/components/dashboard/network-card';
+import { ConnectionBanner } from '@/components/status/connection-banner';
+import { QueryContent } from '@/components/status/query-content';
+import { Screen, SkeletonCard, SkeletonList } from '@/components/ui';
+import { useDashboard } from '@/hooks/use-dashboard';
+import { useRefreshLocation } from '@/hooks/use-refresh-location';
+
+export function DashboardScreen(): ReactElement {
+  const query = useDashboard();
+  const refreshLocation = useRefreshLocation();
+
+  return (
+    <Screen testID="dashboard" onRefresh={refreshLocation}>
+      <ConnectionBanner updatedAt={query.dataUpdatedAt} />
+      <QueryContent query={query} skeleton={<DashboardSkeleton />}>
+        {(dashboard) => (
+          <>
+            <NetworkCard dashboard={dashboard} />
+            <DevicesCard dashboard={dashboard} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function DashboardSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonCard height={160} />
+      <SkeletonList rowCount={2} />
+    </>
+  );
+}
