@@ -3,6 +3,7 @@ import { dashboardRoutes } from './dashboard';
 import { deviceRoutes } from './devices';
 import { locationRoutes } from './locations';
 import type { Routes } from './routes';
+import { setupRoutes } from './setup';
 
 export const ROUTES: Routes = {
   'GET /health': () => ({ status: 'ok' }),
@@ -10,4 +11,5 @@ export const ROUTES: Routes = {
   ...dashboardRoutes,
   ...deviceRoutes,
   ...locationRoutes,
+  ...setupRoutes,
 };

@@ -3,6 +3,8 @@ import type {
   DeviceResponse,
   NodeResponse,
   LocationResponse,
+  SetupGateway,
+  WifiChangeResponse,
 } from '@/lib/api/generated/models';
 
 import { buildAccount } from './auth';
@@ -11,6 +13,8 @@ import { buildAccount } from './auth';
 export interface ApiState {
   account: Account;
   locations: LocationResponse[];
+  setupGateway: SetupGateway | null;
+  setupWifiChange: WifiChangeResponse | null;
   devices: DeviceResponse[];
   nodes: NodeResponse[];
 }
@@ -19,6 +23,8 @@ export function createApiState(): ApiState {
   return {
     account: buildAccount(),
     locations: [],
+    setupGateway: null,
+    setupWifiChange: null,
     devices: [],
     nodes: [],
   };

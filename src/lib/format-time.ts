@@ -93,3 +93,8 @@ export function formatDuration(totalSeconds: number): string {
     });
   return parts.join(' ') || `${remainingSeconds} sec`;
 }
+
+/** Formats a remaining time, such as "1:05". */
+export function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

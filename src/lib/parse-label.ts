@@ -12,7 +12,7 @@ const MAC_KEY = 'mac(?:[ _-]?(?:address|addr|id))?';
 const MAC_VALUE = `(${MAC_SPELLING_PATTERN})(?![a-z0-9]|[:-][0-9a-f]{2}\\b)`;
 const SERIAL_KEY = '(?:serial(?:[ _-]?(?:number|num|no))?|s/n|sn)';
 // The lookaheads keep an empty field from taking JSON's null, or the next key, as its value.
-const SERIAL_VALUE = '(?!null\\b|number\\b|no\\b)([a-z0-9][a-z0-9-]*)(?![a-z0-9:=-])';
+const SERIAL_VALUE = '(?!null\\b|number\\b|no\\b)([a-z0-9](?:[a-z0-9._-]*[a-z0-9])?)(?![a-z0-9:=])';
 
 /** In order of precedence: the provider registers a gateway by its cable modem (CM or HFC) MAC. */
 const MAC_FIELDS = [

@@ -51,7 +51,7 @@ export const RootStack = createNativeStackNavigator({
             headerRight: () => <SettingsButton />,
           },
         },
-        Setup: { screen: SetupScreen, options: { title: 'Setup', headerShown: false } },
+        Setup: { screen: SetupScreen, options: { title: 'Setup' } },
         Settings: { screen: SettingsScreen, options: { title: 'Settings' } },
       },
     },

@@ -9,7 +9,15 @@ import { useDiscardSetup } from '@/lib/api/generated/endpoints/setup';
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
 
-export function DiscardSetupButton({ location }: { location: LocationResponse }): ReactElement {
+interface DiscardSetupButtonProps {
+  location: Pick<LocationResponse, 'id' | 'name'>;
+  onDiscarded?: () => void;
+}
+
+export function DiscardSetupButton({
+  location,
+  onDiscarded,
+}: DiscardSetupButtonProps): ReactElement {
   const queryClient = useQueryClient();
   const { isEnabled } = useManagement({ requiresGateway: false });
   const [isConfirming, setIsConfirming] = useState(false);
@@ -20,6 +28,7 @@ export function DiscardSetupButton({ location }: { location: LocationResponse })
           locations?.filter(({ id }) => id !== location.id),
         );
         notify.success('Setup discarded');
+        onDiscarded?.();
       },
     },
   });

@@ -7,16 +7,13 @@ import { sizes, spacing } from '@/design-system';
 import { useCountdown } from '@/hooks/use-countdown';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRequestCode } from '@/lib/api/generated/endpoints/auth';
+import { formatCountdown } from '@/lib/format-time';
 import { notify } from '@/lib/notify';
 
 interface ResendCodeProps {
   email: string;
   initialWaitSeconds: number;
   onSent: () => void;
-}
-
-function formatWait(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 export function ResendCode({ email, initialWaitSeconds, onSent }: ResendCodeProps): ReactElement {
@@ -36,7 +33,7 @@ export function ResendCode({ email, initialWaitSeconds, onSent }: ResendCodeProp
     <View style={styles.container}>
       {secondsLeft > 0 ? (
         <Text variant="caption" color="textMuted">
-          Send a new code in {formatWait(secondsLeft)}
+          Send a new code in {formatCountdown(secondsLeft)}
         </Text>
       ) : (
         <Button

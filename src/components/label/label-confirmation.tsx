@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { LabelIllustration } from '@/components/illustrations/label-illustration';
+import type { Progress } from '@/components/setup/step-progress';
+import { StepScreen } from '@/components/setup/step-screen';
+import { SubmitButton, type SubmitState } from '@/components/setup/submit-button';
+import { Button, Card, FactRow, FormTextField, ListGroup } from '@/components/ui';
+import { useFormSubscription } from '@/hooks/use-form-subscription';
+import type { NodeRole } from '@/lib/api/generated/models';
+import { claimSchema, type LabelDraft, type LabelValues } from '@/lib/label-schema';
+
+import { serialFieldProps } from './label-input-props';
+
+interface LabelConfirmationProps {
+  role: NodeRole;
+  progress?: Progress;
+  draft: LabelDraft;
+  claimState: SubmitState;
+  onDraftChange: (draft: LabelDraft) => void;
+  onConfirm: (values: LabelValues) => void;
+  /** Returns to `LabelCapture`. */
+  onReject: () => void;
+}
+
+/** A page that shows the captured label before it is claimed, and asks for a missing serial. */
+export function LabelConfirmation({
+  role,
+  progress,
+  draft,
+  claimState,
+  onDraftChange,
+  onConfirm,
+  onReject,
+}: LabelConfirmationProps): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(claimSchema),
+    defaultValues: { mac: draft.mac, serial: draft.serial },
+  });
+  useFormSubscription(form, (values) => onDraftChange({ ...draft, ...values }));
+  const [isSerialRequested] = useState(() => !claimSchema.safeParse(draft).success);
+
+  function submitForm(): void {
+    if (!claimState.isPending) void form.handleSubmit((values) => onConfirm(values))();
+  }
+
+  return (
+    <StepScreen
+      progress={progress}
+      title={`Is this your ${role}?`}
+      message={
+        isSerialRequested
+          ? 'Check the MAC address against the label, then add the serial number.'
+          : 'Check that both lines match the label.'
+      }
+      footer={<SubmitButton label="Confirm" state={claimState} onPress={submitForm} />}
+    >
+      <Card>
+        <LabelIllustration
+          mac={draft.mac}
+          serial={isSerialRequested ? null : draft.serial}
+          height={150}
+        />
+      </Card>
+      <ListGroup>
+        <FactRow label="MAC address" value={draft.mac} />
+        {!isSerialRequested && <FactRow label="Serial number" value={draft.serial} />}
+      </ListGroup>
+      {isSerialRequested && (
+        <FormTextField
+          {...serialFieldProps}
+          control={form.control}
+          name="serial"
+          onSubmitEditing={submitForm}
+        />
+      )}
+      <Button
+        label="That doesn’t match"
+        variant="text"
+        isDisabled={claimState.isPending}
+        onPress={onReject}
+      />
+    </StepScreen>
+  );
+}
