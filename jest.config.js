@@ -23,7 +23,8 @@ function createProject(platform) {
       '\\.[jt]sx?$': [
         'babel-jest',
         {
-          presets: [require.resolve('expo/internal/babel-preset')],
+          // With lazy imports, a test loads only what the screens that it opens use.
+          presets: [[require.resolve('expo/internal/babel-preset'), { lazyImports: true }]],
           caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
         },
       ],

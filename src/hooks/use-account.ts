@@ -6,5 +6,5 @@ import type { Account } from '@/lib/api/generated/models';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
 
 export function useAccount(): UseQueryResult<Account, ApiError> {
-  return useGetAccount({ query: PERSISTED_QUERY });
+  return useGetAccount<Account>({ query: PERSISTED_QUERY });
 }

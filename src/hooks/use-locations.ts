@@ -6,5 +6,5 @@ import type { LocationResponse } from '@/lib/api/generated/models';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
 
 export function useLocations(): UseQueryResult<LocationResponse[], ApiError> {
-  return useListLocations({ query: PERSISTED_QUERY });
+  return useListLocations<LocationResponse[]>({ query: PERSISTED_QUERY });
 }

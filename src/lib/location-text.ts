@@ -13,13 +13,11 @@ export function describeLocation({ deviceCount, role }: LocationResponse): strin
   );
 }
 
-export function describeOutage({ offlineSince }: LocationResponse, now: Date): string {
-  return offlineSince
-    ? `Unreachable since ${formatMoment(new Date(offlineSince), now)}`
-    : 'Unreachable';
+export function describeOutage({ offlineSince }: LocationResponse, now: number): string {
+  return offlineSince ? `Unreachable since ${formatMoment(offlineSince, now)}` : 'Unreachable';
 }
 
-export function describeLocationStatus(location: LocationResponse, now: Date): string {
+export function describeLocationStatus(location: LocationResponse, now: number): string {
   switch (location.status) {
     case 'online':
       return `${formatCount(location.onlineDeviceCount, 'device')} connected`;

@@ -19,8 +19,8 @@ function useLostLocationExit(): void {
   const { locationId } = useLocationSelection();
 
   useEffect(() => {
-    const routes = navigationRef.isReady() ? navigationRef.getRootState().routes : [];
-    if (locationId === null && routes.some(({ name }) => name === 'Tabs')) {
+    const state = navigationRef.isReady() ? navigationRef.getRootState() : undefined;
+    if (locationId === null && state?.routes.some(({ name }) => name === 'Tabs')) {
       navigationRef.reset({ routes: [{ name: 'Locations' }] });
       notify.info('That location is no longer in your list.');
     }

@@ -20,7 +20,7 @@ export function PhoneConnectionBanner({ updatedAt }: ConnectionBannerProps): Rea
   if (status === 'online') {
     return null;
   }
-  const lastUpdated = updatedAt ? ` Last updated ${formatMoment(new Date(updatedAt), now)}.` : '';
+  const lastUpdated = updatedAt ? ` Last updated ${formatMoment(updatedAt, now)}.` : '';
   if (status === 'offline' || !isWifi) {
     const cause = status === 'offline' ? 'You’re offline.' : 'Can’t reach Trellis.';
     return <Banner tone="warning" icon="cloud-off-outline" message={cause + lastUpdated} />;

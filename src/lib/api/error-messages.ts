@@ -13,6 +13,7 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
   unauthorized: 'You were signed out. Sign in again to continue.',
   owner_only: 'Only the owner of this location can do that.',
   not_found: 'That’s no longer here. It may have been removed.',
+  id_conflict: GENERAL_MESSAGE,
   method_not_allowed: GENERAL_MESSAGE,
   body_too_large: 'That’s too much to send at once.',
   validation_failed: 'Something you entered isn’t valid. Check it and try again.',

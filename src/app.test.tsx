@@ -1,0 +1,170 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { FakeApi } from '@dev/api/fake-api';
+import { buildLocation } from '@dev/api/locations';
+import { renderApp } from '@dev/testing/render-app';
+
+import { saveSession } from '@/lib/session-storage';
+import { QUERY_CACHE_KEY } from '@/lib/storage-keys';
+
+const home = buildLocation({ name: 'Maple Street' });
+
+async function renderLocations() {
+  const api = new FakeApi();
+  api.state.locations = [home];
+  const app = await renderApp({ api });
+  await screen.findByText('Maple Street');
+  return app;
+}
+
+async function renderCachedLocations() {
+  const app = await renderLocations();
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toContain('Maple Street'),
+  );
+  return app;
+}
+
+async function signOut() {
+  fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Yes, sign out' }));
+  await screen.findByLabelText('E-mail');
+}
+
+describe('session', () => {
+  test('sign-out revokes the token', async () => {
+    const { api } = await renderLocations();
+
+    await signOut();
+
+    expect(api.getRequests('POST /auth/sign-out')).toMatchObject([
+      { authorization: 'Bearer session-token' },
+    ]);
+  });
+
+  test('sign-out empties the phone, also offline', async () => {
+    const { keystore, networkStatus } = await renderCachedLocations();
+    act(() => networkStatus.setConnection('offline'));
+
+    await signOut();
+
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+    expect(keystore.items.size).toBe(0);
+  });
+
+  test('a 401 returns to Sign-in', async () => {
+    const { api, navigate } = await renderLocations();
+    api.refuse('GET /account', 401, { code: 'unauthorized' });
+
+    navigate('Settings');
+
+    expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  });
+
+  test('a socket closed for an ended session returns to Sign-in', async () => {
+    const { api } = await renderLocations();
+
+    act(() => api.closeSockets(4401));
+
+    expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  });
+
+  test('the next account sees nothing of the last', async () => {
+    const { api } = await renderCachedLocations();
+    await signOut();
+    const release = api.delay('GET /locations');
+
+    fireEvent.changeText(screen.getByLabelText('E-mail'), 'alex@example.com');
+    fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+    fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+
+    await screen.findAllByRole('progressbar', { name: 'Loading' });
+    expect(screen.queryByText('Maple Street')).toBeNull();
+    await act(async () => release());
+  });
+});
+
+describe('cache', () => {
+  test('is shown before any network reply', async () => {
+    const { api, restart } = await renderCachedLocations();
+    const release = api.delay('GET /locations');
+
+    await restart();
+
+    expect(screen.getByText('Maple Street')).toBeOnTheScreen();
+    await act(async () => release());
+  });
+
+  test('is shown with its age on a cold start offline', async () => {
+    const { networkStatus, restart } = await renderCachedLocations();
+    act(() => networkStatus.setConnection('offline'));
+
+    await restart();
+
+    expect(await screen.findByText(/You’re offline. Last updated/)).toBeOnTheScreen();
+    expect(screen.getByText('Maple Street')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add location' })).toBeDisabled();
+  });
+
+  test('of another account is discarded', async () => {
+    const { keystore, networkStatus, restart } = await renderCachedLocations();
+    act(() => networkStatus.setConnection('offline'));
+    await saveSession(keystore, { token: 'other-token', email: 'alex@example.com' });
+
+    await restart();
+
+    expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
+  });
+
+  test('is discarded when it is corrupt', async () => {
+    await AsyncStorage.setItem(QUERY_CACHE_KEY, '{"clientState');
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+    await renderApp();
+
+    expect(await screen.findByText('No network yet')).toBeOnTheScreen();
+  });
+});
+
+describe('connection', () => {
+  test('a change made while the socket was down appears when it returns', async () => {
+    const { api } = await renderLocations();
+
+    act(() => api.closeSockets());
+    api.state.locations = [{ ...home, name: 'Oak Avenue' }];
+
+    expect(await screen.findByText('Oak Avenue')).toBeOnTheScreen();
+  });
+
+  test('a change made while offline appears on reconnect', async () => {
+    const { api, networkStatus } = await renderLocations();
+    act(() => networkStatus.setConnection('offline'));
+    api.state.locations = [{ ...home, name: 'Oak Avenue' }];
+
+    act(() => networkStatus.setConnection('cellular'));
+
+    expect(await screen.findByText('Oak Avenue')).toBeOnTheScreen();
+  });
+
+  test('Wi-Fi without internet offers the checklist', async () => {
+    const { networkStatus } = await renderLocations();
+
+    act(() => networkStatus.setConnection('wifiWithoutInternet'));
+    await screen.findByText('This Wi-Fi has no internet');
+    fireEvent.press(screen.getByRole('button', { name: /What to check/ }));
+
+    expect(await screen.findByText(/coax cable is finger-tight/)).toBeOnTheScreen();
+  });
+
+  test('a lost uplink is noticed when the system does not report it', async () => {
+    const { api } = await renderLocations();
+    api.fail('GET /health');
+
+    act(() => api.closeSockets());
+
+    expect(await screen.findByText('This Wi-Fi may have no internet')).toBeOnTheScreen();
+  });
+});
