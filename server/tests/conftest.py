@@ -3,11 +3,13 @@
 from hypothesis import settings
 
 pytest_plugins = [
-    "tests.support.server",
     "tests.support.jobs",
-    "tests.support.clients",
-    "tests.support.events",
     "tests.support.statements",
+    "tests.support.server",
+    "tests.support.clients",
+    "tests.support.gateways",
+    "tests.support.homes",
+    "tests.support.events",
 ]
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)

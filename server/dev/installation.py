@@ -1,0 +1,54 @@
+"""Does what the user of the setup wizard would do with the hardware, so no other tool is needed."""
+
+from sqlalchemy import select
+
+from dev.equipment import generate_label, list_unclaimed_labels, register_unit
+from dev.fleet import Fleet, FleetMember
+from dev.households import BASIC_CLIENTS, add_client
+from trellis.equipment.models import Equipment, NodeRole
+from trellis.locations.models import Location
+
+POWER_STEP = 6
+
+SELECT_INSTALLABLE_EQUIPMENT = (
+    select(Equipment).join(Location).where(Location.setup_step >= POWER_STEP)
+)
+
+
+async def install_claimed_equipment(fleet: Fleet) -> None:
+    """Power on the gateways whose setup has reached the power step, and add claimed extenders."""
+    async with fleet.runtime.database.read() as session:
+        units = (await session.scalars(SELECT_INSTALLABLE_EQUIPMENT)).all()
+    members = {
+        unit.location_id: fleet.members[unit.mac] for unit in units if unit.mac in fleet.members
+    }
+    for member in members.values():
+        if member.record.powers_on_automatically:
+            await _power_on_once(fleet, member)
+    for unit in units:
+        if unit.role is NodeRole.EXTENDER and unit.location_id in members:
+            await _join_extender(fleet, members[unit.location_id], unit)
+
+
+async def _power_on_once(fleet: Fleet, member: FleetMember) -> None:
+    member.record.powers_on_automatically = False
+    if not member.gateway.home.clients:
+        for client in BASIC_CLIENTS:
+            add_client(member.gateway, client)
+    member.gateway.power_on()
+    await fleet.save_gateway(member.gateway)
+
+
+async def _join_extender(fleet: Fleet, member: FleetMember, extender: Equipment) -> None:
+    if extender.mac.lower() not in member.gateway.home.nodes:
+        member.gateway.home.add_extender(extender.mac, extender.serial)
+        await fleet.save_gateway(member.gateway)
+
+
+async def replenish_unclaimed_equipment(fleet: Fleet) -> None:
+    """Keep a gateway and an extender available to the stand-in scanner."""
+    roles = {label.role for label in await list_unclaimed_labels(fleet.runtime)}
+    if NodeRole.GATEWAY not in roles:
+        await fleet.create_gateway(powers_on_automatically=True)
+    if NodeRole.EXTENDER not in roles:
+        await register_unit(fleet.runtime, generate_label(NodeRole.EXTENDER))
