@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 2000;
 
 /** The saved progress. From the power step on it is polled, for the gateway and the Wi-Fi change. */
 export function useSetup(locationId: string): UseQueryResult<SetupResponse, ApiError> {
-  return useGetSetup(locationId, {
+  return useGetSetup<SetupResponse>(locationId, {
     query: {
       ...PERSISTED_QUERY,
       refetchInterval: ({ state: { data } }) =>

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { claimGatewayBodySerialMax as SERIAL_MAX_LENGTH } from './api/generated/schemas/setup';
 import { normalizeMacAddress } from './mac-address';
 import { parseLabel } from './parse-label';
 
 const MAC_DIGIT_COUNT = 12;
-const SERIAL_MAX_LENGTH = 64;
 
 /** Accepts what the label prints, with or without its "MAC" caption. O is read as 0, and I or L as 1. */
 function parseTypedMac(text: string): string | null {

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
 import { Dwelling, type Layout, Shape, SizeUnit } from './api/generated/models';
+import {
+  saveSetupLayoutBodyFloorsMax as MAX_FLOORS,
+  saveSetupLayoutBodyFloorsMin as MIN_FLOORS,
+  saveSetupLayoutBodySizeMax as MAX_SIZE,
+  saveSetupLayoutBodySizeMin as MIN_SIZE,
+} from './api/generated/schemas/setup';
 import { formatNumber } from './format-quantity';
 
-export const MIN_FLOORS = 1;
-export const MAX_FLOORS = 5;
-const MIN_SIZE = 100;
-const MAX_SIZE = 20_000;
+export { MAX_FLOORS, MIN_FLOORS };
 
 const SQUARE_FEET_PER_SQUARE_METER = 10.7639;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const MAX_NAME_LENGTH = 40;
+import { createLocationBodyNameMax as MAX_NAME_LENGTH } from './api/generated/schemas/locations';
 
 /** The name of a location, device, node or profile. Like the server, it counts code points. */
 export const nameSchema = z

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
-const SSID_MAX_BYTES = 32;
-const PASSWORD_MIN_LENGTH = 8;
-const PASSWORD_MAX_LENGTH = 63;
+import {
+  startSetupWifiBodyPasswordMax as PASSWORD_MAX_LENGTH,
+  startSetupWifiBodyPasswordMin as PASSWORD_MIN_LENGTH,
+  startSetupWifiBodySsidMax as SSID_MAX_BYTES,
+} from './api/generated/schemas/setup';
 
 const CONTROL_CHARACTER = /\p{Cc}/u;
 const INVISIBLE_CHARACTER = /[\p{C}\p{Z}]/u;
