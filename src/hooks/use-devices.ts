@@ -1,13 +1,14 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useLocationId } from '@/contexts/current-location-context';
+import type { ApiError } from '@/lib/api/api-error';
 import { getListDevicesQueryKey, useListDevices } from '@/lib/api/generated/endpoints/devices';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { invalidateTopics } from '@/lib/api/invalidation';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
 
-export function useDevices(): UseQueryResult<DeviceResponse[]> {
-  return useListDevices(useLocationId(), { query: PERSISTED_QUERY });
+export function useDevices(): UseQueryResult<DeviceResponse[], ApiError> {
+  return useListDevices<DeviceResponse[]>(useLocationId(), { query: PERSISTED_QUERY });
 }
 
 /** Returns the `onSuccess` handler for a mutation that responds with the changed device. */

@@ -1,15 +1,21 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type Query, useQueryClient } from '@tanstack/react-query';
 
 import { useLocationId } from '@/contexts/current-location-context';
 import { isLocationQuery } from '@/lib/api/invalidation';
 
-/** Returns a function that refetches everything shown of the current location, for pull to refresh. */
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+/** Returns an `onRefresh` that refetches every mounted query of the current location. */
 export function useRefreshLocation(): () => Promise<void> {
   const queryClient = useQueryClient();
   const locationId = useLocationId();
-  return () =>
-    queryClient.invalidateQueries({
-      predicate: (query) =>
-        query.queryKey[0] === '/locations' || isLocationQuery(query, locationId),
-    });
+  const predicate = (query: Query): boolean =>
+    query.queryKey[0] === '/locations' || isLocationQuery(query, locationId);
+
+  return usePullToRefresh(() =>
+    queryClient.invalidateQueries({ predicate }, { throwOnError: true }).then(
+      () => ({ error: null }),
+      (error: Error) => ({ error }),
+    ),
+  );
 }

@@ -1,5 +1,5 @@
 import { buildExtender, buildGateway } from '@dev/api/nodes';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { layOutMiniTopology } from './mini-topology-layout';
 import { buildNodeTree } from './node-tree';

@@ -2,6 +2,8 @@ import { buildPauseState } from '@dev/api/devices';
 
 import { describePause } from './pause-text';
 
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: false }] }));
+
 const context = {
   profileName: 'Kids',
   now: Date.parse('2027-01-12T06:00:00Z'),

@@ -74,6 +74,7 @@ export function Sheet({
       animationOutTiming={ANIMATION_MS}
       backdropTransitionOutTiming={ANIMATION_MS}
       backdropOpacity={0.6}
+      useNativeDriverForBackdrop
       deviceHeight={frame.height}
       statusBarTranslucent
       style={styles.modal}

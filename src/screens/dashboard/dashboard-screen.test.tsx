@@ -2,7 +2,7 @@ import { buildPauseState } from '@dev/api/devices';
 import { buildExtender } from '@dev/api/nodes';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 const DASHBOARD_ROUTE = 'GET /locations/:locationId/dashboard';
@@ -71,7 +71,7 @@ test('refetches on pull to refresh', async () => {
   await screen.findByText('0 devices online');
 
   addDevice();
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  fireEvent(within(screen.getByTestId('dashboard')).UNSAFE_getByType(RefreshControl), 'refresh');
 
   expect(await screen.findByText('1 device online')).toBeOnTheScreen();
 });

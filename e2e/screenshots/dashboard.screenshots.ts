@@ -1,0 +1,45 @@
+import { test } from '../support/fixtures';
+
+test('dashboard of a lived-in home', async ({ page, demoHome, openHome, capture }) => {
+  await openHome(demoHome);
+  await page.getByText('Internet is online').waitFor();
+  await capture('dashboard.online');
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await capture('dashboard.narrow');
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await page.getByText('Internet was online').waitFor();
+  await capture('dashboard.phone-offline');
+});
+
+test('dashboard of a home with eight nodes', async ({ page, control, openHome, capture }) => {
+  await openHome(await control.createHome({ preset: 'large' }));
+  await page.getByText('7 extenders').waitFor();
+  await capture('dashboard.large');
+});
+
+test('dashboard of a new home', async ({ page, control, openHome, capture }) => {
+  await openHome(await control.createHome({ preset: 'empty' }));
+  await page.getByText('No devices yet').waitFor();
+  await capture('dashboard.empty');
+});
+
+test('dashboard of an offline location', async ({ page, control, home, openHome, capture }) => {
+  await openHome(home);
+  await control.setPower(home.gateway, false);
+  await page.getByText('Internet is offline').waitFor({ timeout: 60_000 });
+  await capture('dashboard.location-offline');
+});
+
+test('dashboard before its first load', async ({ page, home, openHome, capture }) => {
+  const request = page.waitForRequest('**/dashboard');
+  await page.route('**/dashboard', () => undefined);
+  await openHome(home);
+  await request;
+  await capture('dashboard.loading');
+
+  await page.getByRole('button', { name: 'Retry' }).waitFor({ timeout: 60_000 });
+  await capture('dashboard.error');
+});
