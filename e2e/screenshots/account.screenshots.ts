@@ -1,0 +1,90 @@
+import type { Page } from '@playwright/test';
+
+import type { FakeConnection } from '@dev/services/fake-network-status';
+
+import { test } from '../support/fixtures';
+
+function setConnection(page: Page, connection: FakeConnection): Promise<void> {
+  return page.evaluate((value) => trellisFakes.networkStatus.setConnection(value), connection);
+}
+
+test('sign-in', async ({ page, openApp, control, capture }) => {
+  await openApp();
+  await page.getByLabel('E-mail').fill('sam@example.com');
+  await capture('sign-in.email');
+
+  await setConnection(page, 'offline');
+  await page.getByText('You’re offline.').waitFor();
+  await capture('sign-in.offline');
+
+  await setConnection(page, 'wifi');
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByLabel('6-digit code').fill('04');
+  await capture('sign-in.code');
+
+  const code = await control.waitForSignInCode('sam@example.com');
+  await page.getByLabel('6-digit code').fill(code === '048213' ? '048214' : '048213');
+  await page.getByText('2 tries left').waitFor();
+  await capture('sign-in.wrong-code');
+});
+
+test('locations before the first setup', async ({ page, stack, account, openApp, capture }) => {
+  const listUrl = `${stack.apiUrl}/locations`;
+  await page.route(listUrl, () => undefined);
+  await openApp(account);
+  await page.getByRole('progressbar').first().waitFor();
+  await capture('locations.loading');
+
+  await page.route(listUrl, (route) => route.abort());
+  await page.reload();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('locations.error');
+
+  await page.unroute(listUrl);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByText('No network yet').waitFor();
+  await capture('locations.empty');
+});
+
+test('locations', async ({ page, home, control, createApiClient, openApp, capture }) => {
+  const longName = 'The Wolfeschlegelsteinhausen lake cabin';
+  await control.createHome({ email: home.email, name: longName, preset: 'empty' });
+  await createApiClient(home).post('/locations', { name: 'Studio' });
+  await openApp(home);
+  await page.getByText('Studio').waitFor();
+  await capture('locations.list');
+
+  await page.getByRole('button', { name: 'Discard setup' }).click();
+  await page.getByRole('button', { name: 'Keep setup' }).click({ trial: true });
+  await capture('locations.discard-setup');
+  await page.getByRole('button', { name: 'Keep setup' }).click();
+
+  await setConnection(page, 'offline');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await capture('locations.offline');
+
+  await setConnection(page, 'wifiWithoutInternet');
+  await page.getByText('This Wi-Fi has no internet').waitFor();
+  await capture('locations.wifi-without-internet');
+  await page.getByRole('button', { name: 'What to check' }).click();
+  await page.getByRole('button', { name: 'Done' }).click({ trial: true });
+  await capture('locations.checklist');
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await setConnection(page, 'wifi');
+  await page.getByRole('button', { name: longName }).click();
+  await page.getByRole('button', { name: 'switch location' }).click();
+  await page.getByRole('button', { name: 'All locations' }).click({ trial: true });
+  await capture('locations.switcher');
+});
+
+test('settings', async ({ page, control, openApp, capture }) => {
+  await openApp(await control.createAccount('alex@example.com'));
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByText('alex@example.com').waitFor();
+  await capture('settings.default');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Stay signed in' }).click({ trial: true });
+  await capture('settings.sign-out');
+});
