@@ -1,0 +1,1 @@
+"""The USP Agent: the WebSocket, the handling of requests, and notifications."""

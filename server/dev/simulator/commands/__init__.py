@@ -1,0 +1,1 @@
+"""The asynchronous commands of the data model."""
