@@ -15,7 +15,7 @@ HOST_PATTERNS = {
     ),
     DeviceType.CONSOLE: r"xbox|playstation|\bps ?[345]\b|nintendo|steam ?deck|\bswitch$",
     DeviceType.IOT: (
-        r"\b(esp|cam|plug|bulb|light|lamp|ring|nest|echo|hue|lock|watch|hub|speaker)\b|camera"
+        r"\b(esp|plug|bulb|light|lamp|ring|nest|echo|hue|lock|watch|hub|speaker)\b|\bcam$|camera"
         r"|doorbell|thermostat|sonos|homepod|google home|alexa|roomba|vacuum|shelly|tasmota"
         r"|wyze|ecobee|sensor"
     ),

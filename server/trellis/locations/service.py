@@ -26,7 +26,12 @@ DEVICE_COUNTS = (
     .lateral()
 )
 LOCATIONS_QUERY = (
-    select(Location, AdminMembership.role, *DEVICE_COUNTS.c)
+    select(
+        Location,
+        AdminMembership.role,
+        DEVICE_COUNTS.c.device_count,
+        DEVICE_COUNTS.c.online_device_count,
+    )
     .join(AdminMembership, AdminMembership.location_id == Location.id)
     .join(DEVICE_COUNTS, true())
     .order_by(AdminMembership.added_at, Location.id)
@@ -36,7 +41,8 @@ LOCATIONS_QUERY = (
 async def list_locations(runtime: Runtime, user_id: UUID) -> list[LocationResponse]:
     async with runtime.database.read() as session:
         rows = await session.execute(LOCATIONS_QUERY.where(AdminMembership.user_id == user_id))
-        return [build_location_response(*row, now=runtime.clock.now()) for row in rows]
+    now = runtime.clock.now()
+    return [build_location_response(*row, now) for row in rows]
 
 
 async def get_location(runtime: Runtime, user_id: UUID, location_id: UUID) -> LocationResponse:
@@ -45,7 +51,7 @@ async def get_location(runtime: Runtime, user_id: UUID, location_id: UUID) -> Lo
         row = (await session.execute(query)).one_or_none()
     if row is None:
         raise create_not_found_error(location_id)
-    return build_location_response(*row, now=runtime.clock.now())
+    return build_location_response(*row, runtime.clock.now())
 
 
 async def create_location(

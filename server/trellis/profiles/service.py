@@ -34,7 +34,7 @@ async def list_profiles(runtime: Runtime, location: Location) -> list[ProfileRes
             .where(Device.location_id == location.id, Device.profile_id.is_not(None))
             .group_by(Device.profile_id)
         )
-    device_ids = {profile_id: ids for profile_id, ids in rows}
+    device_ids = dict(rows.all())
     now = runtime.clock.now()
     return [
         build_profile_response(profile, device_ids.get(profile.id, ()), location, now)

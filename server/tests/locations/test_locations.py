@@ -1,0 +1,76 @@
+import asyncio
+from datetime import UTC, datetime
+from uuid import uuid4
+
+import pytest
+
+from tests.support.responses import count_statuses, get_error
+from trellis.locations import service
+
+
+async def test_new_user_has_no_locations(user):
+    assert (await user.get("/locations")).json() == []
+
+
+async def test_creator_owns_a_location_in_setup(user):
+    await user.post("/locations", json={"name": "  Maple Street "})
+    [location] = (await user.get("/locations")).json()
+    assert location["name"] == "Maple Street"
+    assert (location["role"], location["status"], location["setupStep"]) == ("owner", "setup", 2)
+
+
+async def test_list_counts_the_devices_of_each_location(home):
+    await home.client.post("/locations", json={"name": "Studio"})
+    locations = (await home.client.get("/locations")).json()
+    assert [(item["status"], item["deviceCount"]) for item in locations] == [
+        ("online", len(home.devices)),
+        ("setup", 0),
+    ]
+
+
+@pytest.mark.parametrize(("month", "expected_minutes"), [(1, -360), (7, -300)])
+async def test_utc_offset_follows_daylight_saving(clock, sign_in, month, expected_minutes):
+    clock.set(datetime(2027, month, 15, tzinfo=UTC))
+    user = await sign_in()
+    response = await user.post("/locations", json={"name": "Home", "timeZone": "America/Chicago"})
+    assert response.json()["utcOffsetMinutes"] == expected_minutes
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [("name", " "), ("name", "a" * 41), ("timeZone", "Mars/Base"), ("timeZone", "America")],
+)
+async def test_invalid_field_is_named(user, field, value):
+    response = await user.post("/locations", json={"name": "Home", field: value})
+    assert list(response.json()["fields"]) == [field]
+
+
+async def test_repeated_client_id_creates_one_location(user):
+    body = {"id": str(uuid4()), "name": "Home"}
+    responses = await asyncio.gather(*(user.post("/locations", json=body) for _ in range(3)))
+    assert count_statuses(responses, 201) == 3
+    assert len((await user.get("/locations")).json()) == 1
+
+
+async def test_id_of_another_users_location_grants_nothing(user, sign_in):
+    location = (await user.post("/locations", json={"name": "Home"})).json()
+    stranger = await sign_in()
+    response = await stranger.post("/locations", json={"id": location["id"], "name": "Mine"})
+    assert get_error(response) == (409, "id_conflict")
+    assert (await stranger.get("/locations")).json() == []
+    assert (await user.get("/locations")).json() == [location]
+
+
+async def test_location_limit_holds_under_concurrent_requests(user, monkeypatch):
+    monkeypatch.setattr(service, "MAX_LOCATIONS_PER_USER", 3)
+    requests = (user.post("/locations", json={"name": "Home"}) for _ in range(6))
+    responses = await asyncio.gather(*requests)
+    assert count_statuses(responses, 201) == 3
+    assert (409, "location_limit_reached") in map(get_error, responses)
+
+
+@pytest.mark.parametrize("route", ["", "/setup", "/dashboard", "/devices", "/nodes", "/profiles"])
+async def test_non_member_gets_not_found(user, sign_in, route):
+    location = (await user.post("/locations", json={"name": "Home"})).json()
+    response = await (await sign_in()).get(f"/locations/{location['id']}{route}")
+    assert get_error(response) == (404, "location_not_found")
