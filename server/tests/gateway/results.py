@@ -64,14 +64,16 @@ def parse_state(*results):
 
 
 class RecordingClient:
-    """Answers every Get with the same literal result, and records the writes."""
+    """Answers every Get with the same literal result, and records the requests."""
 
     def __init__(self, *results):
         self.objects = merge_results(*results)
+        self.requested_paths = []
         self.updates = {}
         self.command_inputs = []
 
     async def get(self, paths, max_depth=0):
+        self.requested_paths += paths
         return self.objects
 
     async def set(self, updates):

@@ -4,12 +4,15 @@ from tests.gateway.results import (
     EXTENDER_MAC,
     HOST_MAC,
     NETWORK,
+    RecordingClient,
     build_access_point,
     build_host,
     build_mesh,
     build_station,
     parse_state,
 )
+from trellis.gateway.capabilities import Capabilities
+from trellis.gateway.network import read_network_state
 from trellis.gateway.state import Band, Host
 
 
@@ -133,3 +136,11 @@ def test_host_count_is_limited_to_1000():
     ]
 
     assert len(parse_state(*rows).hosts) == 1000
+
+
+async def test_reads_the_access_points_while_the_mesh_lists_no_nodes():
+    client = RecordingClient()
+
+    await read_network_state(client, Capabilities(has_mesh=True))
+
+    assert "Device.WiFi.AccessPoint.*.AssociatedDevice.*." in client.requested_paths

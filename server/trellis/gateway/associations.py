@@ -39,21 +39,27 @@ def select_rows_by_mac(table_path: str, parameter: str, mac: str | None) -> list
     return [f'{table_path}[{parameter}=="{value}"].' for value in (mac, mac.lower())]
 
 
-def list_association_paths(capabilities: Capabilities, mac: str | None = None) -> list[str]:
-    """Return the paths that parse_associations needs, for all hosts or only for `mac`."""
-    # A gateway with DataElements lists no nodes while its mesh function is switched off.
-    paths = [
-        *ACCESS_POINT_PATHS,
-        *select_rows_by_mac(f"{ACCESS_POINTS}*.AssociatedDevice.", "MACAddress", mac),
-    ]
+async def read_with_associations(
+    client: UspClient, capabilities: Capabilities, paths: list[str], mac: str | None = None
+) -> DataModel:
+    """Get `paths` and what parse_associations needs, for all hosts or only for `mac`."""
     if capabilities.has_mesh:
-        paths += [
-            *MESH_NODE_PATHS,
-            f"{MESH_RADIOS}*.CurrentOperatingClassProfile.*.",
-            f"{MESH_RADIOS}*.BackhaulSta.MACAddress",
-            f"{MESH_RADIOS}*.BSS.*.",
-            *select_rows_by_mac(f"{MESH_RADIOS}*.BSS.*.STA.", "MACAddress", mac),
-        ]
+        model = await read_data_model(client, [*paths, *_list_mesh_paths(capabilities, mac)])
+        # A gateway with DataElements lists no nodes while its mesh function is switched off.
+        if model.get_rows(MESH_NODES):
+            return model
+    stations = select_rows_by_mac(f"{ACCESS_POINTS}*.AssociatedDevice.", "MACAddress", mac)
+    return await read_data_model(client, [*paths, *ACCESS_POINT_PATHS, *stations])
+
+
+def _list_mesh_paths(capabilities: Capabilities, mac: str | None) -> list[str]:
+    paths = [
+        *MESH_NODE_PATHS,
+        f"{MESH_RADIOS}*.CurrentOperatingClassProfile.*.Class",
+        f"{MESH_RADIOS}*.BackhaulSta.MACAddress",
+        f"{MESH_RADIOS}*.BSS.*.",
+        *select_rows_by_mac(f"{MESH_RADIOS}*.BSS.*.STA.", "MACAddress", mac),
+    ]
     if capabilities.has_multi_link:
         for row in select_rows_by_mac(f"{MESH_NODES}*.APMLD.*.STAMLD.", "MLDMACAddress", mac):
             paths += [f"{row}MLDMACAddress", f"{row}AffiliatedSTA.*."]
@@ -61,7 +67,7 @@ def list_association_paths(capabilities: Capabilities, mac: str | None = None) -
 
 
 async def read_association(client: UspClient, capabilities: Capabilities, mac: str) -> Association:
-    model = await read_data_model(client, list_association_paths(capabilities, mac))
+    model = await read_with_associations(client, capabilities, [], mac)
     association = parse_associations(model, parse_mesh_nodes(model)).get(mac)
     if association is None:
         raise HostNotAssociatedError("No node reports an association with the host")

@@ -84,6 +84,16 @@ async def remove_mesh_ssid(client: UspClient, capabilities: Capabilities, ssid: 
     await _set_ssid(client, capabilities, "Remove", ssid, {})
 
 
+async def withdraw_mesh_ssid(client: UspClient, capabilities: Capabilities, ssid: str) -> None:
+    """Stop broadcasting `ssid`: remove it, or disable it on a gateway that refuses the removal."""
+    try:
+        await remove_mesh_ssid(client, capabilities, ssid)
+    except GatewayRefusedError:
+        if "Enable" not in capabilities.set_ssid_inputs:
+            raise
+        await change_mesh_ssid(client, capabilities, ssid, {"Enable": "false"})
+
+
 async def _set_ssid(
     client: UspClient, capabilities: Capabilities, action: str, ssid: str, inputs: dict[str, str]
 ) -> None:

@@ -1,7 +1,7 @@
 """Reading the state of a home network."""
 
-from trellis.gateway.access_points import parse_access_points
-from trellis.gateway.associations import list_association_paths
+from trellis.gateway.access_points import ACCESS_POINT_PATHS, parse_access_points
+from trellis.gateway.associations import read_with_associations
 from trellis.gateway.capabilities import Capabilities
 from trellis.gateway.data_model import DataModel, read_data_model
 from trellis.gateway.hosts import list_host_paths, parse_hosts
@@ -22,12 +22,13 @@ _STATUS_PATHS = [
 
 
 async def read_network_state(client: UspClient, capabilities: Capabilities) -> NetworkState:
-    paths = [*_STATUS_PATHS, *list_host_paths(), *list_association_paths(capabilities)]
+    paths = [*_STATUS_PATHS, *list_host_paths()]
     if capabilities.has_mesh:
-        paths += [*BACKHAUL_PATHS, f"{MESH_SSIDS}*."]
+        paths += BACKHAUL_PATHS
+    paths += [f"{MESH_SSIDS}*."] if capabilities.set_ssid_inputs else ACCESS_POINT_PATHS
     if capabilities.has_leds:
         paths += LED_PATHS
-    return parse_network_state(await read_data_model(client, paths))
+    return parse_network_state(await read_with_associations(client, capabilities, paths))
 
 
 async def read_notified_host(
@@ -40,8 +41,7 @@ async def read_notified_host(
         mac = model.get_object(notification.host_path).get_mac("PhysAddress")
     if mac is None:
         return None
-    paths = [*list_host_paths(mac), *list_association_paths(capabilities, mac)]
-    model = await read_data_model(client, paths)
+    model = await read_with_associations(client, capabilities, list_host_paths(mac), mac)
     hosts = parse_hosts(model, parse_mesh_nodes(model))
     return next((host for host in hosts if host.mac == mac), None)
 

@@ -13,6 +13,7 @@ from trellis.gateway.mesh_ssids import (
     build_network_inputs,
     change_mesh_ssid,
     remove_mesh_ssid,
+    withdraw_mesh_ssid,
 )
 from trellis.gateway.state import Band
 from trellis.gateway.wifi_networks import WifiNetworks, read_wifi_networks
@@ -104,16 +105,20 @@ async def _replace_mesh_ssids(
     """SetSSID() cannot rename, so add the new name before removing the old ones."""
     inputs = build_network_inputs(credentials.password, primaries[0] if primaries else None)
     inputs["Type"] = "Primary"
-    is_new = all(item.ssid != credentials.ssid for item in primaries)
-    write_mesh_ssid = add_mesh_ssid if is_new else change_mesh_ssid
+    existing = [item for item in primaries if item.ssid == credentials.ssid]
+    write_mesh_ssid = change_mesh_ssid if existing else add_mesh_ssid
     await write_mesh_ssid(client, capabilities, credentials.ssid, inputs)
 
-    old_ssids = dict.fromkeys(item.ssid for item in primaries if item.ssid != credentials.ssid)
-    for index, old_ssid in enumerate(old_ssids):
+    can_undo = not any(item.is_enabled for item in existing)
+    old_networks = {item.ssid: item for item in primaries if item.ssid != credentials.ssid}
+    for network in old_networks.values():
         try:
-            await remove_mesh_ssid(client, capabilities, old_ssid)
+            await remove_mesh_ssid(client, capabilities, network.ssid)
         except GatewayRefusedError:
-            # A removed network cannot be restored, because its passphrase is unreadable.
-            if is_new and index == 0:
-                await remove_mesh_ssid(client, capabilities, credentials.ssid)
+            if not network.is_enabled:
+                continue
+            if can_undo:
+                await withdraw_mesh_ssid(client, capabilities, credentials.ssid)
             raise
+        # A removed network cannot be restored, because its passphrase is unreadable.
+        can_undo = can_undo and not network.is_enabled
