@@ -376,3 +376,78 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_pause_schedules_profile_id"), "pause_schedules", ["profile_id"], unique=False
     )
+    op.create_table(
+        "device_daily_usage",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("downloaded_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("uploaded_bytes", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_device_daily_usage_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("device_id", "day", name=op.f("pk_device_daily_usage")),
+    )
+    op.create_index(op.f("ix_device_daily_usage_day"), "device_daily_usage", ["day"], unique=False)
+    op.create_table(
+        "device_latest_readings",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("link_key", sa.Text(), nullable=False),
+        sa.Column("download_counter", sa.Numeric(precision=20), nullable=True),
+        sa.Column("upload_counter", sa.Numeric(precision=20), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_device_latest_readings_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_device_latest_readings")),
+    )
+    op.create_table(
+        "device_merge_dismissals",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_device_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_device_merge_dismissals_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["previous_device_id"],
+            ["devices.id"],
+            name=op.f("fk_device_merge_dismissals_previous_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "device_id", "previous_device_id", name=op.f("pk_device_merge_dismissals")
+        ),
+    )
+    op.create_index(
+        op.f("ix_device_merge_dismissals_previous_device_id"),
+        "device_merge_dismissals",
+        ["previous_device_id"],
+        unique=False,
+    )
+    op.create_table(
+        "device_signal_samples",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("sampled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("signal_dbm", sa.SmallInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_device_signal_samples_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("device_id", "sampled_at", name=op.f("pk_device_signal_samples")),
+    )
+    op.create_index(
+        op.f("ix_device_signal_samples_sampled_at"),
+        "device_signal_samples",
+        ["sampled_at"],
+        unique=False,
+    )
