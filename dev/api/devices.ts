@@ -27,6 +27,7 @@ export function buildDevice(overrides: Partial<DeviceResponse> = {}): DeviceResp
     firstSeen: '2027-01-04T09:00:00Z',
     lastSeen: '2027-01-10T09:00:00Z',
     isNew: false,
+    isRemovable: false,
     nodeId: null,
     isWired: false,
     band: '5',

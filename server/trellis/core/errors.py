@@ -45,6 +45,8 @@ class ErrorCode(StrEnum):
     EQUIPMENT_ROLE_MISMATCH = "equipment_role_mismatch", 409
 
     DEVICE_NOT_FOUND = "device_not_found", 404
+    DEVICE_RECENTLY_ONLINE = "device_recently_online", 409
+    MERGE_NOT_SUGGESTED = "merge_not_suggested", 409
     PROFILE_NOT_FOUND = "profile_not_found", 404
     PROFILE_LIMIT_REACHED = "profile_limit_reached", 409
     SCHEDULE_NOT_FOUND = "schedule_not_found", 404

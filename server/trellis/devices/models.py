@@ -58,3 +58,16 @@ class Device(Base):
     paused_until: Mapped[datetime | None]
     allowed_until: Mapped[datetime | None]
     is_awaiting_approval: Mapped[bool] = mapped_column(default=False)
+
+
+class MergeDismissal(Base):
+    """A user's statement that two devices with one host name are different devices."""
+
+    __tablename__ = "device_merge_dismissals"
+
+    device_id: Mapped[UUID] = mapped_column(
+        ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True
+    )
+    previous_device_id: Mapped[UUID] = mapped_column(
+        ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True, index=True
+    )

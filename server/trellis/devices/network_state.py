@@ -7,6 +7,7 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.core.events import Topic
+from trellis.devices.history_recording import record_history
 from trellis.devices.hosts import store_hosts
 from trellis.devices.models import Device
 from trellis.equipment.models import Node, NodeRole
@@ -32,6 +33,7 @@ async def store_network_state(runtime: Runtime, location_id: UUID, state: Networ
             hosts = [host for host in state.hosts if host.mac not in node_ids]
             topics |= await store_hosts(session, location, node_ids, hosts, now)
             await _mark_absent_devices(session, location_id, hosts, now)
+            await record_history(session, location, hosts, now)
     if topics:
         await runtime.events.publish(location_id, *topics)
 

@@ -1,9 +1,9 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from pydantic import Field
 
-from trellis.core.schemas import ApiModel
+from trellis.core.schemas import ApiModel, Name
 from trellis.devices.models import DeviceType
 from trellis.equipment.signal_quality import SignalQuality
 from trellis.gateway.state import Band
@@ -21,6 +21,7 @@ class DeviceResponse(ApiModel):
     first_seen: datetime
     last_seen: datetime
     is_new: bool = Field(description="Joined within a day, but not on the day of the setup.")
+    is_removable: bool = Field(description="Offline for the last 30 days.")
     node_id: UUID | None
     is_wired: bool
     band: Band | None
@@ -31,3 +32,39 @@ class DeviceResponse(ApiModel):
     profile_name: str | None
     paused: bool = Field(description="The device's own pause; pauseState counts every cause.")
     pause_state: PauseState
+
+
+class DeviceUpdate(ApiModel):
+    """Only the fields that are present change."""
+
+    model_config = {"extra": "forbid"}
+
+    name: Name | None = None
+    type: DeviceType | None = None
+
+
+class SignalPoint(ApiModel):
+    at: datetime
+    signal_dbm: int | None = Field(description="Null while the device was not on Wi-Fi.")
+
+
+class UsageDay(ApiModel):
+    day: date = Field(description="In the location's time zone.")
+    downloaded_bytes: int
+    uploaded_bytes: int
+
+
+class DeviceHistory(ApiModel):
+    """Each series is oldest first, and empty if nothing was recorded in its period."""
+
+    signal: list[SignalPoint] = Field(description="Every 15 minutes of the last 24 hours.")
+    usage: list[UsageDay] = Field(description="Each of the last 30 days, ending today.")
+
+
+class MergeSuggestion(ApiModel):
+    device_id: UUID = Field(description="The device with the newer address, which remains.")
+    previous_device_id: UUID = Field(description="The offline device with the same host name.")
+
+
+class ThisPhone(ApiModel):
+    device_id: UUID | None = Field(description="Null unless the phone is on this location's Wi-Fi.")

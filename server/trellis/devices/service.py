@@ -17,6 +17,7 @@ from trellis.pauses.subjects import (
 from trellis.runtime import Runtime
 
 NEW_DEVICE_PERIOD = timedelta(days=1)
+REMOVAL_PERIOD = timedelta(days=30)
 
 DEVICE_LIST_QUERY = (
     select(
@@ -76,6 +77,7 @@ def build_device_response(
         first_seen=device.first_seen,
         last_seen=device.last_seen,
         is_new=is_new_device(device.first_seen, location, evaluator.now),
+        is_removable=is_removable(device, evaluator.now),
         node_id=device.node_id,
         is_wired=device.is_wired,
         band=device.band,
@@ -96,3 +98,7 @@ def is_new_device(first_seen: datetime, location: Location, now: datetime) -> bo
         and location.activated_at is not None
         and first_seen - location.activated_at >= NEW_DEVICE_PERIOD
     )
+
+
+def is_removable(device: Device | AnyRow, now: datetime) -> bool:
+    return not device.online and now - device.last_seen >= REMOVAL_PERIOD

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import Executable, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -32,6 +32,8 @@ class AccessState:
     devices: dict[UUID, Device]
     profiles: dict[UUID, Profile]
     deleted: list[Device | Profile] = field(default_factory=list)
+    # Other writes that belong to the same commit. They run before the deletions.
+    statements: list[Executable] = field(default_factory=list)
 
     def get_device(self, device_id: UUID) -> Device:
         if device_id not in self.devices:
@@ -83,6 +85,8 @@ class AccessState:
         await session.flush()
         session.add_all(self.devices.values())
         await session.flush()
+        for statement in self.statements:
+            await session.execute(statement)
         for entity in self.deleted:
             await session.delete(entity)
 

@@ -42,6 +42,8 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
     'That label belongs to a different kind of equipment. The gateway is the one with the coax port.',
 
   device_not_found: 'That device is no longer on this network.',
+  device_recently_online: 'A device can be removed only after 30 days offline.',
+  merge_not_suggested: 'These no longer look like the same device, so they weren’t merged.',
   profile_not_found: 'That profile has been deleted.',
   profile_limit_reached: 'A location can have up to 20 profiles. Delete one to add another.',
   schedule_not_found: 'That schedule has been deleted.',
