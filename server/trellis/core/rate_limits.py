@@ -54,7 +54,8 @@ class RateLimiter:
         options: dict[str, Any] = {"connection_pool": redis.connection_pool}
         self._limiter = MovingWindowRateLimiter(
             RedisStorage(
-                f"async+{settings.redis_url}",
+                # The storage uses the given pool; it only parses this address, and requires a port.
+                "async+redis://localhost:6379",
                 implementation="redispy",
                 key_prefix=self._prefix,
                 **options,
