@@ -1,17 +1,19 @@
 """Sets up a location as a user does: through the API, with a simulated gateway."""
 
 import secrets
-from collections.abc import Sequence
+from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
+
+from sqlalchemy import select
 
 from dev.api_client import UserClient, check_response
 from dev.equipment import connect_gateway
 from dev.households import BASIC_CLIENTS, ClientSpec, ExtenderSpec, add_client, add_extender
 from dev.polling import wait_until
 from dev.simulator import SimulatedGateway
-from trellis.locations.models import AdminMembership, AdminRole
+from trellis.locations.models import AdminMembership, AdminRole, Location
 from trellis.runtime import Runtime
 
 LAYOUT = {"dwelling": "house", "shape": "rectangle", "floors": 2, "size": 2400, "unit": "sqft"}
@@ -65,6 +67,20 @@ class Home:
 
         await wait_until(are_devices_listed, timeout_seconds=60)
 
+    async def wait_until_synchronized(self) -> None:
+        """Wait until the gateway has confirmed every stored setting, and no write is under way."""
+        statement = select(Location.id).where(
+            Location.id == UUID(self.location_id),
+            Location.unconfirmed_settings == [],
+            Location.lease_id.is_(None),
+        )
+
+        async def is_synchronized() -> bool:
+            async with self.runtime.database.read() as session:
+                return await session.scalar(statement) is not None
+
+        await wait_until(is_synchronized, timeout_seconds=60)
+
     async def add_admin(self, admin: UserClient) -> None:
         async with self.runtime.database.transaction() as session:
             session.add(
@@ -89,8 +105,12 @@ async def set_up_home(
     password: str = "garden-gate-42",
     clients: Sequence[ClientSpec] = BASIC_CLIENTS,
     extenders: Sequence[ExtenderSpec] = (),
+    run_sweep: Callable[[], Awaitable[None]] | None = None,
 ) -> Home:
-    """Run every setup step with the registered, unclaimed `gateway`."""
+    """Run every setup step with the registered, unclaimed `gateway`.
+
+    The first devices are stored after the server's next sweep; `run_sweep` saves the wait for it.
+    """
     for extender in extenders:
         add_extender(gateway, extender)
     for client in clients:
@@ -101,7 +121,10 @@ async def set_up_home(
     location_id = check_response(response).json()["id"]
     home = Home(runtime, owner, gateway, location_id, name, ssid, password)
     await _complete_setup_steps(home)
+    if run_sweep:
+        await run_sweep()
 
+    await home.wait_until_synchronized()
     await home.wait_for_devices({client.mac.upper() for client in clients})
     home.devices = await home.get_devices()
     return home

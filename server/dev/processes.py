@@ -2,9 +2,9 @@
 
 import asyncio
 import logging
+import signal
 import socket
 from collections.abc import Callable
-from contextlib import suppress
 from dataclasses import dataclass
 from functools import partial
 from multiprocessing import Process
@@ -53,9 +53,11 @@ def create_process(name: str, target: Callable[[], None]) -> Process:
 
 
 def run_child(target: Callable[[], None]) -> None:
+    # Ctrl-C reaches the whole process group. The parent handles it, and terminates its children.
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    signal.signal(signal.SIGTERM, signal.SIG_DFL)
     configure_logging(structlog.dev.ConsoleRenderer(colors=False), logging.WARNING)
-    with suppress(KeyboardInterrupt):
-        target()
+    target()
 
 
 def run_api(settings: Settings, clock: AdjustableClock, listener: socket.socket) -> None:

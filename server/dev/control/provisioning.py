@@ -36,6 +36,7 @@ class HomeCreate(AccountCreate):
 
 
 class HomeResponse(AccountResponse):
+    api_url: str
     location_id: str
     name: str
     gateway: Label
@@ -74,6 +75,7 @@ async def create_home(body: HomeCreate, stand_ins: StandInsDependency) -> HomeRe
         return HomeResponse(
             email=owner.email,
             token=owner.token,
+            api_url=fleet.api_url,
             location_id=home.location_id,
             name=home.name,
             gateway=label,

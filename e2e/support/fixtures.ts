@@ -1,0 +1,96 @@
+import { writeFile } from 'node:fs/promises';
+
+import { test as base, type Page } from '@playwright/test';
+
+import { captureScreen } from './capture-screen';
+import { type Account, ControlApi, type Home } from './control-api';
+import { JsonClient } from './json-client';
+import { type Stack, startStack } from './stack';
+
+interface OpenOptions extends Omit<NonNullable<typeof trellisDevConfig>, 'apiUrl' | 'token'> {
+  /** The phone to open the app on. The default is the test's `page`. */
+  page?: Page;
+  /** A deep link's path. */
+  path?: string;
+}
+
+interface TestFixtures {
+  control: ControlApi;
+  /** A new account without locations. */
+  account: Account;
+  /** A new account's finished location with five devices. */
+  home: Home;
+  /** A new account's copy of the demo login's home. */
+  demoHome: Home;
+  /** Returns a client of the real API, signed in as `account`. */
+  createApiClient: (account: Account) => JsonClient;
+  /** Starts the app, signed in as `account` or signed out. */
+  openApp: (account?: Account, options?: OpenOptions) => Promise<void>;
+  /** Starts the app as the home's owner and opens the home's Dashboard. */
+  openHome: (home: Home, options?: OpenOptions) => Promise<void>;
+  /** Another phone, with its own storage. */
+  secondPage: Page;
+  /** Writes `page` in both themes. The name is `<screen>.<state>`. */
+  capture: (name: `${string}.${string}`) => Promise<void>;
+}
+
+export const test = base.extend<TestFixtures, { stack: Stack }>({
+  stack: [
+    async ({}, provide) => {
+      const stack = await startStack();
+      await provide(stack);
+      await stack.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  control: [
+    async ({ stack }, provide, testInfo) => {
+      const control = new ControlApi(stack.controlUrl);
+      await provide(control);
+      const log = stack.takeLog();
+      if (testInfo.status !== testInfo.expectedStatus) {
+        await writeFile(testInfo.outputPath('server.log'), log);
+      }
+      await control.delete('/gateways');
+      await control.delete('/clock');
+    },
+    { auto: true },
+  ],
+
+  account: async ({ control }, provide) => provide(await control.createAccount()),
+
+  home: async ({ control }, provide) => provide(await control.createHome()),
+
+  demoHome: async ({ control }, provide) => provide(await control.createHome({ preset: 'demo' })),
+
+  createApiClient: ({ stack }, provide) =>
+    provide((account) => new JsonClient(stack.apiUrl, account.token)),
+
+  openApp: ({ stack, page: firstPage }, provide) =>
+    provide(async (account, { page = firstPage, path = '/', ...devConfig } = {}) => {
+      page.on('pageerror', (error) => console.error(`Uncaught error in the app: ${error.stack}`));
+      await page.addInitScript(
+        (config) => Object.assign(globalThis, { trellisDevConfig: config }),
+        { ...devConfig, apiUrl: stack.apiUrl, token: account?.token },
+      );
+      await page.goto(new URL(path, process.env.E2E_APP_URL).href);
+    }),
+
+  openHome: ({ openApp, page: firstPage }, provide) =>
+    provide(async (home, { page = firstPage, ...options } = {}) => {
+      await openApp(home, { page, ...options });
+      await page.getByRole('button', { name: home.name }).first().click();
+      await page.getByRole('tab', { name: 'Devices' }).waitFor();
+    }),
+
+  secondPage: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await provide(await context.newPage());
+    await context.close();
+  },
+
+  capture: ({ page }, provide) => provide((name) => captureScreen(page, name)),
+});
+
+export { expect } from '@playwright/test';
