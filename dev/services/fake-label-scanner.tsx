@@ -13,17 +13,18 @@ export interface UnclaimedLabel {
 /** Shows the labels of unclaimed equipment in place of the camera image. Pressing one scans it. */
 export class FakeLabelScanner implements LabelScanner {
   isPermissionGranted = true;
-  readonly Preview: (props: LabelScannerPreviewProps) => ReactElement;
   private activePreview: LabelScannerPreviewProps | null = null;
 
-  constructor(loadLabels: () => Promise<UnclaimedLabel[]> = async () => []) {
-    const setActivePreview = (props: LabelScannerPreviewProps | null): void => {
-      this.activePreview = props;
-    };
-    this.Preview = (props) => (
-      <FakePreview preview={props} loadLabels={loadLabels} setActivePreview={setActivePreview} />
-    );
-  }
+  /** Without `loadLabels` the preview is blank, and a test calls `scan`. */
+  constructor(private readonly loadLabels?: () => Promise<UnclaimedLabel[]>) {}
+
+  readonly Preview = (props: LabelScannerPreviewProps): ReactElement => (
+    <FakePreview
+      preview={props}
+      loadLabels={this.loadLabels}
+      setActivePreview={this.setActivePreview}
+    />
+  );
 
   async requestPermission(): Promise<boolean> {
     return this.isPermissionGranted;
@@ -43,6 +44,10 @@ export class FakeLabelScanner implements LabelScanner {
     this.getActivePreview().onError();
   }
 
+  private readonly setActivePreview = (props: LabelScannerPreviewProps | null): void => {
+    this.activePreview = props;
+  };
+
   private getActivePreview(): LabelScannerPreviewProps {
     if (!this.activePreview) throw new Error('The label scanner preview is not mounted');
     return this.activePreview;
@@ -51,7 +56,7 @@ export class FakeLabelScanner implements LabelScanner {
 
 interface FakePreviewProps {
   preview: LabelScannerPreviewProps;
-  loadLabels: () => Promise<UnclaimedLabel[]>;
+  loadLabels?: () => Promise<UnclaimedLabel[]>;
   setActivePreview: (props: LabelScannerPreviewProps | null) => void;
 }
 
@@ -65,7 +70,7 @@ function FakePreview({ preview, loadLabels, setActivePreview }: FakePreviewProps
   }, [preview, setActivePreview]);
 
   useEffect(() => {
-    loadLabels().then(setLabels, (error: unknown) =>
+    loadLabels?.().then(setLabels, (error: unknown) =>
       console.warn('Could not load the unclaimed labels', error),
     );
   }, [loadLabels]);

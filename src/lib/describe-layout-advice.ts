@@ -28,6 +28,6 @@ export function describeLayoutAdvice(advice: LayoutAdvice, floors: number): Advi
       advice.extenderCount === 0
         ? 'Your gateway should be enough'
         : `Gateway + ${formatCount(advice.extenderCount, 'extender')}`,
-    message: `Our estimate for this home. ${describePlacement(advice, floors)}`,
+    message: `This is an estimate. ${describePlacement(advice, floors)}`,
   };
 }

@@ -76,7 +76,7 @@ export function LabelConfirmation({
         />
       )}
       <Button
-        label="That doesn’t match"
+        label={draft.isTyped ? 'Edit details' : 'Scan again'}
         variant="text"
         isDisabled={claimState.isPending}
         onPress={onReject}

@@ -48,18 +48,30 @@ export function SetupControls({
     });
   }, [navigation, step, hasLocation]);
 
+  function finishLater(): void {
+    isLeavingRef.current = true;
+    setIsSheetVisible(false);
+  }
+
   function leaveSetup(): void {
     isLeavingRef.current = true;
     navigation.goBack();
   }
 
   return (
-    <Sheet isVisible={isSheetVisible} title="Leave setup?" onClose={() => setIsSheetVisible(false)}>
+    <Sheet
+      isVisible={isSheetVisible}
+      title="Leave setup?"
+      onHidden={() => {
+        if (isLeavingRef.current) leaveSetup();
+      }}
+      onClose={() => setIsSheetVisible(false)}
+    >
       <Text color="textMuted">
         Your progress is saved, and you can continue from Locations.
         {hasUnsavedPassword && ' You’ll need to type the Wi-Fi password again.'}
       </Text>
-      <Button label="Finish later" onPress={leaveSetup} />
+      <Button label="Finish later" onPress={finishLater} />
       <Button label="Keep going" variant="secondary" onPress={() => setIsSheetVisible(false)} />
       {location && <DiscardSetupButton location={location} onDiscarded={leaveSetup} />}
     </Sheet>

@@ -31,7 +31,7 @@ export function WifiFields({ form, onSubmit }: WifiFieldsProps): ReactElement {
         control={form.control}
         name="password"
         label="Wi-Fi password"
-        hint="8 to 63 characters, with at least one letter and one number."
+        hint="8 to 63 characters, with a letter and a number."
         keyboardType="ascii-capable"
         returnKeyType="done"
         onSubmitEditing={onSubmit}

@@ -107,7 +107,7 @@ describe('manual entry', () => {
     await fillField('MAC address', 'a411620b3c9d');
     await pressButton('Continue');
 
-    await pressButton('That doesn’t match');
+    await pressButton('Edit details');
 
     expect(await screen.findByDisplayValue(MAC)).toBeOnTheScreen();
   });
