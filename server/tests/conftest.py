@@ -10,6 +10,7 @@ pytest_plugins = [
     "tests.support.gateways",
     "tests.support.homes",
     "tests.support.events",
+    "tests.support.profiles",
 ]
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
