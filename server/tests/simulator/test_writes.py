@@ -89,7 +89,7 @@ async def test_an_unknown_command_gives_an_error_message(controller):
 
 async def test_a_missing_input_fails_the_command(controller):
     body = await controller.start_command(SET_SSID, SSID="Home")
-    assert body.response.operate_resp.operation_results[0].cmd_failure.err_code == 7027
+    assert body.response.operate_resp.operation_results[0].cmd_failure.err_code == 7004
 
 
 async def test_adding_and_removing_a_network_renames_it(controller, gateway):

@@ -27,7 +27,8 @@ def handle_operate(
             command.run(device)
             result.req_output_args.SetInParent()
         elif missing_names := sorted(set(command.required_inputs) - set(request.input_args)):
-            result.cmd_failure.err_code = ErrorCode.BAD_COMMAND_ARGUMENTS
+            # The reference Agent uses this code, not BAD_COMMAND_ARGUMENTS.
+            result.cmd_failure.err_code = ErrorCode.BAD_ARGUMENTS
             result.cmd_failure.err_msg = f"missing input arguments: {', '.join(missing_names)}"
         else:
             number = next(number for number in count(1) if number not in device.running_commands)
