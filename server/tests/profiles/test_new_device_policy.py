@@ -1,0 +1,75 @@
+from uuid import uuid4
+
+import pytest
+
+from dev.polling import wait_until
+from tests.support.homes import for_each_capability_set
+from tests.support.responses import get_error
+
+POLICY_ROUTE = "/new-device-policy"
+
+
+async def wait_until_blocked(home, device):
+    await wait_until(lambda: not home.gateway.has_internet_access(device["mac"]))
+
+
+@pytest.fixture
+async def assigning_family(family):
+    body = {"policy": "assign", "profileId": family.profile["id"]}
+    await family.home.send("PUT", POLICY_ROUTE, body)
+    return family
+
+
+async def test_new_device_is_allowed_by_default(home):
+    assert (await home.send("GET", POLICY_ROUTE))["policy"] == "allow"
+    assert not (await home.add_client())["pauseState"]["isPaused"]
+
+
+@for_each_capability_set
+async def test_new_device_is_paused_until_approved(home):
+    await home.send("PUT", POLICY_ROUTE, {"policy": "approve"})
+    device = await home.add_client()
+    assert device["pauseState"]["reason"] == "approval"
+    await wait_until_blocked(home, device)
+    await home.send("POST", f"/devices/{device['id']}/approve")
+    assert home.gateway.has_internet_access(device["mac"])
+
+
+async def test_policy_leaves_known_devices_alone(home):
+    await home.send("PUT", POLICY_ROUTE, {"policy": "approve"})
+    await home.add_client()
+    assert sum(device["pauseState"]["isPaused"] for device in await home.get_devices()) == 1
+
+
+async def test_paused_device_cannot_escape_with_a_new_private_address(home):
+    device = await home.add_client("DA:00:00:00:00:01", host_name="Mias-iPad")
+    await home.send("POST", f"/devices/{device['id']}/pause", {})
+    await home.send("PUT", POLICY_ROUTE, {"policy": "approve"})
+    home.gateway.home.disconnect_client(device["mac"])
+    returned_device = await home.add_client("E6:00:00:00:00:02", host_name="Mias-iPad")
+    await wait_until_blocked(home, returned_device)
+    assert returned_device["pauseState"]["reason"] == "approval"
+
+
+async def test_new_device_joins_the_chosen_profile_and_its_pause(assigning_family):
+    home = assigning_family.home
+    await home.send("POST", f"{assigning_family.profile_route}/pause", {})
+    device = await home.add_client()
+    await wait_until_blocked(home, device)
+    assert device["profileName"] == "Kids"
+
+
+async def test_deleting_the_chosen_profile_resets_the_policy(assigning_family):
+    home = assigning_family.home
+    await home.send("DELETE", assigning_family.profile_route)
+    assert await home.send("GET", POLICY_ROUTE) == {"policy": "allow", "profileId": None}
+
+
+@pytest.mark.parametrize(
+    ("profile_id", "expected_error"),
+    [(None, (422, "validation_failed")), (str(uuid4()), (404, "profile_not_found"))],
+    ids=["missing", "unknown"],
+)
+async def test_assigning_needs_one_of_the_locations_profiles(home, profile_id, expected_error):
+    body = {"policy": "assign", "profileId": profile_id}
+    assert get_error(await home.client.put(home.path + POLICY_ROUTE, json=body)) == expected_error
