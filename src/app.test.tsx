@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '@dev/api/fake-api';
@@ -24,6 +25,11 @@ async function renderCachedLocations() {
     expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toContain('Maple Street'),
   );
   return app;
+}
+
+function setAppState(state: 'active' | 'background') {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  act(() => calls.filter(([type]) => type === 'change').forEach(([, listener]) => listener(state)));
 }
 
 async function signOut() {
@@ -130,6 +136,45 @@ describe('cache', () => {
 });
 
 describe('connection', () => {
+  test('a change made in the background appears in the foreground', async () => {
+    jest.mocked(AppState.addEventListener).mockClear();
+    const { api } = await renderLocations();
+    setAppState('background');
+    expect(api.socketCount).toBe(0);
+    api.state.locations = [{ ...home, name: 'Oak Avenue' }];
+
+    setAppState('active');
+
+    expect(await screen.findByText('Oak Avenue')).toBeOnTheScreen();
+  });
+
+  test('a failed write is not sent again on reconnect', async () => {
+    const api = new FakeApi();
+    api.state.locations = [buildLocation({ status: 'setup' })];
+    api.fail('DELETE /locations/:locationId/setup');
+    const { networkStatus } = await renderApp({ api });
+    fireEvent.press(await screen.findByRole('button', { name: /^Discard setup/ }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+    await screen.findByText(/Couldn’t reach Trellis/);
+    api.restore('DELETE /locations/:locationId/setup');
+
+    act(() => networkStatus.setConnection('offline'));
+    api.state.locations.push({ ...home, name: 'Oak Avenue' });
+    act(() => networkStatus.setConnection('wifi'));
+
+    await screen.findByText('Oak Avenue', { includeHiddenElements: true });
+    expect(api.getRequests('DELETE /locations/:locationId/setup')).toHaveLength(1);
+  });
+
+  test('an offline location says since when', async () => {
+    const api = new FakeApi();
+    api.state.locations = [{ ...home, status: 'offline', offlineSince: '2027-01-05T07:40:00Z' }];
+
+    await renderApp({ api, locationId: home.id });
+
+    expect(await screen.findByText(/^Unreachable since .+ not make changes/)).toBeOnTheScreen();
+  });
+
   test('a change made while the socket was down appears when it returns', async () => {
     const { api } = await renderLocations();
 

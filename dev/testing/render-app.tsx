@@ -16,6 +16,9 @@ import { FakeLabelScanner } from '../services/fake-label-scanner';
 import { FakeNetworkStatus } from '../services/fake-network-status';
 import { FakeNetworkTransport } from '../services/fake-network-transport';
 
+// With an empty Jest cache, the first mount compiles most of React Native.
+const MOUNT_TIMEOUT_MS = 120_000;
+
 function createFakes() {
   return {
     keystore: new FakeKeystore(),
@@ -80,6 +83,9 @@ async function mountApp(services: Services): Promise<() => void> {
       <App services={services} />
     </SafeAreaProvider>,
   );
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true), { interval: 5 });
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true), {
+    interval: 5,
+    timeout: MOUNT_TIMEOUT_MS,
+  });
   return unmount;
 }

@@ -88,3 +88,20 @@ test('settings', async ({ page, control, openApp, capture }) => {
   await page.getByRole('button', { name: 'Stay signed in' }).click({ trial: true });
   await capture('settings.sign-out');
 });
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('sign-in', async ({ page, openApp, capture }) => {
+    await openApp();
+    await page.getByRole('button', { name: 'Send code' }).click();
+    await page.getByText('Enter your e-mail address.').waitFor();
+    await capture('sign-in.small-phone');
+  });
+
+  test('locations', async ({ page, home, openApp, capture }) => {
+    await openApp(home);
+    await page.getByText(home.name).waitFor();
+    await capture('locations.small-phone');
+  });
+});

@@ -43,7 +43,7 @@ export function ConnectionProvider({ children }: PropsWithChildren): ReactElemen
     const subscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState !== 'background');
       if (appState === 'active') {
-        void monitor.probeServer();
+        void monitor.checkConnection();
       }
     });
     return () => {
@@ -52,7 +52,7 @@ export function ConnectionProvider({ children }: PropsWithChildren): ReactElemen
     };
   }, [networkStatus, transport]);
 
-  const checkConnection = useCallback(async () => monitorRef.current?.probeServer(), []);
+  const checkConnection = useCallback(async () => monitorRef.current?.checkConnection(), []);
 
   return (
     <ConnectionContext value={{ status, isWifi, checkConnection }}>{children}</ConnectionContext>

@@ -20,7 +20,9 @@ export function describeOutage({ offlineSince }: LocationResponse, now: number):
 export function describeLocationStatus(location: LocationResponse, now: number): string {
   switch (location.status) {
     case 'online':
-      return `${formatCount(location.onlineDeviceCount, 'device')} connected`;
+      return location.onlineDeviceCount === 0
+        ? 'Nothing connected right now'
+        : `${location.onlineDeviceCount} connected right now`;
     case 'offline':
       return describeOutage(location, now);
     case 'setup':

@@ -1,4 +1,5 @@
 import {
+  BottomTabBar,
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
@@ -9,6 +10,8 @@ import { DashboardScreen } from '@/screens/dashboard/dashboard-screen';
 import { DevicesScreen } from '@/screens/devices/devices-screen';
 
 import { AppHeader } from './app-header';
+
+const TAB_BAR_HEIGHT = 56;
 
 function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -31,6 +34,9 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 }
 
 export const LocationTabs = createBottomTabNavigator({
+  tabBar: (props) => (
+    <BottomTabBar {...props} style={{ height: TAB_BAR_HEIGHT + props.insets.bottom }} />
+  ),
   screenOptions: {
     header: ({ route, options }) => <AppHeader routeName={route.name} options={options} />,
     headerTransparent: true,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, IconTile, Separator, StatusPill, Text } from '@/components/ui';
-import { spacing } from '@/design-system';
+import { Card, Icon, IconTile, Separator, Skeleton, StatusPill, Text } from '@/components/ui';
+import { radius, sizes, spacing } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { describeLocation, describeLocationStatus } from '@/lib/location-text';
@@ -47,7 +47,26 @@ export function LocationCard({ location, onPress }: LocationCardProps): ReactEle
   );
 }
 
+export function LocationCardSkeleton(): ReactElement {
+  return (
+    <View accessible role="progressbar" aria-label="Loading">
+      <Card>
+        <View style={styles.row}>
+          <Skeleton width={sizes.tile} height={sizes.tile} radius={radius.tile} />
+          <View style={[styles.text, styles.skeletonLines]}>
+            <Skeleton width="55%" height={14} />
+            <Skeleton width="40%" height={10} />
+          </View>
+        </View>
+        <Separator />
+        <Skeleton width="45%" height={14} />
+      </Card>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  skeletonLines: { gap: spacing.sm },
 });

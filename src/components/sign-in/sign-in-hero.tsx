@@ -8,7 +8,7 @@ import { spacing, useTheme, type Tone } from '@/design-system';
 
 const FORM_HEIGHT = 520;
 const MESSAGE_HEIGHT = 90;
-const MIN_SIZE = 96;
+const MIN_SIZE = 140;
 
 // Coordinates are in a square of this size, measured from its center.
 const VIEW_SIZE = 312;
@@ -25,9 +25,12 @@ export function SignInHero({ isCompact }: { isCompact: boolean }): ReactElement 
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const freeHeight = height - FORM_HEIGHT - (isCompact ? MESSAGE_HEIGHT : 0);
-  const size = Math.min(VIEW_SIZE, width - 2 * spacing.xl, Math.max(freeHeight, MIN_SIZE));
+  const size = Math.min(VIEW_SIZE, width - 2 * spacing.xl, freeHeight);
   const scale = size / VIEW_SIZE;
 
+  if (size < MIN_SIZE) {
+    return <Logo size={56} />;
+  }
   return (
     <View aria-hidden style={[styles.centered, styles.hero, { width: size, height: size }]}>
       <Svg

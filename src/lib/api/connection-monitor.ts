@@ -13,7 +13,7 @@ export interface Connection {
 
 export interface ConnectionMonitor {
   /** Tests whether the server answers, and repeats the test until it does. */
-  probeServer(): Promise<void>;
+  checkConnection(): Promise<void>;
   stop(): void;
 }
 
@@ -91,11 +91,17 @@ export function startConnectionMonitor(
     void probeServer();
   }
 
+  // A suspended app can miss a change of network, so the state is read again.
+  async function checkConnection(): Promise<void> {
+    handleNetworkChange(await networkStatus.getState());
+    await probeServer();
+  }
+
   const unsubscribe = networkStatus.subscribe(handleNetworkChange);
-  void networkStatus.getState().then(handleNetworkChange);
+  void checkConnection();
 
   return {
-    probeServer,
+    checkConnection,
     stop() {
       isStopped = true;
       unsubscribe();

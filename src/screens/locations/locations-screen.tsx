@@ -4,17 +4,15 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { GatewayIllustration } from '@/components/illustrations/gateway-illustration';
 import { DiscardSetupButton } from '@/components/locations/discard-setup-button';
-import { LocationCard } from '@/components/locations/location-card';
+import { LocationCard, LocationCardSkeleton } from '@/components/locations/location-card';
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
 import { QueryContent } from '@/components/status/query-content';
-import { Button, EmptyState, Screen, SkeletonCard } from '@/components/ui';
+import { Button, EmptyState, Screen } from '@/components/ui';
 import { useLocations } from '@/hooks/use-locations';
 import { useManagement } from '@/hooks/use-management';
 import { useOpenLocation } from '@/hooks/use-open-location';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import type { LocationResponse } from '@/lib/api/generated/models';
-
-const CARD_HEIGHT = 120;
 
 export function LocationsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -38,15 +36,7 @@ export function LocationsScreen(): ReactElement {
       }
     >
       <PhoneConnectionBanner updatedAt={query.dataUpdatedAt} />
-      <QueryContent
-        query={query}
-        skeleton={
-          <>
-            <SkeletonCard height={CARD_HEIGHT} />
-            <SkeletonCard height={CARD_HEIGHT} />
-          </>
-        }
-      >
+      <QueryContent query={query} skeleton={<LocationCardSkeleton />}>
         {(locations) =>
           isEmpty ? (
             <NoLocations />
