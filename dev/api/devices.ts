@@ -1,7 +1,15 @@
-import type { DeviceResponse, PauseState } from '@/lib/api/generated/models';
+import type {
+  DeviceHistory,
+  DeviceResponse,
+  DeviceUpdate,
+  MergeSuggestion,
+  ThisPhone,
+  PauseState,
+} from '@/lib/api/generated/models';
 
 import { createId } from './ids';
-import { findById, type Routes } from './routes';
+import { findById, type RouteContext, type Routes } from './routes';
+import type { ApiState } from './state';
 
 export function buildPauseState(overrides: Partial<PauseState> = {}): PauseState {
   return {
@@ -42,6 +50,12 @@ export function buildDevice(overrides: Partial<DeviceResponse> = {}): DeviceResp
   };
 }
 
+function deleteSuggestion(state: ApiState, { deviceId, previousDeviceId }: MergeSuggestion): void {
+  state.mergeSuggestions = state.mergeSuggestions.filter(
+    (pair) => pair.deviceId !== deviceId || pair.previousDeviceId !== previousDeviceId,
+  );
+}
+
 export const deviceRoutes: Routes = {
   'GET /locations/:locationId/devices': ({ state }): DeviceResponse[] => state.devices,
   'POST /locations/:locationId/devices/:deviceId/pause': ({ state, params }): DeviceResponse =>
@@ -54,4 +68,33 @@ export const deviceRoutes: Routes = {
       paused: false,
       pauseState: buildPauseState(),
     }),
+  'GET /locations/:locationId/devices/this-phone': ({ state }): ThisPhone => ({
+    deviceId: state.thisPhoneId,
+  }),
+  'GET /locations/:locationId/devices/:deviceId/history': ({ state }): DeviceHistory =>
+    state.deviceHistory,
+  'PATCH /locations/:locationId/devices/:deviceId': ({
+    state,
+    params,
+    body,
+  }: RouteContext<DeviceUpdate>): DeviceResponse =>
+    Object.assign(findById(state.devices, params.deviceId), body),
+  'DELETE /locations/:locationId/devices/:deviceId': ({ state, params }) => {
+    state.devices = state.devices.filter(({ id }) => id !== params.deviceId);
+  },
+  'GET /locations/:locationId/devices/merge-suggestions': ({ state }): MergeSuggestion[] =>
+    state.mergeSuggestions,
+  'POST /locations/:locationId/devices/merge-suggestions/accept': ({
+    state,
+    body,
+  }: RouteContext<MergeSuggestion>): DeviceResponse => {
+    const { name } = findById(state.devices, body.previousDeviceId);
+    state.devices = state.devices.filter(({ id }) => id !== body.previousDeviceId);
+    deleteSuggestion(state, body);
+    return Object.assign(findById(state.devices, body.deviceId), { name });
+  },
+  'POST /locations/:locationId/devices/merge-suggestions/dismiss': ({
+    state,
+    body,
+  }: RouteContext<MergeSuggestion>) => deleteSuggestion(state, body),
 };

@@ -1,6 +1,8 @@
 import type {
   Account,
+  DeviceHistory,
   DeviceResponse,
+  MergeSuggestion,
   NodeResponse,
   LocationResponse,
   SetupGateway,
@@ -16,6 +18,9 @@ export interface ApiState {
   setupGateway: SetupGateway | null;
   setupWifiChange: WifiChangeResponse | null;
   devices: DeviceResponse[];
+  deviceHistory: DeviceHistory;
+  mergeSuggestions: MergeSuggestion[];
+  thisPhoneId: string | null;
   nodes: NodeResponse[];
 }
 
@@ -26,6 +31,9 @@ export function createApiState(): ApiState {
     setupGateway: null,
     setupWifiChange: null,
     devices: [],
+    deviceHistory: { signal: [], usage: [] },
+    mergeSuggestions: [],
+    thisPhoneId: null,
     nodes: [],
   };
 }

@@ -22,7 +22,7 @@ test('dashboard of a home with eight nodes', async ({ page, control, openHome, c
 
 test('dashboard of a new home', async ({ page, control, openHome, capture }) => {
   await openHome(await control.createHome({ preset: 'empty' }));
-  await page.getByText('No devices yet').waitFor();
+  await page.getByText('0 devices online').waitFor();
   await capture('dashboard.empty');
 });
 

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from trellis.core.schemas import ApiModel, Name
 from trellis.devices.models import DeviceType
@@ -37,7 +37,7 @@ class DeviceResponse(ApiModel):
 class DeviceUpdate(ApiModel):
     """Only the fields that are present change."""
 
-    model_config = {"extra": "forbid"}
+    model_config = ConfigDict(extra="forbid")
 
     name: Name | None = None
     type: DeviceType | None = None

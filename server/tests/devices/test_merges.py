@@ -1,0 +1,146 @@
+from datetime import timedelta
+from uuid import UUID
+
+import pytest
+from sqlalchemy import update
+
+from dev.simulator import Fault, FaultKind
+from tests.support.devices import take_device_offline
+from tests.support.responses import get_error
+from trellis.devices.history_models import DailyUsage
+from trellis.locations.models import Location, NewDevicePolicy
+
+OLD_MAC = "DA:00:00:00:00:01"
+NEW_MAC = "E6:00:00:00:00:02"
+ROUTE = "/devices/merge-suggestions"
+
+
+@pytest.fixture
+async def old_device(home):
+    device = await home.add_client(OLD_MAC, host_name="Pixel-9")
+    await home.send("PATCH", f"/devices/{device['id']}", {"name": "Leo’s phone"})
+    return device
+
+
+@pytest.fixture
+def change_address(home, clock, old_device):
+    async def change(host_name="Pixel-9"):
+        await take_device_offline(home, clock, old_device)
+        new_device = await home.add_client(NEW_MAC, host_name=host_name)
+        return {"deviceId": new_device["id"], "previousDeviceId": old_device["id"]}
+
+    return change
+
+
+async def test_private_address_with_a_known_host_name_is_suggested_but_not_merged(
+    home, change_address
+):
+    pair = await change_address()
+    assert await home.send("GET", ROUTE) == [pair]
+    assert {OLD_MAC, NEW_MAC} <= {device["mac"] for device in await home.get_devices()}
+
+
+async def test_other_host_name_is_not_suggested(home, change_address):
+    await change_address("Pixel-8")
+    assert await home.send("GET", ROUTE) == []
+
+
+async def test_devices_that_were_online_together_are_not_suggested(home, clock, old_device):
+    await home.add_client(NEW_MAC, host_name="Pixel-9")
+    clock.advance(timedelta(hours=1))
+    home.gateway.home.disconnect_client(OLD_MAC)
+    home.gateway.home.reconnect_client(OLD_MAC)
+    await take_device_offline(home, clock, home.devices[0])
+    await take_device_offline(home, clock, old_device)
+    assert await home.send("GET", ROUTE) == []
+
+
+@pytest.mark.parametrize(
+    ("macs", "host_name"),
+    [(("00:00:5E:00:53:01", "00:00:5E:00:53:02"), "Pixel-9"), ((OLD_MAC, NEW_MAC), "")],
+    ids=["factory addresses", "no host name"],
+)
+async def test_unrelated_devices_are_not_suggested(home, clock, macs, host_name):
+    await take_device_offline(home, clock, await home.add_client(macs[0], host_name=host_name))
+    await home.add_client(macs[1], host_name=host_name)
+    assert await home.send("GET", ROUTE) == []
+
+
+async def test_merge_leaves_one_device_with_the_name_and_profile(home, old_device, change_address):
+    profile = await home.send(
+        "POST", "/profiles", {"name": "Kids", "deviceIds": [old_device["id"]]}
+    )
+    device = await home.send("POST", f"{ROUTE}/accept", await change_address())
+    assert (device["mac"], device["name"], device["profileId"]) == (
+        NEW_MAC,
+        "Leo’s phone",
+        profile["id"],
+    )
+    assert OLD_MAC not in [item["mac"] for item in await home.get_devices()]
+
+
+async def test_merge_moves_the_pause_to_the_new_address(home, old_device, change_address):
+    await home.send("POST", f"/devices/{old_device['id']}/pause", {})
+    await home.send("POST", f"{ROUTE}/accept", await change_address())
+    assert not home.gateway.has_internet_access(NEW_MAC)
+
+
+async def test_merge_keeps_a_pause_of_the_new_address(home, change_address):
+    pair = await change_address()
+    await home.send("POST", f"/devices/{pair['deviceId']}/pause", {})
+    await home.send("POST", f"{ROUTE}/accept", pair)
+    assert not home.gateway.has_internet_access(NEW_MAC)
+
+
+async def test_merge_ends_the_wait_for_approval(home, runtime, change_address):
+    async with runtime.database.transaction() as session:
+        await session.execute(update(Location).values(new_device_policy=NewDevicePolicy.APPROVE))
+    pair = await change_address()
+    assert (await home.get_device(NEW_MAC))["pauseState"]["reason"] == "approval"
+    await home.send("POST", f"{ROUTE}/accept", pair)
+    assert home.gateway.has_internet_access(NEW_MAC)
+
+
+async def test_merge_adds_up_the_data_use(home, runtime, clock, change_address):
+    pair = await change_address()
+    day = clock.now().date() - timedelta(days=3)
+    async with runtime.database.transaction() as session:
+        session.add_all(
+            DailyUsage(device_id=UUID(device_id), day=day, downloaded_bytes=400, uploaded_bytes=0)
+            for device_id in pair.values()
+        )
+    await home.send("POST", f"{ROUTE}/accept", pair)
+    history = await home.send("GET", f"/devices/{pair['deviceId']}/history")
+    assert sum(item["downloadedBytes"] for item in history["usage"]) == 800
+
+
+async def test_merge_that_the_gateway_refuses_changes_nothing(home, old_device, change_address):
+    await home.send("POST", f"/devices/{old_device['id']}/pause", {})
+    pair = await change_address()
+    home.gateway.inject_fault(Fault(FaultKind.REFUSE, writes_only=True))
+    response = await home.client.post(f"{home.path}{ROUTE}/accept", json=pair)
+    assert get_error(response) == (502, "gateway_refused")
+    assert await home.send("GET", ROUTE) == [pair]
+
+
+@pytest.mark.parametrize("previous_index", [0, 1], ids=["itself", "an online device"])
+async def test_pair_that_is_not_suggested_is_refused(home, previous_index):
+    pair = {
+        "deviceId": home.devices[0]["id"],
+        "previousDeviceId": home.devices[previous_index]["id"],
+    }
+    response = await home.client.post(f"{home.path}{ROUTE}/accept", json=pair)
+    assert get_error(response) == (409, "merge_not_suggested")
+
+
+@pytest.mark.parametrize("action", ["accept", "dismiss"])
+async def test_device_of_another_location_is_not_found(home, create_home, action):
+    other_home = await create_home(home.client)
+    pair = {"deviceId": home.devices[0]["id"], "previousDeviceId": other_home.devices[0]["id"]}
+    response = await home.client.post(f"{home.path}{ROUTE}/{action}", json=pair)
+    assert get_error(response) == (404, "device_not_found")
+
+
+async def test_dismissed_suggestion_does_not_return(home, change_address):
+    await home.send("POST", f"{ROUTE}/dismiss", await change_address())
+    assert await home.send("GET", ROUTE) == []
