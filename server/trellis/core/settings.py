@@ -45,7 +45,7 @@ class Settings(BaseSettings):
 
     controller_endpoint_id: str = "self::trellis-controller"
     gateway_timeout_seconds: float = 10
-    gateway_poll_interval_seconds: float = 60
+    gateway_poll_interval_seconds: float = 120
     sync_sweep_interval_seconds: float = 1
 
     # The tightest limit is per pair of e-mail and IP address, so a stranger cannot lock a user out.
