@@ -64,13 +64,6 @@ def upgrade() -> None:
         sa.Column("lease_id", sa.Uuid(), nullable=True),
         sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("unconfirmed_settings", postgresql.ARRAY(sa.String()), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["new_device_profile_id"],
-            ["profiles.id"],
-            name=op.f("fk_locations_new_device_profile_id"),
-            ondelete="SET NULL",
-            use_alter=True,
-        ),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_locations_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_locations")),
     )
@@ -450,4 +443,13 @@ def upgrade() -> None:
         "device_signal_samples",
         ["sampled_at"],
         unique=False,
+    )
+    # Locations and profiles refer to each other, so this key follows both tables.
+    op.create_foreign_key(
+        op.f("fk_locations_new_device_profile_id"),
+        "locations",
+        "profiles",
+        ["new_device_profile_id"],
+        ["id"],
+        ondelete="SET NULL",
     )
