@@ -4,7 +4,7 @@ import asyncio
 import inspect
 import time
 from collections.abc import Awaitable, Callable
-from typing import TypeVar
+from typing import TypeVar, overload
 
 Result = TypeVar("Result")
 
@@ -12,15 +12,23 @@ FIRST_INTERVAL_SECONDS = 0.005
 MAX_INTERVAL_SECONDS = 0.1
 
 
+@overload
 async def wait_until(
-    condition: Callable[[], Result | Awaitable[Result]], timeout_seconds: float = 20
-) -> Result:
+    condition: Callable[[], Awaitable[Result]], timeout_seconds: float = ...
+) -> Result: ...
+
+
+@overload
+async def wait_until(condition: Callable[[], Result], timeout_seconds: float = ...) -> Result: ...
+
+
+async def wait_until(condition: Callable[[], object], timeout_seconds: float = 20) -> object:
     """Call `condition`, synchronous or not, until its result is truthy, and return that result."""
     deadline = time.monotonic() + timeout_seconds
     interval_seconds = FIRST_INTERVAL_SECONDS
     while True:
         outcome = condition()
-        result: Result = await outcome if inspect.isawaitable(outcome) else outcome
+        result = await outcome if inspect.isawaitable(outcome) else outcome
         if result:
             return result
         if time.monotonic() > deadline:
