@@ -6,13 +6,19 @@ from dev.simulator import Fault, FaultKind
 from tests.support.homes import for_each_capability_set
 from tests.sync.rows import (
     load_equipment,
+    load_location,
     reconnect_gateway,
     wait_for_equipment,
     wait_until_restored,
 )
 from trellis.equipment.models import Equipment
 from trellis.gateway.capabilities import Capabilities
+from trellis.gateway.state import NetworkState
 from trellis.gateway.wifi import WifiCredentials, apply_wifi_credentials
+from trellis.locations.gateway_writes import hold_lease
+from trellis.locations.models import GatewaySetting
+from trellis.sync.context import load_context
+from trellis.sync.state_steps import detect_ssid_mismatch
 
 
 async def request_pause(home, device):
@@ -105,3 +111,15 @@ async def test_completes_the_pending_release_of_a_connected_gateway(runtime, hom
         await session.execute(update(Equipment).values(location_id=None, is_release_pending=True))
     await wait_for_equipment(runtime, home.gateway, lambda row: not row.is_release_pending)
     assert home.gateway.has_internet_access(paused_mac)
+
+
+async def test_reading_during_a_rename_does_not_schedule_a_restore(runtime, home, sync_service):
+    await wait_until_restored(runtime, home)
+    equipment = await load_equipment(runtime, home.gateway)
+    context = await load_context(runtime, sync_service.sessions[equipment.id].gateway)
+    async with hold_lease(runtime, equipment.location_id, GatewaySetting.WIFI) as lease:
+        state = NetworkState(ssids=frozenset({"Renamed"}))
+        await detect_ssid_mismatch(context, equipment.location_id, state)
+        async with lease.commit():
+            pass
+    assert (await load_location(runtime, home)).unconfirmed_settings == []

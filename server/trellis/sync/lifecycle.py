@@ -20,9 +20,9 @@ from trellis.sync.restore_steps import list_gateways_to_restore
 from trellis.sync.session import GatewaySession
 
 # Together they leave part of the database pool to phones during a reconnect storm.
-HANDSHAKE_CONCURRENCY = 3
-BACKGROUND_CONCURRENCY = 4
-MAX_SLOT_HOLD_SECONDS = 1
+AUTHENTICATION_CONCURRENCY = 3
+HANDSHAKE_CONCURRENCY = 2
+BACKGROUND_CONCURRENCY = 3
 # Keeps a sweep far shorter than the heartbeat timeout when a whole region disconnects.
 MAX_DISCONNECTIONS_PER_SWEEP = 500
 
@@ -31,8 +31,10 @@ class SyncService:
     def __init__(self, runtime: Runtime) -> None:
         self.process_id = uuid4()
         self.sessions: dict[UUID, GatewaySession] = {}
-        self.handshake_limiter = AdmissionLimiter(HANDSHAKE_CONCURRENCY, MAX_SLOT_HOLD_SECONDS)
-        self._background_limiter = AdmissionLimiter(BACKGROUND_CONCURRENCY, MAX_SLOT_HOLD_SECONDS)
+        # Its own queue, because a gateway gives up on an upgrade request that waits.
+        self.authentication_limiter = AdmissionLimiter(AUTHENTICATION_CONCURRENCY)
+        self._handshake_limiter = AdmissionLimiter(HANDSHAKE_CONCURRENCY)
+        self._background_limiter = AdmissionLimiter(BACKGROUND_CONCURRENCY)
         self._runtime = runtime
         # Equipment ID, connection ID and time. They wait here until the database accepts them.
         self._disconnections: deque[tuple[UUID, UUID, datetime]] = deque()
@@ -41,7 +43,7 @@ class SyncService:
     async def serve_gateway(self, gateway: ConnectedGateway) -> None:
         """Keep `gateway` synchronized until its connection closes."""
         session = GatewaySession(
-            self._runtime, gateway, self.handshake_limiter, self._background_limiter
+            self._runtime, gateway, self._handshake_limiter, self._background_limiter
         )
         self.sessions[gateway.equipment_id] = session
         close_code = None

@@ -1,5 +1,6 @@
 """The WebSocket endpoint that gateways connect to."""
 
+from contextlib import suppress
 from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
@@ -19,29 +20,30 @@ router = APIRouter()
 
 @router.websocket("/usp/{token}")
 async def connect_gateway(websocket: WebSocket, token: str, runtime: RuntimeDependency) -> None:
+    # ASGI servers raise OSError when the client has stopped waiting for the handshake.
+    with suppress(WebSocketDisconnect, OSError):
+        try:
+            await _authenticate_and_serve(runtime, websocket, hash_token(token))
+        except DEPENDENCY_ERRORS as error:
+            log_failure("Gateway connection failed", error)
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+
+
+async def _authenticate_and_serve(runtime: Runtime, websocket: WebSocket, token_hash: str) -> None:
     # Refusals precede `accept`, as HTTP 403: an accepted connection resets the Agent's back-off.
     endpoint_id = get_claimed_endpoint_id(websocket)
     if endpoint_id is None or not offers_usp_subprotocol(websocket):
         await websocket.close(status.WS_1002_PROTOCOL_ERROR)
         return
-    try:
-        await _authenticate_and_serve(runtime, websocket, endpoint_id, hash_token(token))
-    except WebSocketDisconnect:
-        return
-    except DEPENDENCY_ERRORS as error:
-        log_failure("Gateway connection failed", error)
-        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
-
-
-async def _authenticate_and_serve(
-    runtime: Runtime, websocket: WebSocket, endpoint_id: str, token_hash: str
-) -> None:
     service: SyncService = websocket.app.state.sync
-    async with service.handshake_limiter.admit():
+    async with service.authentication_limiter.admit():
         equipment_id = await _find_gateway_id(runtime, endpoint_id, token_hash)
     if equipment_id is None:
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
         return
+    # A connection cannot be served without Redis, so that too is found out before `accept`.
+    await runtime.redis.ping()
+
     public_ip = websocket.client.host if websocket.client else None
     async with runtime.usp.accept_connection(websocket, endpoint_id) as connection:
         await service.serve_gateway(

@@ -9,7 +9,8 @@ from uuid import uuid4
 
 import structlog
 from redis.exceptions import RedisError
-from starlette.websockets import WebSocket
+from starlette import status
+from starlette.websockets import WebSocket, WebSocketDisconnect
 
 from trellis.core.pubsub import PubSub
 from trellis.core.settings import Settings
@@ -62,14 +63,16 @@ class UspRouter:
         self, websocket: WebSocket, endpoint_id: str
     ) -> AsyncIterator[GatewayConnection]:
         """Accept an authenticated gateway, replacing its older connection in any process."""
+        try:
+            await websocket.accept(subprotocol=USP_SUBPROTOCOL)
+        except OSError as error:
+            raise WebSocketDisconnect(status.WS_1006_ABNORMAL_CLOSURE) from error
         connection = GatewayConnection(
             websocket, endpoint_id, self._controller_id, self._publish_command_notify
         )
         channel = _get_gateway_channel(endpoint_id)
         announcement = GatewayEnvelope(connected_at=connection.connected_at)
-        # Redis comes first: accepting and then failing would reset the gateway's back-off.
         await self._pubsub.publish(channel, announcement.SerializeToString())
-        await websocket.accept(subprotocol=USP_SUBPROTOCOL)
         if previous := self._connections.get(endpoint_id):
             previous.close()
         self._connections[endpoint_id] = connection
