@@ -8,6 +8,7 @@ import { LocationSwitcher } from '@/components/locations/location-switcher';
 import { Icon, Text, type IconName } from '@/components/ui';
 import { DashboardScreen } from '@/screens/dashboard/dashboard-screen';
 import { DevicesScreen } from '@/screens/devices/devices-screen';
+import { MoreScreen } from '@/screens/more/more-screen';
 
 import { AppHeader } from './app-header';
 
@@ -52,5 +53,6 @@ export const LocationTabs = createBottomTabNavigator({
       },
     },
     Devices: { screen: DevicesScreen, options: createTabOptions('Devices', 'devices') },
+    More: { screen: MoreScreen, options: createTabOptions('More', 'dots-horizontal') },
   },
 });
