@@ -4,6 +4,7 @@ import asyncio
 import csv
 import json
 import sys
+from collections.abc import Awaitable, Callable
 from pathlib import Path
 from typing import Annotated, NoReturn
 
@@ -15,9 +16,10 @@ from trellis.core.clock import SystemClock
 from trellis.core.logging import configure_logging
 from trellis.core.settings import Settings
 from trellis.equipment.csv_import import EquipmentEntry, EquipmentImportError, parse_equipment_csv
+from trellis.equipment.operator_tasks import OperatorTaskError, reissue_gateway_token, release_claim
 from trellis.equipment.registry import import_equipment
 from trellis.jobs import QueueName
-from trellis.runtime import open_runtime
+from trellis.runtime import Runtime, open_runtime
 from trellis.schema_migrations import upgrade_database
 from trellis.serving import create_server
 from trellis.worker import create_celery_app
@@ -104,3 +106,40 @@ async def register_entries(settings: Settings, entries: dict[int, EquipmentEntry
                 writer.writerow([entry.serial, entry.mac, entry.endpoint_id, token])
         sys.stdout.flush()
     return len(tokens)
+
+
+@cli.command("release-claim")
+def release_equipment_claim(serial: str) -> None:
+    """Let another account claim a returned or resold unit. Its location keeps its settings."""
+
+    async def release_unit(runtime: Runtime) -> None:
+        location_id = await release_claim(runtime, serial)
+        outcome = f"was released from location {location_id}" if location_id else "is not claimed"
+        typer.echo(f"{serial} {outcome}.", err=True)
+
+    run_operator_task(release_unit)
+
+
+@cli.command("reissue-token")
+def reissue_token(serial: str) -> None:
+    """Void a gateway's token, close its connection, and print its new token, once."""
+
+    async def replace_token(runtime: Runtime) -> None:
+        async with runtime.database.transaction() as session:
+            endpoint_id, token = await reissue_gateway_token(session, serial)
+            # Written before the commit, so a failed write cannot lose the only copy.
+            typer.echo(token)
+        await runtime.usp.close_connection(endpoint_id)
+
+    run_operator_task(replace_token)
+
+
+def run_operator_task(task: Callable[[Runtime], Awaitable[None]]) -> None:
+    async def run_in_runtime(settings: Settings) -> None:
+        async with open_runtime(settings, SystemClock()) as runtime:
+            await task(runtime)
+
+    try:
+        asyncio.run(run_in_runtime(load_settings()))
+    except OperatorTaskError as error:
+        exit_with_error(str(error))

@@ -43,6 +43,10 @@ class ErrorCode(StrEnum):
     EQUIPMENT_NOT_FOUND = "equipment_not_found", 404
     EQUIPMENT_CLAIMED = "equipment_claimed", 409
     EQUIPMENT_ROLE_MISMATCH = "equipment_role_mismatch", 409
+    EXTENDERS_UNSUPPORTED = "extenders_unsupported", 409
+    NODE_NOT_FOUND = "node_not_found", 404
+    NODE_LIMIT_REACHED = "node_limit_reached", 409
+    NODE_NOT_REMOVABLE = "node_not_removable", 409
 
     DEVICE_NOT_FOUND = "device_not_found", 404
     DEVICE_RECENTLY_ONLINE = "device_recently_online", 409

@@ -53,3 +53,5 @@ class Settings(BaseSettings):
     sign_in_rate_limit_per_email: RateLimit = "30/day"
     sign_in_rate_limit_per_ip: RateLimit = "100/hour"
     claim_rate_limit: RateLimit = "10/10 minutes; 30/day"
+    # Per location. An open placement meter takes 30 readings a minute.
+    link_reading_rate_limit: RateLimit = "150/minute"

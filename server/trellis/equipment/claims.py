@@ -3,12 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.rate_limits import Quota
-from trellis.equipment.models import Equipment, Node, NodeRole
+from trellis.equipment.models import Equipment, NodeRole
 from trellis.equipment.schemas import ClaimRequest
 from trellis.runtime import Runtime
 
@@ -39,29 +39,19 @@ async def lock_claimable_equipment(
     return equipment
 
 
-def claim_equipment(
-    session: AsyncSession, equipment: Equipment, location_id: UUID, now: datetime
-) -> None:
+def claim_equipment(equipment: Equipment, location_id: UUID, now: datetime) -> None:
     equipment.location_id = location_id
     equipment.claimed_at = now
     equipment.is_time_zone_applied = False
-    session.add(
-        Node(
-            location_id=location_id,
-            mac=equipment.mac,
-            serial=equipment.serial,
-            role=equipment.role,
-            name=equipment.role.capitalize(),
-            created_at=now,
-        )
-    )
 
 
-async def release_equipment(session: AsyncSession, location_id: UUID) -> None:
-    """End the location's claims. `sync` clears the gateway's settings once it is connected."""
+async def release_equipment(
+    session: AsyncSession, location_id: UUID, *conditions: ColumnElement[bool]
+) -> None:
+    """End the location's claims that meet `conditions`. `sync` then clears a released gateway."""
     await session.execute(
         update(Equipment)
-        .where(Equipment.location_id == location_id)
+        .where(Equipment.location_id == location_id, *conditions)
         .values(
             location_id=None,
             claimed_at=None,

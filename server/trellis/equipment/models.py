@@ -51,6 +51,10 @@ class Equipment(Base):
     # The gateway can evaluate schedules only while both of these hold.
     is_clock_synchronized: Mapped[bool] = mapped_column(default=False)
     is_time_zone_applied: Mapped[bool] = mapped_column(default=False)
+    # Set while the gateway has a fixed offset because it refused the time zone's rule.
+    fixed_utc_offset_minutes: Mapped[int | None]
+    # The latest restart that an admin requested.
+    restarted_at: Mapped[datetime | None]
 
     location_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("locations.id", ondelete="SET NULL"), index=True

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from itertools import count
 from uuid import UUID, uuid4
@@ -5,12 +6,17 @@ from uuid import UUID, uuid4
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.core.errors import ApiError, ErrorCode
+from trellis.core.events import Topic
 from trellis.devices.models import Device
 from trellis.equipment.models import Node, NodeRole
 from trellis.equipment.schemas import NodeResponse
 from trellis.equipment.signal_quality import WEAK_LINK_SIGNAL_DBM, classify_signal
 from trellis.gateway.state import Extender, LinkType, NetworkState
+from trellis.locations.access import Access
 from trellis.locations.models import Location, LocationStatus
+from trellis.locations.service import lock_location, require_not_offline
+from trellis.runtime import Runtime
 
 MAX_NODES_PER_LOCATION = 16
 
@@ -45,20 +51,61 @@ async def list_nodes(session: AsyncSession, location: Location) -> list[NodeResp
     ]
 
 
+async def get_node_response(runtime: Runtime, location: Location, node_id: UUID) -> NodeResponse:
+    async with runtime.database.read() as session:
+        for node in await list_nodes(session, location):
+            if node.id == node_id:
+                return node
+    raise _create_not_found_error(node_id)
+
+
+async def get_node(session: AsyncSession, location_id: UUID, node_id: UUID) -> Node:
+    node = await session.get(Node, node_id)
+    if node is None or node.location_id != location_id:
+        raise _create_not_found_error(node_id)
+    return node
+
+
+async def load_nodes(session: AsyncSession, location_id: UUID) -> list[Node]:
+    return list(await session.scalars(select(Node).where(Node.location_id == location_id)))
+
+
+async def rename_node(runtime: Runtime, access: Access, node_id: UUID, name: str) -> None:
+    async with runtime.database.transaction() as session:
+        location = await lock_location(session, access.location.id)
+        require_not_offline(location)
+        node = await get_node(session, location.id, node_id)
+        node.name = name
+    await runtime.events.publish(location.id, Topic.NODES)
+
+
 async def store_nodes(
     session: AsyncSession, location_id: UUID, state: NetworkState, now: datetime
 ) -> tuple[dict[str | None, UUID], bool]:
     """Return node ids by reported MAC (None for the gateway), and whether any node changed."""
-    nodes = list(await session.scalars(select(Node).where(Node.location_id == location_id)))
+    nodes = await load_nodes(session, location_id)
+    has_led_changed = False
+    for node in nodes:
+        if node.role is NodeRole.GATEWAY and node.led_state != state.led_state:
+            node.led_state = state.led_state
+            has_led_changed = True
+    node_ids, has_mesh_changed = await store_extenders(session, nodes, state.extenders, now)
+    return node_ids, has_led_changed or has_mesh_changed
+
+
+async def store_extenders(
+    session: AsyncSession, nodes: list[Node], extenders: Sequence[Extender], now: datetime
+) -> tuple[dict[str | None, UUID], bool]:
+    """Update a location's `nodes` from a reading of its mesh. The result is as in `store_nodes`."""
     gateway = next((node for node in nodes if node.role is NodeRole.GATEWAY), None)
     if gateway is None:
         return {}, False
 
     nodes_by_mac: dict[str | None, Node] = {None: gateway}
-    for extender in state.extenders:
+    for extender in extenders:
         node = _find_node(nodes, extender)
         if node is None and extender.is_online and len(nodes) < MAX_NODES_PER_LOCATION:
-            node = _create_node(location_id, extender, nodes, now)
+            node = _create_node(gateway.location_id, extender, nodes, now)
             nodes.append(node)
             session.add(node)
         if node is not None and node is not gateway:
@@ -68,8 +115,7 @@ async def store_nodes(
     await session.flush()
 
     online_nodes = [gateway]
-    gateway.led_state = state.led_state
-    for extender in state.extenders:
+    for extender in extenders:
         if extender.is_online and (node := nodes_by_mac.get(extender.mac)):
             node.parent_id = nodes_by_mac.get(extender.parent_mac, gateway).id
             node.is_wired = extender.link_type is LinkType.WIRED
@@ -115,3 +161,7 @@ def _set_online(node: Node, is_online: bool, now: datetime) -> None:
         node.offline_since = now
         node.signal_dbm = None
     node.online = is_online
+
+
+def _create_not_found_error(node_id: UUID) -> ApiError:
+    return ApiError(ErrorCode.NODE_NOT_FOUND, f"No node has nodeId {node_id}")

@@ -55,6 +55,7 @@ class Location(Base):
     setup_step: Mapped[int] = mapped_column(default=2)
     activated_at: Mapped[datetime | None]
     offline_since: Mapped[datetime | None]
+    is_extender_advice_dismissed: Mapped[bool] = mapped_column(default=False)
 
     new_device_policy: Mapped[NewDevicePolicy] = mapped_column(default=NewDevicePolicy.ALLOW)
     new_device_profile_id: Mapped[UUID | None] = mapped_column(

@@ -3,10 +3,17 @@ from typing import Annotated
 from fastapi import APIRouter, Query, status
 
 from trellis.auth.dependencies import CurrentUser
-from trellis.locations import service
+from trellis.locations import deletion, editing, service, time_zone_catalog
 from trellis.locations.access import LocationAccess
 from trellis.locations.layout import Layout, LayoutAdvice, compute_layout_advice
-from trellis.locations.schemas import LocationCreate, LocationResponse
+from trellis.locations.schemas import (
+    LocationCreate,
+    LocationResponse,
+    LocationUpdate,
+    TimeZoneResponse,
+    TimeZoneUpdate,
+)
+from trellis.locations.time_zone import write_time_zone
 from trellis.runtime import RuntimeDependency
 
 router = APIRouter(tags=["locations"])
@@ -27,6 +34,34 @@ async def create_location(
 @router.get("/locations/{locationId}")
 async def get_location(access: LocationAccess, runtime: RuntimeDependency) -> LocationResponse:
     return await service.get_location(runtime, access.user_id, access.location.id)
+
+
+@router.patch("/locations/{locationId}")
+async def update_location(
+    body: LocationUpdate, access: LocationAccess, runtime: RuntimeDependency
+) -> LocationResponse:
+    await editing.update_location(runtime, access, body)
+    return await service.get_location(runtime, access.user_id, access.location.id)
+
+
+@router.put("/locations/{locationId}/time-zone")
+async def set_time_zone(
+    body: TimeZoneUpdate, access: LocationAccess, runtime: RuntimeDependency
+) -> LocationResponse:
+    """Change the time zone, and the gateway's schedules with it."""
+    await write_time_zone(runtime, access.location.id, body.time_zone)
+    return await service.get_location(runtime, access.user_id, access.location.id)
+
+
+@router.delete("/locations/{locationId}", status_code=status.HTTP_204_NO_CONTENT)
+async def delete_location(access: LocationAccess, runtime: RuntimeDependency) -> None:
+    """Delete the location and release its equipment. Owner only; works while offline."""
+    await deletion.delete_owned_location(runtime, access)
+
+
+@router.get("/time-zones")
+async def list_time_zones(_: CurrentUser, runtime: RuntimeDependency) -> list[TimeZoneResponse]:
+    return time_zone_catalog.list_time_zones(runtime.clock.now())
 
 
 @router.get("/layout-advice")

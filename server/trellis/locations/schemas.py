@@ -30,6 +30,22 @@ class LocationCreate(ApiModel):
     time_zone: TimeZoneName = "UTC"
 
 
+class LocationUpdate(ApiModel):
+    name: Name | None = None
+    layout: Layout | None = None
+
+
+class TimeZoneUpdate(ApiModel):
+    time_zone: TimeZoneName
+
+
+class TimeZoneResponse(ApiModel):
+    name: str = Field(description="The IANA name.")
+    country: str | None
+    region: str | None = Field(description="The part of a country that has several zones.")
+    utc_offset_minutes: int
+
+
 class LocationResponse(ApiModel):
     id: UUID
     name: str

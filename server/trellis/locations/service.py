@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
@@ -9,9 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from trellis.accounts.models import User
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.devices.models import Device
+from trellis.locations.access import Access
 from trellis.locations.layout import Layout
 from trellis.locations.models import AdminMembership, AdminRole, Location, LocationStatus
 from trellis.locations.schemas import LocationCreate, LocationResponse
+from trellis.locations.time_zone_catalog import get_utc_offset_minutes
 from trellis.runtime import Runtime
 from trellis.usp.errors import GatewayOfflineError
 
@@ -109,6 +111,19 @@ async def lock_location(session: AsyncSession, location_id: UUID) -> Location:
     return location
 
 
+async def lock_owned_location(session: AsyncSession, access: Access) -> Location:
+    """Check the owner under the lock, since a transfer may have completed after `access`."""
+    location = await lock_location(session, access.location.id)
+    if location.owner_id != access.user_id:
+        raise ApiError(ErrorCode.OWNER_ONLY, f"User {access.user_id} does not own the location")
+    return location
+
+
+def require_setup_complete(location: Location) -> None:
+    if location.status is LocationStatus.SETUP:
+        raise ApiError(ErrorCode.SETUP_STEP_SKIPPED, f"Location {location.id} is still in setup")
+
+
 def require_not_offline(location: Location) -> None:
     """Keep an offline location read-only, also for changes that need no gateway."""
     if location.status is LocationStatus.OFFLINE:
@@ -118,7 +133,6 @@ def require_not_offline(location: Location) -> None:
 def build_location_response(
     location: Location, role: AdminRole, device_count: int, online_device_count: int, now: datetime
 ) -> LocationResponse:
-    utc_offset = now.astimezone(ZoneInfo(location.time_zone)).utcoffset() or timedelta()
     return LocationResponse(
         id=location.id,
         name=location.name,
@@ -129,7 +143,7 @@ def build_location_response(
         setup_step=location.setup_step,
         layout=parse_layout(location),
         time_zone=location.time_zone,
-        utc_offset_minutes=utc_offset // timedelta(minutes=1),
+        utc_offset_minutes=get_utc_offset_minutes(ZoneInfo(location.time_zone), now),
         device_count=device_count,
         online_device_count=online_device_count,
         created_at=location.created_at,

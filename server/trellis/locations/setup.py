@@ -19,6 +19,7 @@ from trellis.equipment.claims import (
 from trellis.equipment.models import Equipment, Node, NodeRole
 from trellis.equipment.schemas import ClaimRequest
 from trellis.locations.access import Access
+from trellis.locations.deletion import delete_location, publish_deletion
 from trellis.locations.gateway_writes import IS_GATEWAY_READY, mark_unconfirmed
 from trellis.locations.layout import Layout, compute_layout_advice
 from trellis.locations.models import GatewaySetting, Location, LocationStatus
@@ -82,7 +83,18 @@ async def claim_gateway(runtime: Runtime, access: Access, label: ClaimRequest) -
         gateway = await lock_claimable_equipment(session, location.id, label, NodeRole.GATEWAY)
         if gateway.location_id is None:
             await reset_setup(session, location)
-            claim_equipment(session, gateway, location.id, runtime.clock.now())
+            now = runtime.clock.now()
+            claim_equipment(gateway, location.id, now)
+            session.add(
+                Node(
+                    location_id=location.id,
+                    mac=gateway.mac,
+                    serial=gateway.serial,
+                    role=NodeRole.GATEWAY,
+                    name="Gateway",
+                    created_at=now,
+                )
+            )
             await mark_unconfirmed(session, location.id, GatewaySetting.TIME_ZONE)
         location.setup_step = max(location.setup_step, SetupStep.LAYOUT)
 
@@ -100,10 +112,8 @@ async def discard_setup(runtime: Runtime, access: Access) -> None:
     async with runtime.database.transaction() as session:
         location = await lock_location(session, access.location.id)
         _require_step(location, SetupStep.NAME)
-        await release_equipment(session, location.id)
-        await session.delete(location)
-    await runtime.events.publish(location.id, Topic.LOCATION)
-    await runtime.events.publish_access_change(access.user_id)
+        member_ids = await delete_location(session, location)
+    await publish_deletion(runtime, location.id, member_ids)
 
 
 async def reset_setup(session: AsyncSession, location: Location) -> None:

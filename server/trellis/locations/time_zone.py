@@ -7,6 +7,7 @@ from trellis.core.events import Topic
 from trellis.gateway.time_zone import apply_time_zone
 from trellis.locations.gateway_writes import hold_lease
 from trellis.locations.models import GatewaySetting
+from trellis.locations.time_zone_catalog import get_utc_offset_minutes
 from trellis.pauses.enforcement import commit_access_state, load_leased_state
 from trellis.runtime import Runtime
 
@@ -21,8 +22,12 @@ async def write_time_zone(runtime: Runtime, location_id: UUID, new_time_zone: st
         state = await load_leased_state(runtime, lease, ())
         if new_time_zone:
             lease.location.time_zone = new_time_zone
-        lease.gateway.is_time_zone_applied = await apply_time_zone(
-            lease.start_write(), lease.capabilities, ZoneInfo(lease.location.time_zone), state.now
+        zone = ZoneInfo(lease.location.time_zone)
+        has_rule = await apply_time_zone(lease.start_write(), lease.capabilities, zone, state.now)
+        has_fixed_offset = lease.capabilities.has_time_zone and not has_rule
+        lease.gateway.is_time_zone_applied = has_rule
+        lease.gateway.fixed_utc_offset_minutes = (
+            get_utc_offset_minutes(zone, state.now) if has_fixed_offset else None
         )
         await commit_access_state(lease, state, has_time_zone=True)
     await runtime.events.publish(location_id, Topic.LOCATION, Topic.DEVICES, Topic.PROFILES)

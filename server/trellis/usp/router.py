@@ -1,6 +1,7 @@
 """Delivery of requests to the process that holds a gateway's socket."""
 
 import asyncio
+import time
 from collections.abc import AsyncIterator, Callable, Coroutine
 from contextlib import AsyncExitStack, asynccontextmanager
 from functools import partial
@@ -83,6 +84,12 @@ class UspRouter:
             connection.close()
             if self._connections.get(endpoint_id) is connection:
                 del self._connections[endpoint_id]
+
+    async def close_connection(self, endpoint_id: str) -> None:
+        """Close the gateway's open socket, whichever process holds it."""
+        announcement = GatewayEnvelope(connected_at=time.time())
+        channel = _get_gateway_channel(endpoint_id)
+        await self._pubsub.publish(channel, announcement.SerializeToString())
 
     async def send_request(self, endpoint_id: str, request: Request, deadline: float) -> Body:
         connection = self._connections.get(endpoint_id)

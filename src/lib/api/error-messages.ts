@@ -40,6 +40,11 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
     'This equipment is already in use at another location. If it’s yours, contact your provider to release it.',
   equipment_role_mismatch:
     'That label belongs to a different kind of equipment. The gateway is the one with the coax port.',
+  extenders_unsupported:
+    'Your gateway doesn’t work with extenders. Ask your provider about one that does.',
+  node_not_found: 'That extender has been removed.',
+  node_limit_reached: 'A location can have up to 15 extenders. Remove one to add another.',
+  node_not_removable: 'This extender is online. Unplug it first, then remove it.',
 
   device_not_found: 'That device is no longer on this network.',
   device_recently_online: 'A device can be removed only after 30 days offline.',
