@@ -1,19 +1,33 @@
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
 import { SCREENSHOT_DIRECTORY } from './paths';
 
+// A spinner never settles, so the wait for a still picture is bounded.
+const MAX_ATTEMPT_COUNT = 8;
+
 /** Writes screenshots/<name>.dark.png and screenshots/<name>.light.png. */
 export async function captureScreen(page: Page, name: `${string}.${string}`): Promise<void> {
+  await mkdir(SCREENSHOT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(waitForRepaint);
-    await page.screenshot({
-      path: path.join(SCREENSHOT_DIRECTORY, `${name}.${colorScheme}.png`),
-      animations: 'disabled',
-    });
+    const image = await takeSettledScreenshot(page);
+    await writeFile(path.join(SCREENSHOT_DIRECTORY, `${name}.${colorScheme}.png`), image);
   }
+}
+
+// Playwright finishes CSS animations itself, but not those that JavaScript drives, as a sheet's is.
+async function takeSettledScreenshot(page: Page): Promise<Buffer> {
+  let previousImage: Buffer = Buffer.alloc(0);
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
+    await page.evaluate(waitForRepaint);
+    const image = await page.screenshot({ animations: 'disabled' });
+    if (image.equals(previousImage)) break;
+    previousImage = image;
+  }
+  return previousImage;
 }
 
 // The browser reports a new color scheme during a frame, and React renders it after that frame.

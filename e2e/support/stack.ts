@@ -18,7 +18,7 @@ export interface Stack extends StackUrls {
 export async function startStack(): Promise<Stack> {
   const child = spawn(
     path.join(SERVER_DIRECTORY, '.venv/bin/python'),
-    ['-m', 'dev', '--temporary'],
+    ['-m', 'dev', 'run', '--temporary'],
     {
       cwd: SERVER_DIRECTORY,
       env: { ...process.env, PYTHONUNBUFFERED: '1' },

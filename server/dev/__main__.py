@@ -2,11 +2,11 @@
 
 import signal
 import sys
-from contextlib import ExitStack
+from typing import NoReturn
 
 import typer
 
-from dev.listeners import LOOPBACK_HOST, PortError, create_listener
+from dev.listeners import PortError, create_listener
 from dev.processes import Listeners, create_processes
 from dev.settings import DevelopmentSettings, raise_rate_limits
 from dev.storage import (
@@ -16,45 +16,48 @@ from dev.storage import (
     prepare_storage,
 )
 from dev.supervisor import supervise_processes
-from trellis.core.settings import Settings
 
-ALL_INTERFACES = "0.0.0.0"
+# A phone on the same network has to reach the API.
+API_HOST = "0.0.0.0"
 API_PORT = 8000
 CONTROL_PORT = 8025
 
-cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
 
-@cli.command()
-def run_stack(temporary: bool = False) -> None:
+@cli.command("prepare")
+def prepare_database() -> None:
+    """Check PostgreSQL and Redis, create the database if it is missing, and migrate it."""
+    prepare_storage(DevelopmentSettings())
+
+
+@cli.command("run")
+def run_stack(temporary: bool = False) -> NoReturn:
     """Run the API, the workers, beat, the simulator, the SMTP catcher and the control API.
 
     With --temporary they use free loopback ports, and an empty database that is dropped on exit.
     """
     signal.signal(signal.SIGTERM, signal.default_int_handler)
-    settings: Settings = DevelopmentSettings()
-    raise_rate_limits(settings)
-    try:
-        with ExitStack() as stack:
-            if temporary:
-                listeners = Listeners(create_listener(), create_listener(), create_listener())
-                settings = stack.enter_context(open_temporary_storage(settings))
-                disable_synchronous_commit(settings)
-            else:
-                listeners = Listeners(
-                    api=create_listener(API_PORT, ALL_INTERFACES),
-                    control=create_listener(CONTROL_PORT, LOOPBACK_HOST),
-                    smtp=create_listener(),
-                )
-                prepare_storage(settings)
-            sys.exit(
-                supervise_processes(
-                    create_processes(settings, listeners, has_demo_data=not temporary)
-                )
-            )
-    except (StorageError, PortError) as error:
-        sys.exit(str(error))
+    base_settings = DevelopmentSettings()
+    raise_rate_limits(base_settings)
+    if temporary:
+        listeners = Listeners(create_listener(), create_listener(), create_listener())
+        with open_temporary_storage(base_settings) as settings:
+            disable_synchronous_commit(settings)
+            status = supervise_processes(create_processes(settings, listeners, has_demo_data=False))
+    else:
+        listeners = Listeners(
+            api=create_listener(API_PORT, API_HOST),
+            control=create_listener(CONTROL_PORT),
+            smtp=create_listener(),
+        )
+        prepare_storage(base_settings)
+        status = supervise_processes(create_processes(base_settings, listeners, has_demo_data=True))
+    sys.exit(status)
 
 
 if __name__ == "__main__":
-    cli()
+    try:
+        cli()
+    except (StorageError, PortError) as error:
+        sys.exit(str(error))

@@ -83,7 +83,7 @@ def build_gateway_config(
 
 
 async def connect_gateway(runtime: Runtime, gateway: SimulatedGateway) -> None:
-    """Power `gateway` on, and wait until the server has discovered its capabilities."""
+    """Power `gateway` on, and wait until the server has discovered it and subscribed to it."""
     statement = select(Equipment.id).where(
         Equipment.mac == gateway.config.mac,
         Equipment.connection_id.is_not(None),
@@ -96,3 +96,4 @@ async def connect_gateway(runtime: Runtime, gateway: SimulatedGateway) -> None:
 
     gateway.power_on()
     await wait_until(is_gateway_discovered)
+    await wait_until(lambda: gateway.get_values("Device.LocalAgent.Subscription.*.ID"))

@@ -3,7 +3,7 @@ from collections.abc import Awaitable, Callable, Sequence
 from sqlalchemy import delete, select
 
 from dev.api_client import UserClient, create_user_client
-from dev.demo import device_history, devices, pauses, profiles
+from dev.demo import device_history, devices, equipment, pauses, profiles
 from dev.equipment import Label
 from dev.fleet import Fleet
 from dev.homes import DEFAULT_HOME_NAME, Home, set_up_home
@@ -20,6 +20,7 @@ WIZARD_LABEL = Label(mac="A4:11:62:0B:3C:9D", serial="TG2419000731", role=NodeRo
 
 # They run in this order, after setup.
 DEMO_STEPS: Sequence[Callable[[Home], Awaitable[None]]] = (
+    equipment.claim_extenders,
     devices.disconnect_absent_devices,
     profiles.create_profiles,
     pauses.pause_devices,
@@ -72,5 +73,5 @@ async def _create_offline_home(fleet: Fleet, admin: UserClient) -> None:
             fleet.runtime, owner, gateway, name="Lake Cabin", ssid="Lake Cabin Wi-Fi"
         )
     await home.add_admin(admin)
-    gateway.power_off()
+    await equipment.unplug_gateway(home)
     await fleet.save_gateway(gateway)
