@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, String, text
+from sqlalchemy import ForeignKey, Index, String, false, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -55,7 +55,9 @@ class Location(Base):
     setup_step: Mapped[int] = mapped_column(default=2)
     activated_at: Mapped[datetime | None]
     offline_since: Mapped[datetime | None]
-    is_extender_advice_dismissed: Mapped[bool] = mapped_column(default=False)
+    is_extender_advice_dismissed: Mapped[bool] = mapped_column(
+        default=False, server_default=false()
+    )
 
     new_device_policy: Mapped[NewDevicePolicy] = mapped_column(default=NewDevicePolicy.ALLOW)
     new_device_profile_id: Mapped[UUID | None] = mapped_column(
