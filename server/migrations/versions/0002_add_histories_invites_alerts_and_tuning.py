@@ -11,5 +11,11 @@ def upgrade() -> None:
     op.add_column("equipment", sa.Column("fixed_utc_offset_minutes", sa.Integer(), nullable=True))
     op.add_column("equipment", sa.Column("restarted_at", sa.DateTime(timezone=True), nullable=True))
     op.add_column(
-        "locations", sa.Column("is_extender_advice_dismissed", sa.Boolean(), nullable=False)
+        "locations",
+        sa.Column(
+            "is_extender_advice_dismissed",
+            sa.Boolean(),
+            server_default=sa.text("false"),
+            nullable=False,
+        ),
     )
