@@ -1,45 +1,17 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
-
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.devices.models import Device
+from trellis.devices.rows import DEVICE_LIST_QUERY, DEVICE_QUERY, DeviceRow
 from trellis.devices.schemas import DeviceResponse
 from trellis.equipment.signal_quality import WEAK_DEVICE_SIGNAL_DBM, classify_signal
 from trellis.locations.models import Location
-from trellis.pauses.subjects import (
-    DEVICE_PAUSE_COLUMNS,
-    AnyRow,
-    PauseEvaluator,
-    load_profile_summaries,
-)
+from trellis.pauses.subjects import PauseEvaluator, load_profile_summaries
 from trellis.runtime import Runtime
 
 NEW_DEVICE_PERIOD = timedelta(days=1)
 REMOVAL_PERIOD = timedelta(days=30)
-
-DEVICE_LIST_QUERY = (
-    select(
-        Device.id,
-        Device.mac,
-        Device.is_private_address,
-        Device.name,
-        Device.type,
-        Device.online,
-        Device.first_seen,
-        Device.last_seen,
-        Device.node_id,
-        Device.is_wired,
-        Device.band,
-        Device.signal_dbm,
-        Device.ip,
-        *DEVICE_PAUSE_COLUMNS,
-    )
-    .where(Device.location_id == bindparam("location_id"))
-    .order_by(Device.online.desc(), func.lower(Device.name), Device.mac)
-)
-DEVICE_QUERY = DEVICE_LIST_QUERY.where(Device.id == bindparam("device_id"))
 
 
 async def list_devices(runtime: Runtime, location: Location) -> list[DeviceResponse]:
@@ -47,7 +19,7 @@ async def list_devices(runtime: Runtime, location: Location) -> list[DeviceRespo
         rows = await session.execute(DEVICE_LIST_QUERY, {"location_id": location.id})
         profiles = await load_profile_summaries(session, location.id)
     evaluator = PauseEvaluator(profiles, location.time_zone, runtime.clock.now())
-    return [build_device_response(row, location, evaluator) for row in rows]
+    return [build_device_response(DeviceRow._make(row), location, evaluator) for row in rows]
 
 
 async def get_device(runtime: Runtime, location: Location, device_id: UUID) -> DeviceResponse:
@@ -58,11 +30,11 @@ async def get_device(runtime: Runtime, location: Location, device_id: UUID) -> D
             raise ApiError(ErrorCode.DEVICE_NOT_FOUND, f"The location has no device {device_id}")
         profiles = await load_profile_summaries(session, location.id)
     evaluator = PauseEvaluator(profiles, location.time_zone, runtime.clock.now())
-    return build_device_response(row, location, evaluator)
+    return build_device_response(DeviceRow._make(row), location, evaluator)
 
 
 def build_device_response(
-    device: Device | AnyRow, location: Location, evaluator: PauseEvaluator
+    device: Device | DeviceRow, location: Location, evaluator: PauseEvaluator
 ) -> DeviceResponse:
     rules = evaluator.get_rules(device)
     profile = evaluator.profiles.get(device.profile_id) if device.profile_id else None
@@ -100,5 +72,5 @@ def is_new_device(first_seen: datetime, location: Location, now: datetime) -> bo
     )
 
 
-def is_removable(device: Device | AnyRow, now: datetime) -> bool:
+def is_removable(device: Device | DeviceRow, now: datetime) -> bool:
     return not device.online and now - device.last_seen >= REMOVAL_PERIOD

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Executable, or_, select
+from sqlalchemy import ColumnElement, Executable, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -99,7 +99,7 @@ async def load_access_state(
             Device.location_id == location.id, or_(HAS_PAUSE_RULES, Device.id.in_(device_ids))
         )
     )
-    profiles = await load_profiles(session, location.id)
+    profiles = await load_profiles(session, Profile.location_id == location.id)
     return AccessState(
         location=location,
         now=now,
@@ -108,10 +108,10 @@ async def load_access_state(
     )
 
 
-async def load_profiles(session: AsyncSession, location_id: UUID) -> list[Profile]:
+async def load_profiles(session: AsyncSession, *conditions: ColumnElement[bool]) -> list[Profile]:
     profiles = await session.scalars(
         select(Profile)
-        .where(Profile.location_id == location_id)
+        .where(*conditions)
         .options(joinedload(Profile.schedules))
         .order_by(Profile.created_at, Profile.id)
     )

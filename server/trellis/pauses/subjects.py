@@ -10,6 +10,7 @@ from sqlalchemy import Row, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.devices.models import Device
+from trellis.devices.rows import DeviceRow
 from trellis.pauses.rules import FOREVER, NEVER, NamedWindow, PauseRules, compute_pause_state
 from trellis.pauses.schemas import PauseState
 from trellis.profiles.models import PauseSchedule, Profile
@@ -30,22 +31,17 @@ HAS_PAUSE_RULES = or_(
     Device.is_awaiting_approval,
 )
 
+# Table columns skip the ORM's result processing, which every device list would pay for.
+_profiles, _schedules = Profile.__table__, PauseSchedule.__table__
 PROFILE_SUMMARY_QUERY = (
     select(
-        Profile.id,
-        Profile.name.label("profile_name"),
-        Profile.paused,
-        Profile.paused_until,
-        Profile.allowed_until,
-        PauseSchedule.name,
-        PauseSchedule.days,
-        PauseSchedule.start,
-        PauseSchedule.end,
-        PauseSchedule.enabled,
+        _profiles.c.name.label("profile_name"),
+        *_profiles.c["id", "paused", "paused_until", "allowed_until"],
+        *_schedules.c["name", "days", "start", "end", "enabled"],
     )
-    .outerjoin(Profile.schedules)
-    .where(Profile.location_id == bindparam("location_id"))
-    .order_by(PauseSchedule.created_at, PauseSchedule.id)
+    .outerjoin_from(_profiles, _schedules)
+    .where(_profiles.c.location_id == bindparam("location_id"))
+    .order_by(_schedules.c.created_at, _schedules.c.id)
 )
 
 AnyRow = Row[*tuple[Any, ...]]
@@ -67,7 +63,7 @@ class PauseEvaluator:
         self.now = now
         self._states: dict[PauseRules, PauseState] = {}
 
-    def get_rules(self, device: Device | AnyRow) -> PauseRules:
+    def get_rules(self, device: Device | DeviceRow | AnyRow) -> PauseRules:
         profile = self.profiles.get(device.profile_id) if device.profile_id else None
         # A profile's allowance is copied to its devices, where a device's pause can cancel it.
         return PauseRules(
@@ -111,5 +107,5 @@ async def load_profile_summaries(
     }
 
 
-def _get_pause_end(subject: Device | Profile | AnyRow) -> datetime:
+def _get_pause_end(subject: Device | DeviceRow | Profile | AnyRow) -> datetime:
     return (subject.paused_until or FOREVER) if subject.paused else NEVER

@@ -3,6 +3,7 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator, model_validator
+from pydantic.dataclasses import dataclass
 
 from trellis.core.schemas import ApiModel, Name
 from trellis.locations.models import NewDevicePolicy
@@ -42,7 +43,9 @@ class ScheduleResponse(ApiModel):
     enabled: bool
 
 
-class WeekSegment(ApiModel):
+# A location can have more than a thousand segments, and a model is ten times this size.
+@dataclass(slots=True, config=ApiModel.model_config)
+class WeekSegment:
     day: Day
     start_minute: int = Field(ge=0, lt=1440)
     end_minute: int = Field(gt=0, le=1440)

@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
@@ -26,9 +26,11 @@ from trellis.runtime import Runtime
 MAX_PROFILES_PER_LOCATION = 20
 
 
-async def list_profiles(runtime: Runtime, location: Location) -> list[ProfileResponse]:
+async def list_profiles(
+    runtime: Runtime, location: Location, *conditions: ColumnElement[bool]
+) -> list[ProfileResponse]:
     async with runtime.database.read() as session:
-        profiles = await load_profiles(session, location.id)
+        profiles = await load_profiles(session, Profile.location_id == location.id, *conditions)
         rows = await session.execute(
             select(Device.profile_id, func.array_agg(Device.id))
             .where(Device.location_id == location.id, Device.profile_id.is_not(None))
@@ -43,10 +45,10 @@ async def list_profiles(runtime: Runtime, location: Location) -> list[ProfileRes
 
 
 async def get_profile(runtime: Runtime, location: Location, profile_id: UUID) -> ProfileResponse:
-    for profile in await list_profiles(runtime, location):
-        if profile.id == profile_id:
-            return profile
-    raise ApiError(ErrorCode.PROFILE_NOT_FOUND, f"The location has no profile {profile_id}")
+    profiles = await list_profiles(runtime, location, Profile.id == profile_id)
+    if not profiles:
+        raise ApiError(ErrorCode.PROFILE_NOT_FOUND, f"The location has no profile {profile_id}")
+    return profiles[0]
 
 
 async def create_profile(
