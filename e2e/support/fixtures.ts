@@ -36,6 +36,7 @@ interface TestFixtures {
 
 export const test = base.extend<TestFixtures, { stack: Stack }>({
   stack: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       const stack = await startStack();
       await provide(stack);

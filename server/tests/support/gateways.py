@@ -1,9 +1,9 @@
 """Registered equipment and its simulated gateways."""
 
 import pytest
-from dev.simulator import CapabilitySet, SimulatedGateway
 
 from dev.equipment import build_gateway_config, connect_gateway, generate_label, register_unit
+from dev.simulator import CapabilitySet, SimulatedGateway
 from trellis.equipment.models import NodeRole
 
 BACKOFF_SCALE = 0.01
