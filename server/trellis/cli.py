@@ -22,6 +22,7 @@ from trellis.jobs import QueueName
 from trellis.runtime import Runtime, open_runtime
 from trellis.schema_migrations import upgrade_database
 from trellis.serving import create_server
+from trellis.wifi.key_rotation import KeyRotationError, rotate_passwords
 from trellis.worker import create_celery_app
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
@@ -143,3 +144,24 @@ def run_operator_task(task: Callable[[Runtime], Awaitable[None]]) -> None:
         asyncio.run(run_in_runtime(load_settings()))
     except OperatorTaskError as error:
         exit_with_error(str(error))
+
+
+@cli.command("rotate-encryption-key")
+def rotate_encryption_key() -> None:
+    """Re-encrypt the stored Wi-Fi passwords from PREVIOUS_ENCRYPTION_KEY to ENCRYPTION_KEY.
+
+    First restart every API and worker process with both keys.
+    """
+    settings = load_settings()
+    if settings.previous_encryption_key is None:
+        exit_with_error("PREVIOUS_ENCRYPTION_KEY: Set it to the key that is being replaced")
+    try:
+        password_count = asyncio.run(rotate_stored_passwords(settings))
+    except KeyRotationError as error:
+        exit_with_error(f"{error}\nThe rotation is incomplete; keep both keys.")
+    typer.echo(f"Re-encrypted {password_count} passwords. PREVIOUS_ENCRYPTION_KEY can be removed.")
+
+
+async def rotate_stored_passwords(settings: Settings) -> int:
+    async with open_runtime(settings, SystemClock()) as runtime:
+        return await rotate_passwords(runtime)

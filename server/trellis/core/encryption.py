@@ -31,6 +31,10 @@ class Cipher:
     def decrypt(self, ciphertext: str) -> str:
         return self._fernet.decrypt(ciphertext).decode()
 
+    def rotate(self, ciphertext: str) -> str:
+        """Re-encrypt `ciphertext`, made with either key, with the current key."""
+        return self._fernet.rotate(ciphertext).decode()
+
     def hash_code(self, code: str) -> str:
         """Hash a short-lived code with a key: an unkeyed hash of 6 digits is easily reversed."""
         return hmac.digest(self._hash_key, code.encode(), "sha256").hex()

@@ -58,6 +58,9 @@ class ErrorCode(StrEnum):
 
     WIFI_CHANGE_NOT_FOUND = "wifi_change_not_found", 404
     WIFI_CHANGE_PENDING = "wifi_change_pending", 409
+    SSID_IN_USE = "ssid_in_use", 409
+    GUEST_NETWORK_UNSUPPORTED = "guest_network_unsupported", 409
+    END_TIME_PASSED = "end_time_passed", 422
 
 
 class ErrorBody(ApiModel):

@@ -11,6 +11,7 @@ from trellis.core.rate_limits import Quota
 from trellis.equipment.models import Equipment, NodeRole
 from trellis.equipment.schemas import ClaimRequest
 from trellis.runtime import Runtime
+from trellis.wifi.models import GuestNetwork
 
 
 async def count_claim_attempt(runtime: Runtime, user_id: UUID) -> None:
@@ -56,5 +57,17 @@ async def release_equipment(
             location_id=None,
             claimed_at=None,
             is_release_pending=Equipment.role == NodeRole.GATEWAY,
+            # The name of an earlier release stays until that release has reached the gateway.
+            released_guest_ssid=case(
+                (
+                    Equipment.role == NodeRole.GATEWAY,
+                    func.coalesce(
+                        select(GuestNetwork.ssid)
+                        .where(GuestNetwork.location_id == Equipment.location_id)
+                        .scalar_subquery(),
+                        Equipment.released_guest_ssid,
+                    ),
+                )
+            ),
         )
     )

@@ -62,6 +62,8 @@ class Equipment(Base):
     claimed_at: Mapped[datetime | None]
     # The gateway still holds the settings of a location that no longer claims it.
     is_release_pending: Mapped[bool] = mapped_column(default=False)
+    # Not every firmware labels its guest network, so the release needs the name.
+    released_guest_ssid: Mapped[str | None]
 
 
 class Node(Base):

@@ -23,13 +23,15 @@ async def complete_release(runtime: Runtime, equipment_id: UUID) -> None:
     client = runtime.usp.create_client(
         str(gateway.endpoint_id), runtime.settings.gateway_timeout_seconds
     )
-    await clear_settings(client, Capabilities.model_validate(gateway.capabilities))
+    await clear_settings(
+        client, Capabilities.model_validate(gateway.capabilities), gateway.released_guest_ssid
+    )
 
     async with runtime.database.read() as session:
         location_id = await session.scalar(
             update(Equipment)
             .where(Equipment.id == equipment_id)
-            .values(is_release_pending=False)
+            .values(is_release_pending=False, released_guest_ssid=None)
             .returning(Equipment.location_id)
         )
         # A concurrent release may have removed rules that the new location had just written.

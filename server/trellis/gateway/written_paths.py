@@ -11,3 +11,8 @@ def is_time_zone_path(path: str) -> bool:
 
 def is_wifi_credentials_path(path: str) -> bool:
     return path.endswith((".SetSSID()", ".SSID", "Passphrase"))
+
+
+def is_guest_network_path(path: str) -> bool:
+    is_switch = path.startswith("Device.WiFi.SSID.") and path.endswith(".Enable")
+    return is_switch or is_wifi_credentials_path(path)

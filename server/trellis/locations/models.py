@@ -33,6 +33,7 @@ class GatewaySetting(StrEnum):
     ACCESS = "access"
     TIME_ZONE = "time_zone"
     WIFI = "wifi"
+    GUEST_NETWORK = "guest_network"
 
 
 class Location(Base):

@@ -41,7 +41,7 @@ async def mark_settings_for_restore(context: SyncContext) -> None:
     settings = set(GatewaySetting)
     # Writing a passphrase drops every client, so an ordinary reconnect leaves Wi-Fi alone.
     if await subscriptions.has_subscriptions(context.create_client()):
-        settings.remove(GatewaySetting.WIFI)
+        settings -= {GatewaySetting.WIFI, GatewaySetting.GUEST_NETWORK}
     await context.mark_for_restore(*settings)
 
 

@@ -16,6 +16,7 @@ from trellis.pauses.enforcement import restore_access
 from trellis.runtime import Runtime
 from trellis.sync.context import SyncContext
 from trellis.usp.errors import GatewayRefusedError
+from trellis.wifi.guest import restore_guest_network
 from trellis.wifi.restore import restore_wifi
 
 
@@ -31,6 +32,9 @@ RESTORERS = {
     GatewaySetting.TIME_ZONE: Restorer(restore_time_zone, written_paths.is_time_zone_path),
     GatewaySetting.ACCESS: Restorer(restore_access, written_paths.is_access_path),
     GatewaySetting.WIFI: Restorer(restore_wifi, written_paths.is_wifi_credentials_path),
+    GatewaySetting.GUEST_NETWORK: Restorer(
+        restore_guest_network, written_paths.is_guest_network_path
+    ),
 }
 
 

@@ -1,6 +1,6 @@
 """Requesting a Wi-Fi change, and reading its status."""
 
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
@@ -13,8 +13,15 @@ from trellis.locations.gateway_writes import get_connected_gateway
 from trellis.locations.models import Location
 from trellis.locations.service import lock_location
 from trellis.runtime import Runtime
-from trellis.wifi.models import WifiChange, WifiChangeFailure, WifiChangeStatus
-from trellis.wifi.schemas import WifiChangeCreate, WifiChangeResponse
+from trellis.wifi.models import (
+    GuestNetwork,
+    NetworkKind,
+    WifiChange,
+    WifiChangeFailure,
+    WifiChangeStatus,
+    WifiConfig,
+)
+from trellis.wifi.schemas import GuestChangeCreate, WifiChangeCreate, WifiChangeResponse
 
 CHANGE_TIMEOUT = timedelta(seconds=60)
 APPLY_JOB_NAME = "apply_wifi_change"
@@ -28,16 +35,40 @@ async def request_wifi_change(
     request: WifiChangeCreate,
     check_location: Callable[[Location], None],
 ) -> WifiChangeResponse:
-    """Store the change and enqueue it. `check_location` raises if the location cannot have one."""
+    """Start a primary network's change. `check_location` raises if the location cannot have one."""
+
+    async def build_change(_session: AsyncSession, location: Location) -> WifiChange:
+        check_location(location)
+        return build_primary_change(runtime, request)
+
+    return await start_change(runtime, location_id, request, build_change)
+
+
+def build_primary_change(runtime: Runtime, request: WifiChangeCreate) -> WifiChange:
+    return WifiChange(
+        network=NetworkKind.PRIMARY,
+        ssid=request.ssid,
+        encrypted_password=runtime.cipher.encrypt(request.password),
+    )
+
+
+async def start_change(
+    runtime: Runtime,
+    location_id: UUID,
+    request: WifiChangeCreate | GuestChangeCreate,
+    build_change: Callable[[AsyncSession, Location], Awaitable[WifiChange]],
+) -> WifiChangeResponse:
+    """Store a change and enqueue it. `build_change` validates it under the location's lock."""
     now = runtime.clock.now()
     async with runtime.database.transaction() as session:
         location = await lock_location(session, location_id)
         if request.id and (earlier_change := await session.get(WifiChange, request.id)):
-            if (earlier_change.location_id, earlier_change.ssid) != (location_id, request.ssid):
+            is_same_ssid = request.ssid in (None, earlier_change.ssid)
+            if earlier_change.location_id != location_id or not is_same_ssid:
                 raise ApiError(ErrorCode.ID_CONFLICT, f"id {request.id} is already in use")
             return build_change_response(earlier_change, now)
 
-        check_location(location)
+        change = await build_change(session, location)
         await get_connected_gateway(session, location_id)
         is_own_change = WifiChange.location_id == location_id
         await fail_changes(
@@ -46,14 +77,10 @@ async def request_wifi_change(
         if await session.scalar(select(WifiChange.id).where(is_own_change, IS_PENDING)):
             raise ApiError(ErrorCode.WIFI_CHANGE_PENDING, "Another Wi-Fi change is pending")
 
-        change = WifiChange(
-            id=request.id or uuid4(),
-            location_id=location_id,
-            ssid=request.ssid,
-            encrypted_password=runtime.cipher.encrypt(request.password),
-            created_at=now,
-            deadline_at=now + CHANGE_TIMEOUT,
-        )
+        change.id = request.id or uuid4()
+        change.location_id = location_id
+        change.created_at = now
+        change.deadline_at = now + CHANGE_TIMEOUT
         session.add(change)
     await runtime.jobs.enqueue(APPLY_JOB_NAME, change_id=str(change.id))
     await runtime.events.publish(location_id, Topic.WIFI, Topic.SETUP)
@@ -73,11 +100,29 @@ async def find_latest_change(
 ) -> WifiChangeResponse | None:
     change = await session.scalar(
         select(WifiChange)
-        .where(WifiChange.location_id == location_id)
+        .where(WifiChange.location_id == location_id, WifiChange.network == NetworkKind.PRIMARY)
         .order_by(WifiChange.created_at.desc())
         .limit(1)
     )
     return build_change_response(change, now) if change else None
+
+
+async def list_possible_ssids(
+    session: AsyncSession,
+    location_id: UUID,
+    network: NetworkKind,
+    stored: WifiConfig | GuestNetwork | None,
+) -> set[str]:
+    """Return the stored name, and the names that an interrupted change may have left behind."""
+    query = select(WifiChange.ssid).where(
+        WifiChange.location_id == location_id,
+        WifiChange.network == network,
+        WifiChange.status != WifiChangeStatus.APPLIED,
+    )
+    if stored is None:
+        return set(await session.scalars(query))
+    recent_ssids = await session.scalars(query.where(WifiChange.created_at >= stored.updated_at))
+    return {stored.ssid, *recent_ssids}
 
 
 async def fail_changes(

@@ -2,10 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, text, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from trellis.core.database import Base
+
+
+class NetworkKind(StrEnum):
+    PRIMARY = "primary"
+    GUEST = "guest"
 
 
 class WifiChangeStatus(StrEnum):
@@ -33,6 +38,23 @@ class WifiConfig(Base):
     updated_at: Mapped[datetime]
 
 
+class GuestNetwork(Base):
+    """The guest network's settings. They are kept while it is off."""
+
+    __tablename__ = "guest_networks"
+
+    location_id: Mapped[UUID] = mapped_column(
+        ForeignKey("locations.id", ondelete="CASCADE"), primary_key=True
+    )
+    ssid: Mapped[str]
+    encrypted_password: Mapped[str]
+    is_enabled: Mapped[bool]
+    # True only while the network is on and the gateway has confirmed its isolation.
+    is_isolated: Mapped[bool]
+    ends_at: Mapped[datetime | None] = mapped_column(index=True)
+    updated_at: Mapped[datetime]
+
+
 class WifiChange(Base):
     """A requested change. It is a row because applying it disconnects the phone that asked."""
 
@@ -50,9 +72,14 @@ class WifiChange(Base):
     location_id: Mapped[UUID] = mapped_column(
         ForeignKey("locations.id", ondelete="CASCADE"), index=True
     )
+    network: Mapped[NetworkKind] = mapped_column(server_default=NetworkKind.PRIMARY.value)
     ssid: Mapped[str]
     # Cleared when the change ends.
     encrypted_password: Mapped[str | None]
+    # Only the guest network can be off or have an end time.
+    is_enabled: Mapped[bool] = mapped_column(server_default=true())
+    ends_at: Mapped[datetime | None]
+
     status: Mapped[WifiChangeStatus] = mapped_column(default=WifiChangeStatus.PENDING)
     failure: Mapped[WifiChangeFailure | None]
     created_at: Mapped[datetime]

@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, AwareDatetime, Field
 
 from trellis.core.schemas import ApiModel
 from trellis.wifi.models import WifiChangeFailure, WifiChangeStatus
@@ -41,6 +41,31 @@ class WifiChangeCreate(ApiModel):
     id: UUID | None = Field(default=None, description="Makes a repeated request idempotent.")
     ssid: Ssid
     password: WifiPassword = Field(repr=False)
+
+
+class GuestChangeCreate(ApiModel):
+    """An omitted field keeps its value. Turning the network off clears its end time."""
+
+    id: UUID | None = Field(default=None, description="Makes a repeated request idempotent.")
+    is_enabled: bool | None = None
+    ssid: Ssid | None = None
+    regenerate_password: bool = False
+    ends_at: AwareDatetime | None = Field(default=None, description="Null removes the end time.")
+
+
+class GuestNetworkResponse(ApiModel):
+    ssid: str
+    password: str | None = Field(repr=False, description="Null before the first change.")
+    is_enabled: bool
+    is_isolated: bool = Field(description="True only if the gateway has confirmed it.")
+    ends_at: datetime | None
+
+
+class WifiResponse(ApiModel):
+    ssid: str
+    password: str = Field(repr=False)
+    updated_at: datetime
+    guest: GuestNetworkResponse | None = Field(description="Null if the gateway has no support.")
 
 
 class WifiChangeResponse(ApiModel):

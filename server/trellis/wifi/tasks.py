@@ -1,21 +1,36 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.core.events import Topic
 from trellis.equipment.models import Equipment
 from trellis.equipment.release import complete_release
-from trellis.gateway.wifi import WifiCredentials
 from trellis.jobs import define_job
-from trellis.locations.gateway_writes import get_connected_gateway, hold_lease, mark_unconfirmed
+from trellis.locations.gateway_writes import (
+    Lease,
+    get_connected_gateway,
+    hold_lease,
+    mark_unconfirmed,
+)
 from trellis.locations.models import GatewaySetting, Location, LocationStatus
 from trellis.runtime import Runtime
 from trellis.usp.errors import GatewayError, GatewayOfflineError, GatewayTimeoutError
 from trellis.wifi.changes import IS_PENDING, fail_changes
-from trellis.wifi.models import WifiChange, WifiChangeFailure, WifiChangeStatus, WifiConfig
+from trellis.wifi.guest import write_guest_change
+from trellis.wifi.models import (
+    GuestNetwork,
+    NetworkKind,
+    WifiChange,
+    WifiChangeFailure,
+    WifiChangeStatus,
+    WifiConfig,
+)
+from trellis.wifi.networks import decrypt_credentials
 from trellis.wifi.restore import write_credentials
+
+CHANGE_RETENTION = timedelta(days=30)
 
 
 @define_job(queue="slow")
@@ -40,6 +55,42 @@ async def expire_wifi_changes(runtime: Runtime) -> None:
         await runtime.events.publish(location_id, Topic.WIFI, Topic.SETUP)
 
 
+@define_job(interval=timedelta(seconds=5))
+async def end_guest_networks(runtime: Runtime) -> None:
+    """Turn off the guest networks whose end time has come. `sync` writes that to the gateway."""
+    is_due = GuestNetwork.ends_at <= runtime.clock.now()
+    async with runtime.database.transaction() as session:
+        result = await session.scalars(
+            select(Location.id)
+            .join(GuestNetwork)
+            .where(is_due)
+            .with_for_update(of=Location, key_share=True, skip_locked=True)
+        )
+        location_ids = result.all()
+        for location_id in location_ids:
+            await session.execute(
+                update(GuestNetwork)
+                .where(GuestNetwork.location_id == location_id, is_due)
+                .values(is_enabled=False, is_isolated=False, ends_at=None)
+            )
+            await mark_unconfirmed(session, location_id, GatewaySetting.GUEST_NETWORK)
+    for location_id in location_ids:
+        await runtime.events.publish(location_id, Topic.WIFI)
+
+
+@define_job(interval=timedelta(hours=1))
+async def delete_old_wifi_changes(runtime: Runtime) -> None:
+    async with runtime.database.transaction() as session:
+        await session.execute(
+            delete(WifiChange).where(
+                WifiChange.created_at < runtime.clock.now() - CHANGE_RETENTION,
+                WifiChange.location_id == Location.id,
+                # A restore needs the names that interrupted changes may have left on the gateway.
+                Location.unconfirmed_settings == [],
+            )
+        )
+
+
 async def _find_pending_change(runtime: Runtime, change_id: UUID) -> WifiChange | None:
     async with runtime.database.read() as session:
         return await session.scalar(
@@ -54,29 +105,46 @@ async def _apply_change(runtime: Runtime, change: WifiChange) -> None:
         gateway = await get_connected_gateway(session, change.location_id)
     await complete_release(runtime, gateway.id)
 
-    timeout_seconds = (change.deadline_at - runtime.clock.now()).total_seconds()
+    is_guest = change.network is NetworkKind.GUEST
     async with hold_lease(
-        runtime, change.location_id, GatewaySetting.WIFI, timeout_seconds=timeout_seconds
+        runtime,
+        change.location_id,
+        GatewaySetting.GUEST_NETWORK if is_guest else GatewaySetting.WIFI,
+        timeout_seconds=(change.deadline_at - runtime.clock.now()).total_seconds(),
     ) as lease:
         # A second delivery of this job may have finished while this one waited for the lease.
         if await _find_pending_change(runtime, change.id) is None:
             return
-        password = runtime.cipher.decrypt(str(change.encrypted_password))
-        await write_credentials(runtime, lease, WifiCredentials(change.ssid, password))
+        settings = await _write_change(runtime, lease, change)
         async with lease.commit() as session:
             now = runtime.clock.now()
-            await _store_applied_change(session, change, now)
+            await _mark_applied(session, change, now)
+            settings.updated_at = now
+            await session.merge(settings)
             if lease.location.status is LocationStatus.SETUP:
                 await _activate_location(session, lease.location, lease.gateway, now)
 
 
-async def _store_applied_change(session: AsyncSession, change: WifiChange, now: datetime) -> None:
-    config = WifiConfig(
-        location_id=change.location_id,
-        ssid=change.ssid,
-        encrypted_password=change.encrypted_password,
-        updated_at=now,
+async def _write_change(
+    runtime: Runtime, lease: Lease, change: WifiChange
+) -> WifiConfig | GuestNetwork:
+    """Write `change` to the gateway, and return the settings to store."""
+    values = {
+        "location_id": change.location_id,
+        "ssid": change.ssid,
+        # The change may have been read before a key rotation reached its row.
+        "encrypted_password": runtime.cipher.rotate(str(change.encrypted_password)),
+    }
+    if change.network is NetworkKind.PRIMARY:
+        await write_credentials(runtime, lease, decrypt_credentials(runtime.cipher, change))
+        return WifiConfig(**values)
+    is_isolated = await write_guest_change(runtime, lease, change)
+    return GuestNetwork(
+        **values, is_enabled=change.is_enabled, is_isolated=is_isolated, ends_at=change.ends_at
     )
+
+
+async def _mark_applied(session: AsyncSession, change: WifiChange, now: datetime) -> None:
     applied_id = await session.scalar(
         update(WifiChange)
         .where(WifiChange.id == change.id, IS_PENDING, WifiChange.deadline_at > now)
@@ -86,7 +154,6 @@ async def _store_applied_change(session: AsyncSession, change: WifiChange, now: 
     # The app has been told of the failure, so the previous credentials must be restored.
     if applied_id is None:
         raise GatewayTimeoutError(f"Wi-Fi change {change.id} was answered after its deadline")
-    await session.merge(config)
 
 
 async def _activate_location(

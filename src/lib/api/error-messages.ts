@@ -56,6 +56,9 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
 
   wifi_change_not_found: 'We couldn’t find that Wi-Fi change. Try again.',
   wifi_change_pending: 'A Wi-Fi change is already under way. Wait for it to finish.',
+  ssid_in_use: 'Your main and guest networks need different names.',
+  guest_network_unsupported: 'Your gateway doesn’t offer a guest network.',
+  end_time_passed: 'That time has already passed. Choose a later one.',
 };
 
 /** Says what went wrong in the user's words. */
