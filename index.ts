@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app';
 import { cameraLabelScanner } from '@/services/camera-label-scanner';
+import { deviceTimePicker } from '@/services/device-time-picker';
 import { deviceKeystore } from '@/services/keystore';
 import { deviceNetworkStatus } from '@/services/network-status';
 import type { Services } from '@/services/services';
@@ -18,6 +19,7 @@ const services: Services = {
   keystore: deviceKeystore,
   labelScanner: cameraLabelScanner,
   networkStatus: deviceNetworkStatus,
+  timePicker: deviceTimePicker,
   transport: createHttpTransport(apiUrl),
 };
 

@@ -2,6 +2,7 @@ import { authRoutes } from './auth';
 import { dashboardRoutes } from './dashboard';
 import { deviceRoutes } from './devices';
 import { locationRoutes } from './locations';
+import { profileRoutes } from './profiles';
 import type { Routes } from './routes';
 import { setupRoutes } from './setup';
 
@@ -11,5 +12,6 @@ export const ROUTES: Routes = {
   ...dashboardRoutes,
   ...deviceRoutes,
   ...locationRoutes,
+  ...profileRoutes,
   ...setupRoutes,
 };

@@ -5,6 +5,7 @@ import type {
   MergeSuggestion,
   NodeResponse,
   LocationResponse,
+  ProfileResponse,
   SetupGateway,
   WifiChangeResponse,
 } from '@/lib/api/generated/models';
@@ -22,6 +23,7 @@ export interface ApiState {
   mergeSuggestions: MergeSuggestion[];
   thisPhoneId: string | null;
   nodes: NodeResponse[];
+  profiles: ProfileResponse[];
 }
 
 export function createApiState(): ApiState {
@@ -35,5 +37,6 @@ export function createApiState(): ApiState {
     mergeSuggestions: [],
     thisPhoneId: null,
     nodes: [],
+    profiles: [],
   };
 }

@@ -18,6 +18,7 @@ import { FakeNetworkTransport } from '../services/fake-network-transport';
 
 // With an empty Jest cache, the first mount compiles most of React Native.
 const MOUNT_TIMEOUT_MS = 120_000;
+import { FakeTimePicker } from '../services/fake-time-picker';
 
 function createFakes() {
   return {
@@ -54,6 +55,7 @@ export async function renderApp({
   const fakes = { ...createFakes(), ...givenFakes };
   const services: Services = {
     ...fakes,
+    timePicker: new FakeTimePicker(),
     transport: new FakeNetworkTransport(api, fakes.networkStatus),
   };
   if (isSignedIn) {

@@ -6,9 +6,12 @@ import { getListDevicesQueryKey, useListDevices } from '@/lib/api/generated/endp
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { invalidateTopics } from '@/lib/api/invalidation';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
+import { getPauseRefetchInterval } from '@/lib/pause-boundary';
 
 export function useDevices(): UseQueryResult<DeviceResponse[], ApiError> {
-  return useListDevices<DeviceResponse[]>(useLocationId(), { query: PERSISTED_QUERY });
+  return useListDevices<DeviceResponse[]>(useLocationId(), {
+    query: { ...PERSISTED_QUERY, refetchInterval: getPauseRefetchInterval },
+  });
 }
 
 /** Returns the `onSuccess` handler for a mutation that responds with the changed device. */

@@ -1,7 +1,9 @@
-import type { PauseState } from './api/generated/models';
+import type { DeviceResponse, PauseState, ProfileResponse } from './api/generated/models';
+import { formatCount } from './format-quantity';
 import { formatMoment } from './format-time';
+import type { PauseChange, PauseSubject } from './pause-actions';
 
-interface PauseTextContext {
+export interface PauseTextContext {
   profileName?: string | null;
   now: number;
   utcOffsetMinutes: number | undefined;
@@ -30,4 +32,45 @@ export function describePause(
     default:
       return `Paused until ${end}`;
   }
+}
+
+/** Returns the status line of a profile: its pause or allowance, or else its next pause. */
+export function describeProfileStatus(
+  { pauseState, schedules }: ProfileResponse,
+  context: PauseTextContext,
+): string {
+  const pauseText = describePause(pauseState, context);
+  if (pauseText) return pauseText;
+  if (pauseState.nextPauseAt) {
+    return `Next pause ${formatMoment(pauseState.nextPauseAt, context.now, context.utcOffsetMinutes)}`;
+  }
+  return schedules.length > 0 ? 'Schedules are off' : 'No schedules';
+}
+
+/** Reports a confirmed `change`, including any pause that outlives it. `subject` is the result. */
+export function describePauseOutcome(
+  { name, profileName, pauseState }: PauseSubject,
+  change: PauseChange,
+  context: PauseTextContext,
+): string {
+  const pauseText = describePause(pauseState, { ...context, profileName });
+  if (!pauseText) return `${name} can use the internet`;
+  const isStillPaused =
+    pauseState.isPaused && (change.type === 'resume' || change.type === 'approve');
+  const clause = pauseText.charAt(0).toLowerCase() + pauseText.slice(1);
+  return `${name} is ${isStillPaused ? 'still ' : ''}${clause}`;
+}
+
+/** Counts the devices whose access differs from their profile's, which its status would hide. */
+export function describeDeviceExceptions(
+  { pauseState: { isPaused } }: ProfileResponse,
+  devices: readonly DeviceResponse[],
+): string | null {
+  const exceptionCount = devices.filter(({ pauseState }) =>
+    isPaused
+      ? pauseState.allowedUntil
+      : pauseState.reason === 'device' || pauseState.reason === 'approval',
+  ).length;
+  if (exceptionCount === 0) return null;
+  return `${formatCount(exceptionCount, 'device')} ${isPaused ? 'with extra time' : 'paused separately'}`;
 }

@@ -5,10 +5,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import { LocationSwitcher } from '@/components/locations/location-switcher';
+import { AddProfileButton } from '@/components/profiles/add-profile-button';
 import { Icon, Text, type IconName } from '@/components/ui';
 import { DashboardScreen } from '@/screens/dashboard/dashboard-screen';
 import { DevicesScreen } from '@/screens/devices/devices-screen';
 import { MoreScreen } from '@/screens/more/more-screen';
+import { ProfilesScreen } from '@/screens/profiles/profiles-screen';
 
 import { AppHeader } from './app-header';
 
@@ -53,6 +55,13 @@ export const LocationTabs = createBottomTabNavigator({
       },
     },
     Devices: { screen: DevicesScreen, options: createTabOptions('Devices', 'devices') },
+    Profiles: {
+      screen: ProfilesScreen,
+      options: {
+        ...createTabOptions('Profiles', 'account-multiple-outline'),
+        headerRight: () => <AddProfileButton />,
+      },
+    },
     More: { screen: MoreScreen, options: createTabOptions('More', 'dots-horizontal') },
   },
 });

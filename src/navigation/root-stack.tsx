@@ -4,6 +4,8 @@ import { SettingsButton } from '@/components/locations/settings-button';
 import { useSession } from '@/contexts/session-context';
 import { DeviceDetailScreen } from '@/screens/devices/device-detail-screen';
 import { LocationsScreen } from '@/screens/locations/locations-screen';
+import { ProfileEditorScreen } from '@/screens/profiles/profile-editor-screen';
+import { ProfileScreen } from '@/screens/profiles/profile-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { SetupScreen } from '@/screens/setup/setup-screen';
 import { SignInCodeScreen } from '@/screens/sign-in/sign-in-code-screen';
@@ -61,6 +63,8 @@ export const RootStack = createNativeStackNavigator({
       screenLayout: ({ children }) => <LocationGuard>{children}</LocationGuard>,
       screens: {
         Tabs: { screen: LocationTabs, options: { headerShown: false } },
+        Profile: { screen: ProfileScreen, options: { title: 'Profile' } },
+        ProfileEditor: { screen: ProfileEditorScreen, options: { title: 'Profile' } },
         DeviceDetail: { screen: DeviceDetailScreen, options: { title: 'Device' } },
       },
     },

@@ -1,6 +1,7 @@
 import type { Keystore } from './keystore';
 import type { LabelScanner } from './label-scanner';
 import type { NetworkStatus } from './network-status';
+import type { TimePicker } from './time-picker';
 import type { Transport } from './transport';
 
 /** The phone's capabilities, which the entry point hands to the app. */
@@ -8,5 +9,6 @@ export interface Services {
   keystore: Keystore;
   labelScanner: LabelScanner;
   networkStatus: NetworkStatus;
+  timePicker: TimePicker;
   transport: Transport;
 }

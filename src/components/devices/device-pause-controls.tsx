@@ -1,29 +1,26 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui';
-import { useDevicePause } from '@/hooks/use-device-pause';
-import { useManagement } from '@/hooks/use-management';
+import { AllowanceBanner } from '@/components/pauses/allowance-banner';
+import { NotMineButton } from '@/components/pauses/not-mine-button';
+import { PauseButtons } from '@/components/pauses/pause-buttons';
+import { Banner } from '@/components/ui';
 import type { DeviceResponse } from '@/lib/api/generated/models';
+import { toDeviceSubject } from '@/lib/pause-actions';
 
 export function DevicePauseControls({ device }: { device: DeviceResponse }): ReactElement {
-  const { pauseDevice, resumeDevice, isPending } = useDevicePause();
-  const isDisabled = !useManagement().isEnabled;
-
-  return device.paused ? (
-    <Button
-      label="Resume internet"
-      icon="play"
-      isLoading={isPending}
-      isDisabled={isDisabled}
-      onPress={() => resumeDevice(device)}
-    />
-  ) : (
-    <Button
-      label="Pause internet"
-      icon="pause"
-      isLoading={isPending}
-      isDisabled={isDisabled}
-      onPress={() => pauseDevice(device)}
-    />
+  const isAwaitingApproval = device.pauseState.reason === 'approval';
+  return (
+    <>
+      {isAwaitingApproval && (
+        <Banner
+          tone="warning"
+          icon="shield-alert-outline"
+          message="New devices need approval here. Approve this one if you recognize it."
+        />
+      )}
+      <AllowanceBanner pauseState={device.pauseState} />
+      <PauseButtons subject={toDeviceSubject(device)} />
+      {(isAwaitingApproval || device.isNew) && <NotMineButton device={device} />}
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
+import { PROFILE_LIMIT_MESSAGE, SCHEDULE_LIMIT_MESSAGE } from '../profile-limits';
 import { ApiError, type ApiErrorCode } from './api-error';
 
 const GENERAL_MESSAGE = 'Something went wrong. Try again in a moment.';
@@ -50,9 +51,9 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
   device_recently_online: 'A device can be removed only after 30 days offline.',
   merge_not_suggested: 'These no longer look like the same device, so they weren’t merged.',
   profile_not_found: 'That profile has been deleted.',
-  profile_limit_reached: 'A location can have up to 20 profiles. Delete one to add another.',
+  profile_limit_reached: PROFILE_LIMIT_MESSAGE,
   schedule_not_found: 'That schedule has been deleted.',
-  schedule_limit_reached: 'A profile can have up to 10 schedules. Delete one to add another.',
+  schedule_limit_reached: SCHEDULE_LIMIT_MESSAGE,
 
   wifi_change_not_found: 'We couldn’t find that Wi-Fi change. Try again.',
   wifi_change_pending: 'A Wi-Fi change is already under way. Wait for it to finish.',

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui';
+import { usePauseTextContext } from '@/hooks/use-pause-text-context';
+import type { PauseState } from '@/lib/api/generated/models';
+import { formatMoment } from '@/lib/format-time';
+import { isPauseDeferred } from '@/lib/pause-actions';
+
+/** Counts down a running allowance, and says what follows it. */
+export function AllowanceBanner({ pauseState }: { pauseState: PauseState }): ReactElement | null {
+  const { now, utcOffsetMinutes } = usePauseTextContext();
+  if (!pauseState.allowedUntil) return null;
+
+  const remainingMinutes = Math.round((Date.parse(pauseState.allowedUntil) - now) / 60_000);
+  const end = formatMoment(pauseState.allowedUntil, now, utcOffsetMinutes);
+  return (
+    <Banner
+      tone="primary"
+      icon="timer-sand"
+      title={
+        remainingMinutes > 0 ? `${remainingMinutes} min of extra time left` : 'Extra time is ending'
+      }
+      message={
+        isPauseDeferred(pauseState)
+          ? `The pause returns at ${end}.`
+          : `No pause applies before ${end}.`
+      }
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DEVICE_TYPES } from '@/components/devices/device-appearance';
+import { IconTile, Text } from '@/components/ui';
+import { spacing } from '@/design-system';
+import type { DeviceResponse } from '@/lib/api/generated/models';
+
+const MAX_TILE_COUNT = 3;
+
+/** Decorative: the profile's card states the device count. */
+export function DeviceTiles({ devices }: { devices: readonly DeviceResponse[] }): ReactElement {
+  const tileCount = devices.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : devices.length;
+  return (
+    <View aria-hidden style={styles.row}>
+      {devices.slice(0, tileCount).map((device) => (
+        <IconTile
+          key={device.id}
+          size="small"
+          icon={DEVICE_TYPES[device.type].icon}
+          tone={device.pauseState.isPaused ? 'info' : 'text'}
+        />
+      ))}
+      {devices.length > tileCount && (
+        <Text variant="captionStrong" color="textMuted">
+          +{devices.length - tileCount}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+});

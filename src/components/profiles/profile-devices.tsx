@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { DEVICE_TYPES } from '@/components/devices/device-appearance';
+import { ListGroup, ListRow } from '@/components/ui';
+import { useDevices } from '@/hooks/use-devices';
+import { useManagement } from '@/hooks/use-management';
+import { usePauseTextContext } from '@/hooks/use-pause-text-context';
+import { useThisPhoneId } from '@/hooks/use-this-phone';
+import type { ProfileResponse } from '@/lib/api/generated/models';
+import { formatCount, joinDetails } from '@/lib/format-quantity';
+import { describePause } from '@/lib/pause-text';
+
+// The rows are not virtualized; the editor's list, which is, shows the rest.
+const MAX_ROW_COUNT = 30;
+
+export function ProfileDevices({ profile }: { profile: ProfileResponse }): ReactElement {
+  const navigation = useNavigation();
+  const textContext = { ...usePauseTextContext(), profileName: profile.name };
+  const thisPhoneId = useThisPhoneId();
+  const { isEnabled } = useManagement();
+  const devices = useDevices().data?.filter(({ id }) => profile.deviceIds.includes(id)) ?? [];
+  const deviceCount = profile.deviceIds.length;
+
+  return (
+    <ListGroup
+      title={`Devices · ${deviceCount}`}
+      footer={deviceCount === 0 ? 'Nothing is paused until this profile has a device.' : undefined}
+    >
+      {devices.slice(0, MAX_ROW_COUNT).map(({ id, name, type, pauseState }) => (
+        <ListRow
+          key={id}
+          icon={DEVICE_TYPES[type].icon}
+          tone={pauseState.isPaused ? 'info' : 'text'}
+          title={name}
+          subtitle={joinDetails(
+            id === thisPhoneId && 'This phone',
+            describePause(pauseState, textContext) ?? DEVICE_TYPES[type].label,
+          )}
+          onPress={() => navigation.navigate('DeviceDetail', { deviceId: id })}
+        />
+      ))}
+      <ListRow
+        icon={deviceCount === 0 ? 'plus' : 'playlist-edit'}
+        tone="primary"
+        title={deviceCount === 0 ? 'Add devices' : 'Add or remove devices'}
+        subtitle={
+          deviceCount > MAX_ROW_COUNT
+            ? formatCount(deviceCount - MAX_ROW_COUNT, 'more device')
+            : undefined
+        }
+        hasChevron={false}
+        isDisabled={!isEnabled}
+        onPress={() => navigation.navigate('ProfileEditor', { profileId: profile.id })}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,64 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { useTheme } from '@/design-system';
+import { is24HourClock } from '@/lib/format-time';
+
+import type { TimePicker, TimePickerProps } from './time-picker';
+
+// The native pickers edit a Date. Today could lack the chosen time, on a daylight-saving change.
+const REFERENCE_DAY = '2001-01-10';
+
+function toDate(wallTime: string): Date {
+  return new Date(`${REFERENCE_DAY}T${wallTime}`);
+}
+
+function toWallTime(date: Date): string {
+  return format(date, 'HH:mm');
+}
+
+/** The wheel follows the phone's clock format by itself. */
+function WheelPicker({ label, value, onChange }: TimePickerProps): ReactElement {
+  const { isDark } = useTheme();
+  return (
+    <DateTimePicker
+      mode="time"
+      display="spinner"
+      accessibilityLabel={label}
+      themeVariant={isDark ? 'dark' : 'light'}
+      value={toDate(value)}
+      onValueChange={(_event, date) => onChange(toWallTime(date))}
+      style={styles.wheel}
+    />
+  );
+}
+
+/** Uses the imperative API, because the library's component reopens the dialog on a re-render. */
+function DialogPicker({ value, onChange, onClose }: TimePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      is24Hour: is24HourClock(),
+      value: toDate(value),
+      onValueChange(_event, date) {
+        onChange(toWallTime(date));
+        onClose();
+      },
+      onDismiss: onClose,
+      onError: onClose,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('time');
+  }, []);
+  return null;
+}
+
+export const deviceTimePicker: TimePicker = {
+  Picker: Platform.OS === 'android' ? DialogPicker : WheelPicker,
+};
+
+const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });
