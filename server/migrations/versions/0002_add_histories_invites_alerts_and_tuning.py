@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision: str = "0002"
 down_revision: str | None = "0001"
@@ -26,6 +27,74 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("location_id", name=op.f("pk_guest_networks")),
     )
     op.create_index(op.f("ix_guest_networks_ends_at"), "guest_networks", ["ends_at"], unique=False)
+    op.create_table(
+        "speed_tests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("internet", "wifi", name="speedtestkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_nightly", sa.Boolean(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running", "done", "failed", name="speedteststatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "phase",
+            sa.Enum(
+                "queued",
+                "latency",
+                "download",
+                "upload",
+                name="speedtestphase",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "timeout",
+                "gateway_offline",
+                "measurement_failed",
+                "phone_disconnected",
+                name="speedtestfailure",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("latency_ms", sa.Double(), nullable=True),
+        sa.Column("down_mbps", sa.Double(), nullable=True),
+        sa.Column("up_mbps", sa.Double(), nullable=True),
+        sa.Column("is_estimate", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_speed_tests_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_speed_tests")),
+    )
+    op.create_index(
+        "ix_speed_tests_history", "speed_tests", ["location_id", "kind", "started_at"], unique=False
+    )
+    op.create_index(op.f("ix_speed_tests_started_at"), "speed_tests", ["started_at"], unique=False)
+    op.create_index(
+        "uq_speed_tests_running",
+        "speed_tests",
+        ["location_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'running'"),
+    )
     op.add_column("equipment", sa.Column("fixed_utc_offset_minutes", sa.Integer(), nullable=True))
     op.add_column("equipment", sa.Column("restarted_at", sa.DateTime(timezone=True), nullable=True))
     op.add_column("equipment", sa.Column("released_guest_ssid", sa.Text(), nullable=True))
@@ -37,6 +106,30 @@ def upgrade() -> None:
             server_default=sa.text("false"),
             nullable=False,
         ),
+    )
+    op.add_column("locations", sa.Column("plan_speed_mbps", sa.Integer(), nullable=True))
+    op.add_column(
+        "locations",
+        sa.Column(
+            "latest_speed",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+    )
+    op.add_column(
+        "locations",
+        sa.Column(
+            "is_nightly_test_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False
+        ),
+    )
+    op.add_column(
+        "locations", sa.Column("next_nightly_test_at", sa.DateTime(timezone=True), nullable=True)
+    )
+    op.create_index(
+        op.f("ix_locations_next_nightly_test_at"),
+        "locations",
+        ["next_nightly_test_at"],
+        unique=False,
     )
     op.add_column(
         "wifi_changes",
