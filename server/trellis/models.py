@@ -7,6 +7,7 @@ import trellis.devices.models
 import trellis.equipment.models
 import trellis.locations.models
 import trellis.profiles.models
+import trellis.speed_tests.models
 import trellis.sync.models
 import trellis.wifi.models  # noqa: F401
 from trellis.core.database import Base

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, String, false, text
+from sqlalchemy import ForeignKey, Index, String, false, text, true
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -66,6 +66,12 @@ class Location(Base):
     )
     # When a pause next starts or ends, or the gateway's access policy has to be rewritten.
     next_access_boundary_at: Mapped[datetime | None] = mapped_column(index=True)
+
+    plan_speed_mbps: Mapped[int | None]
+    # A SpeedSummary of the latest finished internet test.
+    latest_speed: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    is_nightly_test_enabled: Mapped[bool] = mapped_column(default=True, server_default=true())
+    next_nightly_test_at: Mapped[datetime | None] = mapped_column(index=True)
 
     lease_id: Mapped[UUID | None]
     lease_expires_at: Mapped[datetime | None]
