@@ -9,13 +9,6 @@ from dev.installation import install_claimed_equipment, replenish_unclaimed_equi
 from dev.polling import wait_until
 
 
-@pytest.fixture
-async def fleet(server, exit_stack):
-    fleet = await exit_stack.enter_async_context(open_fleet(server.runtime, server.url))
-    yield fleet
-    await fleet.remove_gateways()
-
-
 async def test_a_pause_is_enforced_again_after_a_restart(server, fleet, user):
     gateway = await fleet.create_gateway()
     home = await set_up_home(server.runtime, user, gateway)
