@@ -11,16 +11,18 @@ from multiprocessing import Process
 from typing import get_args
 
 import structlog
+from pydantic import HttpUrl
 
 from dev.clock import AdjustableClock
 from dev.label_router import router as label_router
-from dev.listeners import LOOPBACK_HOST, get_loopback_url, get_port
+from dev.listeners import LOOPBACK_HOST, create_listener, get_loopback_url, get_port
 from dev.stand_ins import run_stand_ins
 from trellis.app import create_app
 from trellis.core.logging import configure_logging
 from trellis.core.settings import Settings
 from trellis.jobs import QueueName
 from trellis.serving import create_server
+from trellis.speed_tests.transfer_app import create_transfer_app
 from trellis.worker import create_celery_app
 
 
@@ -35,6 +37,7 @@ def create_processes(
     settings: Settings, listeners: Listeners, *, has_demo_data: bool
 ) -> list[Process]:
     settings = settings.model_copy(update={"smtp_port": get_port(listeners.smtp)})
+    transfer_process = create_transfer_process(settings)
     clock = AdjustableClock()
     targets = {
         "api": partial(run_api, settings, clock, listeners.api),
@@ -45,7 +48,14 @@ def create_processes(
         "beat": partial(run_beat, settings, clock),
         "simulator": partial(run_simulator, settings, clock, listeners, has_demo_data),
     }
-    return [create_process(name, target) for name, target in targets.items()]
+    return [transfer_process, *(create_process(name, target) for name, target in targets.items())]
+
+
+def create_transfer_process(settings: Settings) -> Process:
+    """Put the transfer app on a free loopback port, and store its address in `settings`."""
+    listener = create_listener()
+    settings.transfer_base_url = HttpUrl(get_loopback_url(listener))
+    return create_process("transfers", partial(run_transfer_app, settings, listener))
 
 
 def create_process(name: str, target: Callable[[], None]) -> Process:
@@ -64,6 +74,10 @@ def run_api(settings: Settings, clock: AdjustableClock, listener: socket.socket)
     app = create_app(settings, clock)
     app.include_router(label_router, prefix="/dev")
     create_server(app, LOOPBACK_HOST, get_port(listener)).run([listener])
+
+
+def run_transfer_app(settings: Settings, listener: socket.socket) -> None:
+    create_server(create_transfer_app(settings), LOOPBACK_HOST, get_port(listener)).run([listener])
 
 
 def run_worker(settings: Settings, clock: AdjustableClock, queue: QueueName) -> None:

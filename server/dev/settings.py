@@ -3,7 +3,7 @@
 import base64
 from typing import Literal
 
-from pydantic import EmailStr, SecretStr
+from pydantic import EmailStr, HttpUrl, SecretStr
 
 from dev.listeners import LOOPBACK_HOST
 from trellis.core.settings import EncryptionKey, Settings
@@ -22,6 +22,9 @@ class DevelopmentSettings(Settings):
     smtp_host: str = LOOPBACK_HOST
     smtp_security: Literal["starttls", "tls", "none"] = "none"
     mail_from: EmailStr = "trellis@example.com"
+    transfer_base_url: HttpUrl = HttpUrl(f"http://{LOOPBACK_HOST}:8001")
+    # At the simulator's default rates, a test moves 60 MB over loopback.
+    speed_test_duration_seconds: int = 4
 
 
 def raise_rate_limits(settings: Settings) -> None:

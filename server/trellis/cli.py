@@ -6,7 +6,7 @@ import json
 import sys
 from collections.abc import Awaitable, Callable
 from pathlib import Path
-from typing import Annotated, NoReturn
+from typing import Annotated, NoReturn, TypeVar
 
 import typer
 from pydantic import ValidationError
@@ -14,7 +14,7 @@ from pydantic import ValidationError
 from trellis.app import build_api, create_app
 from trellis.core.clock import SystemClock
 from trellis.core.logging import configure_logging
-from trellis.core.settings import Settings
+from trellis.core.settings import RedisSettings, Settings
 from trellis.equipment.csv_import import EquipmentEntry, EquipmentImportError, parse_equipment_csv
 from trellis.equipment.operator_tasks import OperatorTaskError, reissue_gateway_token, release_claim
 from trellis.equipment.registry import import_equipment
@@ -22,10 +22,13 @@ from trellis.jobs import QueueName
 from trellis.runtime import Runtime, open_runtime
 from trellis.schema_migrations import upgrade_database
 from trellis.serving import create_server
+from trellis.speed_tests.transfer_app import create_transfer_app
 from trellis.wifi.key_rotation import KeyRotationError, rotate_passwords
 from trellis.worker import create_celery_app
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+
+SettingsT = TypeVar("SettingsT", bound=RedisSettings)
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -36,8 +39,12 @@ def exit_with_error(message: str) -> NoReturn:
 
 
 def load_settings() -> Settings:
+    return read_environment(Settings)
+
+
+def read_environment(settings_type: type[SettingsT]) -> SettingsT:
     try:
-        return Settings()
+        return settings_type()
     except ValidationError as error:
         exit_with_error(
             "\n".join(f"{str(entry['loc'][0]).upper()}: {entry['msg']}" for entry in error.errors())
@@ -49,6 +56,13 @@ def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the API and the gateways' sockets."""
     configure_logging()
     create_server(create_app(load_settings(), SystemClock()), host, port).run()
+
+
+@cli.command("transfers")
+def run_transfer_app(host: str = "127.0.0.1", port: int = 8001) -> None:
+    """Serve the speed tests' downloads and uploads. It needs only the API's Redis."""
+    configure_logging()
+    create_server(create_transfer_app(read_environment(RedisSettings)), host, port).run()
 
 
 @cli.command("worker")

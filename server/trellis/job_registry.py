@@ -4,6 +4,7 @@ import trellis.auth.tasks
 import trellis.devices.tasks
 import trellis.locations.tasks
 import trellis.pauses.tasks
+import trellis.speed_tests.tasks
 import trellis.wifi.tasks  # noqa: F401
 from trellis.jobs import JOBS
 

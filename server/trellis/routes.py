@@ -11,6 +11,7 @@ from trellis.locations.router import router as locations_router
 from trellis.locations.setup_router import router as setup_router
 from trellis.pauses.router import router as pauses_router
 from trellis.profiles.router import router as profiles_router
+from trellis.speed_tests.router import router as speed_tests_router
 from trellis.sync.router import router as sync_router
 from trellis.wifi.router import router as wifi_router
 
@@ -26,6 +27,7 @@ ROUTERS = [
     pauses_router,
     profiles_router,
     wifi_router,
+    speed_tests_router,
     live_events_router,
     sync_router,
 ]

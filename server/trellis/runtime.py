@@ -16,7 +16,7 @@ from trellis.core.events import EventPublisher
 from trellis.core.mail import Mailer
 from trellis.core.pubsub import PubSub
 from trellis.core.rate_limits import RateLimiter
-from trellis.core.settings import Settings
+from trellis.core.settings import RedisSettings, Settings
 from trellis.jobs import CeleryJobQueue, JobQueue, create_celery
 from trellis.usp.router import UspRouter
 
@@ -38,7 +38,7 @@ class Runtime:
     usp: UspRouter
 
 
-def create_redis(settings: Settings) -> Redis:
+def create_redis(settings: RedisSettings) -> Redis:
     # The pool's connections never retry a command, so no gateway write is published twice.
     return Redis.from_pool(
         BlockingConnectionPool.from_url(

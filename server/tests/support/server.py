@@ -57,8 +57,10 @@ async def empty_tables(runtime):
 
 @pytest.fixture(scope="session")
 def session_settings():
+    # A test that moves the clock into the night must not start speed tests.
+    base_settings = DevelopmentSettings(cors_origins=[], max_concurrent_nightly_tests=0)
     try:
-        with open_temporary_storage(DevelopmentSettings(cors_origins=[])) as settings:
+        with open_temporary_storage(base_settings) as settings:
             disable_synchronous_commit(settings)
             yield settings
     except StorageError as error:

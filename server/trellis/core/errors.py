@@ -62,6 +62,11 @@ class ErrorCode(StrEnum):
     GUEST_NETWORK_UNSUPPORTED = "guest_network_unsupported", 409
     END_TIME_PASSED = "end_time_passed", 422
 
+    SPEED_TEST_RUNNING = "speed_test_running", 409
+    SPEED_TEST_UNSUPPORTED = "speed_test_unsupported", 409
+    SPEED_TEST_CAPACITY_REACHED = "speed_test_capacity_reached", 429
+    PHONE_NOT_ON_WIFI = "phone_not_on_wifi", 409
+
 
 class ErrorBody(ApiModel):
     code: ErrorCode

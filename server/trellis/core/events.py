@@ -22,6 +22,7 @@ class Topic(StrEnum):
     PROFILES = "profiles"
     NEW_DEVICE_POLICY = "new-device-policy"
     WIFI = "wifi"
+    SPEED_TESTS = "speed-tests"
 
 
 def get_location_channel(location_id: UUID) -> str:

@@ -4,7 +4,7 @@ from typing import Annotated, Literal
 
 import limits
 from cryptography.fernet import Fernet
-from pydantic import AfterValidator, EmailStr, SecretStr
+from pydantic import AfterValidator, EmailStr, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -24,13 +24,18 @@ RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 EncryptionKey = Annotated[SecretStr, AfterValidator(validate_encryption_key)]
 
 
-class Settings(BaseSettings):
+class RedisSettings(BaseSettings):
+    """All that the transfer app needs, so that its host holds no other secret."""
+
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    database_url: str
-    database_pool_size: int = 10
     redis_url: str
     redis_prefix: str = "trellis"
+
+
+class Settings(RedisSettings):
+    database_url: str
+    database_pool_size: int = 10
     encryption_key: EncryptionKey
     # Still decrypts stored values while they are rotated to encryption_key.
     previous_encryption_key: EncryptionKey | None = None
@@ -47,6 +52,17 @@ class Settings(BaseSettings):
     gateway_timeout_seconds: float = 10
     gateway_poll_interval_seconds: float = 120
     sync_sweep_interval_seconds: float = 1
+
+    # The address at which gateways reach `trellis transfers`.
+    transfer_base_url: HttpUrl
+    # Of each direction. Both and the ping must fit in a test's 60 s.
+    speed_test_duration_seconds: int = Field(default=8, ge=1, le=20)
+    # Of each direction. A gateway receives it as an unsigned 32-bit integer.
+    speed_test_max_bytes: int = Field(default=4_000_000_000, ge=1, lt=2**32)
+    # Internet tests share the transfer app's bandwidth; beyond it they would read as slow lines.
+    max_concurrent_speed_tests: int = Field(default=20, ge=1)
+    # The nightly tests among them. 0 turns nightly tests off for every location.
+    max_concurrent_nightly_tests: int = Field(default=15, ge=0)
 
     # The tightest limit is per pair of e-mail and IP address, so a stranger cannot lock a user out.
     sign_in_rate_limit_per_pair: RateLimit = "1/30 seconds; 5/hour; 10/day"

@@ -1,13 +1,13 @@
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, delete, inspect, select, tuple_, update
+from sqlalchemy import select, update
 
 from trellis.core.events import Topic
+from trellis.core.retention import delete_in_batches
 from trellis.devices.history_models import (
     SIGNAL_RETENTION,
     USAGE_DAY_COUNT,
     DailyUsage,
-    DeviceRecord,
     SignalSample,
     get_sample_time,
 )
@@ -17,8 +17,6 @@ from trellis.runtime import Runtime
 
 # Longer than a roam or a sleeping phone's reassociation.
 ABSENCE_TIMEOUT = timedelta(seconds=60)
-# Keeps each statement far below the statement timeout.
-DELETION_BATCH_SIZE = 20_000
 
 
 @define_job(interval=timedelta(seconds=5))
@@ -44,19 +42,9 @@ async def mark_absent_devices_offline(runtime: Runtime) -> None:
 async def delete_expired_device_history(runtime: Runtime) -> None:
     now = runtime.clock.now()
     oldest_sample_time = get_sample_time(now) - SIGNAL_RETENTION
-    await _delete_records(runtime, SignalSample, SignalSample.sampled_at < oldest_sample_time)
+    await delete_in_batches(
+        runtime.database, SignalSample, SignalSample.sampled_at < oldest_sample_time
+    )
     # One day more than is shown, because a location's date can be behind the UTC date.
     oldest_day = now.date() - timedelta(days=USAGE_DAY_COUNT)
-    await _delete_records(runtime, DailyUsage, DailyUsage.day < oldest_day)
-
-
-async def _delete_records(
-    runtime: Runtime, model: type[DeviceRecord], is_expired: ColumnElement[bool]
-) -> None:
-    key = inspect(model).primary_key
-    batch = select(*key).where(is_expired).limit(DELETION_BATCH_SIZE)
-    statement = delete(model).where(tuple_(*key).in_(batch))
-    deleted_count = DELETION_BATCH_SIZE
-    while deleted_count == DELETION_BATCH_SIZE:
-        async with runtime.database.engine.begin() as connection:
-            deleted_count = (await connection.execute(statement)).rowcount
+    await delete_in_batches(runtime.database, DailyUsage, DailyUsage.day < oldest_day)

@@ -9,6 +9,7 @@ from trellis.core.schemas import ApiModel, Name
 from trellis.gateway.state import LedState
 from trellis.locations.layout import Layout, LayoutAdvice
 from trellis.locations.models import AdminRole, LocationStatus
+from trellis.speed_tests.schemas import SpeedSummary
 from trellis.wifi.schemas import WifiChangeResponse
 
 # "localtime" is a link to the server's own zone, not an IANA name.
@@ -59,6 +60,7 @@ class LocationResponse(ApiModel):
     utc_offset_minutes: int
     device_count: int
     online_device_count: int
+    latest_speed: SpeedSummary | None = Field(description="The latest finished internet test.")
     created_at: datetime
 
 

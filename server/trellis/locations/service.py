@@ -146,6 +146,7 @@ def build_location_response(
         utc_offset_minutes=get_utc_offset_minutes(ZoneInfo(location.time_zone), now),
         device_count=device_count,
         online_device_count=online_device_count,
+        latest_speed=location.latest_speed,
         created_at=location.created_at,
     )
 
