@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, case, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.core.errors import ApiError, ErrorCode
@@ -50,24 +50,20 @@ async def release_equipment(
     session: AsyncSession, location_id: UUID, *conditions: ColumnElement[bool]
 ) -> None:
     """End the location's claims that meet `conditions`. `sync` then clears a released gateway."""
+    is_gateway = Equipment.role == NodeRole.GATEWAY
+    guest_ssid = (
+        select(GuestNetwork.ssid).where(GuestNetwork.location_id == location_id).scalar_subquery()
+    )
     await session.execute(
         update(Equipment)
         .where(Equipment.location_id == location_id, *conditions)
         .values(
             location_id=None,
             claimed_at=None,
-            is_release_pending=Equipment.role == NodeRole.GATEWAY,
+            is_release_pending=is_gateway,
             # The name of an earlier release stays until that release has reached the gateway.
             released_guest_ssid=case(
-                (
-                    Equipment.role == NodeRole.GATEWAY,
-                    func.coalesce(
-                        select(GuestNetwork.ssid)
-                        .where(GuestNetwork.location_id == Equipment.location_id)
-                        .scalar_subquery(),
-                        Equipment.released_guest_ssid,
-                    ),
-                )
+                (is_gateway, func.coalesce(guest_ssid, Equipment.released_guest_ssid))
             ),
         )
     )
