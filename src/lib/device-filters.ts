@@ -44,3 +44,15 @@ export function searchDevices(
     );
   });
 }
+
+/** Moves this phone, and then the devices that await approval, to the front. */
+export function prioritizeDevices(
+  devices: readonly DeviceResponse[],
+  thisPhoneId: string | null,
+): DeviceResponse[] {
+  const getRank = (device: DeviceResponse): number => {
+    if (device.id === thisPhoneId) return 0;
+    return device.pauseState.reason === 'approval' ? 1 : 2;
+  };
+  return [...devices].sort((first, second) => getRank(first) - getRank(second));
+}

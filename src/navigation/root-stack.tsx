@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SettingsButton } from '@/components/locations/settings-button';
 import { useSession } from '@/contexts/session-context';
 import { DeviceDetailScreen } from '@/screens/devices/device-detail-screen';
+import { DeviceMergesScreen } from '@/screens/devices/device-merges-screen';
 import { LocationsScreen } from '@/screens/locations/locations-screen';
 import { ProfileEditorScreen } from '@/screens/profiles/profile-editor-screen';
 import { ProfileScreen } from '@/screens/profiles/profile-screen';
@@ -10,6 +11,7 @@ import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { SetupScreen } from '@/screens/setup/setup-screen';
 import { SignInCodeScreen } from '@/screens/sign-in/sign-in-code-screen';
 import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
+import { TopologyScreen } from '@/screens/topology/topology-screen';
 
 import { AppHeader } from './app-header';
 import { LocationGuard } from './location-guard';
@@ -66,6 +68,8 @@ export const RootStack = createNativeStackNavigator({
         Profile: { screen: ProfileScreen, options: { title: 'Profile' } },
         ProfileEditor: { screen: ProfileEditorScreen, options: { title: 'Profile' } },
         DeviceDetail: { screen: DeviceDetailScreen, options: { title: 'Device' } },
+        DeviceMerges: { screen: DeviceMergesScreen, options: { title: 'Merge devices' } },
+        Topology: { screen: TopologyScreen, options: { title: 'Network map' } },
       },
     },
   },

@@ -12,9 +12,15 @@ import {
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
-import { describeNodeStatus, getNodeTone, NODE_ROLES } from '@/components/topology/node-appearance';
+import {
+  describeNodeStatus,
+  getNodeTone,
+  MESH_STATUSES,
+  NODE_ROLES,
+} from '@/components/topology/node-appearance';
 import { Text } from '@/components/ui';
 import { type Tone, useTheme } from '@/design-system';
+import type { MeshStatus } from '@/hooks/use-mesh-status';
 import type { NodeResponse } from '@/lib/api/generated/models';
 import { formatCount, joinDetails } from '@/lib/format-quantity';
 import { layOutMiniTopology } from '@/lib/mini-topology-layout';
@@ -27,8 +33,7 @@ const FLOW_CYCLE_MS = 600;
 
 interface MiniTopologyProps {
   nodes: readonly NodeResponse[];
-  /** `stale` is cached data; `offline` is a gateway that the server cannot reach. */
-  status: 'live' | 'stale' | 'offline';
+  status: MeshStatus;
 }
 
 function useFlowProgress(isFlowing: boolean): SharedValue<number> {
@@ -111,7 +116,7 @@ export function MiniTopology({ nodes, status }: MiniTopologyProps): ReactElement
             </Svg>
             <TopologyNode
               position={internet}
-              icon={status === 'offline' ? 'web-off' : 'web'}
+              icon={internetIcon}
               tone={internetTone}
               label={{ name: 'Internet', width: labelWidth }}
             />

@@ -1,27 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, StatusPill, Text } from '@/components/ui';
-import { useConnectionStatus } from '@/contexts/connection-context';
+import { MESH_STATUSES } from '@/components/topology/node-appearance';
+import { Card, Icon, StatusPill, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
+import { useMeshStatus } from '@/hooks/use-mesh-status';
 import type { DashboardResponse } from '@/lib/api/generated/models';
 import { formatCount, joinDetails } from '@/lib/format-quantity';
 
 import { MiniTopology } from './mini-topology';
 
-const STATUS_PILLS = {
-  live: { label: 'Live', tone: 'primary' },
-  stale: { label: 'Not live', tone: 'textMuted' },
-  offline: { label: 'Offline', tone: 'danger' },
-} as const;
-
 export function NetworkCard({ dashboard }: { dashboard: DashboardResponse }): ReactElement {
-  const isStale = useConnectionStatus() !== 'online';
+  const navigation = useNavigation();
+  const status = useMeshStatus(dashboard.location);
+  const { label, tone } = MESH_STATUSES[status];
   const isOffline = dashboard.location.status === 'offline';
-  const currentStatus = isOffline ? 'offline' : 'live';
-  const status = isStale ? 'stale' : currentStatus;
 
-  const title = `Internet ${isStale ? 'was' : 'is'} ${isOffline ? 'offline' : 'online'}`;
+  const title = `Internet ${status === 'stale' ? 'was' : 'is'} ${isOffline ? 'offline' : 'online'}`;
   const counts = isOffline
     ? `${formatCount(dashboard.deviceCount, 'device')} at this location`
     : joinDetails(
@@ -30,7 +26,7 @@ export function NetworkCard({ dashboard }: { dashboard: DashboardResponse }): Re
       );
 
   return (
-    <Card style={styles.card}>
+    <Card onPress={() => navigation.navigate('Topology')} style={styles.card}>
       <View style={styles.header}>
         <View style={styles.titles}>
           <Text variant="heading">{title}</Text>
@@ -38,15 +34,22 @@ export function NetworkCard({ dashboard }: { dashboard: DashboardResponse }): Re
             {counts}
           </Text>
         </View>
-        <StatusPill {...STATUS_PILLS[status]} />
+        <StatusPill label={label} tone={tone} />
       </View>
       <MiniTopology nodes={dashboard.nodes} status={status} />
+      <View style={styles.link}>
+        <Text variant="captionStrong" color="textMuted">
+          Network map
+        </Text>
+        <Icon name="chevron-right" size={18} color="textMuted" />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.xs, paddingBottom: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
+  link: { flexDirection: 'row', alignItems: 'center' },
 });

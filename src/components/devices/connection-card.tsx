@@ -2,19 +2,25 @@ import type { ReactElement } from 'react';
 
 import { Card, CardHeader, Icon, Text } from '@/components/ui';
 import { useDashboard } from '@/hooks/use-dashboard';
-import type { DeviceResponse } from '@/lib/api/generated/models';
+import type { DeviceResponse, SignalPoint } from '@/lib/api/generated/models';
 import { formatDbm, joinDetails } from '@/lib/format-quantity';
 import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
 
 import { describeLink } from './device-appearance';
 import { LinkIndicator } from './link-indicator';
+import { SignalChart } from './signal-chart';
 
 function getTitle({ isWired, signalQuality }: DeviceResponse): string {
   if (isWired) return 'Connected by cable';
   return signalQuality ? `${SIGNAL_QUALITIES[signalQuality].label} signal` : 'Connected to Wi-Fi';
 }
 
-export function ConnectionCard({ device }: { device: DeviceResponse }): ReactElement {
+interface ConnectionCardProps {
+  device: DeviceResponse;
+  signal: readonly SignalPoint[];
+}
+
+export function ConnectionCard({ device, signal }: ConnectionCardProps): ReactElement {
   const nodeName = useDashboard().data?.nodes.find((node) => node.id === device.nodeId)?.name;
 
   return (
@@ -40,6 +46,12 @@ export function ConnectionCard({ device }: { device: DeviceResponse }): ReactEle
         <Text variant="caption" color="warning">
           It may feel slow here. Move it closer to your gateway or an extender.
         </Text>
+      )}
+      {signal.length > 0 && (
+        <SignalChart
+          signal={signal}
+          tone={device.signalQuality === 'weak' ? 'warning' : 'primary'}
+        />
       )}
     </Card>
   );

@@ -7,7 +7,7 @@ import { useNow } from '@/hooks/use-now';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { formatDayAndTime } from '@/lib/format-time';
 
-import { DEVICE_TYPES } from './device-appearance';
+import { PrivateAddressRow } from './private-address-row';
 
 export function DeviceFacts({ device }: { device: DeviceResponse }): ReactElement {
   const now = useNow();
@@ -16,9 +16,9 @@ export function DeviceFacts({ device }: { device: DeviceResponse }): ReactElemen
   const isSeenNow = useManagement().isEnabled && device.online;
   return (
     <ListGroup>
-      <FactRow label="Type" value={DEVICE_TYPES[device.type].label} />
       {device.ip !== null && <FactRow label="IP address" value={device.ip} />}
       <FactRow label="MAC address" value={device.mac} />
+      {device.isPrivateAddress && <PrivateAddressRow />}
       <FactRow
         label="Last seen"
         value={isSeenNow ? 'Now' : formatDayAndTime(device.lastSeen, now, utcOffsetMinutes)}

@@ -5,6 +5,7 @@ import { IconTile, StatusPill, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useNow } from '@/hooks/use-now';
+import { useThisPhoneId } from '@/hooks/use-this-phone';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { describePause } from '@/lib/pause-text';
 
@@ -12,6 +13,7 @@ import { DEVICE_STATUSES, DEVICE_TYPES, getDeviceStatus } from './device-appeara
 
 export function DeviceHeader({ device }: { device: DeviceResponse }): ReactElement {
   const now = useNow();
+  const isThisPhone = useThisPhoneId() === device.id;
   const utcOffsetMinutes = useCurrentLocation()?.utcOffsetMinutes;
   const { label, tone } = DEVICE_STATUSES[getDeviceStatus(device)];
   const pauseText = describePause(device.pauseState, {
@@ -26,6 +28,7 @@ export function DeviceHeader({ device }: { device: DeviceResponse }): ReactEleme
       <Text variant="title" align="center" style={styles.name}>
         {device.name}
       </Text>
+      {isThisPhone && <Text color="textMuted">This phone</Text>}
       <StatusPill label={pauseText ?? label} tone={tone} />
     </View>
   );

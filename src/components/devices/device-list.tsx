@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,11 +5,16 @@ import { StyleSheet } from 'react-native';
 import { ListItemFrame, useRefreshControl } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useThisPhoneId } from '@/hooks/use-this-phone';
 import type { DeviceResponse } from '@/lib/api/generated/models';
+import { prioritizeDevices } from '@/lib/device-filters';
 
-import { DeviceRow, summarizeDevice } from './device-row';
+import { DeviceRow } from './device-row';
+import { summarizeDevice } from './device-summary';
+import { useDeviceActions } from './use-device-actions';
 
 interface DeviceListProps {
   devices: readonly DeviceResponse[];
@@ -19,33 +23,43 @@ interface DeviceListProps {
 }
 
 export function DeviceList({ devices, header, emptyState }: DeviceListProps): ReactElement {
-  const navigation = useNavigation();
   const refreshControl = useRefreshControl(useRefreshLocation());
+  const { isEnabled } = useManagement();
+  const { runAction, pendingDeviceId, sheets } = useDeviceActions();
+  const thisPhoneId = useThisPhoneId();
   const summaryContext = {
     now: useNow(),
     utcOffsetMinutes: useCurrentLocation()?.utcOffsetMinutes,
+    thisPhoneId,
   };
-  const openDevice = (deviceId: string): void => navigation.navigate('DeviceDetail', { deviceId });
 
   return (
-    <FlashList
-      data={devices}
-      keyExtractor={(device) => device.id}
-      renderItem={({ item, index }) => (
-        <ListItemFrame isFirst={index === 0} isLast={index === devices.length - 1}>
-          <DeviceRow {...summarizeDevice(item, summaryContext)} onOpen={openDevice} />
-        </ListItemFrame>
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      refreshControl={refreshControl}
-      // Anchoring would scroll away from the top when a filter adds rows above the visible ones.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlashList
+        data={prioritizeDevices(devices, thisPhoneId)}
+        keyExtractor={(device) => device.id}
+        renderItem={({ item, index }) => (
+          <ListItemFrame isFirst={index === 0} isLast={index === devices.length - 1}>
+            <DeviceRow
+              {...summarizeDevice(item, summaryContext)}
+              isManageable={isEnabled}
+              isPending={item.id === pendingDeviceId}
+              onAction={runAction}
+            />
+          </ListItemFrame>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        refreshControl={refreshControl}
+        // Anchoring would scroll away from the top when a search adds rows above the visible ones.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+      {sheets}
+    </>
   );
 }
 

@@ -1,97 +1,72 @@
 import { memo, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
-import { ListRow, StatusPill } from '@/components/ui';
-import type { DeviceResponse, DeviceType, SignalQuality } from '@/lib/api/generated/models';
-import { joinDetails } from '@/lib/format-quantity';
-import { formatTimeAgo } from '@/lib/format-time';
-import { describePause } from '@/lib/pause-text';
+import { ListRow, StatusPill, type SwipeAction, SwipeRow } from '@/components/ui';
+import { useTheme } from '@/design-system';
 import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
 
-import {
-  DEVICE_STATUSES,
-  DEVICE_TYPES,
-  type DeviceStatus,
-  getDeviceStatus,
-} from './device-appearance';
+import { DEVICE_STATUSES, DEVICE_TYPES } from './device-appearance';
+import type { DeviceSummary } from './device-summary';
 import { LinkIndicator } from './link-indicator';
-
-/** Only primitives, so that a row re-renders only when what it displays changes. */
-interface DeviceSummary {
-  deviceId: string;
-  name: string;
-  type: DeviceType;
-  details: string;
-  status: DeviceStatus;
-  isWired: boolean;
-  signalQuality: SignalQuality | null;
-}
-
-interface SummaryContext {
-  now: number;
-  utcOffsetMinutes: number | undefined;
-}
-
-export function summarizeDevice(
-  device: DeviceResponse,
-  { now, utcOffsetMinutes }: SummaryContext,
-): DeviceSummary {
-  const status = getDeviceStatus(device);
-  const facts = joinDetails(
-    DEVICE_TYPES[device.type].label,
-    device.profileName,
-    device.online && device.isWired && 'Wired',
-    !device.online && `seen ${formatTimeAgo(device.lastSeen, now)}`,
-    status === 'new' && `joined ${formatTimeAgo(device.firstSeen, now)}`,
-  );
-  const pauseText = describePause(device.pauseState, {
-    profileName: device.profileName,
-    now,
-    utcOffsetMinutes,
-  });
-  return {
-    deviceId: device.id,
-    name: device.name,
-    type: device.type,
-    details: pauseText ? `${facts}\n${pauseText}` : facts,
-    status,
-    isWired: device.isWired,
-    signalQuality: device.signalQuality,
-  };
-}
+import type { DeviceAction } from './use-device-actions';
 
 interface DeviceRowProps extends DeviceSummary {
-  onOpen: (deviceId: string) => void;
+  isManageable: boolean;
+  isPending: boolean;
+  onAction: (deviceId: string, action: DeviceAction) => void;
 }
 
-export const DeviceRow = memo(function DeviceRow({
-  deviceId,
-  name,
-  type,
-  details,
-  status,
-  isWired,
-  signalQuality,
-  onOpen,
-}: DeviceRowProps): ReactElement {
-  const statusPill = DEVICE_STATUSES[status];
-  const isOnline = status === 'online';
-  const signalText = isOnline && signalQuality && `${SIGNAL_QUALITIES[signalQuality].label} signal`;
+export const DeviceRow = memo(function DeviceRow(props: DeviceRowProps): ReactElement {
+  const { deviceId, name, type, details, status, signalQuality, onAction } = props;
+  const { label: statusLabel, tone } = DEVICE_STATUSES[status];
+  const signalText =
+    status === 'online' && signalQuality && `${SIGNAL_QUALITIES[signalQuality].label} signal`;
+  const actions = props.isManageable && !props.isPending ? buildSwipeActions(props) : [];
 
   return (
-    <ListRow
-      icon={DEVICE_TYPES[type].icon}
-      tone={statusPill.tone}
-      title={name}
-      subtitle={details}
-      accessibilityLabel={[name, statusPill.label, details, signalText].filter(Boolean).join(', ')}
-      trailing={
-        isOnline ? (
-          <LinkIndicator isWired={isWired} quality={signalQuality} />
-        ) : (
-          <StatusPill {...statusPill} />
-        )
-      }
-      onPress={() => onOpen(deviceId)}
-    />
+    <SwipeRow itemId={deviceId} actions={actions}>
+      <ListRow
+        icon={DEVICE_TYPES[type].icon}
+        tone={tone}
+        title={name}
+        subtitle={details}
+        trailing={<RowStatus {...props} />}
+        onPress={() => onAction(deviceId, 'open')}
+        accessibilityLabel={[name, statusLabel, details, signalText].filter(Boolean).join(', ')}
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+        }
+      />
+    </SwipeRow>
   );
 });
+
+function buildSwipeActions({
+  deviceId,
+  pauseActionLabel,
+  pauseActionIcon,
+  onAction,
+}: DeviceRowProps): SwipeAction[] {
+  return [
+    {
+      label: 'Profile',
+      icon: 'account-outline',
+      tone: 'text',
+      onPress: () => onAction(deviceId, 'chooseProfile'),
+    },
+    {
+      label: pauseActionLabel,
+      icon: pauseActionIcon,
+      tone: pauseActionIcon === 'pause' ? 'info' : 'primary',
+      onPress: () => onAction(deviceId, 'togglePause'),
+    },
+  ];
+}
+
+function RowStatus({ isPending, status, isWired, signalQuality }: DeviceRowProps): ReactElement {
+  const { colors } = useTheme();
+  if (isPending) return <ActivityIndicator color={colors.primary} />;
+  if (status === 'online') return <LinkIndicator isWired={isWired} quality={signalQuality} />;
+  return <StatusPill {...DEVICE_STATUSES[status]} />;
+}

@@ -1,11 +1,18 @@
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/design-system';
+import type { MeshStatus } from '@/hooks/use-mesh-status';
 import type { NodeResponse, NodeRole } from '@/lib/api/generated/models';
 import { formatCount } from '@/lib/format-quantity';
 
 export const NODE_ROLES: Record<NodeRole, { label: string; icon: IconName }> = {
   gateway: { label: 'Gateway', icon: 'router-wireless' },
   extender: { label: 'Extender', icon: 'access-point' },
+};
+
+export const MESH_STATUSES: Record<MeshStatus, { label: string; tone: Tone; icon: IconName }> = {
+  live: { label: 'Live', tone: 'primary', icon: 'web' },
+  stale: { label: 'Not live', tone: 'textMuted', icon: 'web' },
+  offline: { label: 'Offline', tone: 'danger', icon: 'web-off' },
 };
 
 export function getNodeTone(node: NodeResponse): Tone {

@@ -24,7 +24,9 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.banner, { backgroundColor: getTint(colors[tone]) }]}>
+    // The opaque base keeps the screen's gradient from changing the tint.
+    <View style={[styles.banner, { backgroundColor: colors.surface }]}>
+      <View style={[styles.tint, { backgroundColor: getTint(colors[tone]) }]} />
       <Icon name={icon} size={20} color={tone} />
       <View style={styles.body}>
         <View accessible role="alert" style={styles.text}>
@@ -62,6 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.control,
   },
+  tint: { position: 'absolute', inset: 0, borderRadius: radius.control },
   body: { flex: 1, justifyContent: 'center' },
   text: { gap: spacing.xxs },
   soleMessage: { fontFamily: fonts.medium },

@@ -33,6 +33,7 @@ export * from './signal-bars';
 export * from './skeleton';
 export * from './status-pill';
 export * from './stepper';
+export * from './swipe-row';
 export * from './switch';
 export * from './text';
 export * from './text-field';

@@ -11,10 +11,17 @@ interface ListItemFrameProps {
   children: ReactNode;
   isFirst: boolean;
   isLast: boolean;
+  /** Defaults to true for every row but the first. */
+  hasSeparator?: boolean;
 }
 
 /** One row's slice of a card, so that the rows of a virtualized list look like a `ListGroup`. */
-export function ListItemFrame({ children, isFirst, isLast }: ListItemFrameProps): ReactElement {
+export function ListItemFrame({
+  children,
+  isFirst,
+  isLast,
+  hasSeparator = !isFirst,
+}: ListItemFrameProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -25,7 +32,7 @@ export function ListItemFrame({ children, isFirst, isLast }: ListItemFrameProps)
         { backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
-      {!isFirst && <Separator inset={spacing.lg} />}
+      {hasSeparator && <Separator inset={spacing.lg} />}
       {children}
     </View>
   );

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 
 import { fonts, radius, sizes, spacing, useTheme } from '@/design-system';
 
@@ -12,7 +12,11 @@ import { Sheet } from './sheet';
 import { Text } from './text';
 
 interface SelectProps<Value> extends ChoiceProps<Value> {
+  /** A `row` shows `label` and fills a row of a `ListGroup`. */
+  variant?: 'pill' | 'row';
   isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
 }
 
 function renderItems(options: readonly Option<string>[]): ReactElement[] {
@@ -21,29 +25,43 @@ function renderItems(options: readonly Option<string>[]): ReactElement[] {
   ));
 }
 
-function SelectedValue({
+function getSelectedLabel({
   options,
   value,
-}: Pick<SelectProps<string>, 'options' | 'value'>): ReactElement {
+}: Pick<SelectProps<string>, 'options' | 'value'>): string {
+  return options.find((option) => option.value === value)?.label ?? '';
+}
+
+function SelectedValue({
+  label,
+  variant,
+  isLoading,
+  isDisabled,
+  ...selection
+}: Omit<SelectProps<string>, 'onChange'>): ReactElement {
   const { colors } = useTheme();
+  const isRow = variant === 'row';
   return (
-    <View style={[styles.pill, { borderColor: colors.border }]}>
+    <View style={isRow ? styles.row : [styles.pill, { borderColor: colors.border }]}>
+      {isRow && (
+        <Text color="textMuted" style={styles.label}>
+          {label}
+        </Text>
+      )}
       <Text variant="bodyStrong" numberOfLines={1} style={styles.value}>
-        {options.find((option) => option.value === value)?.label}
+        {getSelectedLabel(selection)}
       </Text>
-      <Icon name="chevron-down" size={18} />
+      {isLoading && <ActivityIndicator color={colors.primary} />}
+      {!isLoading && !isDisabled && (
+        <Icon name="chevron-down" size={20} color={isRow ? 'textMuted' : 'text'} />
+      )}
     </View>
   );
 }
 
 /** The iOS picker is an inline wheel, so it opens in a sheet and reports its value on "Done". */
-function WheelSelect<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-  isDisabled,
-}: SelectProps<Value>): ReactElement {
+function WheelSelect<Value extends string>(props: SelectProps<Value>): ReactElement {
+  const { label, options, value, onChange, isDisabled, isLoading } = props;
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const [draftValue, setDraftValue] = useState(value);
@@ -62,12 +80,13 @@ function WheelSelect<Value extends string>({
     <>
       <PressableScale
         aria-label={label}
-        aria-valuetext={options.find((option) => option.value === value)?.label}
-        disabled={isDisabled}
+        aria-valuetext={getSelectedLabel(props)}
+        disabled={isDisabled || isLoading}
+        isDimmed={Boolean(isDisabled) && props.variant !== 'row'}
         onPress={openWheel}
         style={styles.target}
       >
-        <SelectedValue options={options} value={value} />
+        <SelectedValue {...props} />
       </PressableScale>
       <Sheet
         isVisible={isOpen}
@@ -88,22 +107,17 @@ function WheelSelect<Value extends string>({
 }
 
 /** The Android picker opens its own dialog but cannot be styled, so it lies invisibly over the pill. */
-function DialogSelect<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-  isDisabled,
-}: SelectProps<Value>): ReactElement {
+function DialogSelect<Value extends string>(props: SelectProps<Value>): ReactElement {
+  const { label, options, value, onChange, isDisabled, isLoading, variant } = props;
   return (
-    <View style={[styles.target, isDisabled && styles.disabled]}>
+    <View style={[styles.target, isDisabled && variant !== 'row' && styles.disabled]}>
       <View aria-hidden>
-        <SelectedValue options={options} value={value} />
+        <SelectedValue {...props} />
       </View>
       <Picker
         accessibilityLabel={label}
         prompt={label}
-        enabled={!isDisabled}
+        enabled={!isDisabled && !isLoading}
         selectedValue={value}
         onValueChange={(selectedValue) => onChange(selectedValue)}
         style={styles.overlay}
@@ -131,6 +145,14 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     borderWidth: 1,
   },
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  label: { flexGrow: 1 },
   value: { flexShrink: 1 },
   // TalkBack skips a view whose opacity is 0.
   overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },

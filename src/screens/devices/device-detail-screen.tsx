@@ -1,46 +1,42 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 
-import { ConnectionCard } from '@/components/devices/connection-card';
-import { DeviceFacts } from '@/components/devices/device-facts';
-import { DeviceHeader } from '@/components/devices/device-header';
-import { DevicePauseControls } from '@/components/devices/device-pause-controls';
+import { DeviceDetails } from '@/components/devices/device-details';
+import { RenameDeviceButton } from '@/components/devices/rename-device-button';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { EmptyState, Screen, SkeletonCard, SkeletonList } from '@/components/ui';
 import { useDevices } from '@/hooks/use-devices';
 import { useRefreshLocation } from '@/hooks/use-refresh-location';
-import type { DeviceResponse } from '@/lib/api/generated/models';
 
 export function DeviceDetailScreen({
   route,
 }: StaticScreenProps<{ deviceId: string }>): ReactElement {
+  const navigation = useNavigation();
+  const refreshLocation = useRefreshLocation();
   // The list is the source, so that every listed device also opens offline.
   const query = useDevices();
-  const refreshLocation = useRefreshLocation();
+  const device = query.data?.find(({ id }) => id === route.params.deviceId);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerRight: () => device && <RenameDeviceButton device={device} /> });
+  }, [navigation, device]);
 
   return (
     <Screen testID="device-detail" onRefresh={refreshLocation}>
       <ConnectionBanner updatedAt={query.dataUpdatedAt} />
       <QueryContent query={query} skeleton={<DeviceSkeleton />}>
-        {(devices) => {
-          const device = devices.find((candidate) => candidate.id === route.params.deviceId);
+        {() => {
           if (device) return <DeviceDetails device={device} />;
-          return query.isFetching ? <DeviceSkeleton /> : <MissingDevice />;
+          // A link can name a device that joined after the cached list was read.
+          return query.isFetching && !query.isFetchedAfterMount ? (
+            <DeviceSkeleton />
+          ) : (
+            <MissingDevice />
+          );
         }}
       </QueryContent>
     </Screen>
-  );
-}
-
-function DeviceDetails({ device }: { device: DeviceResponse }): ReactElement {
-  return (
-    <>
-      <DeviceHeader device={device} />
-      <DevicePauseControls device={device} />
-      <ConnectionCard device={device} />
-      <DeviceFacts device={device} />
-    </>
   );
 }
 

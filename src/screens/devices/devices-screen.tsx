@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DeviceList } from '@/components/devices/device-list';
+import { MergesBanner } from '@/components/devices/merges-banner';
 import { NoDevices } from '@/components/devices/no-devices';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
@@ -55,6 +56,7 @@ export function DevicesScreen(): ReactElement {
             header={
               <View style={styles.header}>
                 <ConnectionBanner updatedAt={query.dataUpdatedAt} />
+                {filter === 'all' && searchText === '' && <MergesBanner />}
                 <View />
               </View>
             }

@@ -1,0 +1,58 @@
+import type { DeviceResponse, DeviceType, SignalQuality } from '@/lib/api/generated/models';
+import { joinDetails } from '@/lib/format-quantity';
+import { formatTimeAgo } from '@/lib/format-time';
+import { getQuickAction, type PauseAction, toDeviceSubject } from '@/lib/pause-actions';
+import { describePause } from '@/lib/pause-text';
+
+import { DEVICE_TYPES, type DeviceStatus, getDeviceStatus } from './device-appearance';
+
+/** Only primitives, so that a row re-renders only when what it displays changes. */
+export interface DeviceSummary {
+  deviceId: string;
+  name: string;
+  type: DeviceType;
+  details: string;
+  status: DeviceStatus;
+  isWired: boolean;
+  signalQuality: SignalQuality | null;
+  pauseActionLabel: string;
+  pauseActionIcon: PauseAction['icon'];
+}
+
+interface SummaryContext {
+  now: number;
+  utcOffsetMinutes: number | undefined;
+  thisPhoneId: string | null;
+}
+
+export function summarizeDevice(
+  device: DeviceResponse,
+  { now, utcOffsetMinutes, thisPhoneId }: SummaryContext,
+): DeviceSummary {
+  const status = getDeviceStatus(device);
+  const facts = joinDetails(
+    device.id === thisPhoneId ? 'This phone' : DEVICE_TYPES[device.type].label,
+    device.profileName,
+    device.online && device.isWired && 'Wired',
+    !device.online && `seen ${formatTimeAgo(device.lastSeen, now)}`,
+    status === 'new' && `joined ${formatTimeAgo(device.firstSeen, now)}`,
+  );
+  const pauseText = describePause(device.pauseState, {
+    profileName: device.profileName,
+    now,
+    utcOffsetMinutes,
+  });
+  const pauseAction = getQuickAction(toDeviceSubject(device));
+
+  return {
+    deviceId: device.id,
+    name: device.name,
+    type: device.type,
+    details: pauseText ? `${facts}\n${pauseText}` : facts,
+    status,
+    isWired: device.isWired,
+    signalQuality: device.signalQuality,
+    pauseActionLabel: pauseAction.shortLabel,
+    pauseActionIcon: pauseAction.icon,
+  };
+}

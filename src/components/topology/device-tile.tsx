@@ -1,0 +1,67 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DEVICE_TYPES } from '@/components/devices/device-appearance';
+import { IconTile, PressableScale, SignalBars, Text } from '@/components/ui';
+import { fonts, spacing } from '@/design-system';
+import type { DeviceType, SignalQuality } from '@/lib/api/generated/models';
+import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
+
+/** Only primitives, so that a tile re-renders only when what it displays changes. */
+interface DeviceTileProps {
+  deviceId: string;
+  name: string;
+  type: DeviceType;
+  link: string;
+  signalQuality: SignalQuality | null;
+  isPaused: boolean;
+  onOpen: (deviceId: string) => void;
+}
+
+export const DeviceTile = memo(function DeviceTile({
+  deviceId,
+  name,
+  type,
+  link,
+  signalQuality,
+  isPaused,
+  onOpen,
+}: DeviceTileProps): ReactElement {
+  const signal = signalQuality && SIGNAL_QUALITIES[signalQuality];
+  const linkTone = signalQuality === 'weak' ? 'warning' : 'text';
+  const label = [
+    name,
+    DEVICE_TYPES[type].label,
+    link,
+    signal && `${signal.label} signal`,
+    isPaused && 'Paused',
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <PressableScale aria-label={label} onPress={() => onOpen(deviceId)} style={styles.tile}>
+      <IconTile icon={DEVICE_TYPES[type].icon} tone={isPaused ? 'info' : linkTone} />
+      <Text variant="micro" align="center" numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
+      <View style={styles.link}>
+        {signal && <SignalBars level={signal.level} scale={0.6} />}
+        <Text variant="micro" color={linkTone === 'warning' ? 'warning' : 'textMuted'}>
+          {link}
+        </Text>
+      </View>
+      {isPaused && (
+        <Text variant="micro" color="info">
+          Paused
+        </Text>
+      )}
+    </PressableScale>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', gap: spacing.xxs, paddingHorizontal: spacing.xxs },
+  name: { maxWidth: '100%', marginTop: spacing.xxs, fontFamily: fonts.semibold },
+  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
