@@ -73,9 +73,7 @@ export function MiniTopology({ nodes, status }: MiniTopologyProps): ReactElement
 
   const entries = buildNodeTree(nodes);
   const { height, internet, positions, labelWidth, isCompact } = layOutMiniTopology(entries, width);
-  const internetTone = ({ live: 'primary', stale: 'textMuted', offline: 'danger' } as const)[
-    status
-  ];
+  const { tone: internetTone, icon: internetIcon } = MESH_STATUSES[status];
   const getTone = (node: NodeResponse): Tone =>
     status === 'live' ? getNodeTone(node) : 'textMuted';
   const summary = entries
