@@ -1,7 +1,13 @@
-import type { LocationResponse } from '@/lib/api/generated/models';
+import type {
+  LocationResponse,
+  LocationUpdate,
+  NewDeviceSettings,
+  TimeZoneResponse,
+  TimeZoneUpdate,
+} from '@/lib/api/generated/models';
 
 import { createId } from './ids';
-import { findById, type Routes } from './routes';
+import { findById, type RouteContext, type Routes } from './routes';
 
 export function buildLocation(overrides: Partial<LocationResponse> = {}): LocationResponse {
   return {
@@ -22,11 +28,45 @@ export function buildLocation(overrides: Partial<LocationResponse> = {}): Locati
   };
 }
 
+const TIME_ZONES: TimeZoneResponse[] = [
+  { name: 'America/Chicago', country: 'United States', region: 'Central', utcOffsetMinutes: -360 },
+  {
+    name: 'America/Los_Angeles',
+    country: 'United States',
+    region: 'Pacific',
+    utcOffsetMinutes: -480,
+  },
+  { name: 'Asia/Kolkata', country: 'India', region: null, utcOffsetMinutes: 330 },
+];
+
+function updateLocation({
+  state,
+  params,
+  body,
+}: RouteContext<LocationUpdate | TimeZoneUpdate>): LocationResponse {
+  return Object.assign(findById(state.locations, params.locationId), body);
+}
+
+function deleteLocation({ state, params }: RouteContext): void {
+  state.locations = state.locations.filter(({ id }) => id !== params.locationId);
+}
+
 export const locationRoutes: Routes = {
   'GET /locations': ({ state }): LocationResponse[] => state.locations,
   'GET /locations/:locationId': ({ state, params }): LocationResponse =>
     findById(state.locations, params.locationId),
-  'DELETE /locations/:locationId/setup': ({ state, params }) => {
-    state.locations = state.locations.filter(({ id }) => id !== params.locationId);
+  'DELETE /locations/:locationId/setup': deleteLocation,
+  'DELETE /locations/:locationId': deleteLocation,
+  'PATCH /locations/:locationId': updateLocation,
+  'PUT /locations/:locationId/time-zone': updateLocation,
+  'GET /time-zones': (): TimeZoneResponse[] => TIME_ZONES,
+  'GET /locations/:locationId/new-device-policy': ({ state }): NewDeviceSettings =>
+    state.newDeviceSettings,
+  'PUT /locations/:locationId/new-device-policy': ({
+    state,
+    body,
+  }: RouteContext<NewDeviceSettings>): NewDeviceSettings => {
+    state.newDeviceSettings = body;
+    return body;
   },
 };

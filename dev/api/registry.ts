@@ -2,6 +2,7 @@ import { authRoutes } from './auth';
 import { dashboardRoutes } from './dashboard';
 import { deviceRoutes } from './devices';
 import { locationRoutes } from './locations';
+import { nodeRoutes } from './nodes';
 import { profileRoutes } from './profiles';
 import type { Routes } from './routes';
 import { setupRoutes } from './setup';
@@ -12,6 +13,7 @@ export const ROUTES: Routes = {
   ...dashboardRoutes,
   ...deviceRoutes,
   ...locationRoutes,
+  ...nodeRoutes,
   ...profileRoutes,
   ...setupRoutes,
 };

@@ -3,6 +3,9 @@ import type {
   DeviceHistory,
   DeviceResponse,
   MergeSuggestion,
+  ExtenderAdvice,
+  GatewayStatus,
+  NewDeviceSettings,
   NodeResponse,
   LocationResponse,
   ProfileResponse,
@@ -23,6 +26,9 @@ export interface ApiState {
   mergeSuggestions: MergeSuggestion[];
   thisPhoneId: string | null;
   nodes: NodeResponse[];
+  extenderAdvice: ExtenderAdvice;
+  gatewayStatus: GatewayStatus;
+  newDeviceSettings: NewDeviceSettings;
   profiles: ProfileResponse[];
 }
 
@@ -37,6 +43,9 @@ export function createApiState(): ApiState {
     mergeSuggestions: [],
     thisPhoneId: null,
     nodes: [],
+    extenderAdvice: { isSupported: true, missingCount: 0, isDismissed: false, layoutAdvice: null },
+    gatewayStatus: { isConnected: false, hasSettings: false },
+    newDeviceSettings: { policy: 'allow', profileId: null },
     profiles: [],
   };
 }

@@ -7,6 +7,7 @@ import type { ProfileResponse } from '@/lib/api/generated/models';
 import { invalidateTopics } from '@/lib/api/invalidation';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
 import { getPauseRefetchInterval } from '@/lib/pause-boundary';
+import { upsertById } from '@/lib/upsert-by-id';
 
 export function useProfiles(): UseQueryResult<ProfileResponse[], ApiError> {
   return useListProfiles<ProfileResponse[]>(useLocationId(), {
@@ -33,12 +34,7 @@ export function useProfileCache(): ProfileCache {
   }
 
   return {
-    storeProfile: (profile) =>
-      updateProfiles((profiles) =>
-        profiles.some(({ id }) => id === profile.id)
-          ? profiles.map((candidate) => (candidate.id === profile.id ? profile : candidate))
-          : [...profiles, profile],
-      ),
+    storeProfile: (profile) => updateProfiles((profiles) => upsertById(profiles, profile)),
     removeProfile: (profileId) =>
       updateProfiles((profiles) => profiles.filter(({ id }) => id !== profileId)),
   };

@@ -4,6 +4,14 @@ import { SettingsButton } from '@/components/locations/settings-button';
 import { useSession } from '@/contexts/session-context';
 import { DeviceDetailScreen } from '@/screens/devices/device-detail-screen';
 import { DeviceMergesScreen } from '@/screens/devices/device-merges-screen';
+import { AddExtenderScreen } from '@/screens/equipment/add-extender-screen';
+import { EquipmentScreen } from '@/screens/equipment/equipment-screen';
+import { ExtenderPlacementScreen } from '@/screens/equipment/extender-placement-screen';
+import { NodeDetailScreen } from '@/screens/equipment/node-detail-screen';
+import { ReplaceGatewayScreen } from '@/screens/equipment/replace-gateway-screen';
+import { HomeLayoutScreen } from '@/screens/location-settings/home-layout-screen';
+import { LocationSettingsScreen } from '@/screens/location-settings/location-settings-screen';
+import { TimeZoneScreen } from '@/screens/location-settings/time-zone-screen';
 import { LocationsScreen } from '@/screens/locations/locations-screen';
 import { ProfileEditorScreen } from '@/screens/profiles/profile-editor-screen';
 import { ProfileScreen } from '@/screens/profiles/profile-screen';
@@ -70,6 +78,20 @@ export const RootStack = createNativeStackNavigator({
         DeviceDetail: { screen: DeviceDetailScreen, options: { title: 'Device' } },
         DeviceMerges: { screen: DeviceMergesScreen, options: { title: 'Merge devices' } },
         Topology: { screen: TopologyScreen, options: { title: 'Network map' } },
+        Equipment: { screen: EquipmentScreen, options: { title: 'Equipment' } },
+        NodeDetail: { screen: NodeDetailScreen, options: { title: 'Equipment' } },
+        AddExtender: { screen: AddExtenderScreen, options: { title: 'Add an extender' } },
+        ExtenderPlacement: {
+          screen: ExtenderPlacementScreen,
+          options: { title: 'Find the best spot' },
+        },
+        ReplaceGateway: { screen: ReplaceGatewayScreen, options: { title: 'Replace gateway' } },
+        LocationSettings: {
+          screen: LocationSettingsScreen,
+          options: { title: 'Location settings' },
+        },
+        HomeLayout: { screen: HomeLayoutScreen, options: { title: 'Home layout' } },
+        TimeZone: { screen: TimeZoneScreen, options: { title: 'Time zone' } },
       },
     },
   },

@@ -1,13 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 
 import { DiscardSetupButton } from '@/components/locations/discard-setup-button';
 import { Button, IconButton, Sheet, Text } from '@/components/ui';
+import { useStepBack } from '@/hooks/use-step-back';
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { SETUP_STEP_COUNT } from '@/lib/setup-steps';
-
-// The header's button and Android's back button send GO_BACK; the iOS swipe sends POP.
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface SetupControlsProps {
   step: number;
@@ -30,10 +28,7 @@ export function SetupControls({
   const isLeavingRef = useRef(false);
   const hasLocation = location !== undefined;
 
-  usePreventRemove(onBack !== undefined, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type) && !isLeavingRef.current) onBack?.();
-    else navigation.dispatch(action);
-  });
+  useStepBack(onBack, () => isLeavingRef.current);
 
   useLayoutEffect(() => {
     navigation.setOptions({

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DevicesCard } from '@/components/dashboard/devices-card';
+import { ExtenderAdviceCard } from '@/components/dashboard/extender-advice-card';
 import { NetworkCard } from '@/components/dashboard/network-card';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
@@ -19,6 +20,7 @@ export function DashboardScreen(): ReactElement {
         {(dashboard) => (
           <>
             <NetworkCard dashboard={dashboard} />
+            <ExtenderAdviceCard dashboard={dashboard} />
             <DevicesCard dashboard={dashboard} />
           </>
         )}

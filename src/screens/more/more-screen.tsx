@@ -4,16 +4,34 @@ import type { ReactElement } from 'react';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { ListGroup, ListRow, Screen } from '@/components/ui';
 import { useSession } from '@/contexts/session-context';
+import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useLocations } from '@/hooks/use-locations';
 
 export function MoreScreen(): ReactElement {
   const navigation = useNavigation();
   const { session } = useSession();
+  const location = useCurrentLocation();
   const { dataUpdatedAt } = useLocations();
 
   return (
     <Screen testID="more">
       <ConnectionBanner updatedAt={dataUpdatedAt} />
+      <ListGroup title={location?.name}>
+        <ListRow
+          icon="router-wireless"
+          tone="primary"
+          title="Equipment"
+          subtitle="Your gateway and extenders"
+          onPress={() => navigation.navigate('Equipment')}
+        />
+        <ListRow
+          icon="home-edit-outline"
+          tone="primary"
+          title="Location settings"
+          subtitle="Name, time zone and new devices"
+          onPress={() => navigation.navigate('LocationSettings')}
+        />
+      </ListGroup>
       <ListGroup title="Your account">
         <ListRow
           icon="cog-outline"

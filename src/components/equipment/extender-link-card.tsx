@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { LinkIndicator } from '@/components/devices/link-indicator';
+import { Button, Card, CardHeader, Text } from '@/components/ui';
+import { useManagement } from '@/hooks/use-management';
+import { useNow } from '@/hooks/use-now';
+import type { NodeResponse } from '@/lib/api/generated/models';
+import { formatDbm, joinDetails } from '@/lib/format-quantity';
+import { formatMoment } from '@/lib/format-time';
+import { describeNodeLink } from '@/lib/node-text';
+
+import { getPlacementAdvice } from './placement-advice';
+
+interface ExtenderLinkCardProps {
+  node: NodeResponse;
+  parentName: string;
+}
+
+export function ExtenderLinkCard({ node, parentName }: ExtenderLinkCardProps): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { isEnabled } = useManagement();
+  const isWeak = node.online && node.linkQuality === 'weak';
+
+  return (
+    <Card>
+      {node.online ? (
+        <CardHeader
+          title={describeNodeLink(node)}
+          subtitle={joinDetails(
+            `To ${parentName}`,
+            node.signalDbm !== null && formatDbm(node.signalDbm),
+          )}
+          trailing={<LinkIndicator isWired={node.isWired} quality={node.linkQuality} />}
+        />
+      ) : (
+        <CardHeader
+          title={
+            node.offlineSince
+              ? `Offline since ${formatMoment(node.offlineSince, now)}`
+              : 'Waiting for it to join'
+          }
+        />
+      )}
+      <Text variant="caption" color={isWeak ? 'warning' : 'textMuted'}>
+        {node.online
+          ? getPlacementAdvice(node, parentName)
+          : 'Check that it’s plugged in and within reach of your gateway. It connects by itself.'}
+      </Text>
+      {!(node.online && node.isWired) && (
+        <Button
+          label="Find the best spot"
+          icon="signal"
+          variant={isWeak ? 'primary' : 'secondary'}
+          isDisabled={!isEnabled}
+          onPress={() => navigation.navigate('ExtenderPlacement', { nodeId: node.id })}
+        />
+      )}
+    </Card>
+  );
+}

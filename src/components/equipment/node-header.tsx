@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ExtenderIllustration } from '@/components/illustrations/extender-illustration';
+import { GatewayIllustration } from '@/components/illustrations/gateway-illustration';
+import { getNodeTone } from '@/components/topology/node-appearance';
+import { StatusPill, Text } from '@/components/ui';
+import { spacing } from '@/design-system';
+import type { NodeResponse } from '@/lib/api/generated/models';
+import { describeNodeLink } from '@/lib/node-text';
+
+const ILLUSTRATION_HEIGHT = 132;
+
+export function NodeHeader({ node }: { node: NodeResponse }): ReactElement {
+  const tone = getNodeTone(node);
+  const light = node.online ? (node.ledState ?? 'white') : 'off';
+
+  return (
+    <View style={styles.header}>
+      {node.role === 'gateway' ? (
+        <GatewayIllustration light={light} height={ILLUSTRATION_HEIGHT} />
+      ) : (
+        <ExtenderIllustration light={light} tone={tone} height={ILLUSTRATION_HEIGHT} />
+      )}
+      <Text variant="title" align="center" style={styles.name}>
+        {node.name}
+      </Text>
+      <StatusPill label={describeNodeLink(node)} tone={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
+  name: { maxWidth: '100%' },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { ConfirmSheet } from '@/components/ui';
+import { useLocationSelection } from '@/contexts/current-location-context';
+import { useManagement } from '@/hooks/use-management';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import {
+  getListLocationsQueryKey,
+  useDeleteLocation,
+} from '@/lib/api/generated/endpoints/locations';
+import type { LocationResponse } from '@/lib/api/generated/models';
+import { notify } from '@/lib/notify';
+
+interface DeleteLocationSheetProps {
+  location: Pick<LocationResponse, 'id' | 'name'>;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function DeleteLocationSheet({
+  location,
+  isVisible,
+  onClose,
+}: DeleteLocationSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { locationId: openLocationId } = useLocationSelection();
+  const { isEnabled } = useManagement({ requiresGateway: false });
+  const deletion = useDeleteLocation({
+    mutation: {
+      onSuccess() {
+        onClose();
+        if (location.id === openLocationId) navigation.reset({ routes: [{ name: 'Locations' }] });
+        // Leaving the list also deletes the location's cached data and stored password.
+        queryClient.setQueryData<LocationResponse[]>(getListLocationsQueryKey(), (locations) =>
+          locations?.filter(({ id }) => id !== location.id),
+        );
+        notify.success(`${location.name} deleted`);
+      },
+    },
+  });
+
+  return (
+    <ConfirmSheet
+      isVisible={isVisible}
+      tone="danger"
+      icon="trash-can-outline"
+      title={`Delete ${location.name}?`}
+      message="Its devices, profiles and history are deleted for every admin. Pauses end, the guest network turns off, and anyone with the equipment can set it up again. This can’t be undone."
+      confirmLabel="Delete for everyone"
+      cancelLabel="Keep location"
+      isLoading={deletion.isPending}
+      isDisabled={!isEnabled}
+      error={deletion.error && getErrorMessage(deletion.error)}
+      onConfirm={() => deletion.mutate({ locationId: location.id })}
+      onClose={onClose}
+      onHidden={deletion.reset}
+    />
+  );
+}
