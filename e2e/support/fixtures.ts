@@ -71,6 +71,10 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
   openApp: ({ stack, page: firstPage }, provide) =>
     provide(async (account, { page = firstPage, path = '/', ...devConfig } = {}) => {
       page.on('pageerror', (error) => console.error(`Uncaught error in the app: ${error.stack}`));
+      // An error that the app's error boundary catches reaches only the console.
+      page.on('console', (message) => {
+        if (message.type() === 'error' && message.args().length > 0) console.error(message.text());
+      });
       await page.addInitScript(
         (config) => Object.assign(globalThis, { trellisDevConfig: config }),
         { ...devConfig, apiUrl: stack.apiUrl, token: account?.token },
