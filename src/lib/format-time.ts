@@ -30,9 +30,14 @@ export function formatTime(instant: Instant, utcOffsetMinutes?: number): string 
   return format(instant, is24HourClock() ? 'HH:mm' : 'h:mm a', getZoneOptions(utcOffsetMinutes));
 }
 
+/** Returns "HH:mm" as a local time on a fixed day. Today could skip that time for daylight saving. */
+export function parseWallTime(wallTime: string): Date {
+  return new Date(`2001-01-10T${wallTime}:00`);
+}
+
 /** Formats `wallTime`, given as "HH:mm", like `formatTime`. */
 export function formatWallTime(wallTime: string): string {
-  return formatTime(`2000-01-01T${wallTime}Z`, 0);
+  return formatTime(parseWallTime(wallTime));
 }
 
 /** Returns "Jan 3". */

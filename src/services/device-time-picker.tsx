@@ -4,16 +4,9 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/design-system';
-import { is24HourClock } from '@/lib/format-time';
+import { is24HourClock, parseWallTime } from '@/lib/format-time';
 
 import type { TimePicker, TimePickerProps } from './time-picker';
-
-// The native pickers edit a Date. Today could lack the chosen time, on a daylight-saving change.
-const REFERENCE_DAY = '2001-01-10';
-
-function toDate(wallTime: string): Date {
-  return new Date(`${REFERENCE_DAY}T${wallTime}`);
-}
 
 function toWallTime(date: Date): string {
   return format(date, 'HH:mm');
@@ -28,7 +21,7 @@ function WheelPicker({ label, value, onChange }: TimePickerProps): ReactElement 
       display="spinner"
       accessibilityLabel={label}
       themeVariant={isDark ? 'dark' : 'light'}
-      value={toDate(value)}
+      value={parseWallTime(value)}
       onValueChange={(_event, date) => onChange(toWallTime(date))}
       style={styles.wheel}
     />
@@ -41,7 +34,7 @@ function DialogPicker({ value, onChange, onClose }: TimePickerProps): null {
     DateTimePickerAndroid.open({
       mode: 'time',
       is24Hour: is24HourClock(),
-      value: toDate(value),
+      value: parseWallTime(value),
       onValueChange(_event, date) {
         onChange(toWallTime(date));
         onClose();

@@ -37,8 +37,11 @@ export function DeviceChecklist({
 }: DeviceChecklistProps): ReactElement {
   const thisPhoneId = useThisPhoneId();
   const [searchText, setSearchText] = useState('');
+  // Smart home devices rarely belong to one person, so they come last.
+  const getRank = ({ id, type }: DeviceResponse): number =>
+    memberIds.has(id) ? 0 : type === 'iot' ? 2 : 1;
   const matches = [...searchDevices(devices, searchText)].sort(
-    (first, second) => Number(memberIds.has(second.id)) - Number(memberIds.has(first.id)),
+    (first, second) => getRank(first) - getRank(second),
   );
 
   return (

@@ -9,6 +9,7 @@ import { spacing } from '@/design-system';
 import { useCurrentLocation } from '@/hooks/use-current-location';
 import { SCHEDULE_PRESETS, type scheduleSchema, type ScheduleValues } from '@/lib/schedule-schema';
 import { describeScheduleEffect } from '@/lib/schedule-text';
+import { getTimeZoneCity } from '@/lib/time-zone-text';
 
 import { DayPicker } from './day-picker';
 
@@ -34,8 +35,9 @@ export function ScheduleFields({ form, hasPresets }: ScheduleFieldsProps): React
     setValues(isNameTyped ? { ...preset, name } : preset);
   }
 
-  const zoneCity = location?.timeZone.split('/').at(-1)?.replaceAll('_', ' ');
-  const zoneText = location && `Times are in ${location.name}’s time zone (${zoneCity}).`;
+  const zoneText =
+    location &&
+    `Times are in ${location.name}’s time zone (${getTimeZoneCity(location.timeZone)}).`;
 
   return (
     <>
