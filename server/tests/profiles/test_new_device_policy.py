@@ -1,10 +1,12 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import update
 
 from dev.polling import wait_until
 from tests.support.homes import for_each_capability_set
 from tests.support.responses import get_error
+from trellis.equipment.models import Equipment
 
 POLICY_ROUTE = "/new-device-policy"
 
@@ -73,3 +75,10 @@ async def test_deleting_the_chosen_profile_resets_the_policy(assigning_family):
 async def test_assigning_needs_one_of_the_locations_profiles(home, profile_id, expected_error):
     body = {"policy": "assign", "profileId": profile_id}
     assert get_error(await home.client.put(home.path + POLICY_ROUTE, json=body)) == expected_error
+
+
+async def test_gateway_that_cannot_block_devices_refuses_the_policy(runtime, home):
+    async with runtime.database.transaction() as session:
+        await session.execute(update(Equipment).values(capabilities={}))
+    response = await home.client.put(home.path + POLICY_ROUTE, json={"policy": "approve"})
+    assert get_error(response) == (502, "gateway_refused")
