@@ -23,6 +23,7 @@ export function buildLocation(overrides: Partial<LocationResponse> = {}): Locati
     utcOffsetMinutes: -360,
     deviceCount: 23,
     onlineDeviceCount: 21,
+    latestSpeed: null,
     createdAt: '2027-01-04T09:00:00Z',
     ...overrides,
   };

@@ -6,6 +6,7 @@ import { nodeRoutes } from './nodes';
 import { profileRoutes } from './profiles';
 import type { Routes } from './routes';
 import { setupRoutes } from './setup';
+import { speedTestRoutes } from './speed-tests';
 
 export const ROUTES: Routes = {
   'GET /health': () => ({ status: 'ok' }),
@@ -16,4 +17,5 @@ export const ROUTES: Routes = {
   ...nodeRoutes,
   ...profileRoutes,
   ...setupRoutes,
+  ...speedTestRoutes,
 };

@@ -10,6 +10,8 @@ import type {
   LocationResponse,
   ProfileResponse,
   SetupGateway,
+  SpeedSettings,
+  SpeedTestResponse,
   WifiChangeResponse,
 } from '@/lib/api/generated/models';
 
@@ -26,6 +28,9 @@ export interface ApiState {
   mergeSuggestions: MergeSuggestion[];
   thisPhoneId: string | null;
   nodes: NodeResponse[];
+  /** Newest first. */
+  speedTests: SpeedTestResponse[];
+  speedSettings: SpeedSettings;
   extenderAdvice: ExtenderAdvice;
   gatewayStatus: GatewayStatus;
   newDeviceSettings: NewDeviceSettings;
@@ -43,6 +48,8 @@ export function createApiState(): ApiState {
     mergeSuggestions: [],
     thisPhoneId: null,
     nodes: [],
+    speedTests: [],
+    speedSettings: { planSpeedMbps: null, isNightlyTestEnabled: true },
     extenderAdvice: { isSupported: true, missingCount: 0, isDismissed: false, layoutAdvice: null },
     gatewayStatus: { isConnected: false, hasSettings: false },
     newDeviceSettings: { policy: 'allow', profileId: null },

@@ -1,6 +1,7 @@
 import type { AdminRole, LocationResponse } from './api/generated/models';
 import { formatCount, joinDetails } from './format-quantity';
-import { formatMoment } from './format-time';
+import { formatMoment, formatTimeAgo } from './format-time';
+import { formatMbps } from './speed-text';
 
 const SETUP_STEP_COUNT = 8;
 
@@ -17,12 +18,23 @@ export function describeOutage({ offlineSince }: LocationResponse, now: number):
   return offlineSince ? `Unreachable since ${formatMoment(offlineSince, now)}` : 'Unreachable';
 }
 
+function describeOnlineLocation(
+  { latestSpeed, onlineDeviceCount }: LocationResponse,
+  now: number,
+): string {
+  if (latestSpeed) {
+    return joinDetails(
+      formatMbps(latestSpeed.downMbps),
+      `Tested ${formatTimeAgo(latestSpeed.at, now)}`,
+    );
+  }
+  return `${onlineDeviceCount || 'Nothing'} connected right now`;
+}
+
 export function describeLocationStatus(location: LocationResponse, now: number): string {
   switch (location.status) {
     case 'online':
-      return location.onlineDeviceCount === 0
-        ? 'Nothing connected right now'
-        : `${location.onlineDeviceCount} connected right now`;
+      return describeOnlineLocation(location, now);
     case 'offline':
       return describeOutage(location, now);
     case 'setup':

@@ -19,6 +19,8 @@ import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { SetupScreen } from '@/screens/setup/setup-screen';
 import { SignInCodeScreen } from '@/screens/sign-in/sign-in-code-screen';
 import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
+import { SpeedHistoryScreen } from '@/screens/speed-test/speed-history-screen';
+import { SpeedTestScreen } from '@/screens/speed-test/speed-test-screen';
 import { TopologyScreen } from '@/screens/topology/topology-screen';
 
 import { AppHeader } from './app-header';
@@ -75,6 +77,8 @@ export const RootStack = createNativeStackNavigator({
         Tabs: { screen: LocationTabs, options: { headerShown: false } },
         Profile: { screen: ProfileScreen, options: { title: 'Profile' } },
         ProfileEditor: { screen: ProfileEditorScreen, options: { title: 'Profile' } },
+        SpeedTest: { screen: SpeedTestScreen, options: { title: 'Speed test' } },
+        SpeedHistory: { screen: SpeedHistoryScreen, options: { title: 'Speed history' } },
         DeviceDetail: { screen: DeviceDetailScreen, options: { title: 'Device' } },
         DeviceMerges: { screen: DeviceMergesScreen, options: { title: 'Merge devices' } },
         Topology: { screen: TopologyScreen, options: { title: 'Network map' } },

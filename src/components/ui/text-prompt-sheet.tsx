@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import type { InputModeOptions } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from './button';
@@ -15,6 +16,7 @@ interface TextPromptSheetProps {
   initialValue: string;
   schema: z.ZodType<string, string>;
   hint?: string;
+  inputMode?: InputModeOptions;
   submitLabel?: string;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -31,6 +33,7 @@ export function TextPromptSheet({
   initialValue,
   schema,
   hint,
+  inputMode,
   submitLabel = 'Save',
   isLoading = false,
   isDisabled = false,
@@ -99,6 +102,7 @@ export function TextPromptSheet({
         name="text"
         label={label}
         hint={hint}
+        inputMode={inputMode}
         error={error}
         autoFocus
         selectTextOnFocus

@@ -25,6 +25,23 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
 
   code_incorrect: getIncorrectCodeMessage,
   code_expired: 'That code no longer works. Send a new one.',
+  account_deletion_blocked:
+    'A location you own has other admins. Transfer it or delete it before deleting your account.',
+
+  admin_not_found: 'That person is no longer an admin here.',
+  admin_limit_reached:
+    'A location can have up to 5 admins, counting pending invites. Remove an admin or revoke an invite first.',
+  already_admin: 'That person is already an admin here.',
+  already_invited: 'That address already has a pending invite. Revoke it to send a new one.',
+  owner_not_removable:
+    'The owner can’t be removed. Only they can hand the location to someone else.',
+  owner_cannot_leave:
+    'As the owner, you can’t leave. Transfer ownership first, or delete the location.',
+  invite_wrong_account: 'This invite was sent to a different e-mail address.',
+  invite_not_found: 'We couldn’t find that invite. Check the code against your invite e-mail.',
+  invite_accepted: 'This invite has already been accepted.',
+  invite_expired: 'Invites work for 7 days. Ask the person who invited you to send a new one.',
+  invite_revoked: 'This invite was canceled. Ask an admin of the location to send a new one.',
 
   gateway_offline: 'Your gateway is offline, so nothing was changed.',
   gateway_refused: 'Your gateway didn’t accept that, so nothing was changed. Try again.',
@@ -60,6 +77,14 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
   ssid_in_use: 'Your main and guest networks need different names.',
   guest_network_unsupported: 'Your gateway doesn’t offer a guest network.',
   end_time_passed: 'That time has already passed. Choose a later one.',
+
+  speed_test_running: 'Test already running. Only one test can run at a time here.',
+  speed_test_unsupported:
+    'Your gateway can’t test internet speed. Your provider may have an update.',
+  speed_test_capacity_reached:
+    'Many tests are running right now, which would make yours look slow. Try again in a minute.',
+  phone_not_on_wifi:
+    'The in-home test measures the Wi-Fi to this phone. Connect in your phone’s settings, turn off any VPN, then start again.',
 };
 
 /** Says what went wrong in the user's words. */

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { SpeedMetrics } from '@/components/speed-test/speed-metrics';
+import { Button, Card, CardHeader, Icon, Text } from '@/components/ui';
+import { useNow } from '@/hooks/use-now';
+import type { DashboardResponse } from '@/lib/api/generated/models';
+import { formatDayAndTime } from '@/lib/format-time';
+import { describeReadings } from '@/lib/speed-text';
+
+export function SpeedCard({ dashboard }: { dashboard: DashboardResponse }): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { latestSpeed } = dashboard.location;
+  const testTime = latestSpeed && formatDayAndTime(latestSpeed.at, now);
+
+  return (
+    <Card
+      accessibilityLabel={
+        latestSpeed
+          ? `Speed, ${testTime}, ${describeReadings(latestSpeed)}`
+          : 'Speed, not tested yet'
+      }
+      onPress={() => navigation.navigate('SpeedTest')}
+    >
+      <CardHeader
+        title="Speed"
+        subtitle={latestSpeed ? undefined : 'Not tested yet. See how fast your internet is.'}
+        trailing={
+          <>
+            {latestSpeed && (
+              <Text variant="caption" color="textMuted">
+                {testTime}
+              </Text>
+            )}
+            <Icon name="chevron-right" size={20} color="textMuted" />
+          </>
+        }
+      />
+      {latestSpeed && <SpeedMetrics {...latestSpeed} />}
+    </Card>
+  );
+}
+
+export function TestSpeedButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="Test speed"
+      icon="speedometer"
+      variant="secondary"
+      onPress={() => navigation.navigate('SpeedTest')}
+    />
+  );
+}

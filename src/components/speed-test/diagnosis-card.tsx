@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { type IconName, ListGroup, ListRow } from '@/components/ui';
+import type { Tone } from '@/design-system';
+import { usePlanSpeed } from '@/hooks/use-speed-settings';
+import { type Diagnosis, diagnoseSpeed, type SpeedResult } from '@/lib/speed-text';
+
+const APPEARANCES: Record<Diagnosis['limit'], { icon: IconName; tone: Tone }> = {
+  provider: { icon: 'web', tone: 'warning' },
+  wifi: { icon: 'wifi-alert', tone: 'warning' },
+  none: { icon: 'check-circle-outline', tone: 'primary' },
+  unknown: { icon: 'compare-horizontal', tone: 'info' },
+};
+
+interface DiagnosisCardProps {
+  result: SpeedResult;
+  /** The latest result of the other kind. */
+  otherResult: SpeedResult | undefined;
+}
+
+export function DiagnosisCard({ result, otherResult }: DiagnosisCardProps): ReactElement {
+  const { limit, title, message } = diagnoseSpeed(result, otherResult, usePlanSpeed());
+  return (
+    <ListGroup>
+      <ListRow {...APPEARANCES[limit]} title={title} subtitle={message} />
+    </ListGroup>
+  );
+}

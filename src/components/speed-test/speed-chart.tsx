@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { Card, LineChart } from '@/components/ui';
+import { useNow } from '@/hooks/use-now';
+import { usePlanSpeed } from '@/hooks/use-speed-settings';
+import type { SpeedTestResponse } from '@/lib/api/generated/models';
+import { formatNumber } from '@/lib/format-quantity';
+import { formatDay, formatDayAndTime, formatShortDate, formatTime } from '@/lib/format-time';
+import { formatMbps, formatReading, isResult } from '@/lib/speed-text';
+
+/** Charts the download speed of `tests`, which are newest first. One result makes no line. */
+export function SpeedChart({
+  tests,
+}: {
+  tests: readonly SpeedTestResponse[];
+}): ReactElement | null {
+  const planSpeedMbps = usePlanSpeed();
+  const now = useNow();
+  const results = tests.filter(isResult).reverse();
+  if (results.length < 2) return null;
+
+  const speeds = results.map(({ downMbps }) => downMbps);
+  const range = `${formatReading(Math.min(...speeds))} to ${formatMbps(Math.max(...speeds))}`;
+  const isOneDay = new Set(results.map(({ at }) => formatDay(at, now))).size === 1;
+  return (
+    <Card>
+      <LineChart
+        points={results.map(({ at, downMbps }) => ({ time: Date.parse(at), value: downMbps }))}
+        summary={`Download in the last ${results.length} tests: ${range}`}
+        formatValue={formatMbps}
+        formatAxisValue={(value) => formatNumber(value)}
+        formatTime={(time) => formatDayAndTime(time, now)}
+        formatAxisTime={(time) => (isOneDay ? formatTime(time) : formatShortDate(time))}
+        reference={
+          planSpeedMbps === null
+            ? undefined
+            : { value: planSpeedMbps, label: `Your plan: ${formatMbps(planSpeedMbps)}` }
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+
+import { Card, Separator, SkeletonCard, StatusPill, Text } from '@/components/ui';
+import { useNow } from '@/hooks/use-now';
+import { usePlanSpeed } from '@/hooks/use-speed-settings';
+import type { SpeedTestKind, SpeedTestResponse } from '@/lib/api/generated/models';
+import { formatDayAndTime } from '@/lib/format-time';
+import { getGaugeTicks } from '@/lib/speed-gauge-scale';
+import { describeUses, PHASE_LABELS, type SpeedResult } from '@/lib/speed-text';
+
+import { SpeedGauge, SpeedGaugeSkeleton } from './speed-gauge';
+import { SpeedMetrics } from './speed-metrics';
+
+const EXPLANATIONS: Record<SpeedTestKind, string> = {
+  internet: 'Measures the speed from your provider to your gateway, so Wi-Fi doesn’t affect it.',
+  wifi: 'Measures the Wi-Fi between your equipment and this phone. Stand where it feels slow.',
+};
+
+interface SpeedReadoutProps {
+  kind: SpeedTestKind;
+  runningTest: SpeedTestResponse | undefined;
+  latestResult: SpeedResult | undefined;
+}
+
+/** The gauge and the three readings of the running test, or else of the latest result. */
+export function SpeedReadout({ kind, runningTest, latestResult }: SpeedReadoutProps): ReactElement {
+  const planSpeedMbps = usePlanSpeed();
+  const now = useNow();
+  const readings = runningTest ? getLiveReadings(runningTest) : latestResult;
+  const isUploading = runningTest?.phase === 'upload';
+  const result = runningTest ? undefined : latestResult;
+  const idleStatus = result ? formatDayAndTime(result.at, now) : 'Not tested yet';
+
+  return (
+    <>
+      <SpeedGauge
+        speedMbps={(isUploading ? readings?.upMbps : readings?.downMbps) ?? null}
+        ticks={getGaugeTicks([planSpeedMbps, latestResult?.downMbps, readings?.downMbps])}
+        planSpeedMbps={planSpeedMbps}
+        status={runningTest ? PHASE_LABELS[runningTest.phase] : idleStatus}
+        tone={isUploading ? 'info' : 'primary'}
+        isRunning={runningTest !== undefined}
+      />
+      <Card>
+        <SpeedMetrics {...readings} />
+        <Separator />
+        {result?.isEstimate && (
+          <>
+            <StatusPill label="Estimate" tone="info" />
+            <Text variant="caption" color="textMuted">
+              Your equipment reports the Wi-Fi link’s top rate instead of measuring it. Real speeds
+              are usually lower.
+            </Text>
+          </>
+        )}
+        <Text color={result ? 'text' : 'textMuted'}>
+          {result ? describeUses(result) : EXPLANATIONS[kind]}
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+export function SpeedReadoutSkeleton(): ReactElement {
+  return (
+    <>
+      <SpeedGaugeSkeleton />
+      <SkeletonCard height={110} />
+    </>
+  );
+}
+
+function getLiveReadings(test: SpeedTestResponse): SpeedTestResponse {
+  return test.phase === 'upload'
+    ? { ...test, upMbps: test.liveMbps }
+    : { ...test, downMbps: test.liveMbps };
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { sizes, spacing } from '@/design-system';
+import type { SpeedTestResponse } from '@/lib/api/generated/models';
+import { joinDetails } from '@/lib/format-quantity';
+import { formatDay, formatTime } from '@/lib/format-time';
+import { describeReadings, formatReading, isResult } from '@/lib/speed-text';
+
+interface SpeedTestRowProps {
+  /** A test that has ended. */
+  test: SpeedTestResponse;
+  now: number;
+}
+
+export function SpeedTestRow({ test, now }: SpeedTestRowProps): ReactElement {
+  const day = formatDay(test.at, now);
+  const details = joinDetails(
+    formatTime(test.at),
+    test.isNightly && 'Nightly',
+    test.isEstimate && 'Estimate',
+  );
+  const outcome = isResult(test) ? describeReadings(test) : 'Didn’t finish';
+
+  return (
+    <View accessible aria-label={`${day}, ${details}, ${outcome}`} style={styles.row}>
+      <View>
+        <Text variant="bodyStrong">{day}</Text>
+        <Text variant="caption" color="textMuted">
+          {details}
+        </Text>
+      </View>
+      {isResult(test) ? (
+        <View style={styles.readings}>
+          <Text variant="bodyStrong">
+            {`↓ ${formatReading(test.downMbps)}   ↑ ${formatReading(test.upMbps)}`}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {joinDetails('Mbps', `${formatReading(test.latencyMs)} ms`)}
+          </Text>
+        </View>
+      ) : (
+        <Text color="danger">{outcome}</Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  readings: { flexGrow: 1, alignItems: 'flex-end' },
+});

@@ -1,0 +1,80 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SpeedChart } from '@/components/speed-test/speed-chart';
+import { SpeedTestRow } from '@/components/speed-test/speed-test-row';
+import { ConnectionBanner } from '@/components/status/connection-banner';
+import { QueryContent } from '@/components/status/query-content';
+import {
+  Button,
+  InlineError,
+  ListItemFrame,
+  Screen,
+  SectionHeader,
+  SkeletonList,
+  useRefreshControl,
+} from '@/components/ui';
+import { spacing } from '@/design-system';
+import { useNow } from '@/hooks/use-now';
+import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useSpeedTests } from '@/hooks/use-speed-tests';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import type { SpeedTestKind } from '@/lib/api/generated/models';
+import { hasEnded, KIND_LABELS } from '@/lib/speed-text';
+
+export function SpeedHistoryScreen({
+  route,
+}: StaticScreenProps<{ kind: SpeedTestKind }>): ReactElement {
+  const { kind } = route.params;
+  const query = useSpeedTests(kind);
+  const refreshControl = useRefreshControl(useRefreshLocation());
+  const now = useNow();
+  const tests = query.data?.filter(hasEnded) ?? [];
+
+  const header = (
+    <View style={styles.section}>
+      <ConnectionBanner updatedAt={query.dataUpdatedAt} />
+      <SpeedChart tests={tests} />
+      <SectionHeader title={`${KIND_LABELS[kind]} tests`} />
+    </View>
+  );
+  const footer = (
+    <View style={styles.section}>
+      <InlineError message={query.isFetchNextPageError ? getErrorMessage(query.error) : null} />
+      {query.hasNextPage && (
+        <Button
+          label="Show older results"
+          variant="secondary"
+          isLoading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen testID="speed-history" isScrollable={false}>
+      <QueryContent query={query} skeleton={<SkeletonList rowCount={8} />}>
+        {() => (
+          <FlashList
+            data={tests}
+            keyExtractor={(test) => test.id}
+            renderItem={({ item, index }) => (
+              <ListItemFrame isFirst={index === 0} isLast={index === tests.length - 1}>
+                <SpeedTestRow test={item} now={now} />
+              </ListItemFrame>
+            )}
+            ListHeaderComponent={header}
+            ListFooterComponent={footer}
+            refreshControl={refreshControl}
+            showsVerticalScrollIndicator={false}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.md, paddingVertical: spacing.sm } });
