@@ -10,6 +10,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     id: createId(),
     email: 'sam@example.com',
     displayName: null,
+    phoneNumber: null,
     createdAt: '2027-01-04T09:00:00Z',
     ...overrides,
   };

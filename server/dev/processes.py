@@ -37,6 +37,7 @@ def create_processes(
     settings: Settings, listeners: Listeners, *, has_demo_data: bool
 ) -> list[Process]:
     settings = settings.model_copy(update={"smtp_port": get_port(listeners.smtp)})
+    settings.public_url = HttpUrl(get_loopback_url(listeners.api))
     transfer_process = create_transfer_process(settings)
     clock = AdjustableClock()
     targets = {

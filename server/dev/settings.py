@@ -19,6 +19,7 @@ class DevelopmentSettings(Settings):
     encryption_key: EncryptionKey = SecretStr(PUBLIC_ENCRYPTION_KEY)
     # The preview's origin depends on the port and the host address that Metro gets.
     cors_origins: list[str] = ["*"]  # noqa: RUF012
+    public_url: HttpUrl = HttpUrl(f"http://{LOOPBACK_HOST}:8000")
     smtp_host: str = LOOPBACK_HOST
     smtp_security: Literal["starttls", "tls", "none"] = "none"
     mail_from: EmailStr = "trellis@example.com"

@@ -15,6 +15,7 @@ from trellis.app import build_api, create_app
 from trellis.core.clock import SystemClock
 from trellis.core.logging import configure_logging
 from trellis.core.settings import RedisSettings, Settings
+from trellis.diagnostics.service import iterate_reports
 from trellis.equipment.csv_import import EquipmentEntry, EquipmentImportError, parse_equipment_csv
 from trellis.equipment.operator_tasks import OperatorTaskError, reissue_gateway_token, release_claim
 from trellis.equipment.registry import import_equipment
@@ -147,6 +148,17 @@ def reissue_token(serial: str) -> None:
         await runtime.usp.close_connection(endpoint_id)
 
     run_operator_task(replace_token)
+
+
+@cli.command("export-diagnostics")
+def export_diagnostics() -> None:
+    """Print the app's error reports as JSON lines, oldest first."""
+
+    async def print_reports(runtime: Runtime) -> None:
+        async for report in iterate_reports(runtime):
+            typer.echo(json.dumps(dict(report), default=str))
+
+    run_operator_task(print_reports)
 
 
 def run_operator_task(task: Callable[[Runtime], Awaitable[None]]) -> None:

@@ -1,7 +1,9 @@
 """Imports every tasks module, so that JOBS lists all jobs."""
 
+import trellis.admins.tasks
 import trellis.auth.tasks
 import trellis.devices.tasks
+import trellis.diagnostics.tasks
 import trellis.locations.tasks
 import trellis.pauses.tasks
 import trellis.speed_tests.tasks

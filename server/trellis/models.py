@@ -1,9 +1,11 @@
 """Imports every model, so that Alembic sees all tables."""
 
 import trellis.accounts.models
+import trellis.admins.models
 import trellis.auth.models
 import trellis.devices.history_models
 import trellis.devices.models
+import trellis.diagnostics.models
 import trellis.equipment.models
 import trellis.locations.models
 import trellis.profiles.models

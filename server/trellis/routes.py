@@ -1,9 +1,12 @@
 """Every router of the API."""
 
 from trellis.accounts.router import router as accounts_router
+from trellis.admins.page_router import router as invite_page_router
+from trellis.admins.router import router as admins_router
 from trellis.auth.router import router as auth_router
 from trellis.dashboard.router import router as dashboard_router
 from trellis.devices.router import router as devices_router
+from trellis.diagnostics.router import router as diagnostics_router
 from trellis.equipment.router import router as equipment_router
 from trellis.health.router import router as health_router
 from trellis.live_events.router import router as live_events_router
@@ -28,6 +31,9 @@ ROUTERS = [
     profiles_router,
     wifi_router,
     speed_tests_router,
+    admins_router,
+    invite_page_router,
+    diagnostics_router,
     live_events_router,
     sync_router,
 ]

@@ -12,6 +12,7 @@ class User(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str | None]
+    phone_number: Mapped[str | None]
     created_at: Mapped[datetime]
 
     # fastapi-users requires these attributes. Trellis has no passwords and no superusers, and an

@@ -30,6 +30,19 @@ class ErrorCode(StrEnum):
 
     CODE_INCORRECT = "code_incorrect", 400
     CODE_EXPIRED = "code_expired", 400
+    ACCOUNT_DELETION_BLOCKED = "account_deletion_blocked", 409
+
+    ADMIN_NOT_FOUND = "admin_not_found", 404
+    ADMIN_LIMIT_REACHED = "admin_limit_reached", 409
+    ALREADY_ADMIN = "already_admin", 409
+    ALREADY_INVITED = "already_invited", 409
+    OWNER_NOT_REMOVABLE = "owner_not_removable", 409
+    OWNER_CANNOT_LEAVE = "owner_cannot_leave", 409
+    INVITE_WRONG_ACCOUNT = "invite_wrong_account", 403
+    INVITE_NOT_FOUND = "invite_not_found", 404
+    INVITE_ACCEPTED = "invite_accepted", 409
+    INVITE_EXPIRED = "invite_expired", 410
+    INVITE_REVOKED = "invite_revoked", 410
 
     GATEWAY_OFFLINE = "gateway_offline", 409
     GATEWAY_REFUSED = "gateway_refused", 502

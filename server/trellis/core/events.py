@@ -22,6 +22,7 @@ class Topic(StrEnum):
     PROFILES = "profiles"
     NEW_DEVICE_POLICY = "new-device-policy"
     WIFI = "wifi"
+    ADMINS = "admins"
     SPEED_TESTS = "speed-tests"
 
 

@@ -39,6 +39,8 @@ class Settings(RedisSettings):
     encryption_key: EncryptionKey
     # Still decrypts stored values while they are rotated to encryption_key.
     previous_encryption_key: EncryptionKey | None = None
+    # The address at which a browser reaches this API. Invite mails link to it.
+    public_url: HttpUrl
     cors_origins: list[str] = []
 
     smtp_host: str
@@ -68,6 +70,13 @@ class Settings(RedisSettings):
     sign_in_rate_limit_per_pair: RateLimit = "1/30 seconds; 5/hour; 10/day"
     sign_in_rate_limit_per_email: RateLimit = "30/day"
     sign_in_rate_limit_per_ip: RateLimit = "100/hour"
+    # Per admin, of all their locations.
+    invite_rate_limit: RateLimit = "20/day"
+    # Per user in the app, and per IP address on the invite page.
+    invite_lookup_rate_limit: RateLimit = "30/10 minutes; 200/day"
+    diagnostics_rate_limit_per_ip: RateLimit = "60/hour"
+    # Uploads take no token, so only a total bounds the table.
+    diagnostics_rate_limit_total: RateLimit = "2000/hour"
     claim_rate_limit: RateLimit = "10/10 minutes; 30/day"
     # Per location. An open placement meter takes 30 readings a minute.
     link_reading_rate_limit: RateLimit = "150/minute"
