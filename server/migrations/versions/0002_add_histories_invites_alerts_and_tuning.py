@@ -10,6 +10,30 @@ down_revision: str | None = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "diagnostic_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("received_on", sa.Date(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("render", "request", name="reportkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("app_version", sa.Text(), nullable=False),
+        sa.Column("os_name", sa.Text(), nullable=False),
+        sa.Column("os_version", sa.Text(), nullable=False),
+        sa.Column("error_type", sa.Text(), nullable=False),
+        sa.Column("route", sa.Text(), nullable=True),
+        sa.Column("status", sa.Integer(), nullable=True),
+        sa.Column("stack_frames", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_diagnostic_reports")),
+    )
+    op.create_index(
+        op.f("ix_diagnostic_reports_received_on"),
+        "diagnostic_reports",
+        ["received_on"],
+        unique=False,
+    )
+    op.create_table(
         "guest_networks",
         sa.Column("location_id", sa.Uuid(), nullable=False),
         sa.Column("ssid", sa.Text(), nullable=False),
@@ -27,6 +51,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("location_id", name=op.f("pk_guest_networks")),
     )
     op.create_index(op.f("ix_guest_networks_ends_at"), "guest_networks", ["ends_at"], unique=False)
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "sending",
+                "pending",
+                "accepted",
+                "revoked",
+                name="invitestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"], ["users.id"], name=op.f("fk_invites_inviter_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_invites_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+    )
+    op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
+    op.create_index(op.f("ix_invites_inviter_id"), "invites", ["inviter_id"], unique=False)
+    op.create_index(op.f("ix_invites_location_id"), "invites", ["location_id"], unique=False)
     op.create_table(
         "speed_tests",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -131,6 +192,7 @@ def upgrade() -> None:
         ["next_nightly_test_at"],
         unique=False,
     )
+    op.add_column("users", sa.Column("phone_number", sa.Text(), nullable=True))
     op.add_column(
         "wifi_changes",
         sa.Column(
