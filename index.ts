@@ -8,6 +8,7 @@ import { deviceTimePicker } from '@/services/device-time-picker';
 import { deviceKeystore } from '@/services/keystore';
 import { deviceNetworkStatus } from '@/services/network-status';
 import type { Services } from '@/services/services';
+import { deviceShareSheet } from '@/services/share-sheet';
 import { createHttpTransport } from '@/services/transport';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -19,6 +20,7 @@ const services: Services = {
   keystore: deviceKeystore,
   labelScanner: cameraLabelScanner,
   networkStatus: deviceNetworkStatus,
+  shareSheet: deviceShareSheet,
   timePicker: deviceTimePicker,
   transport: createHttpTransport(apiUrl),
 };

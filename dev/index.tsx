@@ -12,6 +12,7 @@ import { FakeLabelScanner } from './services/fake-label-scanner';
 import { FakeNetworkStatus } from './services/fake-network-status';
 import { FakeNetworkTransport } from './services/fake-network-transport';
 import { FakePersistentKeystore } from './services/fake-persistent-keystore';
+import { FakeShareSheet } from './services/fake-share-sheet';
 import { FakeTimePicker } from './services/fake-time-picker';
 
 const API_PORT = 8000;
@@ -32,6 +33,7 @@ const services: Services = {
   keystore: new FakePersistentKeystore(),
   labelScanner,
   networkStatus,
+  shareSheet: new FakeShareSheet(),
   timePicker: new FakeTimePicker(),
   transport: new FakeNetworkTransport(createHttpTransport(apiUrl), networkStatus),
 };

@@ -7,6 +7,7 @@ import { profileRoutes } from './profiles';
 import type { Routes } from './routes';
 import { setupRoutes } from './setup';
 import { speedTestRoutes } from './speed-tests';
+import { wifiRoutes } from './wifi';
 
 export const ROUTES: Routes = {
   'GET /health': () => ({ status: 'ok' }),
@@ -18,4 +19,5 @@ export const ROUTES: Routes = {
   ...profileRoutes,
   ...setupRoutes,
   ...speedTestRoutes,
+  ...wifiRoutes,
 };

@@ -13,9 +13,11 @@ import type {
   SpeedSettings,
   SpeedTestResponse,
   WifiChangeResponse,
+  WifiResponse,
 } from '@/lib/api/generated/models';
 
 import { buildAccount } from './auth';
+import { buildWifi } from './wifi';
 
 /** What the in-memory API serves. Tests assign to it directly. */
 export interface ApiState {
@@ -28,6 +30,8 @@ export interface ApiState {
   mergeSuggestions: MergeSuggestion[];
   thisPhoneId: string | null;
   nodes: NodeResponse[];
+  wifi: WifiResponse;
+  wifiChange: WifiChangeResponse | null;
   /** Newest first. */
   speedTests: SpeedTestResponse[];
   speedSettings: SpeedSettings;
@@ -48,6 +52,8 @@ export function createApiState(): ApiState {
     mergeSuggestions: [],
     thisPhoneId: null,
     nodes: [],
+    wifi: buildWifi(),
+    wifiChange: null,
     speedTests: [],
     speedSettings: { planSpeedMbps: null, isNightlyTestEnabled: true },
     extenderAdvice: { isSupported: true, missingCount: 0, isDismissed: false, layoutAdvice: null },

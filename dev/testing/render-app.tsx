@@ -18,6 +18,7 @@ import { FakeNetworkTransport } from '../services/fake-network-transport';
 
 // With an empty Jest cache, the first mount compiles most of React Native.
 const MOUNT_TIMEOUT_MS = 120_000;
+import { FakeShareSheet } from '../services/fake-share-sheet';
 import { FakeTimePicker } from '../services/fake-time-picker';
 
 function createFakes() {
@@ -25,6 +26,7 @@ function createFakes() {
     keystore: new FakeKeystore(),
     labelScanner: new FakeLabelScanner(),
     networkStatus: new FakeNetworkStatus(),
+    shareSheet: new FakeShareSheet(),
   };
 }
 

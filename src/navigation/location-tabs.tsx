@@ -11,8 +11,10 @@ import { DashboardScreen } from '@/screens/dashboard/dashboard-screen';
 import { DevicesScreen } from '@/screens/devices/devices-screen';
 import { MoreScreen } from '@/screens/more/more-screen';
 import { ProfilesScreen } from '@/screens/profiles/profiles-screen';
+import { WifiScreen } from '@/screens/wifi/wifi-screen';
 
 import { AppHeader } from './app-header';
+import { LocationEffects } from './location-effects';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -37,6 +39,12 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 }
 
 export const LocationTabs = createBottomTabNavigator({
+  layout: ({ children }) => (
+    <>
+      {children}
+      <LocationEffects />
+    </>
+  ),
   tabBar: (props) => (
     <BottomTabBar {...props} style={{ height: TAB_BAR_HEIGHT + props.insets.bottom }} />
   ),
@@ -62,6 +70,7 @@ export const LocationTabs = createBottomTabNavigator({
         headerRight: () => <AddProfileButton />,
       },
     },
+    Wifi: { screen: WifiScreen, options: createTabOptions('My Wi-Fi', 'wifi') },
     More: { screen: MoreScreen, options: createTabOptions('More', 'dots-horizontal') },
   },
 });

@@ -22,6 +22,8 @@ import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
 import { SpeedHistoryScreen } from '@/screens/speed-test/speed-history-screen';
 import { SpeedTestScreen } from '@/screens/speed-test/speed-test-screen';
 import { TopologyScreen } from '@/screens/topology/topology-screen';
+import { ChangeWifiScreen } from '@/screens/wifi/change-wifi-screen';
+import { GuestNetworkScreen } from '@/screens/wifi/guest-network-screen';
 
 import { AppHeader } from './app-header';
 import { LocationGuard } from './location-guard';
@@ -79,6 +81,8 @@ export const RootStack = createNativeStackNavigator({
         ProfileEditor: { screen: ProfileEditorScreen, options: { title: 'Profile' } },
         SpeedTest: { screen: SpeedTestScreen, options: { title: 'Speed test' } },
         SpeedHistory: { screen: SpeedHistoryScreen, options: { title: 'Speed history' } },
+        ChangeWifi: { screen: ChangeWifiScreen, options: { title: 'Change Wi-Fi' } },
+        GuestNetwork: { screen: GuestNetworkScreen, options: { title: 'Guest network' } },
         DeviceDetail: { screen: DeviceDetailScreen, options: { title: 'Device' } },
         DeviceMerges: { screen: DeviceMergesScreen, options: { title: 'Merge devices' } },
         Topology: { screen: TopologyScreen, options: { title: 'Network map' } },

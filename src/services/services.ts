@@ -1,6 +1,7 @@
 import type { Keystore } from './keystore';
 import type { LabelScanner } from './label-scanner';
 import type { NetworkStatus } from './network-status';
+import type { ShareSheet } from './share-sheet';
 import type { TimePicker } from './time-picker';
 import type { Transport } from './transport';
 
@@ -9,6 +10,7 @@ export interface Services {
   keystore: Keystore;
   labelScanner: LabelScanner;
   networkStatus: NetworkStatus;
+  shareSheet: ShareSheet;
   timePicker: TimePicker;
   transport: Transport;
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import type { InputModeOptions } from 'react-native';
 import { z } from 'zod';
 
@@ -8,6 +8,7 @@ import { Button } from './button';
 import { FormTextField } from './form-field';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { verbatimInputProps } from './text-field';
 
 interface TextPromptSheetProps {
   isVisible: boolean;
@@ -16,6 +17,9 @@ interface TextPromptSheetProps {
   initialValue: string;
   schema: z.ZodType<string, string>;
   hint?: string;
+  /** Turns off autocorrect, capitalization and smart punctuation. */
+  isVerbatim?: boolean;
+  getWarning?: (value: string) => string | undefined;
   inputMode?: InputModeOptions;
   submitLabel?: string;
   isLoading?: boolean;
@@ -33,6 +37,8 @@ export function TextPromptSheet({
   initialValue,
   schema,
   hint,
+  isVerbatim = false,
+  getWarning,
   inputMode,
   submitLabel = 'Save',
   isLoading = false,
@@ -51,6 +57,7 @@ export function TextPromptSheet({
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: initialValue },
   });
+  const typedText = useWatch({ control, name: 'text' });
 
   // A live update of `initialValue` must not replace text that is being typed.
   const resetText = useEffectEvent(() => reset({ text: initialValue }));
@@ -98,10 +105,12 @@ export function TextPromptSheet({
       onHidden={() => setIsConfirmingDiscard(false)}
     >
       <FormTextField
+        {...(isVerbatim && verbatimInputProps)}
         control={control}
         name="text"
         label={label}
         hint={hint}
+        warning={getWarning?.(typedText)}
         inputMode={inputMode}
         error={error}
         autoFocus

@@ -5,7 +5,9 @@ import { ExtenderAdviceCard } from '@/components/dashboard/extender-advice-card'
 import { NetworkCard } from '@/components/dashboard/network-card';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
-import { Screen, SkeletonCard, SkeletonList } from '@/components/ui';
+import { ButtonRow, Screen, SkeletonCard, SkeletonList } from '@/components/ui';
+import { ShareWifiButton } from '@/components/wifi/share-wifi-button';
+import { WifiChangeBanner } from '@/components/wifi/wifi-change-banner';
 import { useDashboard } from '@/hooks/use-dashboard';
 import { useRefreshLocation } from '@/hooks/use-refresh-location';
 
@@ -16,10 +18,14 @@ export function DashboardScreen(): ReactElement {
   return (
     <Screen testID="dashboard" onRefresh={refreshLocation}>
       <ConnectionBanner updatedAt={query.dataUpdatedAt} />
+      <WifiChangeBanner />
       <QueryContent query={query} skeleton={<DashboardSkeleton />}>
         {(dashboard) => (
           <>
             <NetworkCard dashboard={dashboard} />
+            <ButtonRow>
+              <ShareWifiButton />
+            </ButtonRow>
             <ExtenderAdviceCard dashboard={dashboard} />
             <DevicesCard dashboard={dashboard} />
           </>

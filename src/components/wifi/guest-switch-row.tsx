@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { ListRow, Switch } from '@/components/ui';
+import { useGuestChange } from '@/hooks/use-guest-change';
+import { useManagement } from '@/hooks/use-management';
+import { useNow } from '@/hooks/use-now';
+import type { GuestNetworkResponse } from '@/lib/api/generated/models';
+import { describeGuestStatus, getGuestCredentials } from '@/lib/guest-network';
+import { notify } from '@/lib/notify';
+
+interface GuestSwitchRowProps {
+  guest: GuestNetworkResponse;
+  onPress?: () => void;
+}
+
+export function GuestSwitchRow({ guest, onPress }: GuestSwitchRowProps): ReactElement {
+  const now = useNow();
+  const management = useManagement();
+  const { sendChange, isSaving } = useGuestChange({
+    onApplied: ({ isEnabled }) => notify.success(`Guest network is ${isEnabled ? 'on' : 'off'}`),
+    onError: notify.error,
+  });
+  const isOn = getGuestCredentials(guest, now) !== null;
+
+  return (
+    <ListRow
+      icon="account-clock-outline"
+      tone={isOn ? 'primary' : 'textMuted'}
+      title="Guest network"
+      subtitle={isSaving ? 'Updating your gateway…' : describeGuestStatus(guest, now)}
+      onPress={onPress}
+      hasChevron={onPress !== undefined}
+      control={
+        <Switch
+          label="Guest network"
+          value={isOn}
+          isLoading={isSaving}
+          isDisabled={!management.isEnabled}
+          onChange={(isEnabled) => sendChange({ isEnabled, endsAt: null })}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, EmptyState, SegmentedControl, Text } from '@/components/ui';
+import { spacing } from '@/design-system';
+import { useChangeOutcome } from '@/hooks/use-change-outcome';
+import { useGuestChange } from '@/hooks/use-guest-change';
+import { useManagement } from '@/hooks/use-management';
+import { useNow } from '@/hooks/use-now';
+import { useStoredWifiChange } from '@/hooks/use-wifi-change';
+import type { WifiResponse } from '@/lib/api/generated/models';
+import { getGuestCredentials } from '@/lib/guest-network';
+import { haptics } from '@/lib/haptics';
+import { notify } from '@/lib/notify';
+
+import { ShareActions } from './share-actions';
+import { WifiQrCode } from './wifi-qr-code';
+
+const NETWORK_OPTIONS = [
+  { value: 'main', label: 'Main network' },
+  { value: 'guest', label: 'Guest network' },
+] as const;
+
+/** The QR code and the share buttons for the main or the guest network. */
+export function SharePanel({ wifi }: { wifi: WifiResponse }): ReactElement {
+  const now = useNow();
+  const [network, setNetwork] = useState<'main' | 'guest'>('main');
+  const isChangePending = useChangeOutcome(useStoredWifiChange().change) === 'pending';
+  const credentials =
+    network === 'guest' && wifi.guest ? getGuestCredentials(wifi.guest, now) : wifi;
+
+  return (
+    <>
+      {wifi.guest && (
+        <SegmentedControl
+          label="Network to share"
+          options={NETWORK_OPTIONS}
+          value={network}
+          onChange={setNetwork}
+        />
+      )}
+      {network === 'main' && isChangePending && (
+        <Banner tone="info" message="These details are being changed and may no longer work." />
+      )}
+      {credentials ? (
+        <>
+          <WifiQrCode credentials={credentials} />
+          <View style={styles.text}>
+            <Text variant="heading" align="center">
+              {credentials.ssid}
+            </Text>
+            <Text variant="caption" color="textMuted" align="center">
+              Point a phone’s camera at this code.
+            </Text>
+          </View>
+          <ShareActions credentials={credentials} />
+        </>
+      ) : (
+        <GuestNetworkOff />
+      )}
+    </>
+  );
+}
+
+function GuestNetworkOff(): ReactElement {
+  const { isEnabled, disabledReason } = useManagement();
+  const { sendChange, isSaving } = useGuestChange({
+    onApplied: haptics.success,
+    onError: notify.error,
+  });
+
+  return (
+    <EmptyState
+      icon="account-clock-outline"
+      title="The guest network is off"
+      message={disabledReason ?? 'Turn it on to let visitors online without your main password.'}
+      action={{
+        label: isSaving ? 'Turning on…' : 'Turn on guest network',
+        isDisabled: !isEnabled || isSaving,
+        onPress: () => sendChange({ isEnabled: true }),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ text: { gap: spacing.xxs } });

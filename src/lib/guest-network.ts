@@ -1,0 +1,19 @@
+import type { GuestNetworkResponse } from './api/generated/models';
+import { formatMoment } from './format-time';
+import type { WifiCredentials } from './wifi-schema';
+
+/** Returns null unless the network is on. A copy stored for offline use can outlive its end time. */
+export function getGuestCredentials(
+  guest: GuestNetworkResponse,
+  now: number,
+): WifiCredentials | null {
+  const hasEnded = guest.endsAt !== null && Date.parse(guest.endsAt) <= now;
+  return guest.isEnabled && !hasEnded && guest.password !== null
+    ? { ssid: guest.ssid, password: guest.password }
+    : null;
+}
+
+export function describeGuestStatus(guest: GuestNetworkResponse, now: number): string {
+  if (!getGuestCredentials(guest, now)) return 'Off';
+  return guest.endsAt ? `On until ${formatMoment(guest.endsAt, now)}` : 'On';
+}

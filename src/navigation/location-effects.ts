@@ -1,0 +1,9 @@
+import { useResumeWifiChange } from '@/hooks/use-wifi-change';
+import { useWifiKeystoreSync } from '@/hooks/use-wifi';
+
+/** Work that runs for as long as a location is open, whichever of its screens is shown. */
+export function LocationEffects(): null {
+  useWifiKeystoreSync();
+  useResumeWifiChange();
+  return null;
+}

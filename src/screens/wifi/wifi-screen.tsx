@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ConnectionBanner } from '@/components/status/connection-banner';
+import { QueryContent } from '@/components/status/query-content';
+import {
+  Halo,
+  Icon,
+  ListGroup,
+  ListRow,
+  Screen,
+  SkeletonCard,
+  SkeletonList,
+} from '@/components/ui';
+import { CredentialsCard } from '@/components/wifi/credentials-card';
+import { GuestSwitchRow } from '@/components/wifi/guest-switch-row';
+import { ShareWifiButton } from '@/components/wifi/share-wifi-button';
+import { WifiChangeBanner } from '@/components/wifi/wifi-change-banner';
+import { useManagement } from '@/hooks/use-management';
+import { useNow } from '@/hooks/use-now';
+import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useWifi } from '@/hooks/use-wifi';
+import type { WifiResponse } from '@/lib/api/generated/models';
+import { formatTimeAgo } from '@/lib/format-time';
+
+export function WifiScreen(): ReactElement {
+  const query = useWifi();
+  const refreshLocation = useRefreshLocation();
+
+  return (
+    <Screen testID="wifi" onRefresh={refreshLocation}>
+      <ConnectionBanner updatedAt={query.dataUpdatedAt} />
+      <WifiChangeBanner />
+      <QueryContent query={query} skeleton={<WifiSkeleton />}>
+        {(wifi) => <WifiContent wifi={wifi} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function WifiContent({ wifi }: { wifi: WifiResponse }): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { isEnabled } = useManagement();
+
+  return (
+    <>
+      <CredentialsCard
+        credentials={wifi}
+        caption={`Main network · Changed ${formatTimeAgo(wifi.updatedAt, now)}`}
+        illustration={
+          <Halo size={116}>
+            <Icon name="wifi" size={32} color="primary" />
+          </Halo>
+        }
+      />
+      <ShareWifiButton label="Share" />
+      <ListGroup>
+        <ListRow
+          icon="key-outline"
+          title="Change password"
+          subtitle="Or the network name"
+          isDisabled={!isEnabled}
+          onPress={() => navigation.navigate('ChangeWifi')}
+        />
+        {wifi.guest ? (
+          <GuestSwitchRow guest={wifi.guest} onPress={() => navigation.navigate('GuestNetwork')} />
+        ) : (
+          <ListRow
+            icon="account-clock-outline"
+            title="Guest network"
+            subtitle="Not available on your gateway"
+          />
+        )}
+      </ListGroup>
+    </>
+  );
+}
+
+function WifiSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonCard height={274} />
+      <SkeletonCard height={52} />
+      <SkeletonList rowCount={2} />
+    </>
+  );
+}
