@@ -2,9 +2,13 @@ import asyncio
 import csv
 
 import pytest
+from cryptography.fernet import Fernet
+from sqlalchemy import select, union_all
 from typer.testing import CliRunner
 
+from tests.support.wifi import change_guest_network
 from trellis.cli import cli
+from trellis.wifi.models import GuestNetwork, WifiChange, WifiConfig
 
 EQUIPMENT_CSV = "serial,mac,role,endpoint_id\nTG1,00005E0053A1,gateway,os::00005E-TG1\n"
 
@@ -54,3 +58,48 @@ async def test_import_names_an_unsupported_encoding(run_command, tmp_path):
 
     assert result.exit_code == 1
     assert "save it as CSV UTF-8" in result.stderr
+
+
+async def list_ciphertexts(runtime):
+    models = (WifiConfig, GuestNetwork, WifiChange)
+    query = union_all(*(select(model.encrypted_password) for model in models))
+    async with runtime.database.read() as session:
+        return sorted(filter(None, await session.scalars(query)))
+
+
+async def test_rotation_makes_every_password_readable_with_the_new_key_alone(
+    run_command, runtime, settings, home, jobs, monkeypatch
+):
+    monkeypatch.setattr("trellis.wifi.key_rotation.BATCH_SIZE", 1)
+    guest = await change_guest_network(home, isEnabled=True)
+    jobs.is_paused = True
+    await home.send("POST", "/wifi/changes", {"ssid": home.ssid, "password": "pending123"})
+    new_key = Fernet.generate_key().decode()
+
+    await run_command(
+        "rotate-encryption-key",
+        ENCRYPTION_KEY=new_key,
+        PREVIOUS_ENCRYPTION_KEY=settings.encryption_key.get_secret_value(),
+    )
+
+    passwords = {Fernet(new_key).decrypt(text).decode() for text in await list_ciphertexts(runtime)}
+    assert passwords == {home.password, guest["password"], "pending123"}
+
+
+async def test_rotation_with_a_wrong_previous_key_loses_nothing(run_command, runtime, home):
+    ciphertexts = await list_ciphertexts(runtime)
+
+    result = await run_command(
+        "rotate-encryption-key",
+        ENCRYPTION_KEY=Fernet.generate_key().decode(),
+        PREVIOUS_ENCRYPTION_KEY=Fernet.generate_key().decode(),
+    )
+
+    assert (result.exit_code, home.location_id in result.stderr) == (1, True)
+    assert await list_ciphertexts(runtime) == ciphertexts
+
+
+async def test_rotation_requires_the_previous_key(run_command):
+    result = await run_command("rotate-encryption-key")
+
+    assert (result.exit_code, "PREVIOUS_ENCRYPTION_KEY" in result.stderr) == (1, True)

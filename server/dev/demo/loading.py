@@ -3,7 +3,7 @@ from collections.abc import Awaitable, Callable, Sequence
 from sqlalchemy import delete, select
 
 from dev.api_client import UserClient, create_user_client
-from dev.demo import device_history, devices, equipment, pauses, profiles
+from dev.demo import device_history, devices, equipment, pauses, profiles, wifi
 from dev.equipment import Label
 from dev.fleet import Fleet
 from dev.homes import DEFAULT_HOME_NAME, Home, set_up_home
@@ -24,6 +24,7 @@ DEMO_STEPS: Sequence[Callable[[Home], Awaitable[None]]] = (
     devices.disconnect_absent_devices,
     profiles.create_profiles,
     pauses.pause_devices,
+    wifi.enable_guest_network,
     device_history.add_device_history,
     device_history.add_previous_address,
 )

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from cryptography.fernet import InvalidToken
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import class_mapper
 
 from trellis.runtime import Runtime
@@ -27,7 +27,7 @@ async def rotate_passwords(runtime: Runtime) -> int:
 
 async def _rotate_table(runtime: Runtime, model: type[_EncryptedRow]) -> int:
     [key] = class_mapper(model).primary_key
-    query = (
+    query: Select[tuple[UUID, _EncryptedRow]] = (
         select(key, model)
         .where(model.encrypted_password.is_not(None))
         .order_by(key)
