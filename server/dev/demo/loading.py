@@ -3,7 +3,7 @@ from collections.abc import Awaitable, Callable, Sequence
 from sqlalchemy import delete, select
 
 from dev.api_client import UserClient, create_user_client
-from dev.demo import device_history, devices, equipment, pauses, profiles, wifi
+from dev.demo import device_history, devices, equipment, nodes, pauses, profiles, wifi
 from dev.equipment import Label
 from dev.fleet import Fleet
 from dev.homes import DEFAULT_HOME_NAME, Home, set_up_home
@@ -21,6 +21,7 @@ WIZARD_LABEL = Label(mac="A4:11:62:0B:3C:9D", serial="TG2419000731", role=NodeRo
 # They run in this order, after setup.
 DEMO_STEPS: Sequence[Callable[[Home], Awaitable[None]]] = (
     equipment.claim_extenders,
+    nodes.claim_and_name_nodes,
     devices.disconnect_absent_devices,
     profiles.create_profiles,
     pauses.pause_devices,
