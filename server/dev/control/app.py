@@ -3,7 +3,7 @@ from fastapi.middleware.trustedhost import TrustedHostMiddleware
 from fastapi.responses import JSONResponse
 
 from dev import label_router
-from dev.control import clock, gateways, households, mail, provisioning
+from dev.control import clock, gateways, households, lines, mail, provisioning
 from dev.control.dependencies import StandIns
 from dev.listeners import LOOPBACK_HOST
 
@@ -14,6 +14,7 @@ ROUTERS = (
     provisioning.router,
     gateways.router,
     households.router,
+    lines.router,
 )
 
 

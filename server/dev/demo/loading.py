@@ -3,7 +3,7 @@ from collections.abc import Awaitable, Callable, Sequence
 from sqlalchemy import delete, select
 
 from dev.api_client import UserClient, create_user_client
-from dev.demo import device_history, devices, equipment, nodes, pauses, profiles, wifi
+from dev.demo import device_history, devices, equipment, nodes, pauses, profiles, speed_tests, wifi
 from dev.equipment import Label
 from dev.fleet import Fleet
 from dev.homes import DEFAULT_HOME_NAME, Home, set_up_home
@@ -26,6 +26,7 @@ DEMO_STEPS: Sequence[Callable[[Home], Awaitable[None]]] = (
     profiles.create_profiles,
     pauses.pause_devices,
     wifi.enable_guest_network,
+    speed_tests.add_speed_history,
     device_history.add_device_history,
     device_history.add_previous_address,
 )

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DevicesCard } from '@/components/dashboard/devices-card';
 import { ExtenderAdviceCard } from '@/components/dashboard/extender-advice-card';
 import { NetworkCard } from '@/components/dashboard/network-card';
+import { SpeedCard, TestSpeedButton } from '@/components/dashboard/speed-card';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { ButtonRow, Screen, SkeletonCard, SkeletonList } from '@/components/ui';
@@ -23,8 +24,10 @@ export function DashboardScreen(): ReactElement {
         {(dashboard) => (
           <>
             <NetworkCard dashboard={dashboard} />
+            <SpeedCard dashboard={dashboard} />
             <ButtonRow>
               <ShareWifiButton />
+              <TestSpeedButton />
             </ButtonRow>
             <ExtenderAdviceCard dashboard={dashboard} />
             <DevicesCard dashboard={dashboard} />
@@ -39,6 +42,7 @@ function DashboardSkeleton(): ReactElement {
   return (
     <>
       <SkeletonCard height={160} />
+      <SkeletonCard height={80} />
       <SkeletonList rowCount={2} />
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DeletionSection } from '@/components/location-settings/deletion-section';
 import { GeneralSection } from '@/components/location-settings/general-section';
 import { NewDeviceSection } from '@/components/location-settings/new-device-section';
+import { SpeedSettingsSection } from '@/components/speed-test/speed-settings-section';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { Screen, SkeletonList } from '@/components/ui';
@@ -24,6 +25,7 @@ export function LocationSettingsScreen(): ReactElement {
             <>
               <GeneralSection location={location} />
               <NewDeviceSection />
+              <SpeedSettingsSection />
               <DeletionSection location={location} />
             </>
           )
