@@ -49,7 +49,7 @@ export function describeProfileStatus(
 
 /** Reports a confirmed `change`, including any pause that outlives it. `subject` is the result. */
 export function describePauseOutcome(
-  { name, profileName, pauseState }: PauseSubject,
+  { kind, name, profileName, pauseState }: PauseSubject,
   change: PauseChange,
   context: PauseTextContext,
 ): string {
@@ -58,7 +58,9 @@ export function describePauseOutcome(
   const isStillPaused =
     pauseState.isPaused && (change.type === 'resume' || change.type === 'approve');
   const clause = pauseText.charAt(0).toLowerCase() + pauseText.slice(1);
-  return `${name} is ${isStillPaused ? 'still ' : ''}${clause}`;
+  // A profile's name can be plural, as "Kids" is, so it takes no verb.
+  const subjectText = kind === 'profile' ? `${name}:` : `${name} is`;
+  return `${subjectText} ${isStillPaused ? 'still ' : ''}${clause}`;
 }
 
 /** Counts the devices whose access differs from their profile's, which its status would hide. */

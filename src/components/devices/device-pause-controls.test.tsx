@@ -3,9 +3,10 @@ import { buildProfile } from '@dev/api/profiles';
 import { createHome } from '@dev/testing/create-home';
 import { pressButton } from '@dev/testing/open-profile';
 import { renderApp } from '@dev/testing/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { DeviceResponse } from '@/lib/api/generated/models';
+import { navigationRef } from '@/navigation/navigation-ref';
 
 const PAUSE_ROUTE = 'POST /locations/:locationId/devices/:deviceId/pause';
 const AWAITING_APPROVAL = { pauseState: buildPauseState({ isPaused: true, reason: 'approval' }) };
@@ -64,6 +65,15 @@ test('“Not mine” pauses the device and offers to change the Wi-Fi password',
   expect(device.paused).toBe(true);
 });
 
+test('accepting the offer opens the Wi-Fi change screen', async () => {
+  await openDevice({ isNew: true });
+  await pressButton('Not mine');
+
+  await pressButton('Change password');
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('ChangeWifi'));
+});
+
 test('“Not mine” makes no offer when the pause fails', async () => {
   const { api } = await openDevice({ isNew: true });
   api.refuse(PAUSE_ROUTE, 502, { code: 'gateway_refused' });
@@ -91,5 +101,5 @@ test('assigns a profile', async () => {
 
   fireEvent.press(await screen.findByRole('radio', { name: /Kids/ }));
 
-  expect(await screen.findByText('Mia’s iPad is in Kids')).toBeOnTheScreen();
+  expect(await screen.findByText('Mia’s iPad is now in Kids')).toBeOnTheScreen();
 });

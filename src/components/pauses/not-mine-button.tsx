@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { Button, ConfirmSheet } from '@/components/ui';
+import { DeferredConfirmSheet } from '@/components/status/deferred-confirm-sheet';
+import { Button } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { PAUSE_UNTIL_RESUMED, toDeviceSubject } from '@/lib/pause-actions';
@@ -13,7 +14,7 @@ export function NotMineButton({ device }: { device: DeviceResponse }): ReactElem
   const navigation = useNavigation();
   const flow = usePauseFlow();
   const { isEnabled } = useManagement();
-  const [offer, setOffer] = useState<'closed' | 'open' | 'accepted'>('closed');
+  const [isOfferVisible, setIsOfferVisible] = useState(false);
 
   return (
     <>
@@ -24,22 +25,21 @@ export function NotMineButton({ device }: { device: DeviceResponse }): ReactElem
         isLoading={flow.isPending}
         isDisabled={!isEnabled}
         onPress={() =>
-          flow.applyChange(toDeviceSubject(device), PAUSE_UNTIL_RESUMED, () => setOffer('open'))
+          flow.applyChange(toDeviceSubject(device), PAUSE_UNTIL_RESUMED, () =>
+            setIsOfferVisible(true),
+          )
         }
       />
       {flow.sheets}
-      <ConfirmSheet
-        isVisible={offer === 'open'}
+      <DeferredConfirmSheet
+        isVisible={isOfferVisible}
         icon="key-outline"
         title="Change your Wi-Fi password?"
         message={`${device.name} is paused, but whoever owns it may know your password and could join with another device.`}
         confirmLabel="Change password"
         cancelLabel="Not now"
-        onConfirm={() => setOffer('accepted')}
-        onClose={() => setOffer('closed')}
-        onHidden={() => {
-          if (offer === 'accepted') navigation.navigate('ChangeWifi');
-        }}
+        onConfirm={() => navigation.navigate('ChangeWifi')}
+        onClose={() => setIsOfferVisible(false)}
       />
     </>
   );

@@ -35,7 +35,7 @@ interface PauseOptionsSheetProps {
 }
 
 export function PauseOptionsSheet({
-  subject: { name, profileName, pauseState },
+  subject: { name, profileName, hasOwnPause, pauseState },
   onSelect,
   ...sheetProps
 }: PauseOptionsSheetProps): ReactElement {
@@ -76,6 +76,16 @@ export function PauseOptionsSheet({
             onPress={() => onSelect({ type: 'pause', duration })}
           />
         ))}
+        {hasOwnPause && (
+          <ListRow
+            title="Resume now"
+            icon="play"
+            tone="primary"
+            hasChevron={false}
+            isDisabled={isDisabled}
+            onPress={() => onSelect({ type: 'resume' })}
+          />
+        )}
       </ListGroup>
     </Sheet>
   );

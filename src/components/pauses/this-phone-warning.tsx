@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui';
+import { DeferredConfirmSheet } from '@/components/status/deferred-confirm-sheet';
 
 interface ThisPhoneWarningProps {
   isVisible: boolean;
@@ -12,23 +12,18 @@ interface ThisPhoneWarningProps {
 
 export function ThisPhoneWarning({
   profileName,
-  onConfirm,
   ...sheetProps
 }: ThisPhoneWarningProps): ReactElement {
   const cause = profileName
     ? `The phone you’re holding will be paused with ${profileName}.`
     : 'This is the phone you’re holding.';
   return (
-    <ConfirmSheet
+    <DeferredConfirmSheet
       {...sheetProps}
       icon="cellphone-off"
       title="Pause this phone?"
       message={`${cause} It will have no internet on this Wi-Fi, so you’ll need mobile data or another phone to resume it.`}
       confirmLabel="Pause anyway"
-      onConfirm={() => {
-        sheetProps.onClose();
-        onConfirm();
-      }}
     />
   );
 }

@@ -19,7 +19,7 @@ export function DeleteProfileButton({ profile }: { profile: ProfileResponse }): 
       onSuccess() {
         if (navigation.isFocused()) navigation.goBack();
         removeProfile(profile.id);
-        notify.success(`${profile.name} was deleted`);
+        notify.success('Profile deleted');
       },
     },
   });

@@ -61,7 +61,7 @@ export function ProfileForm({ profile, devices, initialDeviceId }: ProfileFormPr
   const saveProfile = handleSubmit(({ name }) =>
     saving.mutate(
       { name, deviceIds: selectedIds },
-      { onSuccess: () => notify.success(`${name} was saved`) },
+      { onSuccess: () => notify.success('Profile saved') },
     ),
   );
   const requestSave = pausesThisPhone ? handleSubmit(() => setIsWarningVisible(true)) : saveProfile;

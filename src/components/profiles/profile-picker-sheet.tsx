@@ -4,7 +4,15 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ThisPhoneWarning } from '@/components/pauses/this-phone-warning';
 import { QueryContent } from '@/components/status/query-content';
-import { Avatar, Button, IconTile, RadioOption, Sheet, SkeletonList } from '@/components/ui';
+import {
+  Avatar,
+  Banner,
+  Button,
+  IconTile,
+  RadioOption,
+  Sheet,
+  SkeletonList,
+} from '@/components/ui';
 import { sizes, spacing, useTheme } from '@/design-system';
 import { useStoreDevice } from '@/hooks/use-devices';
 import { useManagement } from '@/hooks/use-management';
@@ -72,7 +80,10 @@ function ProfileOptions({ device, onAssigned, onCreate }: ProfileOptionsProps): 
     mutation: {
       onSuccess(result) {
         storeDevice(result);
-        notify.success(`${result.name} is in ${result.profileName ?? 'no profile'}`);
+        const outcome = result.profileName
+          ? `is now in ${result.profileName}`
+          : 'was removed from its profile';
+        notify.success(`${result.name} ${outcome}`);
       },
       // A toast, because the list can be scrolled away from any inline message.
       onError: (error) => notify.error(getErrorMessage(error)),
@@ -114,6 +125,13 @@ function ProfileOptions({ device, onAssigned, onCreate }: ProfileOptionsProps): 
     <QueryContent query={query} skeleton={<SkeletonList rowCount={3} />}>
       {(profiles) => (
         <>
+          {isThisPhone && (
+            <Banner
+              tone="warning"
+              icon="cellphone"
+              message="This is the phone you’re holding. A profile’s pauses will apply to it."
+            />
+          )}
           <View role="radiogroup" aria-label="Profile" style={styles.options}>
             {[null, ...profiles].map((profile) => (
               <RadioOption

@@ -103,7 +103,6 @@ export function ScheduleEditor({
     >
       {warning && <Banner tone="warning" icon="cellphone-off" message={warning} />}
       <ScheduleFields form={form} hasPresets={!schedule} />
-      {/* The editor closes only after a confirmation has, since iOS dismisses one modal at a time. */}
       <DiscardSheet
         isVisible={confirmation === 'discard'}
         onClose={() => setConfirmation(null)}
@@ -128,6 +127,7 @@ export function ScheduleEditor({
             })
           }
           onClose={() => setConfirmation(null)}
+          // iOS dismisses one modal at a time, so the editor closes after this sheet.
           onHidden={() => setIsVisible(!deletion.isSuccess)}
         />
       )}

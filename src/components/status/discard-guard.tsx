@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui';
+import { DeferredConfirmSheet } from './deferred-confirm-sheet';
 
 interface DiscardSheetProps {
   isVisible: boolean;
@@ -11,9 +11,8 @@ interface DiscardSheetProps {
 }
 
 export function DiscardSheet({ isVisible, onClose, onDiscard }: DiscardSheetProps): ReactElement {
-  const [isConfirmed, setIsConfirmed] = useState(false);
   return (
-    <ConfirmSheet
+    <DeferredConfirmSheet
       isVisible={isVisible}
       tone="danger"
       icon="pencil-off-outline"
@@ -21,15 +20,8 @@ export function DiscardSheet({ isVisible, onClose, onDiscard }: DiscardSheetProp
       message="They haven’t been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={() => {
-        setIsConfirmed(true);
-        onClose();
-      }}
+      onConfirm={onDiscard}
       onClose={onClose}
-      onHidden={() => {
-        setIsConfirmed(false);
-        if (isConfirmed) onDiscard();
-      }}
     />
   );
 }

@@ -72,7 +72,7 @@ test('keeps a device that another admin adds during a rename', async () => {
 
   await pressButton('Save');
 
-  await screen.findByText('Mia was saved');
+  await screen.findByText('Profile saved');
   expect(home.profile.deviceIds).toEqual([home.deviceId, laptop.id]);
 });
 

@@ -146,7 +146,7 @@ test('deletes the profile after a confirmation', async () => {
 
   await pressButton('Delete');
 
-  expect(await screen.findByText('Kids was deleted')).toBeOnTheScreen();
+  expect(await screen.findByText('Profile deleted')).toBeOnTheScreen();
   expect(api.state.profiles).toEqual([]);
 });
 

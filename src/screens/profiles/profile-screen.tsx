@@ -63,8 +63,8 @@ export function ProfileScreen({ route }: StaticScreenProps<{ profileId: string }
 function ProfileSkeleton(): ReactElement {
   return (
     <>
-      <SkeletonCard height={126} />
-      <SkeletonCard height={220} />
+      <SkeletonList rowCount={2} />
+      <SkeletonCard height={150} />
       <SkeletonList rowCount={3} />
     </>
   );

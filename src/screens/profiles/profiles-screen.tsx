@@ -21,7 +21,7 @@ export function ProfilesScreen(): ReactElement {
       <QueryContent
         query={query}
         skeleton={[0, 1, 2].map((index) => (
-          <SkeletonCard key={index} height={138} />
+          <SkeletonCard key={index} height={44} />
         ))}
       >
         {(profiles) =>
