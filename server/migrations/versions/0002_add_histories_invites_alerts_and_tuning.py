@@ -156,6 +156,12 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'running'"),
     )
+    op.create_index(
+        "ix_devices_location_id_host_name",
+        "devices",
+        ["location_id", sa.literal_column("lower(host_name)")],
+        unique=False,
+    )
     op.add_column("equipment", sa.Column("fixed_utc_offset_minutes", sa.Integer(), nullable=True))
     op.add_column("equipment", sa.Column("restarted_at", sa.DateTime(timezone=True), nullable=True))
     op.add_column("equipment", sa.Column("released_guest_ssid", sa.Text(), nullable=True))
