@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { takeHomeOffline } from '../support/homes';
 
 test('dashboard of a lived-in home', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
@@ -28,8 +29,8 @@ test('dashboard of a new home', async ({ page, control, openHome, capture }) => 
 
 test('dashboard of an offline location', async ({ page, control, home, openHome, capture }) => {
   await openHome(home);
-  await control.setPower(home.gateway, false);
-  await page.getByText('Internet is offline').waitFor({ timeout: 60_000 });
+  await takeHomeOffline(control, home);
+  await page.getByText('Internet is offline').waitFor();
   await capture('dashboard.location-offline');
 });
 
@@ -40,6 +41,6 @@ test('dashboard before its first load', async ({ page, home, openHome, capture }
   await request;
   await capture('dashboard.loading');
 
-  await page.getByRole('button', { name: 'Retry' }).waitFor({ timeout: 60_000 });
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('dashboard.error');
 });

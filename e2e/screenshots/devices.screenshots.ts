@@ -1,23 +1,27 @@
 import type { Page } from '@playwright/test';
 
 import { test } from '../support/fixtures';
+import { takeHomeOffline } from '../support/homes';
+import { getDeviceRow, openTab, swipeLeft } from '../support/navigation';
 
-async function openDevicesTab(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Devices' }).click();
-}
+const LONG_NAME = 'Grandmother’s reading tablet in the den!';
 
-async function openDevice(page: Page, name: string): Promise<void> {
-  await openDevicesTab(page);
+async function findDevice(page: Page, name: string): Promise<void> {
+  await openTab(page, 'Devices');
   await page.getByRole('searchbox').fill(name);
-  await page.getByRole('button', { name: new RegExp(`^${name},`) }).click();
-  await page.getByText('MAC address').waitFor();
+  await getDeviceRow(page, name).first().click();
+  await page.getByText('MAC address', { exact: true }).waitFor();
 }
 
 test('device list', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
-  await openDevicesTab(page);
-  await page.getByText('Backyard Camera').waitFor();
+  await openTab(page, 'Devices');
+  await page.getByText(/^This phone/).waitFor();
   await capture('devices.all');
+
+  await swipeLeft(page, getDeviceRow(page, 'Bedroom Roku'));
+  await page.getByRole('button', { name: 'Profile', exact: true }).waitFor();
+  await capture('devices.swiped');
 
   await page.getByRole('radio', { name: /^Paused/ }).click();
   await capture('devices.paused');
@@ -33,7 +37,7 @@ test('device list', async ({ page, demoHome, openHome, capture }) => {
 
 test('device list of a new home', async ({ page, control, openHome, capture }) => {
   await openHome(await control.createHome({ preset: 'empty' }));
-  await openDevicesTab(page);
+  await openTab(page, 'Devices');
   await page.getByRole('heading', { name: 'No devices yet' }).waitFor();
   await capture('devices.empty');
 });
@@ -41,25 +45,97 @@ test('device list of a new home', async ({ page, control, openHome, capture }) =
 test('device list before its first load', async ({ page, home, openHome, capture }) => {
   await page.route('**/devices', () => undefined);
   await openHome(home);
-  await openDevicesTab(page);
+  await openTab(page, 'Devices');
   await page.getByRole('searchbox').waitFor();
   await capture('devices.loading');
 
-  await page.getByRole('button', { name: 'Retry' }).waitFor({ timeout: 60_000 });
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('devices.error');
+});
+
+test('devices of an offline location', async ({ page, control, home, openHome, capture }) => {
+  await takeHomeOffline(control, home);
+  await openHome(home);
+  await openTab(page, 'Devices');
+  await getDeviceRow(page, 'iPad').waitFor();
+  await capture('devices.location-offline');
+
+  await findDevice(page, 'iPad');
+  await capture('device-detail.location-offline');
 });
 
 test('detail of a wireless device', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
-  await openDevice(page, 'Kitchen iPad');
+  await findDevice(page, 'MacBook Air');
+  await page.getByText(/^Last 24 hours/).waitFor();
   await capture('device-detail.online');
 
+  await page.getByRole('img', { name: /downloaded/ }).tap();
+  await capture('device-detail.data-use');
+
   await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await page.getByRole('heading', { name: 'MacBook Air' }).scrollIntoViewIfNeeded();
   await capture('device-detail.phone-offline');
 });
 
 test('detail of a paused device', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
-  await openDevice(page, 'PlayStation 5');
+  await findDevice(page, 'PlayStation 5');
   await capture('device-detail.paused');
+});
+
+test('a long name on a narrow phone', async ({ page, demoHome, openHome, capture }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openHome(demoHome);
+  await findDevice(page, 'Backyard Camera');
+  await page.getByRole('button', { name: 'Rename device' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
+  await capture('device-detail.rename');
+
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).waitFor({ state: 'hidden' });
+  await capture('device-detail.narrow');
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('searchbox').fill('t');
+  await getDeviceRow(page, LONG_NAME).waitFor();
+  await capture('devices.narrow');
+});
+
+test('removal of a device', async ({ page, demoHome, openHome, capture }) => {
+  await openHome(demoHome);
+  await findDevice(page, 'Galaxy Tab A8');
+  await page.getByRole('button', { name: 'Remove device' }).waitFor();
+  await capture('device-detail.offline');
+
+  await page.getByRole('button', { name: 'Remove device' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).waitFor();
+  await capture('device-detail.remove');
+});
+
+test('a private address', async ({ page, demoHome, openHome, capture }) => {
+  await openHome(demoHome);
+  await findDevice(page, 'Pixel 9');
+  await page.getByRole('button', { name: 'Keep separate' }).waitFor();
+  await capture('device-detail.merge-offer');
+
+  await page.getByRole('button', { name: /^Private address/ }).click();
+  await page.getByRole('button', { name: 'Got it' }).waitFor();
+  await capture('device-detail.private-address');
+});
+
+test('merges to confirm', async ({ page, demoHome, openHome, capture }) => {
+  await openHome(demoHome);
+  await openTab(page, 'Devices');
+  await page.getByRole('button', { name: 'Review and merge' }).click();
+  await page.getByRole('button', { name: 'Keep separate' }).waitFor();
+  await capture('device-merges.default');
+
+  await page.getByRole('button', { name: 'Merge', exact: true }).click();
+  await page.getByRole('button', { name: 'Merge devices' }).waitFor();
+  await capture('device-merges.confirm');
+
+  await page.getByRole('button', { name: 'Merge devices' }).click();
+  await page.getByText('Nothing to merge').waitFor();
+  await capture('device-merges.empty');
 });

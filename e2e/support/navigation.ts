@@ -13,3 +13,12 @@ export async function openDevice(page: Page, deviceName: string): Promise<void> 
   await openTab(page, 'Devices');
   await getDeviceRow(page, deviceName).click();
 }
+
+export async function swipeLeft(page: Page, row: Locator): Promise<void> {
+  await row.hover();
+  const box = await row.boundingBox();
+  if (!box) throw new Error('The row to swipe is not visible');
+  await page.mouse.down();
+  await page.mouse.move(box.x, box.y + box.height / 2, { steps: 10 });
+  await page.mouse.up();
+}

@@ -1,6 +1,6 @@
-import { buildDevice } from '@dev/api/devices';
+import { buildDevice, buildPauseState } from '@dev/api/devices';
 
-import { searchDevices } from './device-filters';
+import { prioritizeDevices, searchDevices } from './device-filters';
 
 const tablet = buildDevice({
   name: 'Zoë’s iPad',
@@ -19,4 +19,16 @@ test.each(["zoe's", ' IPAD ', 'ipad zoë', 'kids', '1.42', '3c:22', '3C-22-FB', 
 
 test('treats pattern characters as text', () => {
   expect(searchDevices([tablet, television], '.*')).toEqual([]);
+});
+
+test('lists this phone first and then the devices that await approval', () => {
+  const newcomer = buildDevice({
+    pauseState: buildPauseState({ isPaused: true, reason: 'approval' }),
+  });
+
+  expect(prioritizeDevices([television, newcomer, tablet], tablet.id)).toEqual([
+    tablet,
+    newcomer,
+    television,
+  ]);
 });

@@ -14,6 +14,8 @@ export interface MiniTopologyLayout {
   labelWidth: number;
   /** True for the ring layout, which has no room for the extenders' labels. */
   isCompact: boolean;
+  /** True when a column is too narrow for a name and a status on one line. */
+  hasStackedLabels: boolean;
 }
 
 const INTERNET_RADIUS = 21;
@@ -26,6 +28,8 @@ const MAX_COLUMN_DEPTH = 2;
 const ROW_HEIGHT = 78;
 const TOP_MARGIN = 36;
 const BOTTOM_MARGIN = 56;
+const MIN_ONE_LINE_LABEL_WIDTH = 100;
+const LABEL_LINE_HEIGHT = 16;
 
 const RING_HEIGHT = 232;
 const RING_MARGIN = 20;
@@ -55,10 +59,13 @@ function layOutColumns(
 ): MiniTopologyLayout {
   const columnWidth = maxDepth === 0 ? width / 2 : (width - INTERNET_X) / (maxDepth + 1.5);
   const internetX = maxDepth === 0 ? width / 4 : INTERNET_X;
-  const rowSpan = Math.max(0, leaves.length - 1) * ROW_HEIGHT;
+  const hasStackedLabels = columnWidth < MIN_ONE_LINE_LABEL_WIDTH;
+  const extraLineHeight = hasStackedLabels ? LABEL_LINE_HEIGHT : 0;
+  const rowHeight = ROW_HEIGHT + extraLineHeight;
+  const rowSpan = Math.max(0, leaves.length - 1) * rowHeight;
 
   function getY(entry: TreeEntry): number {
-    if (entry.children.length === 0) return TOP_MARGIN + leaves.indexOf(entry) * ROW_HEIGHT;
+    if (entry.children.length === 0) return TOP_MARGIN + leaves.indexOf(entry) * rowHeight;
     const childYs = entry.children.map(getY);
     return (Math.min(...childYs) + Math.max(...childYs)) / 2;
   }
@@ -74,7 +81,7 @@ function layOutColumns(
     ]),
   );
   return {
-    height: TOP_MARGIN + rowSpan + BOTTOM_MARGIN,
+    height: TOP_MARGIN + rowSpan + BOTTOM_MARGIN + extraLineHeight,
     internet: {
       x: internetX,
       y: entries[0] ? getY(entries[0]) : TOP_MARGIN,
@@ -83,6 +90,7 @@ function layOutColumns(
     positions,
     labelWidth: columnWidth - 4,
     isCompact: false,
+    hasStackedLabels,
   };
 }
 
@@ -113,5 +121,6 @@ function layOutRing(entries: readonly TreeEntry[], width: number): MiniTopologyL
     positions,
     labelWidth: radiusX,
     isCompact: true,
+    hasStackedLabels: false,
   };
 }

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { SettingsButton } from '@/components/locations/settings-button';
+import { AddExtenderButton } from '@/components/topology/add-extender-button';
 import { useSession } from '@/contexts/session-context';
 import { DeviceDetailScreen } from '@/screens/devices/device-detail-screen';
 import { DeviceMergesScreen } from '@/screens/devices/device-merges-screen';
@@ -85,7 +86,10 @@ export const RootStack = createNativeStackNavigator({
         GuestNetwork: { screen: GuestNetworkScreen, options: { title: 'Guest network' } },
         DeviceDetail: { screen: DeviceDetailScreen, options: { title: 'Device' } },
         DeviceMerges: { screen: DeviceMergesScreen, options: { title: 'Merge devices' } },
-        Topology: { screen: TopologyScreen, options: { title: 'Network map' } },
+        Topology: {
+          screen: TopologyScreen,
+          options: { title: 'Network map', headerRight: () => <AddExtenderButton /> },
+        },
         Equipment: { screen: EquipmentScreen, options: { title: 'Equipment' } },
         NodeDetail: { screen: NodeDetailScreen, options: { title: 'Equipment' } },
         AddExtender: { screen: AddExtenderScreen, options: { title: 'Add an extender' } },

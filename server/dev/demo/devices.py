@@ -1,11 +1,13 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import delete, func, select, update
 
 from dev.homes import Home, JsonObject
 from dev.households import ClientSpec
+from dev.polling import wait_until
 from dev.simulator import Band
+from trellis.devices.history_models import SignalSample
 from trellis.devices.models import Device
 
 GATEWAY, UPSTAIRS, GARAGE = range(3)
@@ -78,14 +80,28 @@ def find_device(home: Home, host_name: str) -> JsonObject:
 async def disconnect_absent_devices(home: Home) -> None:
     """Take some devices offline, and backdate all of them, which no route can do."""
     now = home.runtime.clock.now()
-    update_devices = update(Device).where(Device.location_id == UUID(home.location_id))
+    is_home_device = Device.location_id == UUID(home.location_id)
+    for host_name in ABSENCES:
+        home.gateway.home.disconnect_client(find_device(home, host_name)["mac"])
+
     async with home.runtime.database.read() as session:
-        await session.execute(update_devices.values(first_seen=now - HOME_AGE))
+
+        async def are_absences_stored() -> bool:
+            query = select(func.count(Device.absent_since)).where(is_home_device)
+            return await session.scalar(query) == len(ABSENCES)
+
+        # An earlier reading that is stored later would bring a device back online.
+        await wait_until(are_absences_stored)
+        await session.execute(
+            update(Device).where(is_home_device).values(first_seen=now - HOME_AGE)
+        )
         for host_name, absence in ABSENCES.items():
-            mac = find_device(home, host_name)["mac"]
-            home.gateway.home.disconnect_client(mac)
+            device_id = UUID(find_device(home, host_name)["id"])
+            await session.execute(delete(SignalSample).filter_by(device_id=device_id))
             await session.execute(
-                update_devices.where(Device.mac == mac).values(
+                update(Device)
+                .filter_by(id=device_id)
+                .values(
                     online=False,
                     last_seen=now - absence,
                     absent_since=None,

@@ -61,9 +61,10 @@ function summarizeExtenders(nodes: readonly NodeResponse[], isStatusKnown: boole
   );
 }
 
-function getLabelSuffix(node: NodeResponse): string {
+function getLabelSuffix(node: NodeResponse, hasOwnLine: boolean): string {
   if (!node.online) return 'offline';
-  return node.linkQuality === 'weak' ? 'weak' : String(node.deviceCount);
+  if (node.linkQuality === 'weak') return hasOwnLine ? 'weak link' : 'weak';
+  return hasOwnLine ? formatCount(node.deviceCount, 'device') : String(node.deviceCount);
 }
 
 export function MiniTopology({ nodes, status }: MiniTopologyProps): ReactElement {
@@ -72,7 +73,8 @@ export function MiniTopology({ nodes, status }: MiniTopologyProps): ReactElement
   const flowProgress = useFlowProgress(status === 'live');
 
   const entries = buildNodeTree(nodes);
-  const { height, internet, positions, labelWidth, isCompact } = layOutMiniTopology(entries, width);
+  const { height, internet, positions, labelWidth, isCompact, hasStackedLabels } =
+    layOutMiniTopology(entries, width);
   const { tone: internetTone, icon: internetIcon } = MESH_STATUSES[status];
   const getTone = (node: NodeResponse): Tone =>
     status === 'live' ? getNodeTone(node) : 'textMuted';
@@ -122,8 +124,9 @@ export function MiniTopology({ nodes, status }: MiniTopologyProps): ReactElement
               const position = positions.get(node.id);
               const label = {
                 name: node.name,
-                suffix: status === 'offline' ? undefined : getLabelSuffix(node),
+                suffix: status === 'offline' ? undefined : getLabelSuffix(node, hasStackedLabels),
                 width: labelWidth,
+                isStacked: hasStackedLabels,
               };
               return (
                 <Fragment key={node.id}>

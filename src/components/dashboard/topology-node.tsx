@@ -9,7 +9,7 @@ interface TopologyNodeProps {
   position: Position;
   icon: IconName;
   tone: Tone;
-  label?: { name: string; suffix?: string; width: number };
+  label?: { name: string; suffix?: string; width: number; isStacked?: boolean };
 }
 
 export function TopologyNode({ position, icon, tone, label }: TopologyNodeProps): ReactElement {
@@ -48,7 +48,13 @@ export function TopologyNode({ position, icon, tone, label }: TopologyNodeProps)
             },
           ]}
         >
-          <View style={[styles.labelText, { backgroundColor: withAlpha(colors.surface, 0.7) }]}>
+          <View
+            style={[
+              styles.labelText,
+              label.isStacked && styles.stacked,
+              { backgroundColor: withAlpha(colors.surface, 0.7) },
+            ]}
+          >
             <Text
               variant="micro"
               color="textMuted"
@@ -65,7 +71,7 @@ export function TopologyNode({ position, icon, tone, label }: TopologyNodeProps)
                 maxFontSizeMultiplier={1.2}
                 style={styles.suffix}
               >
-                · {label.suffix}
+                {label.isStacked ? label.suffix : `· ${label.suffix}`}
               </Text>
             ) : null}
           </View>
@@ -85,6 +91,7 @@ const styles = StyleSheet.create({
   },
   label: { position: 'absolute', alignItems: 'center' },
   labelText: { maxWidth: '100%', flexDirection: 'row', gap: 3, borderRadius: radius.full },
-  name: { flexShrink: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'center', gap: 0 },
+  name: { flexShrink: 1, maxWidth: '100%' },
   suffix: { flexShrink: 0 },
 });

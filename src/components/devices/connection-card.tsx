@@ -23,6 +23,8 @@ interface ConnectionCardProps {
 export function ConnectionCard({ device, signal }: ConnectionCardProps): ReactElement {
   const nodeName = useDashboard().data?.nodes.find((node) => node.id === device.nodeId)?.name;
 
+  const sampleCount = signal.filter((point) => point.signalDbm !== null).length;
+
   return (
     <Card>
       {device.online ? (
@@ -38,7 +40,7 @@ export function ConnectionCard({ device, signal }: ConnectionCardProps): ReactEl
       ) : (
         <CardHeader
           title="Not connected"
-          subtitle="It may be turned off, asleep or away from home."
+          subtitle="It may be off, asleep or away."
           trailing={<Icon name="wifi-off" color="textMuted" />}
         />
       )}
@@ -47,7 +49,7 @@ export function ConnectionCard({ device, signal }: ConnectionCardProps): ReactEl
           It may feel slow here. Move it closer to your gateway or an extender.
         </Text>
       )}
-      {signal.length > 0 && (
+      {sampleCount > 1 && (
         <SignalChart
           signal={signal}
           tone={device.signalQuality === 'weak' ? 'warning' : 'primary'}

@@ -18,17 +18,19 @@ export const DEVICE_STATUSES = {
   paused: { label: 'Paused', tone: 'info' },
   offline: { label: 'Offline', tone: 'textMuted' },
   new: { label: 'New', tone: 'warning' },
+  unconfirmed: { label: 'Was online', tone: 'textMuted' },
   online: { label: 'Online', tone: 'primary' },
 } satisfies Record<string, { label: string; tone: Tone }>;
 
 export type DeviceStatus = keyof typeof DEVICE_STATUSES;
 
-/** Returns the first status that applies, in the order of `DEVICE_STATUSES`. */
-export function getDeviceStatus(device: DeviceResponse): DeviceStatus {
+/** Returns the first status that applies. `isLive` is false while the phone or the gateway is offline. */
+export function getDeviceStatus(device: DeviceResponse, isLive: boolean): DeviceStatus {
   if (device.pauseState.reason === 'approval') return 'awaitingApproval';
   if (device.pauseState.isPaused) return 'paused';
   if (!device.online) return 'offline';
-  return device.isNew ? 'new' : 'online';
+  if (device.isNew) return 'new';
+  return isLive ? 'online' : 'unconfirmed';
 }
 
 /** Returns "Wired", a band such as "5 GHz", or "Wi-Fi" when the gateway reports no band. */

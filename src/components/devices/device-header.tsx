@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile, StatusPill, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import { useThisPhoneId } from '@/hooks/use-this-phone';
 import type { DeviceResponse } from '@/lib/api/generated/models';
@@ -15,7 +16,7 @@ export function DeviceHeader({ device }: { device: DeviceResponse }): ReactEleme
   const now = useNow();
   const isThisPhone = useThisPhoneId() === device.id;
   const utcOffsetMinutes = useCurrentLocation()?.utcOffsetMinutes;
-  const { label, tone } = DEVICE_STATUSES[getDeviceStatus(device)];
+  const { label, tone } = DEVICE_STATUSES[getDeviceStatus(device, useManagement().isEnabled)];
   const pauseText = describePause(device.pauseState, {
     profileName: device.profileName,
     now,

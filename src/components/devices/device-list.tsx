@@ -31,6 +31,7 @@ export function DeviceList({ devices, header, emptyState }: DeviceListProps): Re
     now: useNow(),
     utcOffsetMinutes: useCurrentLocation()?.utcOffsetMinutes,
     thisPhoneId,
+    isLive: isEnabled,
   };
 
   return (

@@ -25,19 +25,23 @@ export const DeviceRow = memo(function DeviceRow(props: DeviceRowProps): ReactEl
 
   return (
     <SwipeRow itemId={deviceId} actions={actions}>
-      <ListRow
-        icon={DEVICE_TYPES[type].icon}
-        tone={tone}
-        title={name}
-        subtitle={details}
-        trailing={<RowStatus {...props} />}
-        onPress={() => onAction(deviceId, 'open')}
-        accessibilityLabel={[name, statusLabel, details, signalText].filter(Boolean).join(', ')}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-        }
-      />
+      {(isRevealed) => (
+        <ListRow
+          icon={DEVICE_TYPES[type].icon}
+          tone={tone}
+          title={name}
+          subtitle={details}
+          trailing={<RowStatus {...props} />}
+          onPress={() => {
+            if (!isRevealed) onAction(deviceId, 'open');
+          }}
+          accessibilityLabel={[name, statusLabel, details, signalText].filter(Boolean).join(', ')}
+          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+          }
+        />
+      )}
     </SwipeRow>
   );
 });

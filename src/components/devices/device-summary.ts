@@ -23,13 +23,14 @@ interface SummaryContext {
   now: number;
   utcOffsetMinutes: number | undefined;
   thisPhoneId: string | null;
+  isLive: boolean;
 }
 
 export function summarizeDevice(
   device: DeviceResponse,
-  { now, utcOffsetMinutes, thisPhoneId }: SummaryContext,
+  { now, utcOffsetMinutes, thisPhoneId, isLive }: SummaryContext,
 ): DeviceSummary {
-  const status = getDeviceStatus(device);
+  const status = getDeviceStatus(device, isLive);
   const facts = joinDetails(
     device.id === thisPhoneId ? 'This phone' : DEVICE_TYPES[device.type].label,
     device.profileName,

@@ -56,8 +56,8 @@ export function MergeCard({ device, previousDevice }: MergePair): ReactElement {
         trailing={<IconTile icon="call-merge" tone="warning" />}
       />
       <Text color="textMuted">
-        {device.name} joined {formatTimeAgo(device.firstSeen, now)} and calls itself the same as{' '}
-        {previousDevice.name}, last seen {formatTimeAgo(previousDevice.lastSeen, now)}.
+        {device.name} joined {formatTimeAgo(device.firstSeen, now)} and gives your network the same
+        name as {previousDevice.name}, last seen {formatTimeAgo(previousDevice.lastSeen, now)}.
       </Text>
       <ButtonRow>
         <Button

@@ -61,7 +61,7 @@ export const DeviceTile = memo(function DeviceTile({
 });
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', gap: spacing.xxs, paddingHorizontal: spacing.xxs },
+  tile: { alignItems: 'center', gap: spacing.xxs, paddingHorizontal: spacing.xs },
   name: { maxWidth: '100%', marginTop: spacing.xxs, fontFamily: fonts.semibold },
   link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

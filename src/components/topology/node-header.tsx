@@ -1,22 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { LinkIndicator } from '@/components/devices/link-indicator';
-import { ListRow, StatusPill } from '@/components/ui';
-import type { NodeResponse } from '@/lib/api/generated/models';
+import { ListRow } from '@/components/ui';
 import { formatCount, joinDetails } from '@/lib/format-quantity';
+import { describeNodeLink } from '@/lib/node-text';
 import type { TreeEntry } from '@/lib/node-tree';
-import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
 
 import { getNodeTone, NODE_ROLES } from './node-appearance';
 
-function describeUplink({ isWired, linkQuality }: NodeResponse, parent: NodeResponse): string {
-  if (isWired) return `Wired to ${parent.name}`;
-  return `${linkQuality ? SIGNAL_QUALITIES[linkQuality].label : 'Wireless'} link to ${parent.name}`;
-}
-
-function renderStatus({ node, parent }: TreeEntry): ReactElement | undefined {
-  if (!node.online) return <StatusPill label="Offline" tone="danger" />;
-  return parent ? <LinkIndicator isWired={node.isWired} quality={node.linkQuality} /> : undefined;
+function describeNode({ node, parent }: TreeEntry): string {
+  const role = NODE_ROLES[node.role].label;
+  const status = node.online ? formatCount(node.deviceCount, 'device') : describeNodeLink(node);
+  // A default name, such as "Extender 2", already states the role.
+  const facts = joinDetails(!node.name.startsWith(role) && role, status);
+  const hasKnownLink = node.online && (node.isWired || node.linkQuality !== null);
+  return parent && hasKnownLink
+    ? `${facts}\n${describeNodeLink(node)} to ${parent.node.name}`
+    : facts;
 }
 
 interface NodeHeaderProps {
@@ -25,17 +26,22 @@ interface NodeHeaderProps {
 }
 
 export function NodeHeader({ entry, isLive }: NodeHeaderProps): ReactElement {
+  const navigation = useNavigation();
   const { node, parent } = entry;
-  const role = NODE_ROLES[node.role];
-  const facts = joinDetails(role.label, node.online && formatCount(node.deviceCount, 'device'));
+  const details = describeNode(entry);
 
   return (
     <ListRow
-      icon={role.icon}
+      icon={NODE_ROLES[node.role].icon}
       tone={isLive ? getNodeTone(node) : 'textMuted'}
       title={node.name}
-      subtitle={parent && node.online ? `${facts}\n${describeUplink(node, parent.node)}` : facts}
-      trailing={renderStatus(entry)}
+      subtitle={details}
+      accessibilityLabel={`${node.name}, ${details}`}
+      trailing={
+        parent && node.online && <LinkIndicator isWired={node.isWired} quality={node.linkQuality} />
+      }
+      hasChevron
+      onPress={() => navigation.navigate('NodeDetail', { nodeId: node.id })}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describeLink } from '@/components/devices/device-appearance';
 import { Button, ListItemFrame, useRefreshControl } from '@/components/ui';
@@ -34,6 +35,7 @@ interface TopologyListProps {
 export function TopologyList({ nodes, devices, isLive, header }: TopologyListProps): ReactElement {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
+  const bottomInset = useSafeAreaInsets().bottom;
   const refreshControl = useRefreshControl(useRefreshLocation());
   const thisPhoneId = useThisPhoneId();
   const [expandedNodeIds, setExpandedNodeIds] = useState<string[]>([]);
@@ -120,12 +122,13 @@ export function TopologyList({ nodes, devices, isLive, header }: TopologyListPro
       ListHeaderComponent={header}
       refreshControl={refreshControl}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+      // The cards scroll behind the home indicator, and end above it.
+      style={{ marginBottom: -bottomInset }}
+      contentContainerStyle={{ paddingBottom: spacing.xl + bottomInset }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xl },
   tiles: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
 });

@@ -68,15 +68,24 @@ export function Button({
   );
 }
 
-const MIN_ROW_BUTTON_WIDTH = 150;
+// The screen's margins, a card's padding and border, and the gap between two buttons.
+const ROW_INSET = 2 * (spacing.xl + spacing.lg + 1) + spacing.md;
 
-/** Lays out buttons at equal widths, and stacks them when the screen is narrow or the text large. */
+/** Lays out two buttons side by side, and stacks them when a label would otherwise wrap. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_ROW_BUTTON_WIDTH * fontScale };
+  // The cells grow from the same minimum width, which makes them equal unless a label is long.
+  const minWidth = Math.floor((useWindowDimensions().width - ROW_INSET) / 2) - 1;
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) =>
+          child && (
+            <View style={styles.cell}>
+              <View style={{ minWidth }}>{child}</View>
+            </View>
+          ),
+      )}
     </View>
   );
 }
@@ -94,5 +103,6 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: sizes.touchTarget, borderRadius: radius.tile },
   label: { flexShrink: 1 },
+  cell: { flexGrow: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

@@ -22,7 +22,8 @@ interface SwipeRowProps {
   /** Identifies the item. A recycled row closes when it changes. */
   itemId: string;
   actions: readonly SwipeAction[];
-  children: ReactNode;
+  /** While `isRevealed`, a touch ends the swipe or closes the row, and the child must ignore it. */
+  children: (isRevealed: boolean) => ReactNode;
 }
 
 let openRow: SwipeableMethods | null = null;
@@ -79,7 +80,7 @@ export function SwipeRow({ itemId, actions, children }: SwipeRowProps): ReactEle
       onSwipeableClose={() => setIsRevealed(false, true)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
-      {children}
+      {children(isRevealed)}
     </Swipeable>
   );
 }

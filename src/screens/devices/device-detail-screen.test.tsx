@@ -1,5 +1,6 @@
 import { buildPauseState } from '@dev/api/devices';
 import { createHome } from '@dev/testing/create-home';
+import { openDeviceDetail } from '@dev/testing/open-device';
 import { renderApp } from '@dev/testing/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -11,12 +12,9 @@ async function openDevice(
   overrides?: Partial<DeviceResponse>,
   locationOverrides?: Partial<LocationResponse>,
 ) {
-  const { api, locationId, addDevice } = createHome(locationOverrides);
-  const device = addDevice(overrides);
-  const app = await renderApp({ api, locationId });
-  app.navigate('DeviceDetail', { deviceId: device.id });
-  await screen.findByText(device.mac);
-  return { ...app, locationId, device };
+  const home = createHome(locationOverrides);
+  const app = await openDeviceDetail(home, home.addDevice(overrides));
+  return { ...app, locationId: home.locationId };
 }
 
 function getPauseButton() {

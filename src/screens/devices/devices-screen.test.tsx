@@ -116,3 +116,32 @@ test('opens a device from its row', async () => {
 
   expect(await screen.findByText('Not connected')).toBeOnTheScreen();
 });
+
+test('names this phone', async () => {
+  const home = createHomeWithDevices();
+  home.api.state.thisPhoneId = home.addDevice({ name: 'iPhone', type: 'phone' }).id;
+  await openDevices(home);
+
+  expect(
+    await screen.findByRole('button', { name: /^iPhone, Online, This phone/ }),
+  ).toBeOnTheScreen();
+});
+
+test('offers the swipe action that pauses to screen readers', async () => {
+  await openDevices(createHomeWithDevices());
+
+  fireEvent(screen.getByRole('button', { name: /^Mia’s iPad/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Pause' },
+  });
+
+  expect(await screen.findByRole('button', { name: /^Mia’s iPad, Paused/ })).toBeOnTheScreen();
+});
+
+test('offers no swipe actions while the phone is offline', async () => {
+  const { networkStatus } = await openDevices(createHomeWithDevices());
+
+  act(() => networkStatus.setConnection('offline'));
+
+  const row = await screen.findByRole('button', { name: /^Mia’s iPad, Was online/ });
+  expect(row).toHaveProp('accessibilityActions', []);
+});
