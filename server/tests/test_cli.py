@@ -6,8 +6,12 @@ from cryptography.fernet import Fernet
 from sqlalchemy import select, union_all
 from typer.testing import CliRunner
 
+from dev.polling import wait_until
+from tests.support.equipment import build_label
+from tests.support.setup import get_setup, send_claim, start_setup
 from tests.support.wifi import change_guest_network
 from trellis.cli import cli
+from trellis.equipment.models import NodeRole
 from trellis.wifi.models import GuestNetwork, WifiChange, WifiConfig
 
 EQUIPMENT_CSV = "serial,mac,role,endpoint_id\nTG1,00005E0053A1,gateway,os::00005E-TG1\n"
@@ -103,3 +107,61 @@ async def test_rotation_requires_the_previous_key(run_command):
     result = await run_command("rotate-encryption-key")
 
     assert (result.exit_code, "PREVIOUS_ENCRYPTION_KEY" in result.stderr) == (1, True)
+
+
+async def test_released_gateway_can_be_claimed_by_another_account(run_command, home, user):
+    await run_command("release-claim", home.gateway.config.serial.lower())
+
+    assert (await send_claim(user, await start_setup(user), home.gateway.config)).status_code == 200
+
+
+async def test_release_leaves_the_location_offline_with_its_devices(run_command, home):
+    await run_command("release-claim", home.gateway.config.serial)
+
+    location = await home.send("GET", "")
+    assert (location["status"], location["deviceCount"]) == ("offline", len(home.devices))
+
+
+async def test_release_returns_an_unfinished_setup_to_the_scan(
+    run_command, user, register_equipment
+):
+    unit, setup_path = await register_equipment(), await start_setup(user)
+    await send_claim(user, setup_path, unit)
+
+    await run_command("release-claim", unit.serial)
+
+    assert (await get_setup(user, setup_path))["step"] == 2
+
+
+async def test_release_of_an_extender_keeps_the_gateway(run_command, home, register_equipment):
+    extender = await register_equipment(NodeRole.EXTENDER)
+    await home.send("POST", "/nodes", build_label(extender))
+
+    await run_command("release-claim", extender.serial)
+
+    assert [node["role"] for node in await home.send("GET", "/link-readings")] == ["gateway"]
+
+
+@pytest.mark.parametrize("command", ["release-claim", "reissue-token"])
+async def test_unknown_serial_is_named(run_command, command):
+    result = await run_command(command, "TG404")
+
+    assert (result.exit_code, result.stderr) == (1, "No registered unit has serial 'TG404'\n")
+
+
+async def test_reissued_token_replaces_the_connection(run_command, server, gateway):
+    result = await run_command("reissue-token", gateway.config.serial)
+    await wait_until(lambda: not gateway.is_connected)
+    connection_count = gateway.connection_count
+
+    gateway.set_url(f"{server.websocket_url}/usp/{result.stdout.strip()}")
+
+    assert await wait_until(lambda: gateway.connection_count > connection_count)
+
+
+async def test_extender_has_no_token_to_reissue(run_command, register_equipment):
+    extender = await register_equipment(NodeRole.EXTENDER)
+
+    result = await run_command("reissue-token", extender.serial)
+
+    assert (result.exit_code, result.stdout) == (1, "")

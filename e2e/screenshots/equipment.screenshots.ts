@@ -1,0 +1,108 @@
+import { clickButton, openMoreRow, scanLabel } from '../support/equipment';
+import { test } from '../support/fixtures';
+import { takeHomeOffline } from '../support/homes';
+
+const LONG_NAME = 'Behind the bookshelf in the reading room';
+
+test('equipment', async ({ page, demoHome, openHome, capture }) => {
+  await openHome(demoHome);
+  await openMoreRow(page, 'Equipment');
+  await page.getByText('Extenders · 2').waitFor();
+  await capture('equipment.default');
+
+  await clickButton(page, /^Upstairs, \w+ link/);
+  await page.getByText(/^Connected devices/).waitFor();
+  await capture('node-detail.extender');
+  await clickButton(page, 'How to restart it');
+  await capture('node-detail.restart-steps');
+  await clickButton(page, 'Got it');
+  await clickButton(page, 'Back');
+
+  await clickButton(page, /^Living room, Online/);
+  await page.getByText(/^Connected devices/).waitFor();
+  await capture('node-detail.gateway');
+  await clickButton(page, /^Restart gateway/);
+  await capture('node-detail.restart');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Back');
+
+  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await capture('equipment.phone-offline');
+});
+
+test('adding an extender', async ({ page, control, home, openHome, capture }) => {
+  const extender = await control.createEquipment({ role: 'extender' });
+  const extenderPath = `/gateways/${home.gateway.mac}/extenders/${extender.mac}`;
+  const meter = page.getByTestId('extender-placement');
+  await openHome(home);
+  await page.getByText('Add your extender').waitFor();
+  await capture('dashboard.extender-advice');
+  await openMoreRow(page, 'Equipment');
+  await capture('equipment.no-extenders');
+
+  await clickButton(page, 'Add an extender');
+  await scanLabel(page, extender);
+  await capture('add-extender.confirm');
+  await clickButton(page, 'Confirm');
+  await meter.getByText('Excellent link').waitFor();
+  await control.patch(extenderPath, { signalDbm: -61 });
+  await meter.getByText('Good link').waitFor();
+  await capture('extender-placement.good');
+  await control.patch(extenderPath, { signalDbm: -78 });
+  await meter.getByText('Weak link').waitFor();
+  await capture('extender-placement.weak');
+
+  await page.route('**/link-readings', (route) =>
+    route.fulfill({ status: 504, json: { code: 'gateway_timeout', message: '' } }),
+  );
+  await meter.getByText(/Still trying/).waitFor();
+  await capture('extender-placement.error');
+  await page.unrouteAll();
+
+  await clickButton(page, /^Name,/);
+  await page.getByRole('textbox').fill(LONG_NAME);
+  await clickButton(page, 'Save');
+  await page.getByRole('textbox').waitFor({ state: 'hidden' });
+  await control.patch(extenderPath, { isPowered: false });
+  await meter.getByText('Looking for your extender').waitFor();
+  await capture('extender-placement.waiting');
+
+  await clickButton(page, 'Finish later');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await capture('equipment.narrow');
+  await clickButton(page, `${LONG_NAME}, Offline`);
+  await capture('node-detail.offline-narrow');
+  await clickButton(page, 'Remove extender');
+  await capture('node-detail.remove-narrow');
+});
+
+test('a gateway without a mesh', async ({ page, control, openHome, capture }) => {
+  await openHome(await control.createHome({ capabilitySet: 'gateway_only' }));
+  await openMoreRow(page, 'Equipment');
+  await page.getByText('This gateway works on its own').waitFor();
+  await capture('equipment.unsupported');
+});
+
+test('replacing the gateway', async ({ page, control, home, openHome, capture }) => {
+  const newGateway = await control.createEquipment({ powersOnAutomatically: false });
+  await takeHomeOffline(control, home);
+  await openHome(home);
+  await openMoreRow(page, 'Equipment');
+  await clickButton(page, /^Gateway, Offline/);
+  await capture('node-detail.location-offline');
+
+  await clickButton(page, /^Replace gateway/);
+  await capture('replace-gateway.intro');
+  await clickButton(page, 'Scan the new gateway');
+  await scanLabel(page, newGateway);
+  await clickButton(page, 'Confirm');
+  await capture('replace-gateway.confirm');
+  await clickButton(page, 'Switch gateway');
+  await page.getByText('Move the coax cable').waitFor();
+  await capture('replace-gateway.coax');
+  await clickButton(page, 'The cable is connected');
+  await capture('replace-gateway.power');
+  await control.setPower(newGateway, true);
+  await page.getByText('Your new gateway is ready').waitFor();
+  await capture('replace-gateway.ready');
+});

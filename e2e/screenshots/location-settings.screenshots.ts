@@ -1,0 +1,68 @@
+import { clickButton, openMoreRow } from '../support/equipment';
+import { test } from '../support/fixtures';
+import { takeHomeOffline } from '../support/homes';
+import { openTab } from '../support/navigation';
+
+test('location settings', async ({ page, demoHome, openHome, capture }) => {
+  await openHome(demoHome);
+  await openTab(page, 'More');
+  await capture('more.default');
+  await openMoreRow(page, 'Location settings');
+  await page.getByText('Allow it').waitFor();
+  await capture('location-settings.default');
+
+  await clickButton(page, /^Home layout/);
+  await page.getByText(/This is an estimate/).waitFor();
+  await capture('home-layout.default');
+  await clickButton(page, 'Back');
+
+  await clickButton(page, /^Time zone/);
+  await page.getByText('Abidjan').waitFor();
+  await capture('time-zone.default');
+  await page.getByRole('searchbox').fill('central united states');
+  await capture('time-zone.search');
+  await page.getByRole('searchbox').fill('Springfield');
+  await capture('time-zone.no-matches');
+  await clickButton(page, 'Back');
+
+  await page.getByRole('radio', { name: /^Add it to/ }).click();
+  await capture('location-settings.profile');
+  await clickButton(page, 'Close');
+  await clickButton(page, /^Delete location/);
+  await capture('location-settings.delete');
+});
+
+test('settings of an offline location with a long name', async ({
+  page,
+  control,
+  openHome,
+  capture,
+}) => {
+  const home = await control.createHome({ name: 'Grandma and Grandpa’s house by the river' });
+  await takeHomeOffline(control, home);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openHome(home);
+  await openTab(page, 'More');
+  await capture('more.location-offline-narrow');
+  await openMoreRow(page, 'Location settings');
+  await page.getByText('Allow it').waitFor();
+  await capture('location-settings.location-offline-narrow');
+});
+
+test('location settings while loading and after a failure', async ({
+  page,
+  home,
+  openHome,
+  capture,
+}) => {
+  await page.route('**/new-device-policy', () => undefined);
+  await page.route('**/time-zones', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
+  );
+  await openHome(home);
+  await openMoreRow(page, 'Location settings');
+  await capture('location-settings.loading');
+  await clickButton(page, /^Time zone/);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('time-zone.error');
+});
