@@ -25,6 +25,7 @@ def run_command(settings):
         "REDIS_PREFIX": settings.redis_prefix,
         "ENCRYPTION_KEY": settings.encryption_key.get_secret_value(),
         "TRANSFER_BASE_URL": str(settings.transfer_base_url),
+        "PUBLIC_URL": str(settings.public_url),
         "SMTP_HOST": settings.smtp_host,
         "MAIL_FROM": settings.mail_from,
     }
