@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { ListGroup, ListRow, Screen } from '@/components/ui';
-import { useSession } from '@/contexts/session-context';
+import { useAccount } from '@/hooks/use-account';
 import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useLocations } from '@/hooks/use-locations';
 
 export function MoreScreen(): ReactElement {
   const navigation = useNavigation();
-  const { session } = useSession();
+  const account = useAccount().data;
   const location = useCurrentLocation();
   const { dataUpdatedAt } = useLocations();
 
@@ -36,7 +36,7 @@ export function MoreScreen(): ReactElement {
         <ListRow
           icon="cog-outline"
           title="Settings"
-          subtitle={session?.email}
+          subtitle={account?.email}
           onPress={() => navigation.navigate('Settings')}
         />
       </ListGroup>
