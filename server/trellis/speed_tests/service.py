@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import literal, select, tuple_
 from sqlalchemy.orm import aliased
 
 from trellis.core.errors import ApiError, ErrorCode
@@ -63,7 +63,8 @@ async def list_tests(
             last_test.id == cursor, last_test.location_id == location_id
         )
         query = query.where(
-            tuple_(SpeedTest.started_at, SpeedTest.id) < (last_start.scalar_subquery(), cursor)
+            tuple_(SpeedTest.started_at, SpeedTest.id)
+            < tuple_(last_start.scalar_subquery(), literal(cursor))
         )
     async with runtime.database.read() as session:
         tests = list(await session.scalars(query))
