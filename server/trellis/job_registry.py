@@ -7,6 +7,7 @@ import trellis.diagnostics.tasks
 import trellis.locations.tasks
 import trellis.pauses.tasks
 import trellis.speed_tests.tasks
+import trellis.tuning.tasks
 import trellis.wifi.tasks  # noqa: F401
 from trellis.jobs import JOBS
 

@@ -11,6 +11,7 @@ import trellis.locations.models
 import trellis.profiles.models
 import trellis.speed_tests.models
 import trellis.sync.models
+import trellis.tuning.models
 import trellis.wifi.models  # noqa: F401
 from trellis.core.database import Base
 

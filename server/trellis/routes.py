@@ -16,6 +16,7 @@ from trellis.pauses.router import router as pauses_router
 from trellis.profiles.router import router as profiles_router
 from trellis.speed_tests.router import router as speed_tests_router
 from trellis.sync.router import router as sync_router
+from trellis.tuning.router import router as tuning_router
 from trellis.wifi.router import router as wifi_router
 
 ROUTERS = [
@@ -31,6 +32,7 @@ ROUTERS = [
     profiles_router,
     wifi_router,
     speed_tests_router,
+    tuning_router,
     admins_router,
     invite_page_router,
     diagnostics_router,

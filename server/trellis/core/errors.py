@@ -80,6 +80,8 @@ class ErrorCode(StrEnum):
     SPEED_TEST_CAPACITY_REACHED = "speed_test_capacity_reached", 429
     PHONE_NOT_ON_WIFI = "phone_not_on_wifi", 409
 
+    TUNING_UNSUPPORTED = "tuning_unsupported", 409
+
 
 class ErrorBody(ApiModel):
     code: ErrorCode

@@ -24,6 +24,7 @@ class Topic(StrEnum):
     WIFI = "wifi"
     ADMINS = "admins"
     SPEED_TESTS = "speed-tests"
+    TUNING = "tuning"
 
 
 def get_location_channel(location_id: UUID) -> str:

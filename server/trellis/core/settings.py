@@ -55,6 +55,11 @@ class Settings(RedisSettings):
     gateway_poll_interval_seconds: float = 120
     sync_sweep_interval_seconds: float = 1
 
+    # Tuning confirms lasting interference within 1.8 times this interval.
+    airtime_interval_seconds: float = Field(default=25, gt=0)
+    # Leaves workers of the "slow" queue to Wi-Fi changes and speed tests.
+    max_concurrent_tuning_reviews: int = Field(default=20, ge=1)
+
     # The address at which gateways reach `trellis transfers`.
     transfer_base_url: HttpUrl
     # Of each direction. Both and the ping must fit in a test's 60 s.

@@ -1,6 +1,7 @@
 from trellis.core.schemas import ApiModel
 from trellis.equipment.schemas import NodeResponse
 from trellis.locations.schemas import LocationResponse
+from trellis.tuning.schemas import TuningSummary
 
 
 class DashboardResponse(ApiModel):
@@ -9,3 +10,4 @@ class DashboardResponse(ApiModel):
     online_device_count: int
     paused_device_count: int
     nodes: list[NodeResponse]
+    latest_tuning_change: TuningSummary | None

@@ -41,4 +41,5 @@ async def get_dashboard(runtime: Runtime, access: Access) -> DashboardResponse:
             if evaluator.get_state(evaluator.get_rules(group)).is_paused
         ),
         nodes=nodes,
+        latest_tuning_change=location.latest_tuning_change,
     )

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from trellis.gateway.bands import CHANNELS_BY_20_MHZ_CLASS, get_class_band, parse_band_name
 from trellis.gateway.capabilities import Capabilities
 from trellis.gateway.data_model import MESH_RADIOS, DataModel, DataObject, read_data_model
-from trellis.gateway.mesh import MESH_NODE_PATHS, MeshNode, parse_mesh_nodes
+from trellis.gateway.mesh import MAX_NODE_COUNT, MESH_NODE_PATHS, MeshNode, parse_mesh_nodes
 from trellis.gateway.state import Band
 from trellis.gateway.values import parse_airtime, parse_unsigned
 from trellis.usp.client import UspClient
@@ -54,6 +54,17 @@ async def read_radios(client: UspClient, capabilities: Capabilities) -> list[Rad
     if not capabilities.has_mesh:
         return []
     return parse_radios(await read_data_model(client, _RADIO_PATHS), capabilities)
+
+
+async def read_foreign_airtimes(client: UspClient) -> dict[str, float]:
+    """Return the `foreign_airtime` of each radio by ID, from two parameters per radio."""
+    model = await read_data_model(client, [f"{MESH_RADIOS}*.ID", f"{MESH_RADIOS}*.ReceiveOther"])
+    return {
+        radio_id: airtime
+        for row in model.get_rows(MESH_RADIOS)[: MAX_NODE_COUNT * _MAX_RADIOS_PER_NODE]
+        if (radio_id := row.get_text("ID"))
+        and (airtime := parse_airtime(row.get_raw("ReceiveOther"))) is not None
+    }
 
 
 def parse_radios(model: DataModel, capabilities: Capabilities) -> list[Radio]:

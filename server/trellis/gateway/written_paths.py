@@ -16,3 +16,7 @@ def is_wifi_credentials_path(path: str) -> bool:
 def is_guest_network_path(path: str) -> bool:
     is_switch = path.startswith("Device.WiFi.SSID.") and path.endswith(".Enable")
     return is_switch or is_wifi_credentials_path(path)
+
+
+def is_channel_path(path: str) -> bool:
+    return path.startswith("Device.WiFi.Radio.") or path.endswith(".ChannelSelectionRequest()")

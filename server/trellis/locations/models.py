@@ -34,6 +34,7 @@ class GatewaySetting(StrEnum):
     TIME_ZONE = "time_zone"
     WIFI = "wifi"
     GUEST_NETWORK = "guest_network"
+    CHANNELS = "channels"
 
 
 class Location(Base):
@@ -72,6 +73,14 @@ class Location(Base):
     latest_speed: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     is_nightly_test_enabled: Mapped[bool] = mapped_column(default=True, server_default=true())
     next_nightly_test_at: Mapped[datetime | None] = mapped_column(index=True)
+
+    is_tuning_enabled: Mapped[bool] = mapped_column(default=True, server_default=true())
+    # A TuningSummary of the newest change.
+    latest_tuning_change: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    # The extenders that have been offline since tuning was turned off.
+    unrestored_extender_macs: Mapped[list[str]] = mapped_column(
+        ARRAY(String), default=list, server_default="{}"
+    )
 
     lease_id: Mapped[UUID | None]
     lease_expires_at: Mapped[datetime | None]

@@ -38,7 +38,8 @@ async def mark_settings_for_restore(context: SyncContext) -> None:
     """Must precede `create_subscriptions`: their absence is the only sign of a factory reset."""
     if context.location_id is None:
         return
-    settings = set(GatewaySetting)
+    # Neither a restart nor a factory reset turns automatic channels off.
+    settings = set(GatewaySetting) - {GatewaySetting.CHANNELS}
     # Writing a passphrase drops every client, so an ordinary reconnect leaves Wi-Fi alone.
     if await subscriptions.has_subscriptions(context.create_client()):
         settings -= {GatewaySetting.WIFI, GatewaySetting.GUEST_NETWORK}

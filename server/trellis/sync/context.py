@@ -13,6 +13,7 @@ from trellis.gateway.notifications import Notification
 from trellis.locations.gateway_writes import mark_unconfirmed
 from trellis.locations.models import GatewaySetting, Location, LocationStatus
 from trellis.runtime import Runtime
+from trellis.tuning.watch import TuningWatch
 from trellis.usp.client import UspClient
 from trellis.usp.connection import GatewayConnection
 from trellis.usp.throttle import Throttle
@@ -39,6 +40,8 @@ class ConnectedGateway:
     late_written_settings: set[GatewaySetting] = field(default_factory=set)
     # The reported network names for which the stored Wi-Fi settings were last restored.
     mismatched_ssids: frozenset[str] | None = None
+    # None while the gateway is unclaimed or its location is in setup.
+    tuning_watch: TuningWatch | None = None
 
 
 @dataclass(frozen=True, slots=True)
@@ -56,6 +59,7 @@ class SyncContext:
     # None while the gateway is unclaimed.
     location_id: UUID | None
     location_status: LocationStatus | None
+    unrestored_extender_macs: list[str] | None
     ssid: str | None
 
     @property
@@ -85,6 +89,7 @@ _CONTEXT_QUERY = (
         Equipment.is_release_pending,
         Equipment.location_id,
         Location.status.label("location_status"),
+        Location.unrestored_extender_macs,
         WifiConfig.ssid,
     )
     .outerjoin(Location, Location.id == Equipment.location_id)

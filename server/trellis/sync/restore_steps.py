@@ -15,6 +15,7 @@ from trellis.locations.time_zone import restore_time_zone
 from trellis.pauses.enforcement import restore_access
 from trellis.runtime import Runtime
 from trellis.sync.context import SyncContext
+from trellis.tuning.switch import restore_channels
 from trellis.usp.errors import GatewayRefusedError
 from trellis.wifi.guest import restore_guest_network
 from trellis.wifi.restore import restore_wifi
@@ -35,6 +36,7 @@ RESTORERS = {
     GatewaySetting.GUEST_NETWORK: Restorer(
         restore_guest_network, written_paths.is_guest_network_path
     ),
+    GatewaySetting.CHANNELS: Restorer(restore_channels, written_paths.is_channel_path),
 }
 
 

@@ -12,6 +12,7 @@ from trellis.sync.admission import AdmissionLimiter
 from trellis.sync.context import ConnectedGateway, Step, load_context
 from trellis.sync.failures import log_failure
 from trellis.sync.restore_steps import find_written_settings, restore_unconfirmed_settings
+from trellis.sync.tuning_watch import watch_airtime
 from trellis.usp.generated.usp_msg_pb2 import Notify
 
 MIN_RETRY_DELAY_SECONDS = 0.5
@@ -52,13 +53,15 @@ class GatewaySession:
         self.request_background_steps(steps.ON_CONNECT)
         self._schedule_poll()
         self._task = asyncio.create_task(self._run_forever())
+        self._airtime_task = asyncio.create_task(watch_airtime(self._runtime, self.gateway))
 
     async def __aexit__(self, *exception_info: object) -> None:
         # A step that ends by itself releases its lease and leaves no commit in doubt.
         with suppress(TimeoutError):
             await asyncio.wait_for(self._step_lock.acquire(), STOP_TIMEOUT_SECONDS)
         self._task.cancel()
-        await asyncio.wait([self._task])
+        self._airtime_task.cancel()
+        await asyncio.wait([self._task, self._airtime_task])
         for timer in (self._poll_timer, *self._retry_timers.values()):
             timer.cancel()
 

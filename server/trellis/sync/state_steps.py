@@ -13,6 +13,7 @@ from trellis.gateway.state import NetworkState
 from trellis.locations.gateway_writes import mark_unconfirmed
 from trellis.locations.models import GatewaySetting, Location
 from trellis.sync.context import SyncContext
+from trellis.sync.tuning_watch import detect_unrestored_extenders, update_tuning_watch
 from trellis.wifi.models import WifiConfig
 
 # A complete reading counts as this many readings of one host.
@@ -67,11 +68,14 @@ STATE_HANDLERS: tuple[StateHandler, ...] = (
     store_clock_status,
     detect_ssid_mismatch,
     store_nodes_and_devices,
+    detect_unrestored_extenders,
+    update_tuning_watch,
 )
 
 
 async def refresh_state(context: SyncContext) -> None:
     if context.location_id is None:
+        context.gateway.tuning_watch = None
         return
     await context.gateway.read_throttle.consume(COMPLETE_READ_COST)
     state = await read_network_state(context.create_client(), context.capabilities)

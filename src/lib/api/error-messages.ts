@@ -83,6 +83,7 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
     'Your gateway can’t test internet speed. Your provider may have an update.',
   speed_test_capacity_reached:
     'Many tests are running right now, which would make yours look slow. Try again in a minute.',
+  tuning_unsupported: 'Your gateway doesn’t support automatic tuning.',
   phone_not_on_wifi:
     'The in-home test measures the Wi-Fi to this phone. Connect in your phone’s settings, turn off any VPN, then start again.',
 };
