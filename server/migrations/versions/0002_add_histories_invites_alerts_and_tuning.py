@@ -156,6 +156,108 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'running'"),
     )
+    op.create_table(
+        "tuning_reviews",
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("claim_id", sa.Uuid(), nullable=True),
+        sa.Column("claim_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_tuning_reviews_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("location_id", name=op.f("pk_tuning_reviews")),
+    )
+    op.create_index(
+        op.f("ix_tuning_reviews_claim_expires_at"),
+        "tuning_reviews",
+        ["claim_expires_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tuning_reviews_due_at"), "tuning_reviews", ["due_at"], unique=False)
+    op.create_table(
+        "tuning_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("channel", "undo", "steering", name="tuningkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "checking",
+                "improved",
+                "unchanged",
+                "worse",
+                "refused",
+                "not_applied",
+                "unknown",
+                name="tuningoutcome",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("radio_id", sa.Text(), nullable=False),
+        sa.Column(
+            "band",
+            sa.Enum("2.4", "5", "6", name="band", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("node_id", sa.Uuid(), nullable=True),
+        sa.Column("value_before", sa.Integer(), nullable=False),
+        sa.Column("value_after", sa.Integer(), nullable=True),
+        sa.Column("previous_channel", sa.Integer(), nullable=True),
+        sa.Column("channel", sa.Integer(), nullable=True),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("previous_node_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_tuning_changes_device_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_tuning_changes_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["node_id"], ["nodes.id"], name=op.f("fk_tuning_changes_node_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["previous_node_id"],
+            ["nodes.id"],
+            name=op.f("fk_tuning_changes_previous_node_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tuning_changes")),
+    )
+    op.create_index(
+        op.f("ix_tuning_changes_created_at"), "tuning_changes", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tuning_changes_device_id"), "tuning_changes", ["device_id"], unique=False
+    )
+    op.create_index(
+        "ix_tuning_changes_history",
+        "tuning_changes",
+        ["location_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tuning_changes_node_id"), "tuning_changes", ["node_id"], unique=False)
+    op.create_index(
+        op.f("ix_tuning_changes_previous_node_id"),
+        "tuning_changes",
+        ["previous_node_id"],
+        unique=False,
+    )
     op.create_index(
         "ix_devices_location_id_host_name",
         "devices",
@@ -191,6 +293,29 @@ def upgrade() -> None:
     )
     op.add_column(
         "locations", sa.Column("next_nightly_test_at", sa.DateTime(timezone=True), nullable=True)
+    )
+    op.add_column(
+        "locations",
+        sa.Column(
+            "is_tuning_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False
+        ),
+    )
+    op.add_column(
+        "locations",
+        sa.Column(
+            "latest_tuning_change",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+    )
+    op.add_column(
+        "locations",
+        sa.Column(
+            "unrestored_extender_macs",
+            postgresql.ARRAY(sa.String()),
+            server_default="{}",
+            nullable=False,
+        ),
     )
     op.create_index(
         op.f("ix_locations_next_nightly_test_at"),
