@@ -19,6 +19,7 @@ export function buildPauseState(overrides: Partial<PauseState> = {}): PauseState
     resumesAt: null,
     allowedUntil: null,
     nextPauseAt: null,
+    boundaryUtcOffsetMinutes: null,
     ...overrides,
   };
 }

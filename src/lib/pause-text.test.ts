@@ -30,3 +30,19 @@ test('says when an allowance ends', () => {
     'Allowed until 7:00 AM',
   );
 });
+
+test.each([
+  ['2027-11-07T03:00:00Z', 'Paused until tomorrow 7:00 AM'],
+  ['2027-11-07T05:30:00Z', 'Paused until 7:00 AM'],
+])('at %s, states an end after a daylight-saving change on the changed clock', (now, expected) => {
+  const pauseState = buildPauseState({
+    isPaused: true,
+    reason: 'device',
+    resumesAt: '2027-11-07T13:00:00Z',
+    boundaryUtcOffsetMinutes: -360,
+  });
+
+  expect(describePause(pauseState, { now: Date.parse(now), utcOffsetMinutes: -300 })).toBe(
+    expected,
+  );
+});

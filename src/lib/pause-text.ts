@@ -9,19 +9,30 @@ export interface PauseTextContext {
   utcOffsetMinutes: number | undefined;
 }
 
+/** Formats `boundary`, a time of `pauseState`, as the location's clock will read at that time. */
+export function formatBoundary(
+  boundary: string,
+  { boundaryUtcOffsetMinutes }: PauseState,
+  { now, utcOffsetMinutes }: PauseTextContext,
+): string {
+  const boundaryOffset = boundaryUtcOffsetMinutes ?? utcOffsetMinutes;
+  if (boundaryOffset === undefined) return formatMoment(boundary, now);
+  // The shift keeps `now` on its own calendar day when it is read with the boundary's offset.
+  const shiftMinutes = (utcOffsetMinutes ?? boundaryOffset) - boundaryOffset;
+  return formatMoment(boundary, now + shiftMinutes * 60_000, boundaryOffset);
+}
+
 /** Says why and until when something is paused or allowed. Returns null when it is neither. */
-export function describePause(
-  pauseState: PauseState,
-  { profileName, now, utcOffsetMinutes }: PauseTextContext,
-): string | null {
+export function describePause(pauseState: PauseState, context: PauseTextContext): string | null {
+  const { profileName } = context;
   const { isPaused, reason, scheduleName, resumesAt, allowedUntil } = pauseState;
   if (!isPaused) {
     return allowedUntil
-      ? `Allowed until ${formatMoment(allowedUntil, now, utcOffsetMinutes)}`
+      ? `Allowed until ${formatBoundary(allowedUntil, pauseState, context)}`
       : null;
   }
 
-  const end = resumesAt ? formatMoment(resumesAt, now, utcOffsetMinutes) : 'you resume it';
+  const end = resumesAt ? formatBoundary(resumesAt, pauseState, context) : 'you resume it';
   switch (reason) {
     case 'approval':
       return 'Paused until you approve it';
@@ -42,7 +53,7 @@ export function describeProfileStatus(
   const pauseText = describePause(pauseState, context);
   if (pauseText) return pauseText;
   if (pauseState.nextPauseAt) {
-    return `Next pause ${formatMoment(pauseState.nextPauseAt, context.now, context.utcOffsetMinutes)}`;
+    return `Next pause ${formatBoundary(pauseState.nextPauseAt, pauseState, context)}`;
   }
   return schedules.length > 0 ? 'Schedules are off' : 'No schedules';
 }

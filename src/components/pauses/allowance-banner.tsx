@@ -3,16 +3,18 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui';
 import { usePauseTextContext } from '@/hooks/use-pause-text-context';
 import type { PauseState } from '@/lib/api/generated/models';
-import { formatMoment } from '@/lib/format-time';
 import { isPauseDeferred } from '@/lib/pause-actions';
+import { formatBoundary } from '@/lib/pause-text';
 
 /** Counts down a running allowance, and says what follows it. */
 export function AllowanceBanner({ pauseState }: { pauseState: PauseState }): ReactElement | null {
-  const { now, utcOffsetMinutes } = usePauseTextContext();
+  const textContext = usePauseTextContext();
   if (!pauseState.allowedUntil) return null;
 
-  const remainingMinutes = Math.round((Date.parse(pauseState.allowedUntil) - now) / 60_000);
-  const end = formatMoment(pauseState.allowedUntil, now, utcOffsetMinutes);
+  const remainingMinutes = Math.round(
+    (Date.parse(pauseState.allowedUntil) - textContext.now) / 60_000,
+  );
+  const end = formatBoundary(pauseState.allowedUntil, pauseState, textContext);
   return (
     <Banner
       tone="primary"

@@ -6,9 +6,8 @@ import { Banner, ListGroup, ListRow, Switch } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
 import { usePauseTextContext } from '@/hooks/use-pause-text-context';
 import type { ProfileResponse } from '@/lib/api/generated/models';
-import { formatMoment } from '@/lib/format-time';
 import { isPauseDeferred, PAUSE_UNTIL_RESUMED, toProfileSubject } from '@/lib/pause-actions';
-import { describeProfileStatus } from '@/lib/pause-text';
+import { describeProfileStatus, formatBoundary } from '@/lib/pause-text';
 
 export function ProfilePauseControls({ profile }: { profile: ProfileResponse }): ReactElement {
   const { pauseState, pausedNow, pausedUntil } = profile;
@@ -20,7 +19,7 @@ export function ProfilePauseControls({ profile }: { profile: ProfileResponse }):
   const status = describeProfileStatus(profile, textContext);
   const canAllow = pauseState.isPaused || pauseState.allowedUntil !== null;
   const manualEnd = pausedUntil
-    ? formatMoment(pausedUntil, textContext.now, textContext.utcOffsetMinutes)
+    ? formatBoundary(pausedUntil, pauseState, textContext)
     : 'you turn it off';
 
   return (
