@@ -1,9 +1,10 @@
 """Re-encrypting the stored passwords with the current key."""
 
+from typing import TypeVar
 from uuid import UUID
 
 from cryptography.fernet import InvalidToken
-from sqlalchemy import Select, select
+from sqlalchemy import select
 from sqlalchemy.orm import class_mapper
 
 from trellis.runtime import Runtime
@@ -13,6 +14,7 @@ from trellis.wifi.models import GuestNetwork, WifiChange, WifiConfig
 BATCH_SIZE = 500
 
 _EncryptedRow = WifiChange | WifiConfig | GuestNetwork
+_Row = TypeVar("_Row", bound=_EncryptedRow)
 
 
 class KeyRotationError(Exception):
@@ -21,13 +23,16 @@ class KeyRotationError(Exception):
 
 async def rotate_passwords(runtime: Runtime) -> int:
     """Return the number of passwords. Running it again after an interruption is safe."""
-    models = (WifiChange, WifiConfig, GuestNetwork)
-    return sum([await _rotate_table(runtime, model) for model in models])
+    return (
+        await _rotate_table(runtime, WifiChange)
+        + await _rotate_table(runtime, WifiConfig)
+        + await _rotate_table(runtime, GuestNetwork)
+    )
 
 
-async def _rotate_table(runtime: Runtime, model: type[_EncryptedRow]) -> int:
+async def _rotate_table(runtime: Runtime, model: type[_Row]) -> int:
     [key] = class_mapper(model).primary_key
-    query: Select[tuple[UUID, _EncryptedRow]] = (
+    query = (
         select(key, model)
         .where(model.encrypted_password.is_not(None))
         .order_by(key)

@@ -59,10 +59,7 @@ export function ChangeWifiForm({ wifi, draft }: ChangeWifiFormProps): ReactEleme
   return (
     <Screen footer={<Button label="Save" isDisabled={!canSubmit} onPress={submitForm} />}>
       <ConnectionBanner />
-      <Text color="textMuted">
-        Change the name, the password or both. The change applies to your gateway and every
-        extender.
-      </Text>
+      <Text color="textMuted">Your gateway and every extender will use the new details.</Text>
       <WifiFields form={form} onSubmit={submitForm} />
       <DiscardGuard isDirty={isChanged} />
       <ConfirmSheet

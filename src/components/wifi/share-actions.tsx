@@ -23,7 +23,12 @@ export function ShareActions({ credentials }: { credentials: WifiCredentials }):
         variant="secondary"
         onPress={() => copyPassword(credentials.password)}
       />
-      <Button label="Send" icon="export-variant" onPress={shareCredentials} />
+      <Button
+        label="Share"
+        accessibilityLabel="Share name and password"
+        icon="export-variant"
+        onPress={shareCredentials}
+      />
     </ButtonRow>
   );
 }

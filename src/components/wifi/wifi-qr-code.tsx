@@ -7,7 +7,7 @@ import { buildQrPayload } from '@/lib/build-qr-payload';
 import type { WifiCredentials } from '@/lib/wifi-schema';
 
 const CODE_SIZE = 188;
-// Four modules of the smallest code that a payload needs, which is 29 modules wide.
+// Scanners need a margin of four modules, and a short name gives a code of 29.
 const QUIET_ZONE = 26;
 
 /** Black on white in both themes, because some cameras cannot read an inverted code. */

@@ -44,13 +44,7 @@ function GuestNetworkContent({ wifi: { guest, ssid } }: { wifi: WifiResponse }):
 
   return (
     <>
-      <ListGroup
-        footer={
-          credentials
-            ? undefined
-            : 'Visitors get their own network and password, so your main password stays private.'
-        }
-      >
+      <ListGroup>
         <GuestSwitchRow guest={guest} />
       </ListGroup>
       {credentials && (
@@ -72,6 +66,13 @@ function GuestNetworkContent({ wifi: { guest, ssid } }: { wifi: WifiResponse }):
         </>
       )}
       <GuestSettings guest={guest} mainSsid={ssid} />
+      {!credentials && (
+        <EmptyState
+          icon="account-clock-outline"
+          title="Wi-Fi for visitors"
+          message="Guests get their own network, password and QR code, so your main password stays private."
+        />
+      )}
     </>
   );
 }

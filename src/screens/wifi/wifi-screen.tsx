@@ -3,19 +3,12 @@ import type { ReactElement } from 'react';
 
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
-import {
-  Halo,
-  Icon,
-  ListGroup,
-  ListRow,
-  Screen,
-  SkeletonCard,
-  SkeletonList,
-} from '@/components/ui';
+import { Halo, Icon, ListGroup, ListRow, Screen, Skeleton, SkeletonList } from '@/components/ui';
 import { CredentialsCard } from '@/components/wifi/credentials-card';
 import { GuestSwitchRow } from '@/components/wifi/guest-switch-row';
 import { ShareWifiButton } from '@/components/wifi/share-wifi-button';
 import { WifiChangeBanner } from '@/components/wifi/wifi-change-banner';
+import { radius, sizes } from '@/design-system';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import { useRefreshLocation } from '@/hooks/use-refresh-location';
@@ -80,8 +73,8 @@ function WifiContent({ wifi }: { wifi: WifiResponse }): ReactElement {
 function WifiSkeleton(): ReactElement {
   return (
     <>
-      <SkeletonCard height={274} />
-      <SkeletonCard height={52} />
+      <Skeleton height={270} radius={radius.card} />
+      <Skeleton height={sizes.control} radius={radius.control} />
       <SkeletonList rowCount={2} />
     </>
   );

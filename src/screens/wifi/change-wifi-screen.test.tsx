@@ -1,0 +1,107 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { fillField, pressButton } from '@dev/testing/render-setup';
+import { APPLIED, finishWifiChange, REFUSED, renderWifi } from '@dev/testing/render-wifi';
+
+const CHANGE_ROUTE = 'POST /locations/:locationId/wifi/changes';
+
+async function submitField(label = 'Wi-Fi password', text = 'new-secret-77') {
+  await pressButton(/Change password/);
+  await fillField(label, text);
+  await pressButton('Save');
+}
+
+async function sendChange() {
+  await submitField();
+  await pressButton('Change and disconnect');
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the form', () => {
+  it('sends nothing before the confirmation', async () => {
+    const { api } = await renderWifi();
+    await submitField();
+    await screen.findByText('Every device will disconnect');
+    expect(api.getRequests(CHANGE_ROUTE)).toEqual([]);
+  });
+
+  it('warns that a rename can make phones return as new devices', async () => {
+    await renderWifi();
+    await submitField('Wi-Fi name', 'Oak');
+    expect(await screen.findByText(/may return as new devices/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Wi-Fi name', `${'🏠'.repeat(8)}a`, /too long/],
+    ['Wi-Fi name', 'Maple Guest', /guest network has this name/],
+    ['Wi-Fi password', 'crème2048', /“è”/],
+    ['Wi-Fi password', 'maple12 ', /space at the end/],
+  ])('refuses the %s %j', async (label, text, message) => {
+    await renderWifi();
+    await submitField(label, text);
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('keeps the input when the server refuses the change', async () => {
+    const { api } = await renderWifi();
+    api.refuse(CHANGE_ROUTE, 409, { code: 'gateway_offline' });
+    await sendChange();
+    await screen.findByText(/gateway is offline/);
+    await pressButton('Keep current password');
+    expect(await screen.findByDisplayValue('new-secret-77')).toBeOnTheScreen();
+  });
+});
+
+describe('a sent change', () => {
+  it('shows the new and the old details after an offline restart', async () => {
+    const { networkStatus, restart } = await renderWifi();
+    await sendChange();
+    await screen.findByText('Changing your Wi-Fi');
+    act(() => networkStatus.setConnection('offline'));
+    await restart();
+    await screen.findByText('Rejoin your Wi-Fi');
+    expect(screen.getByText('new-secret-77')).toBeOnTheScreen();
+    expect(screen.getByText('garden-gate-42')).toBeOnTheScreen();
+  });
+
+  it('is read, and not resent, when its response was lost', async () => {
+    const { api } = await renderWifi();
+    api.override(CHANGE_ROUTE, ({ state, body }) => {
+      state.wifiChange = { ...body, ...APPLIED };
+      throw new TypeError('Network request failed');
+    });
+    await sendChange();
+    await screen.findByText('Your Wi-Fi was changed');
+    expect(api.getRequests(CHANGE_ROUTE)).toHaveLength(1);
+  });
+
+  it('is reported as not received when the server never stores it', async () => {
+    const { api } = await renderWifi();
+    api.fail(CHANGE_ROUTE);
+    await sendChange();
+    await screen.findByText('How to rejoin');
+    const getRealTime = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 30_000);
+    expect(await screen.findByText(/didn’t reach Trellis/)).toBeOnTheScreen();
+  });
+
+  it('returns to the typed input after a failure', async () => {
+    const { api } = await renderWifi();
+    await sendChange();
+    await finishWifiChange(api, REFUSED);
+    await pressButton('Try again');
+    expect(await screen.findByDisplayValue('new-secret-77')).toBeOnTheScreen();
+  });
+
+  it('leaves only the new password in the keystore once its outcome is dismissed', async () => {
+    const { api, keystore } = await renderWifi();
+    await sendChange();
+    await finishWifiChange(api, APPLIED, { password: 'new-secret-77' });
+    await pressButton('Done');
+    await screen.findByText('Change password');
+    const storedText = [...keystore.items.values()].join();
+    expect(storedText).toContain('new-secret-77');
+    expect(storedText).not.toContain('garden-gate-42');
+  });
+});
