@@ -12,18 +12,22 @@ import { ErrorBoundary } from '@/components/status/error-boundary';
 import { ToastHost } from '@/components/ui';
 import { ConnectionProvider } from '@/contexts/connection-context';
 import { CurrentLocationProvider } from '@/contexts/current-location-context';
+import { PendingInviteProvider } from '@/contexts/pending-invite-context';
 import { QueryProvider } from '@/contexts/query-provider';
 import { ServicesContext } from '@/contexts/services-context';
 import { SessionProvider } from '@/contexts/session-context';
 import { fontAssets, useTheme } from '@/design-system';
+import { buildRenderReport } from '@/lib/diagnostics/build-report';
+import { sendReport } from '@/lib/diagnostics/send-report';
 import { QUERY_CACHE_KEY } from '@/lib/storage-keys';
 import { AppNavigator } from '@/navigation/app-navigator';
 import type { Services } from '@/services/services';
 
 void SplashScreen.preventAutoHideAsync();
 
-function handleRenderError(): void {
+function handleRenderError(error: unknown, { transport }: Services): void {
   SplashScreen.hide();
+  sendReport(transport, buildRenderReport(error));
   // If cached data caused the error, it would cause it again on every start.
   void AsyncStorage.removeItem(QUERY_CACHE_KEY);
 }
@@ -44,16 +48,18 @@ export function App({ services }: { services: Services }): ReactElement | null {
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        <ErrorBoundary onError={handleRenderError}>
+        <ErrorBoundary onError={(error) => handleRenderError(error, services)}>
           <ServicesContext value={services}>
             <ConnectionProvider>
-              <SessionProvider>
-                <QueryProvider>
-                  <CurrentLocationProvider>
-                    <AppNavigator onReady={SplashScreen.hide} />
-                  </CurrentLocationProvider>
-                </QueryProvider>
-              </SessionProvider>
+              <PendingInviteProvider>
+                <SessionProvider>
+                  <QueryProvider>
+                    <CurrentLocationProvider>
+                      <AppNavigator onReady={SplashScreen.hide} />
+                    </CurrentLocationProvider>
+                  </QueryProvider>
+                </SessionProvider>
+              </PendingInviteProvider>
             </ConnectionProvider>
           </ServicesContext>
         </ErrorBoundary>

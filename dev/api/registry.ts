@@ -1,3 +1,4 @@
+import { accountRoutes, adminRoutes } from './admins';
 import { authRoutes } from './auth';
 import { dashboardRoutes } from './dashboard';
 import { deviceRoutes } from './devices';
@@ -11,6 +12,8 @@ import { wifiRoutes } from './wifi';
 
 export const ROUTES: Routes = {
   'GET /health': () => ({ status: 'ok' }),
+  ...accountRoutes,
+  ...adminRoutes,
   ...authRoutes,
   ...dashboardRoutes,
   ...deviceRoutes,

@@ -1,5 +1,8 @@
 import type {
   Account,
+  Admin,
+  AffectedLocation,
+  PendingInvite,
   DeviceHistory,
   DeviceResponse,
   MergeSuggestion,
@@ -22,6 +25,11 @@ import { buildWifi } from './wifi';
 /** What the in-memory API serves. Tests assign to it directly. */
 export interface ApiState {
   account: Account;
+  affectedLocations: AffectedLocation[];
+  admins: Admin[];
+  invites: PendingInvite[];
+  /** The location that any invite code leads to. */
+  invitingLocation: LocationResponse | null;
   locations: LocationResponse[];
   setupGateway: SetupGateway | null;
   setupWifiChange: WifiChangeResponse | null;
@@ -44,6 +52,10 @@ export interface ApiState {
 export function createApiState(): ApiState {
   return {
     account: buildAccount(),
+    affectedLocations: [],
+    admins: [],
+    invites: [],
+    invitingLocation: null,
     locations: [],
     setupGateway: null,
     setupWifiChange: null,

@@ -9,6 +9,7 @@ import {
 } from 'react';
 
 import { configureApiClient } from '@/lib/api/send-request';
+import { createFailureReporter } from '@/lib/diagnostics/send-report';
 import { clearAccountData, loadSession, saveSession, type Session } from '@/lib/session-storage';
 import { notify } from '@/lib/notify';
 
@@ -64,7 +65,12 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
 
   // A layout effect runs before the screens' effects send their first requests.
   useLayoutEffect(() => {
-    configureApiClient({ transport, token: session?.token ?? null, onUnauthorized: expireSession });
+    configureApiClient({
+      transport,
+      token: session?.token ?? null,
+      onUnauthorized: expireSession,
+      onFailure: createFailureReporter(transport),
+    });
   }, [transport, session, expireSession]);
 
   if (session === undefined) {

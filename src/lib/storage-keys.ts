@@ -1,6 +1,9 @@
 export const SESSION_KEY = 'session';
 export const QUERY_CACHE_KEY = 'query-cache';
 export const LAST_LOCATION_KEY = 'last-location';
+export const PENDING_INVITE_KEY = 'pending-invite';
+/** The only item that sign-out keeps, since losing it would turn diagnostics back on. */
+export const DIAGNOSTICS_OPT_OUT_KEY = 'diagnostics-opt-out';
 
 /** Keystore and AsyncStorage items with this prefix are deleted when the location is lost. */
 export function getLocationKeyPrefix(locationId: string): string {

@@ -3,6 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SettingsButton } from '@/components/locations/settings-button';
 import { AddExtenderButton } from '@/components/topology/add-extender-button';
 import { useSession } from '@/contexts/session-context';
+import { AcceptInviteScreen } from '@/screens/admins/accept-invite-screen';
+import { AdminsScreen } from '@/screens/admins/admins-screen';
+import { EnterInviteScreen } from '@/screens/admins/enter-invite-screen';
 import { DeviceDetailScreen } from '@/screens/devices/device-detail-screen';
 import { DeviceMergesScreen } from '@/screens/devices/device-merges-screen';
 import { AddExtenderScreen } from '@/screens/equipment/add-extender-screen';
@@ -16,6 +19,7 @@ import { TimeZoneScreen } from '@/screens/location-settings/time-zone-screen';
 import { LocationsScreen } from '@/screens/locations/locations-screen';
 import { ProfileEditorScreen } from '@/screens/profiles/profile-editor-screen';
 import { ProfileScreen } from '@/screens/profiles/profile-screen';
+import { DeleteAccountScreen } from '@/screens/settings/delete-account-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { SetupScreen } from '@/screens/setup/setup-screen';
 import { SignInCodeScreen } from '@/screens/sign-in/sign-in-code-screen';
@@ -70,6 +74,9 @@ export const RootStack = createNativeStackNavigator({
         },
         Setup: { screen: SetupScreen, options: { title: 'Setup' } },
         Settings: { screen: SettingsScreen, options: { title: 'Settings' } },
+        DeleteAccount: { screen: DeleteAccountScreen, options: { title: 'Delete account' } },
+        EnterInvite: { screen: EnterInviteScreen, options: { title: 'Join a location' } },
+        AcceptInvite: { screen: AcceptInviteScreen, options: { title: 'Invite' } },
       },
     },
     // These screens belong to the current location and may call useLocationId.
@@ -82,6 +89,7 @@ export const RootStack = createNativeStackNavigator({
         ProfileEditor: { screen: ProfileEditorScreen, options: { title: 'Profile' } },
         SpeedTest: { screen: SpeedTestScreen, options: { title: 'Speed test' } },
         SpeedHistory: { screen: SpeedHistoryScreen, options: { title: 'Speed history' } },
+        Admins: { screen: AdminsScreen, options: { title: 'Admins' } },
         ChangeWifi: { screen: ChangeWifiScreen, options: { title: 'Change Wi-Fi' } },
         GuestNetwork: { screen: GuestNetworkScreen, options: { title: 'Guest network' } },
         DeviceDetail: { screen: DeviceDetailScreen, options: { title: 'Device' } },

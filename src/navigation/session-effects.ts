@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useLocationSelection } from '@/contexts/current-location-context';
+import { usePendingInvite } from '@/contexts/pending-invite-context';
 import { useLiveEvents } from '@/hooks/use-live-events';
 import { useLostLocationCleanup } from '@/hooks/use-lost-location-cleanup';
 import { notify } from '@/lib/notify';
@@ -12,6 +13,7 @@ export function SessionEffects(): null {
   useLiveEvents();
   useLostLocationCleanup();
   useLostLocationExit();
+  usePendingInviteNavigation();
   return null;
 }
 
@@ -25,4 +27,15 @@ function useLostLocationExit(): void {
       notify.info('That location is no longer in your list.');
     }
   }, [locationId]);
+}
+
+function usePendingInviteNavigation(): void {
+  const { inviteCode, setInviteCode } = usePendingInvite();
+
+  useEffect(() => {
+    if (inviteCode) {
+      navigationRef.navigate('AcceptInvite', { code: inviteCode });
+      setInviteCode(null);
+    }
+  }, [inviteCode, setInviteCode]);
 }

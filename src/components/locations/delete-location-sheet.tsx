@@ -1,15 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui';
-import { useLocationSelection } from '@/contexts/current-location-context';
+import { useDropLocation } from '@/hooks/use-drop-location';
 import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
-import {
-  getListLocationsQueryKey,
-  useDeleteLocation,
-} from '@/lib/api/generated/endpoints/locations';
+import { useDeleteLocation } from '@/lib/api/generated/endpoints/locations';
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
 
@@ -24,19 +19,13 @@ export function DeleteLocationSheet({
   isVisible,
   onClose,
 }: DeleteLocationSheetProps): ReactElement {
-  const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const { locationId: openLocationId } = useLocationSelection();
+  const dropLocation = useDropLocation();
   const { isEnabled } = useManagement({ requiresGateway: false });
   const deletion = useDeleteLocation({
     mutation: {
       onSuccess() {
         onClose();
-        if (location.id === openLocationId) navigation.reset({ routes: [{ name: 'Locations' }] });
-        // Leaving the list also deletes the location's cached data and stored password.
-        queryClient.setQueryData<LocationResponse[]>(getListLocationsQueryKey(), (locations) =>
-          locations?.filter(({ id }) => id !== location.id),
-        );
+        dropLocation(location.id);
         notify.success(`${location.name} deleted`);
       },
     },

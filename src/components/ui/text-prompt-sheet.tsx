@@ -9,6 +9,7 @@ import { FormTextField } from './form-field';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { verbatimInputProps } from './text-field';
+import { verbatimInputProps } from './text-field';
 
 interface TextPromptSheetProps {
   isVisible: boolean;
@@ -112,6 +113,7 @@ export function TextPromptSheet({
         hint={hint}
         warning={getWarning?.(typedText)}
         inputMode={inputMode}
+        {...(inputMode === 'email' && verbatimInputProps)}
         error={error}
         autoFocus
         selectTextOnFocus

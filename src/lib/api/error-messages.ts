@@ -98,6 +98,11 @@ export function getErrorMessage(error: unknown): string {
   return typeof message === 'string' ? message : message(error);
 }
 
+/** The words for a refusal that a screen can foresee, or that has a screen of its own. */
+export function getRefusalMessage(code: ApiErrorCode): string {
+  return getErrorMessage(new ApiError(code, code));
+}
+
 function getRateLimitMessage({ retryAfterSeconds = 60 }: ApiError): string {
   const duration = formatDistanceStrict(retryAfterSeconds * 1000, 0, { roundingMethod: 'ceil' });
   return `Too many tries. Try again in ${duration}.`;

@@ -7,10 +7,17 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 /** The error type of every generated hook. orval looks this name up and passes one argument. */
 export type ErrorType<Body> = ApiError & { body?: Body };
 
+export interface RequestFailure {
+  method: string;
+  path: string;
+  error: ApiError;
+}
+
 interface ApiClientSettings {
   transport: Transport;
   token: string | null;
   onUnauthorized(): void;
+  onFailure?(failure: RequestFailure): void;
 }
 
 let settings: ApiClientSettings | undefined;
@@ -25,7 +32,20 @@ export async function sendRequest<Body>(path: string, init: RequestInit): Promis
   if (!settings) {
     throw new Error(`configureApiClient must be called before the request to ${path}`);
   }
-  const { transport, token, onUnauthorized } = settings;
+  const { onFailure } = settings;
+  try {
+    return await exchangeRequest<Body>(settings, path, init);
+  } catch (error) {
+    if (error instanceof ApiError) onFailure?.({ method: init.method ?? 'GET', path, error });
+    throw error;
+  }
+}
+
+async function exchangeRequest<Body>(
+  { transport, token, onUnauthorized }: ApiClientSettings,
+  path: string,
+  init: RequestInit,
+): Promise<Body> {
   const headers = new Headers(init.headers);
   if (token) {
     headers.set('Authorization', `Bearer ${token}`);
@@ -33,7 +53,7 @@ export async function sendRequest<Body>(path: string, init: RequestInit): Promis
 
   const { response, text } = await fetchWithTimeout(transport, path, { ...init, headers });
   // A late 401 for an earlier session must not end the current one.
-  if (response.status === 401 && token && token === settings.token) {
+  if (response.status === 401 && token && token === settings?.token) {
     onUnauthorized();
   }
   if (!response.ok) {

@@ -25,14 +25,21 @@ export function LocationsScreen(): ReactElement {
     <Screen
       onRefresh={refresh}
       footer={
-        query.data && (
+        <>
+          {query.data && (
+            <Button
+              label={isEmpty ? 'Set up my network' : 'Add location'}
+              icon={isEmpty ? undefined : 'plus'}
+              isDisabled={!isEnabled}
+              onPress={() => navigation.navigate('Setup', {})}
+            />
+          )}
           <Button
-            label={isEmpty ? 'Set up my network' : 'Add location'}
-            icon={isEmpty ? undefined : 'plus'}
-            isDisabled={!isEnabled}
-            onPress={() => navigation.navigate('Setup', {})}
+            label="I have an invite"
+            variant="text"
+            onPress={() => navigation.navigate('EnterInvite')}
           />
-        )
+        </>
       }
     >
       <PhoneConnectionBanner updatedAt={query.dataUpdatedAt} />

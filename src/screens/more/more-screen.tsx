@@ -25,6 +25,13 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('Equipment')}
         />
         <ListRow
+          icon="account-multiple-outline"
+          tone="primary"
+          title="Admins"
+          subtitle="Who can manage this location"
+          onPress={() => navigation.navigate('Admins')}
+        />
+        <ListRow
           icon="home-edit-outline"
           tone="primary"
           title="Location settings"

@@ -1,33 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AccountFieldRow } from '@/components/settings/account-field-row';
+import { DiagnosticsRow } from '@/components/settings/diagnostics-row';
 import { SignOutRow } from '@/components/settings/sign-out-row';
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
 import { QueryContent } from '@/components/status/query-content';
-import { Avatar, ListGroup, ListRow, Logo, Screen, SkeletonList, Text } from '@/components/ui';
+import {
+  Avatar,
+  FactRow,
+  ListGroup,
+  ListRow,
+  Logo,
+  Screen,
+  SkeletonList,
+  Text,
+} from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useAccount } from '@/hooks/use-account';
 
 export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
   const query = useAccount();
 
   return (
     <Screen>
       <PhoneConnectionBanner updatedAt={query.dataUpdatedAt} />
-      <QueryContent query={query} skeleton={<SkeletonList rowCount={1} />}>
-        {({ email, displayName }) => (
-          <ListGroup title="Account">
-            <ListRow
-              title={displayName ?? email}
-              subtitle={displayName ? email : 'Sign-in codes go to this address'}
-              leading={<Avatar name={displayName ?? email} />}
-            />
-          </ListGroup>
+      <QueryContent query={query} skeleton={<SkeletonList rowCount={3} />}>
+        {(account) => (
+          <>
+            <View style={styles.identity}>
+              <Avatar name={account.displayName ?? account.email} tone="primary" size={72} />
+              <Text variant="heading" align="center">
+                {account.displayName ?? 'Your account'}
+              </Text>
+            </View>
+            <ListGroup
+              title="Contact info"
+              footer="Only the other admins of your locations see this. Sign-in codes go to your e-mail."
+            >
+              <AccountFieldRow account={account} fieldName="displayName" />
+              <AccountFieldRow account={account} fieldName="phoneNumber" />
+              <FactRow label="E-mail" value={account.email} />
+            </ListGroup>
+          </>
         )}
       </QueryContent>
+      <ListGroup title="This phone">
+        <DiagnosticsRow />
+      </ListGroup>
       <ListGroup>
         <SignOutRow />
+        <ListRow
+          icon="trash-can-outline"
+          title="Delete account"
+          isDestructive
+          hasChevron
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ListGroup>
       <View style={styles.about}>
         <Logo size={40} />
@@ -40,6 +72,7 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: spacing.sm },
   about: {
     flexGrow: 1,
     alignItems: 'center',

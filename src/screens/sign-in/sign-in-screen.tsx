@@ -5,8 +5,9 @@ import { useForm } from 'react-hook-form';
 
 import { SignInHero } from '@/components/sign-in/sign-in-hero';
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
-import { Button, FormTextField, InlineError, Screen, Text } from '@/components/ui';
+import { Banner, Button, FormTextField, InlineError, Screen, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
+import { usePendingInvite } from '@/contexts/pending-invite-context';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRequestCode } from '@/lib/api/generated/endpoints/auth';
 import { emailFormSchema, INVALID_EMAIL_MESSAGE, type EmailForm } from '@/lib/sign-in-schemas';
@@ -14,6 +15,7 @@ import { emailFormSchema, INVALID_EMAIL_MESSAGE, type EmailForm } from '@/lib/si
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const isOnline = useConnectionStatus() === 'online';
+  const hasInvite = usePendingInvite().inviteCode !== null;
   const { control, handleSubmit, setError } = useForm<EmailForm>({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
@@ -62,7 +64,14 @@ export function SignInScreen(): ReactElement {
       }
     >
       <PhoneConnectionBanner />
-      <SignInHero isCompact={!isOnline || error !== null} />
+      {hasInvite && (
+        <Banner
+          tone="info"
+          icon="email-open-outline"
+          message="To open your invite, sign in with the address that received it."
+        />
+      )}
+      <SignInHero isCompact={hasInvite || !isOnline || error !== null} />
       <Text variant="display">{'Great Wi-Fi,\nin every room.'}</Text>
       <Text color="textMuted">
         Sign in to Trellis with your e-mail. We’ll send you a code, so there’s no password to

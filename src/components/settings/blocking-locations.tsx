@@ -1,0 +1,138 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { TransferOwnershipSheet } from '@/components/admins/transfer-ownership-sheet';
+import { DeleteLocationSheet } from '@/components/locations/delete-location-sheet';
+import { QueryContent } from '@/components/status/query-content';
+import {
+  Avatar,
+  Button,
+  ButtonRow,
+  Card,
+  CardHeader,
+  RadioOption,
+  SkeletonList,
+} from '@/components/ui';
+import { useLocationSelection } from '@/contexts/current-location-context';
+import { useAdmins } from '@/hooks/use-admins';
+import { useManagement } from '@/hooks/use-management';
+import { useSelection } from '@/hooks/use-selection';
+import { getAdminName } from '@/lib/admin-text';
+import type { AffectedLocation } from '@/lib/api/generated/models';
+import { formatCount } from '@/lib/format-quantity';
+
+interface BlockingLocationsProps {
+  locations: AffectedLocation[];
+  /** Called whenever a location may have been transferred or deleted. */
+  onChange: () => void;
+}
+
+/** The locations that block an account's deletion, each with its two ways out. */
+export function BlockingLocations({ locations, onChange }: BlockingLocationsProps): ReactElement {
+  const { isEnabled } = useManagement({ requiresGateway: false });
+  const closeLocationTabs = useCloseLocationTabs();
+  const transfer = useSelection<AffectedLocation>();
+  const deletion = useSelection<AffectedLocation>();
+
+  return (
+    <>
+      {locations.map((location) => (
+        <Card key={location.id}>
+          <CardHeader
+            title={location.name}
+            subtitle={formatCount(location.otherAdminCount, 'other admin')}
+          />
+          <ButtonRow>
+            <Button
+              label="Transfer"
+              accessibilityLabel={`Transfer ${location.name}`}
+              variant="secondary"
+              isDisabled={!isEnabled}
+              onPress={() => transfer.open(location)}
+            />
+            <Button
+              label="Delete"
+              accessibilityLabel={`Delete ${location.name}`}
+              variant="dangerText"
+              isDisabled={!isEnabled}
+              onPress={() => {
+                closeLocationTabs(location.id);
+                deletion.open(location);
+              }}
+            />
+          </ButtonRow>
+        </Card>
+      ))}
+      {transfer.item && (
+        <NewOwnerSheet
+          location={transfer.item}
+          isVisible={transfer.isOpen}
+          onClose={() => {
+            transfer.close();
+            onChange();
+          }}
+        />
+      )}
+      {deletion.item && (
+        <DeleteLocationSheet
+          location={deletion.item}
+          isVisible={deletion.isOpen}
+          onClose={() => {
+            deletion.close();
+            onChange();
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+/** Deleting the open location returns to Locations. Closing it first keeps the user on this screen. */
+function useCloseLocationTabs(): (locationId: string) => void {
+  const navigation = useNavigation();
+  const { locationId: openLocationId, selectLocation } = useLocationSelection();
+
+  return (locationId) => {
+    if (locationId !== openLocationId) return;
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter(({ name }) => name !== 'Tabs');
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+    selectLocation(null);
+  };
+}
+
+interface NewOwnerSheetProps {
+  location: AffectedLocation;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+function NewOwnerSheet(props: NewOwnerSheetProps): ReactElement {
+  const query = useAdmins(props.location.id);
+  const [selectedId, setSelectedId] = useState<string>();
+  const candidates = query.data?.admins.filter(({ isCurrentUser }) => !isCurrentUser) ?? [];
+  const newOwner =
+    candidates.length === 1
+      ? candidates[0]
+      : candidates.find(({ userId }) => userId === selectedId);
+
+  return (
+    <TransferOwnershipSheet {...props} newOwner={newOwner}>
+      <QueryContent query={query} skeleton={<SkeletonList rowCount={1} />}>
+        {() =>
+          candidates.map((admin) => (
+            <RadioOption
+              key={admin.userId}
+              title={getAdminName(admin)}
+              subtitle={admin.displayName ? admin.email : undefined}
+              leading={<Avatar name={getAdminName(admin)} />}
+              isSelected={admin === newOwner}
+              onPress={() => setSelectedId(admin.userId)}
+            />
+          ))
+        }
+      </QueryContent>
+    </TransferOwnershipSheet>
+  );
+}
