@@ -10,6 +10,7 @@ pytest_plugins = [
     "tests.support.gateways",
     "tests.support.homes",
     "tests.support.events",
+    "tests.support.invites",
     "tests.support.profiles",
 ]
 

@@ -3,7 +3,17 @@ from collections.abc import Awaitable, Callable, Sequence
 from sqlalchemy import delete, select
 
 from dev.api_client import UserClient, create_user_client
-from dev.demo import device_history, devices, equipment, nodes, pauses, profiles, speed_tests, wifi
+from dev.demo import (
+    admins,
+    device_history,
+    devices,
+    equipment,
+    nodes,
+    pauses,
+    profiles,
+    speed_tests,
+    wifi,
+)
 from dev.equipment import Label
 from dev.fleet import Fleet
 from dev.homes import DEFAULT_HOME_NAME, Home, set_up_home
@@ -25,6 +35,7 @@ DEMO_STEPS: Sequence[Callable[[Home], Awaitable[None]]] = (
     devices.disconnect_absent_devices,
     profiles.create_profiles,
     pauses.pause_devices,
+    admins.add_admins,
     wifi.enable_guest_network,
     speed_tests.add_speed_history,
     device_history.add_device_history,
