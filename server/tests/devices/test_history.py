@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 
 from dev.polling import wait_until
 from tests.support.responses import get_error
+from trellis.core import retention
 from trellis.devices import tasks
 from trellis.devices.history_models import DailyUsage, SignalSample
 from trellis.devices.network_state import store_network_state
@@ -100,7 +101,7 @@ async def test_usage_days_end_at_midnight_at_the_location(history):
 async def test_retention_deletes_only_expired_records(
     history, clock, jobs, monkeypatch, model, age, expected_count
 ):
-    monkeypatch.setattr(tasks, "DELETION_BATCH_SIZE", 1)
+    monkeypatch.setattr(retention, "BATCH_SIZE", 1)
     await history.report(signal_dbm=-50, downloaded_bytes=100)
     await history.report(after=timedelta(minutes=15), signal_dbm=-50, downloaded_bytes=200)
     clock.advance(age)

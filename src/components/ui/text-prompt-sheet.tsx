@@ -9,7 +9,6 @@ import { FormTextField } from './form-field';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { verbatimInputProps } from './text-field';
-import { verbatimInputProps } from './text-field';
 
 interface TextPromptSheetProps {
   isVisible: boolean;
