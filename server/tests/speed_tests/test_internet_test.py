@@ -1,4 +1,5 @@
 import asyncio
+from uuid import UUID
 
 import pytest
 from pydantic import HttpUrl
@@ -9,6 +10,7 @@ from dev.simulator import Fault, FaultKind
 from dev.speed_tests import get_speed_test, run_speed_test, start_speed_test, wait_for_result
 from tests.support.homes import for_each_capability_set
 from tests.support.responses import get_error
+from trellis.locations.gateway_writes import get_connected_gateway
 from trellis.speed_tests.lifecycle import TEST_TIMEOUT
 from trellis.speed_tests.tasks import expire_speed_tests, run_internet_test
 
@@ -145,3 +147,10 @@ async def test_test_of_another_location_is_not_found(home, create_home):
     other_home = await create_home()
     response = await other_home.client.get(f"{other_home.path}/speed-tests/{test['id']}")
     assert get_error(response) == (404, "not_found")
+
+
+async def test_gateway_without_diagnostics_starts_no_test(home, runtime):
+    async with runtime.database.transaction() as session:
+        gateway = await get_connected_gateway(session, UUID(home.location_id))
+        gateway.capabilities = {**gateway.capabilities, "has_upload_test": False}
+    assert get_error(await post_test(home)) == (409, "speed_test_unsupported")

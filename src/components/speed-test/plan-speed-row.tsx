@@ -35,7 +35,7 @@ export function PlanSpeedRow({ planSpeedMbps }: { planSpeedMbps: number | null }
         title="Plan speed"
         subtitle={
           planSpeedMbps === null
-            ? 'Add it to see if you get what you pay for'
+            ? 'Add it to compare your results'
             : `${formatMbps(planSpeedMbps)} download`
         }
         isDisabled={!isEnabled}

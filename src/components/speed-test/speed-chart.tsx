@@ -4,9 +4,13 @@ import { Card, LineChart } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
 import { usePlanSpeed } from '@/hooks/use-speed-settings';
 import type { SpeedTestResponse } from '@/lib/api/generated/models';
+import { getValueRange } from '@/lib/chart-scale';
 import { formatNumber } from '@/lib/format-quantity';
 import { formatDay, formatDayAndTime, formatShortDate, formatTime } from '@/lib/format-time';
 import { formatMbps, formatReading, isResult } from '@/lib/speed-text';
+
+// Keeps the plan's line off the top grid line.
+const PLAN_HEADROOM = 1.1;
 
 /** Charts the download speed of `tests`, which are newest first. One result makes no line. */
 export function SpeedChart({
@@ -27,6 +31,7 @@ export function SpeedChart({
       <LineChart
         points={results.map(({ at, downMbps }) => ({ time: Date.parse(at), value: downMbps }))}
         summary={`Download in the last ${results.length} tests: ${range}`}
+        valueRange={getValueRange([...speeds, (planSpeedMbps ?? 0) * PLAN_HEADROOM])}
         formatValue={formatMbps}
         formatAxisValue={(value) => formatNumber(value)}
         formatTime={(time) => formatDayAndTime(time, now)}

@@ -75,7 +75,7 @@ export function SpeedGauge({
     <View style={styles.gauge}>
       <View accessible role="img" aria-label={`Speed gauge, ${readingLabel}`}>
         <Svg width={SIZE} height={HEIGHT}>
-          <Path {...ARC_PROPS} stroke={colors.surfaceRaised} />
+          <Path {...ARC_PROPS} stroke={colors.border} />
           <AnimatedPath
             {...ARC_PROPS}
             stroke={colors[tone]}
@@ -111,6 +111,11 @@ export function SpeedGauge({
           <Text color="textMuted" maxFontSizeMultiplier={1.3}>
             Mbps
           </Text>
+          {planSpeedMbps !== null && (
+            <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.3}>
+              {`Plan: ${formatReading(planSpeedMbps)}`}
+            </Text>
+          )}
         </View>
       </View>
       <Text
@@ -131,7 +136,7 @@ export function SpeedGaugeSkeleton(): ReactElement {
   return (
     <View style={styles.gauge}>
       <Svg width={SIZE} height={HEIGHT}>
-        <Path {...ARC_PROPS} stroke={colors.surfaceRaised} />
+        <Path {...ARC_PROPS} stroke={colors.border} />
       </Svg>
     </View>
   );

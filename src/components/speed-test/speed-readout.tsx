@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Card, Separator, SkeletonCard, StatusPill, Text } from '@/components/ui';
+import { Banner, Card, Separator, SkeletonCard, Text } from '@/components/ui';
+import { useConnectionStatus } from '@/contexts/connection-context';
 import { useNow } from '@/hooks/use-now';
 import { usePlanSpeed } from '@/hooks/use-speed-settings';
 import type { SpeedTestKind, SpeedTestResponse } from '@/lib/api/generated/models';
@@ -26,10 +27,15 @@ interface SpeedReadoutProps {
 export function SpeedReadout({ kind, runningTest, latestResult }: SpeedReadoutProps): ReactElement {
   const planSpeedMbps = usePlanSpeed();
   const now = useNow();
+  const isOnline = useConnectionStatus() === 'online';
   const readings = runningTest ? getLiveReadings(runningTest) : latestResult;
   const isUploading = runningTest?.phase === 'upload';
   const result = runningTest ? undefined : latestResult;
-  const idleStatus = result ? formatDayAndTime(result.at, now) : 'Not tested yet';
+
+  function describeStatus(): string {
+    if (runningTest) return isOnline ? PHASE_LABELS[runningTest.phase] : 'Reconnecting…';
+    return result ? formatDayAndTime(result.at, now) : 'Not tested yet';
+  }
 
   return (
     <>
@@ -37,7 +43,7 @@ export function SpeedReadout({ kind, runningTest, latestResult }: SpeedReadoutPr
         speedMbps={(isUploading ? readings?.upMbps : readings?.downMbps) ?? null}
         ticks={getGaugeTicks([planSpeedMbps, latestResult?.downMbps, readings?.downMbps])}
         planSpeedMbps={planSpeedMbps}
-        status={runningTest ? PHASE_LABELS[runningTest.phase] : idleStatus}
+        status={describeStatus()}
         tone={isUploading ? 'info' : 'primary'}
         isRunning={runningTest !== undefined}
       />
@@ -45,13 +51,11 @@ export function SpeedReadout({ kind, runningTest, latestResult }: SpeedReadoutPr
         <SpeedMetrics {...readings} />
         <Separator />
         {result?.isEstimate && (
-          <>
-            <StatusPill label="Estimate" tone="info" />
-            <Text variant="caption" color="textMuted">
-              Your equipment reports the Wi-Fi link’s top rate instead of measuring it. Real speeds
-              are usually lower.
-            </Text>
-          </>
+          <Banner
+            tone="info"
+            title="Estimate"
+            message="Your equipment reports the Wi-Fi link’s rate instead of measuring it. Real speeds are usually lower."
+          />
         )}
         <Text color={result ? 'text' : 'textMuted'}>
           {result ? describeUses(result) : EXPLANATIONS[kind]}

@@ -6,7 +6,7 @@ import { sizes, spacing } from '@/design-system';
 import type { SpeedTestResponse } from '@/lib/api/generated/models';
 import { joinDetails } from '@/lib/format-quantity';
 import { formatDay, formatTime } from '@/lib/format-time';
-import { describeReadings, formatReading, isResult } from '@/lib/speed-text';
+import { describeReadings, formatMbps, formatReading, isResult } from '@/lib/speed-text';
 
 interface SpeedTestRowProps {
   /** A test that has ended. */
@@ -34,10 +34,10 @@ export function SpeedTestRow({ test, now }: SpeedTestRowProps): ReactElement {
       {isResult(test) ? (
         <View style={styles.readings}>
           <Text variant="bodyStrong">
-            {`↓ ${formatReading(test.downMbps)}   ↑ ${formatReading(test.upMbps)}`}
+            {`↓ ${formatReading(test.downMbps)}   ↑ ${formatMbps(test.upMbps)}`}
           </Text>
           <Text variant="caption" color="textMuted">
-            {joinDetails('Mbps', `${formatReading(test.latencyMs)} ms`)}
+            {`${formatReading(test.latencyMs)} ms latency`}
           </Text>
         </View>
       ) : (

@@ -55,22 +55,7 @@ export function SpeedTestScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      testID="speed-test"
-      onRefresh={refreshLocation}
-      footer={
-        <>
-          {renderNotice()}
-          <Button
-            label={isRunning ? 'Testing…' : 'Start test'}
-            icon="speedometer"
-            isLoading={start.isPending}
-            isDisabled={!isEnabled || runningTest !== undefined}
-            onPress={() => start.mutate(kind)}
-          />
-        </>
-      }
-    >
+    <Screen testID="speed-test" onRefresh={refreshLocation}>
       <ConnectionBanner updatedAt={query.dataUpdatedAt} />
       <SegmentedControl label="Test" options={KIND_OPTIONS} value={kind} onChange={selectKind} />
       <QueryContent query={query} skeleton={<SpeedReadoutSkeleton />}>
@@ -80,6 +65,14 @@ export function SpeedTestScreen(): ReactElement {
               kind={kind}
               runningTest={isRunning ? runningTest : undefined}
               latestResult={latestResult}
+            />
+            {renderNotice()}
+            <Button
+              label={isRunning ? 'Testing…' : 'Start test'}
+              icon="speedometer"
+              isLoading={start.isPending}
+              isDisabled={!isEnabled || runningTest !== undefined}
+              onPress={() => start.mutate(kind)}
             />
             {latestResult && !isRunning && (
               <DiagnosisCard result={latestResult} otherResult={otherTests.find(isResult)} />
