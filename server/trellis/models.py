@@ -2,6 +2,7 @@
 
 import trellis.accounts.models
 import trellis.admins.models
+import trellis.alerts.models
 import trellis.auth.models
 import trellis.devices.history_models
 import trellis.devices.models

@@ -3,6 +3,9 @@
 from trellis.accounts.router import router as accounts_router
 from trellis.admins.page_router import router as invite_page_router
 from trellis.admins.router import router as admins_router
+from trellis.alerts.page_router import router as alert_page_router
+from trellis.alerts.push_router import router as push_router
+from trellis.alerts.router import router as alerts_router
 from trellis.auth.router import router as auth_router
 from trellis.dashboard.router import router as dashboard_router
 from trellis.devices.router import router as devices_router
@@ -33,6 +36,9 @@ ROUTERS = [
     wifi_router,
     speed_tests_router,
     tuning_router,
+    alerts_router,
+    alert_page_router,
+    push_router,
     admins_router,
     invite_page_router,
     diagnostics_router,

@@ -75,6 +75,9 @@ class ErrorCode(StrEnum):
     GUEST_NETWORK_UNSUPPORTED = "guest_network_unsupported", 409
     END_TIME_PASSED = "end_time_passed", 422
 
+    ALERT_NOT_FOUND = "alert_not_found", 404
+    ALERT_NOT_FIXABLE = "alert_not_fixable", 409
+
     SPEED_TEST_RUNNING = "speed_test_running", 409
     SPEED_TEST_UNSUPPORTED = "speed_test_unsupported", 409
     SPEED_TEST_CAPACITY_REACHED = "speed_test_capacity_reached", 429

@@ -23,6 +23,7 @@ class Topic(StrEnum):
     NEW_DEVICE_POLICY = "new-device-policy"
     WIFI = "wifi"
     ADMINS = "admins"
+    ALERTS = "alerts"
     SPEED_TESTS = "speed-tests"
     TUNING = "tuning"
 

@@ -54,6 +54,8 @@ class Settings(RedisSettings):
     gateway_timeout_seconds: float = 10
     gateway_poll_interval_seconds: float = 120
     sync_sweep_interval_seconds: float = 1
+    # Security settings are read at the first poll after this long.
+    security_check_interval_seconds: float = 900
 
     # Tuning confirms lasting interference within 1.8 times this interval.
     airtime_interval_seconds: float = Field(default=25, gt=0)

@@ -1,3 +1,4 @@
+from trellis.alerts.schemas import AlertOverview
 from trellis.core.schemas import ApiModel
 from trellis.equipment.schemas import NodeResponse
 from trellis.locations.schemas import LocationResponse
@@ -10,4 +11,5 @@ class DashboardResponse(ApiModel):
     online_device_count: int
     paused_device_count: int
     nodes: list[NodeResponse]
+    alerts: AlertOverview
     latest_tuning_change: TuningSummary | None

@@ -1,5 +1,6 @@
 from sqlalchemy import bindparam, func, select
 
+from trellis.alerts.queries import load_overview
 from trellis.dashboard.schemas import DashboardResponse
 from trellis.devices.models import Device
 from trellis.equipment.nodes import list_nodes
@@ -26,6 +27,7 @@ async def get_dashboard(runtime: Runtime, access: Access) -> DashboardResponse:
         groups = (await session.execute(DEVICE_GROUPS_QUERY, {"location_id": location.id})).all()
         profiles = await load_profile_summaries(session, location.id)
         nodes = await list_nodes(session, location)
+        alerts = await load_overview(session, access)
 
     now = runtime.clock.now()
     evaluator = PauseEvaluator(profiles, location.time_zone, now)
@@ -41,5 +43,6 @@ async def get_dashboard(runtime: Runtime, access: Access) -> DashboardResponse:
             if evaluator.get_state(evaluator.get_rules(group)).is_paused
         ),
         nodes=nodes,
+        alerts=alerts,
         latest_tuning_change=location.latest_tuning_change,
     )

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import update
 
+from trellis.alerts.checks import request_check
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
 from trellis.devices.models import Device
@@ -28,6 +29,7 @@ async def update_device(
 
     if values:
         async with runtime.database.transaction() as session:
+            await request_check(session, location.id, runtime.clock.now())
             await session.execute(
                 update(Device).filter_by(id=device_id, location_id=location.id).values(values)
             )

@@ -123,6 +123,7 @@ async def _insert_devices(
         for host in hosts[:capacity]
     ]
     await session.execute(insert(Device).execution_options(render_nulls=True), rows)
+    location.next_alert_check_at = now
     if policy_values:
         await mark_unconfirmed(session, location.id, GatewaySetting.ACCESS)
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Executable, Uuid, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
+from trellis.alerts.checks import request_check
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
 from trellis.devices.history_models import DailyUsage, SignalSample
@@ -48,6 +49,7 @@ async def dismiss_merge_suggestion(runtime: Runtime, access: Access, pair: Merge
     require_not_offline(access.location)
     device_ids = {pair.device_id, pair.previous_device_id}
     async with runtime.database.transaction() as session:
+        await request_check(session, access.location.id, runtime.clock.now())
         found_ids = await session.scalars(
             select(Device.id)
             .where(Device.location_id == access.location.id, Device.id.in_(device_ids))

@@ -79,6 +79,7 @@ async def remove_extender(runtime: Runtime, access: Access, node_id: UUID) -> No
         is_same_unit = (Equipment.mac == node.mac) | (Equipment.serial == node.serial)
         await release_equipment(session, location.id, is_same_unit)
         await session.delete(node)
+        location.next_alert_check_at = runtime.clock.now()
     await runtime.events.publish(location.id, Topic.NODES, Topic.DEVICES)
 
 

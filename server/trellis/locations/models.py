@@ -82,6 +82,10 @@ class Location(Base):
         ARRAY(String), default=list, server_default="{}"
     )
 
+    # When the alert rules are next evaluated. Set it to now after a change that they depend on.
+    next_alert_check_at: Mapped[datetime | None] = mapped_column(index=True)
+    security_checked_at: Mapped[datetime | None]
+
     lease_id: Mapped[UUID | None]
     lease_expires_at: Mapped[datetime | None]
     # The GatewaySetting values for which the gateway may differ from the database.

@@ -28,6 +28,8 @@ async def change_access(
     async with hold_lease(runtime, location_id, GatewaySetting.ACCESS) as lease:
         state = await load_leased_state(runtime, lease, device_ids)
         yield state
+        if device_ids:
+            state.location.next_alert_check_at = state.now
         has_time_zone = GatewaySetting.TIME_ZONE not in lease.earlier_marks
         await commit_access_state(lease, state, has_time_zone)
     await runtime.events.publish(location_id, Topic.DEVICES, Topic.PROFILES)

@@ -57,6 +57,7 @@ class Measurement:
                 raise SpeedTestEndedError
             if test.status is SpeedTestStatus.DONE and test.kind is SpeedTestKind.INTERNET:
                 lifecycle.store_latest_speed(location, test)
+                location.next_alert_check_at = now
 
     async def issue_url(self, direction: TransferDirection) -> str:
         settings = self.runtime.settings

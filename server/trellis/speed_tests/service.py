@@ -81,6 +81,7 @@ async def update_settings(
         require_not_offline(location)
         for name in request.model_fields_set:
             setattr(location, name, getattr(request, name))
+        location.next_alert_check_at = runtime.clock.now()
     await runtime.events.publish(location_id, Topic.SPEED_TESTS)
     return SpeedSettings.model_validate(location)
 

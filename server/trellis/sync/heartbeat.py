@@ -1,13 +1,20 @@
 """Heartbeats of API processes, which tell the server's downtime from a gateway's."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, insert, select, update
+from sqlalchemy import delete, exists, func, insert, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.alerts.checks import postpone_checks
+from trellis.alerts.disconnections import discard_disconnections
 from trellis.runtime import Runtime
 from trellis.sync.models import ApiProcess
-from trellis.sync.presence import extend_offline_deadlines, release_process_connections
+from trellis.sync.presence import (
+    DOWNTIME_GRACE,
+    extend_offline_deadlines,
+    release_process_connections,
+)
 
 HEARTBEAT_TIMEOUT = timedelta(seconds=15)
 
@@ -20,7 +27,7 @@ async def store_heartbeat(runtime: Runtime, process_id: UUID) -> bool:
     await runtime.redis.ping()
     async with runtime.database.transaction() as session:
         if await session.scalar(select(func.bool_and(_IS_STALE))):
-            await extend_offline_deadlines(session, runtime.clock.now())
+            await _excuse_downtime(session, runtime.clock.now())
             # Other processes may have survived the gap too. They get one timeout to show it.
             await session.execute(update(ApiProcess).values(heartbeat_at=func.now()))
         updated_id = await session.scalar(
@@ -41,3 +48,16 @@ async def remove_dead_processes(runtime: Runtime) -> None:
         )
         for process_id in dead_ids.all():
             await release_process_connections(session, process_id, runtime.clock.now())
+
+
+async def has_live_process(runtime: Runtime) -> bool:
+    async with runtime.database.read() as session:
+        return bool(await session.scalar(select(exists().where(~_IS_STALE))))
+
+
+async def _excuse_downtime(session: AsyncSession, now: datetime) -> None:
+    """Keep the gap in the heartbeats from counting against any gateway."""
+    downtime = await session.scalar(select(func.now() - func.max(ApiProcess.heartbeat_at)))
+    await postpone_checks(session, now + DOWNTIME_GRACE)
+    await discard_disconnections(session, since=now - (downtime or timedelta(0)))
+    await extend_offline_deadlines(session, now)

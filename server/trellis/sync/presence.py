@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.alerts.disconnections import end_disconnection, store_disconnection
 from trellis.core.events import Topic
 from trellis.equipment.models import Equipment, Node, NodeRole
 from trellis.locations.models import Location, LocationStatus
@@ -41,7 +42,7 @@ async def record_connection(context: SyncContext) -> None:
 async def record_disconnection(
     runtime: Runtime, equipment_id: UUID, connection_id: UUID, timestamp: datetime
 ) -> None:
-    """Does nothing if a newer connection has replaced `connection_id`."""
+    """The gateway stays connected if a newer connection has replaced `connection_id`."""
     is_current = (Equipment.id == equipment_id) & (Equipment.connection_id == connection_id)
     async with runtime.database.transaction() as session:
         await _clear_connections(session, is_current, timestamp, OFFLINE_DELAY)
@@ -49,6 +50,9 @@ async def record_disconnection(
             select(Equipment.location_id).where(Equipment.id == equipment_id)
         )
     if location_id is not None:
+        # A transaction of its own, because a location is always locked before its equipment.
+        async with runtime.database.transaction() as session:
+            await store_disconnection(session, location_id, timestamp)
         await runtime.events.publish(location_id, Topic.SETUP)
 
 
@@ -80,7 +84,11 @@ async def mark_overdue_locations_offline(runtime: Runtime) -> None:
         result = await session.execute(
             update(Location)
             .where(Location.id == overdue.c.location_id, Location.status == LocationStatus.ONLINE)
-            .values(status=LocationStatus.OFFLINE, offline_since=overdue.c.disconnected_at)
+            .values(
+                status=LocationStatus.OFFLINE,
+                offline_since=overdue.c.disconnected_at,
+                next_alert_check_at=runtime.clock.now(),
+            )
             .returning(Location.id, Location.offline_since)
             .execution_options(synchronize_session=False)
         )
@@ -96,12 +104,14 @@ async def mark_overdue_locations_offline(runtime: Runtime) -> None:
 
 
 async def _mark_location_online(runtime: Runtime, location_id: UUID) -> None:
+    now = runtime.clock.now()
     async with runtime.database.transaction() as session:
         await session.execute(
             update(Location)
             .where(Location.id == location_id, Location.status == LocationStatus.OFFLINE)
-            .values(status=LocationStatus.ONLINE, offline_since=None)
+            .values(status=LocationStatus.ONLINE, offline_since=None, next_alert_check_at=now)
         )
+        await end_disconnection(session, location_id, now)
     await runtime.events.publish(location_id, Topic.LOCATION, Topic.SETUP)
 
 

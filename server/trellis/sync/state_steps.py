@@ -12,6 +12,7 @@ from trellis.gateway.notifications import Notification
 from trellis.gateway.state import NetworkState
 from trellis.locations.gateway_writes import mark_unconfirmed
 from trellis.locations.models import GatewaySetting, Location
+from trellis.sync.alert_steps import review_signals
 from trellis.sync.context import SyncContext
 from trellis.sync.tuning_watch import detect_unrestored_extenders, update_tuning_watch
 from trellis.wifi.models import WifiConfig
@@ -68,6 +69,7 @@ STATE_HANDLERS: tuple[StateHandler, ...] = (
     store_clock_status,
     detect_ssid_mismatch,
     store_nodes_and_devices,
+    review_signals,
     detect_unrestored_extenders,
     update_tuning_watch,
 )

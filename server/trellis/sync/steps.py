@@ -3,6 +3,7 @@
 Steps are idempotent. One that fails is retried with back-off, while the others continue.
 """
 
+from trellis.sync.alert_steps import check_security
 from trellis.sync.connect_steps import (
     configure_reconnect_backoff,
     create_subscriptions,
@@ -30,6 +31,7 @@ STEP_ORDER: tuple[Step, ...] = (
     refresh_notified_hosts,
     refresh_state,
     restore_unconfirmed_settings,
+    check_security,
 )
 
 ON_CONNECT: tuple[Step, ...] = (
@@ -38,7 +40,7 @@ ON_CONNECT: tuple[Step, ...] = (
     refresh_state,
     restore_unconfirmed_settings,
 )
-ON_POLL: tuple[Step, ...] = (verify_connection, refresh_state)
+ON_POLL: tuple[Step, ...] = (verify_connection, refresh_state, check_security)
 ON_NOTIFY: tuple[Step, ...] = (refresh_state,)
 ON_HOST_NOTIFY: tuple[Step, ...] = (refresh_notified_hosts,)
 ON_LATE_WRITE: tuple[Step, ...] = (mark_late_writes, restore_unconfirmed_settings)

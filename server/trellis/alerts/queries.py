@@ -1,0 +1,113 @@
+"""Reads alerts as one user sees them."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, bindparam, case, exists, func, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from trellis.alerts.catalog import RULES
+from trellis.alerts.evidence import load_evidence
+from trellis.alerts.models import Alert, AlertRead, AlertRule, AlertStatus
+from trellis.alerts.schemas import (
+    AlertCoverage,
+    AlertDetail,
+    AlertOverview,
+    AlertPage,
+    AlertResponse,
+)
+from trellis.core.errors import ApiError, ErrorCode
+from trellis.equipment.models import Equipment, NodeRole
+from trellis.gateway.capabilities import Capabilities
+from trellis.locations.access import Access
+from trellis.locations.models import Location
+from trellis.runtime import Runtime
+
+PAGE_SIZE = 30
+
+IS_READ = exists().where(AlertRead.alert_id == Alert.id, AlertRead.user_id == bindparam("user_id"))
+NEWEST_FIRST = (Alert.created_at.desc(), Alert.id.desc())
+
+ALERTS_QUERY = select(*Alert.__table__.columns, IS_READ.label("is_read")).where(
+    Alert.location_id == bindparam("location_id")
+)
+_SEVERITY_RANK = case(
+    *((Alert.rule == rule, definition.severity_rank) for rule, definition in RULES.items())
+)
+OVERVIEW_QUERY = (
+    ALERTS_QUERY.add_columns(
+        func.count().over().label("open_count"),
+        func.count().filter(~IS_READ).over().label("unread_count"),
+    )
+    .where(Alert.status == AlertStatus.OPEN)
+    .order_by(_SEVERITY_RANK.desc(), *NEWEST_FIRST)
+    .limit(1)
+)
+
+
+async def load_overview(session: AsyncSession, access: Access) -> AlertOverview:
+    row = (await session.execute(OVERVIEW_QUERY, _build_parameters(access))).one_or_none()
+    if row is None:
+        return AlertOverview(open_count=0, unread_count=0, top_alert=None)
+    return AlertOverview(
+        open_count=row.open_count, unread_count=row.unread_count, top_alert=_build_response(row)
+    )
+
+
+async def list_alerts(
+    runtime: Runtime, access: Access, status: AlertStatus, cursor: UUID | None
+) -> AlertPage:
+    query = ALERTS_QUERY.where(Alert.status == status).order_by(*NEWEST_FIRST).limit(PAGE_SIZE + 1)
+    if cursor:
+        last_alert = aliased(Alert)
+        last_time = select(last_alert.created_at).filter_by(
+            id=cursor, location_id=access.location.id
+        )
+        query = query.where(
+            tuple_(Alert.created_at, Alert.id) < (last_time.scalar_subquery(), cursor)
+        )
+    async with runtime.database.read() as session:
+        rows = (await session.execute(query, _build_parameters(access))).all()
+    items = [_build_response(row) for row in rows[:PAGE_SIZE]]
+    return AlertPage(items=items, next_cursor=items[-1].id if len(rows) > PAGE_SIZE else None)
+
+
+async def get_alert(session: AsyncSession, location_id: UUID, alert_id: UUID) -> Alert:
+    alert = await session.get(Alert, alert_id)
+    if alert is None or alert.location_id != location_id:
+        raise ApiError(ErrorCode.ALERT_NOT_FOUND, f"No alert has alertId {alert_id}")
+    return alert
+
+
+async def get_alert_detail(runtime: Runtime, access: Access, alert_id: UUID) -> AlertDetail:
+    async with runtime.database.read() as session:
+        alert = await get_alert(session, access.location.id, alert_id)
+        read = await session.get(AlertRead, (alert_id, access.user_id))
+        evidence = await load_evidence(session, alert, runtime.clock.now())
+    return AlertDetail.model_validate(
+        {**vars(alert), **vars(RULES[alert.rule]), "is_read": bool(read), "evidence": evidence}
+    )
+
+
+async def get_coverage(runtime: Runtime, location: Location) -> AlertCoverage:
+    async with runtime.database.read() as session:
+        stored_capabilities = await session.scalar(
+            select(Equipment.capabilities).filter_by(location_id=location.id, role=NodeRole.GATEWAY)
+        )
+    unsupported_rules: list[AlertRule] = []
+    # A replacement gateway has no capabilities before its first connection.
+    if stored_capabilities is not None:
+        capabilities = Capabilities.model_validate(stored_capabilities)
+        unsupported_rules = [rule for rule in RULES if not RULES[rule].is_supported(capabilities)]
+    return AlertCoverage(
+        unsupported_rules=unsupported_rules, security_checked_at=location.security_checked_at
+    )
+
+
+def _build_parameters(access: Access) -> dict[str, UUID]:
+    return {"location_id": access.location.id, "user_id": access.user_id}
+
+
+def _build_response(row: Row[Any]) -> AlertResponse:
+    return AlertResponse.model_validate(row._asdict() | vars(RULES[row.rule]))

@@ -1,0 +1,128 @@
+"""Reads a gateway's security settings, and applies the one-tap fixes."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from trellis.alerts.catalog import RULES
+from trellis.alerts.lifecycle import edit_alerts
+from trellis.alerts.models import Alert, AlertRule, AlertStatus
+from trellis.alerts.observations import get_gateway_node_id
+from trellis.alerts.rules.security import find_insecure_settings
+from trellis.core.errors import ApiError, ErrorCode
+from trellis.devices.models import Device
+from trellis.equipment.nodes import load_nodes
+from trellis.gateway import security
+from trellis.gateway.capabilities import Capabilities
+from trellis.locations.access import Access
+from trellis.locations.gateway_writes import get_connected_gateway, hold_lease
+from trellis.locations.models import Location
+from trellis.locations.service import require_setup_complete
+from trellis.runtime import Runtime
+from trellis.usp.client import UspClient
+from trellis.wifi.networks import read_credentials
+
+# Each has a one-tap fix.
+SECURITY_RULES = frozenset(
+    {
+        AlertRule.WEAK_ENCRYPTION,
+        AlertRule.WPS_PIN,
+        AlertRule.REMOTE_ADMINISTRATION,
+        AlertRule.UPNP_PORT,
+    }
+)
+
+
+async def check_security_if_due(
+    runtime: Runtime, location_id: UUID, client: UspClient, capabilities: Capabilities
+) -> None:
+    async with runtime.database.read() as session:
+        checked_at = await session.scalar(
+            select(Location.security_checked_at).where(Location.id == location_id)
+        )
+    interval = timedelta(seconds=runtime.settings.security_check_interval_seconds)
+    if checked_at is None or runtime.clock.now() - checked_at >= interval:
+        await _check_security(runtime, location_id, client, capabilities)
+
+
+async def check_security_now(runtime: Runtime, location: Location) -> None:
+    require_setup_complete(location)
+    async with runtime.database.read() as session:
+        gateway = await get_connected_gateway(session, location.id)
+    client = runtime.usp.create_client(
+        str(gateway.endpoint_id), runtime.settings.gateway_timeout_seconds
+    )
+    capabilities = Capabilities.model_validate(gateway.capabilities)
+    await _check_security(runtime, location.id, client, capabilities)
+
+
+async def fix_alert(runtime: Runtime, access: Access, alert: Alert) -> None:
+    """Change the setting, and succeed only if a new reading shows that the cause is gone."""
+    if alert.rule not in SECURITY_RULES:
+        raise ApiError(ErrorCode.ALERT_NOT_FIXABLE, f"Rule {alert.rule} has no fix")
+    # Another admin may have been quicker.
+    if alert.status is AlertStatus.RESOLVED:
+        return
+    location_id = access.location.id
+    async with hold_lease(runtime, location_id) as lease:
+        client = lease.start_write()
+        await _apply_fix(runtime, location_id, alert.rule, client, lease.capabilities)
+        remaining_rules = await _check_security(runtime, location_id, client, lease.capabilities)
+        if alert.rule in remaining_rules:
+            raise ApiError(
+                ErrorCode.GATEWAY_REFUSED, f"The gateway still reports {alert.rule} after the fix"
+            )
+        async with lease.commit():
+            pass
+
+
+async def _apply_fix(
+    runtime: Runtime,
+    location_id: UUID,
+    rule: AlertRule,
+    client: UspClient,
+    capabilities: Capabilities,
+) -> None:
+    match rule:
+        case AlertRule.WEAK_ENCRYPTION:
+            credentials = await read_credentials(runtime, location_id)
+            await security.fix_weak_encryption(client, capabilities, credentials)
+        case AlertRule.WPS_PIN:
+            await security.disable_wps_pin(client)
+        case AlertRule.REMOTE_ADMINISTRATION:
+            await security.disable_remote_administration(client)
+        case AlertRule.UPNP_PORT:
+            await security.disable_upnp(client, capabilities)
+
+
+async def _check_security(
+    runtime: Runtime, location_id: UUID, client: UspClient, capabilities: Capabilities
+) -> set[AlertRule]:
+    """Store the findings of a new reading, and return their rules."""
+    ssids = [network.ssid for network in await read_credentials(runtime, location_id)]
+    read_at = runtime.clock.now()
+    state = await security.read_security_state(client, ssids)
+    async with edit_alerts(runtime, location_id) as editor:
+        if editor is None:
+            return set()
+        session, location = editor.session, editor.location
+        addresses = [port.host_address for port in state.upnp_ports]
+        devices = await session.scalars(
+            select(Device).where(
+                Device.location_id == location_id, Device.online, Device.ip.in_(addresses)
+            )
+        )
+        gateway_node_id = get_gateway_node_id(await load_nodes(session, location_id))
+        findings = [
+            finding
+            for finding in find_insecure_settings(state, gateway_node_id, devices.all())
+            if RULES[finding.rule].is_supported(capabilities)
+        ]
+        # A slow reading from before a fix must not bring the fixed alert back.
+        if not (
+            location.security_checked_at and read_at < location.security_checked_at <= editor.now
+        ):
+            location.security_checked_at = read_at
+            await editor.store_findings(SECURITY_RULES, findings)
+    return {finding.rule for finding in findings}
