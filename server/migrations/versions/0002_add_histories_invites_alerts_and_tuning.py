@@ -34,6 +34,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "gateway_disconnections",
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_gateway_disconnections_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "location_id", "started_at", name=op.f("pk_gateway_disconnections")
+        ),
+    )
+    op.create_index(
+        op.f("ix_gateway_disconnections_started_at"),
+        "gateway_disconnections",
+        ["started_at"],
+        unique=False,
+    )
+    op.create_table(
         "guest_networks",
         sa.Column("location_id", sa.Uuid(), nullable=False),
         sa.Column("ssid", sa.Text(), nullable=False),
@@ -88,6 +109,18 @@ def upgrade() -> None:
     op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
     op.create_index(op.f("ix_invites_inviter_id"), "invites", ["inviter_id"], unique=False)
     op.create_index(op.f("ix_invites_location_id"), "invites", ["location_id"], unique=False)
+    op.create_table(
+        "push_registrations",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["token_hash"],
+            ["user_sessions.token_hash"],
+            name=op.f("fk_push_registrations_token_hash"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_push_registrations")),
+    )
     op.create_table(
         "speed_tests",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -178,6 +211,92 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_tuning_reviews_due_at"), "tuning_reviews", ["due_at"], unique=False)
     op.create_table(
+        "node_link_samples",
+        sa.Column("node_id", sa.Uuid(), nullable=False),
+        sa.Column("sampled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("signal_dbm", sa.SmallInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["node_id"], ["nodes.id"], name=op.f("fk_node_link_samples_node_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("node_id", "sampled_at", name=op.f("pk_node_link_samples")),
+    )
+    op.create_index(
+        op.f("ix_node_link_samples_sampled_at"), "node_link_samples", ["sampled_at"], unique=False
+    )
+    op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "rule",
+            sa.Enum(
+                "gateway_offline",
+                "gateway_unstable",
+                "extender_offline",
+                "extender_weak_link",
+                "device_weak_signal",
+                "slow_internet",
+                "interference",
+                "weak_encryption",
+                "wps_pin",
+                "remote_administration",
+                "upnp_port",
+                "new_device",
+                "address_change",
+                name="alertrule",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("node_id", sa.Uuid(), nullable=True),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("steps", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("threshold", sa.Double(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "resolved", name="alertstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "resolution",
+            sa.Enum("cleared", "marked", name="alertresolution", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_alerts_device_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_alerts_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["node_id"], ["nodes.id"], name=op.f("fk_alerts_node_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+    )
+    op.create_index(op.f("ix_alerts_device_id"), "alerts", ["device_id"], unique=False)
+    op.create_index(
+        "ix_alerts_history", "alerts", ["location_id", "status", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_alerts_node_id"), "alerts", ["node_id"], unique=False)
+    op.create_index(op.f("ix_alerts_resolved_at"), "alerts", ["resolved_at"], unique=False)
+    op.create_index(
+        "uq_alerts_open",
+        "alerts",
+        ["location_id", "subject"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
         "tuning_changes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("location_id", sa.Uuid(), nullable=False),
@@ -258,6 +377,80 @@ def upgrade() -> None:
         ["previous_node_id"],
         unique=False,
     )
+    op.create_table(
+        "alert_conditions",
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column(
+            "rule",
+            sa.Enum(
+                "gateway_offline",
+                "gateway_unstable",
+                "extender_offline",
+                "extender_weak_link",
+                "device_weak_signal",
+                "slow_internet",
+                "interference",
+                "weak_encryption",
+                "wps_pin",
+                "remote_administration",
+                "upnp_port",
+                "new_device",
+                "address_change",
+                name="alertrule",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("alert_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["alerts.id"],
+            name=op.f("fk_alert_conditions_alert_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_alert_conditions_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("location_id", "subject", name=op.f("pk_alert_conditions")),
+    )
+    op.create_index(
+        op.f("ix_alert_conditions_alert_id"), "alert_conditions", ["alert_id"], unique=False
+    )
+    op.create_table(
+        "alert_mails",
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"], ["alerts.id"], name=op.f("fk_alert_mails_alert_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alert_mails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("alert_id", "user_id", name=op.f("pk_alert_mails")),
+    )
+    op.create_index(op.f("ix_alert_mails_due_at"), "alert_mails", ["due_at"], unique=False)
+    op.create_index(op.f("ix_alert_mails_user_id"), "alert_mails", ["user_id"], unique=False)
+    op.create_table(
+        "alert_reads",
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"], ["alerts.id"], name=op.f("fk_alert_reads_alert_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alert_reads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("alert_id", "user_id", name=op.f("pk_alert_reads")),
+    )
+    op.create_index(op.f("ix_alert_reads_user_id"), "alert_reads", ["user_id"], unique=False)
     op.create_index(
         "ix_devices_location_id_host_name",
         "devices",
@@ -316,6 +509,15 @@ def upgrade() -> None:
             server_default="{}",
             nullable=False,
         ),
+    )
+    op.add_column(
+        "locations", sa.Column("next_alert_check_at", sa.DateTime(timezone=True), nullable=True)
+    )
+    op.add_column(
+        "locations", sa.Column("security_checked_at", sa.DateTime(timezone=True), nullable=True)
+    )
+    op.create_index(
+        op.f("ix_locations_next_alert_check_at"), "locations", ["next_alert_check_at"], unique=False
     )
     op.create_index(
         op.f("ix_locations_next_nightly_test_at"),
