@@ -63,7 +63,7 @@ class Location(Base):
 
     new_device_policy: Mapped[NewDevicePolicy] = mapped_column(default=NewDevicePolicy.ALLOW)
     new_device_profile_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("profiles.id", ondelete="SET NULL", use_alter=True)
+        ForeignKey("profiles.id", ondelete="SET NULL", use_alter=True), index=True
     )
     # When a pause next starts or ends, or the gateway's access policy has to be rewritten.
     next_access_boundary_at: Mapped[datetime | None] = mapped_column(index=True)
