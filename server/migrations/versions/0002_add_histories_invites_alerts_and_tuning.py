@@ -517,6 +517,12 @@ def upgrade() -> None:
         "locations", sa.Column("security_checked_at", sa.DateTime(timezone=True), nullable=True)
     )
     op.create_index(
+        op.f("ix_locations_new_device_profile_id"),
+        "locations",
+        ["new_device_profile_id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_locations_next_alert_check_at"), "locations", ["next_alert_check_at"], unique=False
     )
     op.create_index(
