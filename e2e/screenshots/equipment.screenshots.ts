@@ -27,6 +27,10 @@ test('equipment', async ({ page, demoHome, openHome, capture }) => {
   await clickButton(page, 'Back');
 
   await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await page
+    .getByTestId('equipment')
+    .getByText(/^You’re offline/)
+    .waitFor();
   await capture('equipment.phone-offline');
 });
 
@@ -65,6 +69,8 @@ test('adding an extender', async ({ page, control, home, openHome, capture }) =>
   await page.getByRole('textbox').waitFor({ state: 'hidden' });
   await control.patch(extenderPath, { isPowered: false });
   await meter.getByText('Looking for your extender').waitFor();
+  await meter.getByText(/Still trying/).waitFor({ state: 'hidden' });
+  await page.getByText('Name saved').waitFor({ state: 'hidden' });
   await capture('extender-placement.waiting');
 
   await clickButton(page, 'Finish later');
@@ -103,6 +109,6 @@ test('replacing the gateway', async ({ page, control, home, openHome, capture })
   await clickButton(page, 'The cable is connected');
   await capture('replace-gateway.power');
   await control.setPower(newGateway, true);
-  await page.getByText('Your new gateway is ready').waitFor();
+  await page.getByText('Your gateway is ready').waitFor();
   await capture('replace-gateway.ready');
 });

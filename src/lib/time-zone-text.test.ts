@@ -42,3 +42,12 @@ test('lists the current zone first, then the others by city', () => {
 
   expect(cities).toEqual(['St Johns', 'Los Angeles', 'Sao Paulo']);
 });
+
+test('lists a region’s main zone before its local exceptions', () => {
+  const zones = [
+    { name: 'America/North_Dakota/Beulah', region: 'Central - ND (Mercer)' },
+    { name: 'America/Chicago', region: 'Central (most areas)' },
+  ].map((zone) => ({ ...zone, country: 'United States', utcOffsetMinutes: -360 }));
+
+  expect(searchTimeZones(zones, 'central', '')[0]?.name).toBe('America/Chicago');
+});

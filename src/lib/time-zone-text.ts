@@ -29,18 +29,27 @@ export function searchTimeZones(
   search: string,
   firstName: string,
 ): TimeZoneResponse[] {
-  const words = normalizeText(search).split(/\s+/);
+  // People type "Pacific Time" for the region that is named "Pacific".
+  const words = normalizeText(search)
+    .split(/\s+/)
+    .filter((word) => word !== '' && word !== 'time');
+
+  function getRank({ name, region }: TimeZoneResponse): number {
+    if (name === firstName) return 0;
+    // A region such as "Central - IN (Perry)" is a local exception, and rarely the one searched for.
+    return words.length > 0 && region?.includes(' - ') ? 2 : 1;
+  }
+
   return zones
     .filter(({ name, country, region, utcOffsetMinutes }) => {
-      // "time" lets "Pacific Time" match a region that is named "Pacific".
       const text = normalizeText(
-        joinDetails(name, country, region, formatUtcOffset(utcOffsetMinutes), 'time'),
+        joinDetails(name, country, region, formatUtcOffset(utcOffsetMinutes)),
       );
       return words.every((word) => text.includes(word));
     })
     .sort(
       (first, second) =>
-        Number(second.name === firstName) - Number(first.name === firstName) ||
+        getRank(first) - getRank(second) ||
         getTimeZoneCity(first.name).localeCompare(getTimeZoneCity(second.name)),
     );
 }

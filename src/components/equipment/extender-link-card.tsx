@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LinkIndicator } from '@/components/devices/link-indicator';
 import { Button, Card, CardHeader, Text } from '@/components/ui';
+import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import type { NodeResponse } from '@/lib/api/generated/models';
@@ -17,11 +18,15 @@ interface ExtenderLinkCardProps {
   parentName: string;
 }
 
-export function ExtenderLinkCard({ node, parentName }: ExtenderLinkCardProps): ReactElement {
+export function ExtenderLinkCard({ node, parentName }: ExtenderLinkCardProps): ReactElement | null {
   const navigation = useNavigation();
   const now = useNow();
   const { isEnabled } = useManagement();
+  const isLocationOffline = useCurrentLocation()?.status === 'offline';
   const isWeak = node.online && node.linkQuality === 'weak';
+
+  // Behind an unreachable gateway, the extender itself may be fine.
+  if (isLocationOffline) return null;
 
   return (
     <Card>

@@ -39,7 +39,7 @@ export function GatewayActions(): ReactElement {
         <ListRow
           icon="restart"
           title="Restart gateway"
-          subtitle="Often fixes a slow or stuck connection"
+          subtitle="Can fix a slow connection"
           isDisabled={!canRestart}
           onPress={() => setIsConfirming(true)}
         />

@@ -86,7 +86,7 @@ export function ReplacementPowerStep({ progress, onContinue }: ReplacementStepPr
     return (
       <StepScreen
         progress={progress}
-        title="Your new gateway is ready"
+        title="Your gateway is ready"
         message="It has your Wi-Fi name, password, schedules and pauses. The old one can go back to your provider."
         footer={<Button label="Done" onPress={onContinue} />}
       >
@@ -97,8 +97,8 @@ export function ReplacementPowerStep({ progress, onContinue }: ReplacementStepPr
   return (
     <StepScreen
       progress={progress}
-      title="Power on the new gateway"
-      message="Plug in its power cord. Your settings move over by themselves, even if you leave this screen."
+      title="Power it on"
+      message="Plug in the new gateway. Your settings move over by themselves, even if you leave this screen."
       footer={<Button label="Finish in the background" variant="secondary" onPress={onContinue} />}
     >
       <WaitingBanner isConnected={status?.isConnected ?? false} isOverdue={secondsLeft === 0} />

@@ -41,7 +41,7 @@ export function GeneralSection({ location }: { location: LocationResponse }): Re
 
   return (
     <>
-      <ListGroup footer="Schedules follow this time zone, wherever your phone is.">
+      <ListGroup footer="Schedules follow this time zone, not your phone’s.">
         <FactRow
           label="Name"
           value={location.name}

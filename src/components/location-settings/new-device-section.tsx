@@ -4,11 +4,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '@/components/status/query-content';
 import {
-  ActionSheet,
+  Avatar,
   IconTile,
   InlineError,
   RadioOption,
   SectionHeader,
+  Sheet,
   SkeletonList,
 } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
@@ -102,17 +103,25 @@ function PolicyOptions({ settings, isDisabled, onChange }: PolicyOptionsProps): 
         isDisabled={isDisabled}
         onPress={() => onChange({ policy: 'approve' })}
       />
-      <ActionSheet
+      <Sheet
         isVisible={isChoosingProfile}
         title="Add new devices to"
-        actions={(profiles ?? []).map(({ id, name }) => ({
-          label: name,
-          icon: id === settings.profileId ? 'check' : 'account-outline',
-          isDisabled,
-          onPress: () => onChange({ policy: 'assign', profileId: id }),
-        }))}
         onClose={() => setIsChoosingProfile(false)}
-      />
+      >
+        {profiles?.map(({ id, name }) => (
+          <RadioOption
+            key={id}
+            title={name}
+            leading={<Avatar name={name} />}
+            isSelected={id === settings.profileId}
+            isDisabled={isDisabled}
+            onPress={() => {
+              setIsChoosingProfile(false);
+              onChange({ policy: 'assign', profileId: id });
+            }}
+          />
+        ))}
+      </Sheet>
     </View>
   );
 }

@@ -74,7 +74,7 @@ test('guides a replacement through the cables until the settings are copied', as
   app.api.state.gatewayStatus = { isConnected: true, hasSettings: true };
   await pressButton('The cable is connected');
 
-  expect(await screen.findByText('Your new gateway is ready')).toBeOnTheScreen();
+  expect(await screen.findByText('Your gateway is ready')).toBeOnTheScreen();
 });
 
 test('does not replace a working gateway with itself', async () => {

@@ -40,11 +40,7 @@ export function ExtenderPlacementScreen({
     >
       <ConnectionBanner updatedAt={dashboard.dataUpdatedAt} />
       {isEnabled && readings.isError && (
-        <Banner
-          tone="warning"
-          icon="sync-alert"
-          message="We can’t get a new reading right now. Still trying…"
-        />
+        <Banner tone="warning" icon="sync-alert" message="No new reading yet. Still trying…" />
       )}
       <QueryContent query={dashboard} skeleton={<SkeletonCard height={320} />}>
         {({ nodes }) => {
@@ -54,7 +50,7 @@ export function ExtenderPlacementScreen({
             <>
               <PlacementMeter node={node} parentName={getParentName(node, nodes)} isLive={isLive} />
               <Text variant="caption" color="textMuted" align="center">
-                To try another spot, plug it in there and give it about 2 minutes.
+                After a move, it takes about 2 minutes to rejoin.
               </Text>
               <NodeFacts node={storedNode} />
             </>

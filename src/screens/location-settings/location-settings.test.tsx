@@ -72,7 +72,7 @@ test('assigns new devices to the chosen profile', async () => {
   await openSettings();
 
   fireEvent.press(await screen.findByRole('radio', { name: /^Add it to/, disabled: false }));
-  await pressButton('Kids');
+  fireEvent.press(await screen.findByRole('radio', { name: /Kids$/ }));
 
   expect(
     await screen.findByRole('radio', { name: /^Add it to Kids/, checked: true }),
