@@ -56,6 +56,7 @@ export function InviteButton({ locationId, list }: InviteButtonProps): ReactElem
         label="Their e-mail"
         hint="Invite only people you trust: admins can see the Wi-Fi password and pause any device."
         inputMode="email"
+        isVerbatim
         initialValue=""
         schema={inviteeEmailSchema}
         submitLabel="Send invite"

@@ -112,7 +112,6 @@ export function TextPromptSheet({
         hint={hint}
         warning={getWarning?.(typedText)}
         inputMode={inputMode}
-        {...(inputMode === 'email' && verbatimInputProps)}
         error={error}
         autoFocus
         selectTextOnFocus
