@@ -9,6 +9,6 @@ export const dashboardRoutes: Routes = {
     onlineDeviceCount: state.devices.filter((device) => device.online).length,
     pausedDeviceCount: state.devices.filter((device) => device.pauseState.isPaused).length,
     nodes: state.nodes,
-    latestTuningChange: null,
+    latestTuningChange: state.tuningChanges[0] ?? null,
   }),
 };

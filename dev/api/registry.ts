@@ -8,6 +8,7 @@ import { profileRoutes } from './profiles';
 import type { Routes } from './routes';
 import { setupRoutes } from './setup';
 import { speedTestRoutes } from './speed-tests';
+import { tuningRoutes } from './tuning';
 import { wifiRoutes } from './wifi';
 
 export const ROUTES: Routes = {
@@ -22,5 +23,6 @@ export const ROUTES: Routes = {
   ...profileRoutes,
   ...setupRoutes,
   ...speedTestRoutes,
+  ...tuningRoutes,
   ...wifiRoutes,
 };

@@ -38,6 +38,18 @@ export function findById<Item extends { id: string }>(items: Item[], id: string 
   return item;
 }
 
+/** Returns the `pageSize` items that follow the one whose id is `cursor`. */
+export function getPage<Item extends { id: string }>(
+  items: Item[],
+  cursor: string | null,
+  pageSize: number,
+): { items: Item[]; nextCursor: string | null } {
+  const startIndex = items.findIndex(({ id }) => id === cursor) + 1;
+  const pageItems = items.slice(startIndex, startIndex + pageSize);
+  const hasNextPage = startIndex + pageSize < items.length;
+  return { items: pageItems, nextCursor: hasNextPage ? (pageItems.at(-1)?.id ?? null) : null };
+}
+
 /** Returns the path parameters if `request`, a method and a path, matches `route`. */
 export function matchRoute(route: string, request: string): Record<string, string> | null {
   const match = new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(request);

@@ -7,7 +7,7 @@ import type {
 } from '@/lib/api/generated/models';
 
 import { createId } from './ids';
-import { findById, type RouteContext, type Routes } from './routes';
+import { findById, getPage, type RouteContext, type Routes } from './routes';
 
 const PAGE_SIZE = 5;
 
@@ -50,10 +50,7 @@ export const speedTestRoutes: Routes = {
   },
   'GET /locations/:locationId/speed-tests': ({ state, query }): SpeedTestPage => {
     const tests = state.speedTests.filter(({ kind }) => kind === query.get('kind'));
-    const startIndex = tests.findIndex(({ id }) => id === query.get('cursor')) + 1;
-    const items = tests.slice(startIndex, startIndex + PAGE_SIZE);
-    const hasNextPage = startIndex + PAGE_SIZE < tests.length;
-    return { items, nextCursor: hasNextPage ? (items.at(-1)?.id ?? null) : null };
+    return getPage(tests, query.get('cursor'), PAGE_SIZE);
   },
   'GET /locations/:locationId/speed-tests/settings': ({ state }): SpeedSettings =>
     state.speedSettings,

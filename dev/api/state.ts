@@ -15,11 +15,14 @@ import type {
   SetupGateway,
   SpeedSettings,
   SpeedTestResponse,
+  TuningChangeResponse,
+  TuningStatus,
   WifiChangeResponse,
   WifiResponse,
 } from '@/lib/api/generated/models';
 
 import { buildAccount } from './auth';
+import { buildTuningStatus } from './tuning';
 import { buildWifi } from './wifi';
 
 /** What the in-memory API serves. Tests assign to it directly. */
@@ -47,6 +50,8 @@ export interface ApiState {
   gatewayStatus: GatewayStatus;
   newDeviceSettings: NewDeviceSettings;
   profiles: ProfileResponse[];
+  tuningStatus: TuningStatus;
+  tuningChanges: TuningChangeResponse[];
 }
 
 export function createApiState(): ApiState {
@@ -72,5 +77,7 @@ export function createApiState(): ApiState {
     gatewayStatus: { isConnected: false, hasSettings: false },
     newDeviceSettings: { policy: 'allow', profileId: null },
     profiles: [],
+    tuningStatus: buildTuningStatus(),
+    tuningChanges: [],
   };
 }

@@ -21,6 +21,7 @@ import {
 } from '@/lib/api/generated/endpoints/speed-tests';
 import type { SpeedTestKind, SpeedTestPage, SpeedTestResponse } from '@/lib/api/generated/models';
 import { invalidateTopics } from '@/lib/api/invalidation';
+import { flattenPages } from '@/lib/api/pagination';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
 import { haptics } from '@/lib/haptics';
 
@@ -84,10 +85,6 @@ export function useStartSpeedTest(): UseMutationResult<SpeedTestResponse, ApiErr
     // Another admin's test may be running, or this one may have started without an answer.
     onError: () => void invalidateTopics(queryClient, locationId, ['speed-tests']),
   });
-}
-
-function flattenPages({ pages }: InfiniteData<SpeedTestPage>): SpeedTestResponse[] {
-  return pages.flatMap((page) => page.items);
 }
 
 /** Puts `test` first in its list, and refetches the list and the summaries that show it. */

@@ -27,6 +27,7 @@ import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
 import { SpeedHistoryScreen } from '@/screens/speed-test/speed-history-screen';
 import { SpeedTestScreen } from '@/screens/speed-test/speed-test-screen';
 import { TopologyScreen } from '@/screens/topology/topology-screen';
+import { TuningScreen } from '@/screens/tuning/tuning-screen';
 import { ChangeWifiScreen } from '@/screens/wifi/change-wifi-screen';
 import { GuestNetworkScreen } from '@/screens/wifi/guest-network-screen';
 
@@ -92,6 +93,7 @@ export const RootStack = createNativeStackNavigator({
         Admins: { screen: AdminsScreen, options: { title: 'Admins' } },
         ChangeWifi: { screen: ChangeWifiScreen, options: { title: 'Change Wi-Fi' } },
         GuestNetwork: { screen: GuestNetworkScreen, options: { title: 'Guest network' } },
+        Tuning: { screen: TuningScreen, options: { title: 'Automatic tuning' } },
         DeviceDetail: { screen: DeviceDetailScreen, options: { title: 'Device' } },
         DeviceMerges: { screen: DeviceMergesScreen, options: { title: 'Merge devices' } },
         Topology: {

@@ -12,6 +12,7 @@ from dev.demo import (
     pauses,
     profiles,
     speed_tests,
+    tuning,
     wifi,
 )
 from dev.equipment import Label
@@ -38,6 +39,7 @@ DEMO_STEPS: Sequence[Callable[[Home], Awaitable[None]]] = (
     admins.add_admins,
     wifi.enable_guest_network,
     speed_tests.add_speed_history,
+    tuning.add_tuning_history,
     device_history.add_device_history,
     device_history.add_previous_address,
 )

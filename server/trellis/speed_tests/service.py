@@ -3,11 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import literal, select, tuple_
-from sqlalchemy.orm import aliased
+from sqlalchemy import select
 
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
+from trellis.core.pagination import is_after_cursor
 from trellis.locations.service import lock_location, require_not_offline
 from trellis.runtime import Runtime
 from trellis.speed_tests.lifecycle import IS_RUNNING, create_transfer_store
@@ -58,14 +58,7 @@ async def list_tests(
         .limit(PAGE_SIZE + 1)
     )
     if cursor:
-        last_test = aliased(SpeedTest)
-        last_start = select(last_test.started_at).where(
-            last_test.id == cursor, last_test.location_id == location_id
-        )
-        query = query.where(
-            tuple_(SpeedTest.started_at, SpeedTest.id)
-            < tuple_(last_start.scalar_subquery(), literal(cursor))
-        )
+        query = query.where(is_after_cursor(SpeedTest.started_at, location_id, cursor))
     async with runtime.database.read() as session:
         tests = list(await session.scalars(query))
     now = runtime.clock.now()

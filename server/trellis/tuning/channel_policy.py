@@ -8,7 +8,7 @@ from trellis.gateway.channel_scan import ChannelScan
 from trellis.gateway.radios import Radio
 from trellis.tuning.channel_choice import choose_channels
 from trellis.tuning.models import TuningChange, TuningKind, TuningOutcome
-from trellis.tuning.monitor import CONGESTED_AIRTIME
+from trellis.tuning.monitor import CONGESTED_AIRTIME, SEVERE_AIRTIME
 from trellis.tuning.outcomes import (
     MIN_CHANGE_INTERVAL,
     SETTLING_TIME,
@@ -110,6 +110,24 @@ def get_next_review_time(
             if hold_end and hold_end > now:
                 times.append(hold_end)
     return min(times, default=None)
+
+
+def list_unfixed_radios(radios: Sequence[Radio], history: History, now: datetime) -> list[Radio]:
+    """Return the severely congested radios, except those that only wait for their next move."""
+
+    def is_waiting(radio: Radio) -> bool:
+        return any(
+            change.kind is TuningKind.CHANNEL
+            and change.outcome is TuningOutcome.IMPROVED
+            and now < change.created_at + MIN_CHANGE_INTERVAL
+            for change in list_radio_changes(radio, history)
+        )
+
+    return [
+        radio
+        for radio in radios
+        if (radio.foreign_airtime or 0) >= SEVERE_AIRTIME and not is_waiting(radio)
+    ]
 
 
 def is_congested(radio: Radio) -> bool:

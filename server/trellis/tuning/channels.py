@@ -5,13 +5,16 @@ from collections.abc import Sequence
 from functools import partial
 
 import structlog
+from sqlalchemy import select
 
+from trellis.alerts.interference import CongestedRadio, report_interference
+from trellis.equipment.models import Node
 from trellis.gateway.channel_scan import ChannelScan, scan_channels
 from trellis.gateway.channels import change_channel
 from trellis.gateway.radios import Radio
 from trellis.tuning import channel_policy
 from trellis.tuning.context import ReviewContext, store_outcome
-from trellis.tuning.models import TuningKind
+from trellis.tuning.models import TuningKind, TuningOutcome
 from trellis.tuning.outcomes import is_check_due
 from trellis.usp.errors import GatewayError
 
@@ -47,6 +50,24 @@ async def tune_channels(context: ReviewContext, radios: Sequence[Radio]) -> None
             confirmation_seconds=0,
         )
         await context.apply_change(change, send_request)
+
+
+async def report_unfixed_radios(context: ReviewContext, radios: Sequence[Radio]) -> None:
+    # An open alert must not close and reopen while a further attempt is being checked.
+    if any(change.outcome is TuningOutcome.CHECKING for change in context.history):
+        return
+    runtime = context.runtime
+    async with runtime.database.read() as session:
+        query = select(Node.id, Node.name).where(Node.location_id == context.location_id)
+        names = {node.id: node.name for node in await session.execute(query)}
+    congested_radios = [
+        CongestedRadio(radio.band, name, radio.foreign_airtime or 0)
+        for radio in channel_policy.list_unfixed_radios(
+            radios, context.history, runtime.clock.now()
+        )
+        if (name := names.get(context.node_ids.get(radio.extender_mac)))
+    ]
+    await report_interference(runtime, context.location_id, congested_radios)
 
 
 async def _scan_radio(context: ReviewContext, radio: Radio) -> list[ChannelScan]:

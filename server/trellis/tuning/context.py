@@ -105,13 +105,17 @@ async def store_outcome(
 
 
 async def store_change(runtime: Runtime, change: TuningChange) -> None:
-    """Also copy the newest change to its location, which the dashboard reads anyway."""
     async with runtime.database.transaction() as session:
         location = await lock_location(session, change.location_id)
         session.add(change)
         await session.flush()
-        latest = location.latest_tuning_change
-        if latest is None or TuningSummary.model_validate(latest).created_at <= change.created_at:
-            summary = TuningSummary.model_validate(change)
-            location.latest_tuning_change = summary.model_dump(mode="json")
+        store_latest_change(location, change)
     await runtime.events.publish(change.location_id, Topic.TUNING)
+
+
+def store_latest_change(location: Location, change: TuningChange) -> None:
+    """Copy the newest change to its location, which the dashboard reads anyway."""
+    latest = location.latest_tuning_change
+    if latest is None or TuningSummary.model_validate(latest).created_at <= change.created_at:
+        summary = TuningSummary.model_validate(change)
+        location.latest_tuning_change = summary.model_dump(mode="json")

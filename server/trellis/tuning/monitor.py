@@ -5,6 +5,9 @@ from collections.abc import Mapping
 # Fractions of a radio's airtime that other networks hold.
 CONGESTED_AIRTIME = 0.2
 MIN_AIRTIME_RISE = 0.1
+# From here on, interference that tuning cannot fix is an alert.
+SEVERE_AIRTIME = 0.5
+RECOVERED_AIRTIME = SEVERE_AIRTIME - MIN_AIRTIME_RISE
 
 # Interference is lasting once this many consecutive readings show it.
 CONFIRMATION_READING_COUNT = 3
@@ -21,11 +24,16 @@ class AirtimeMonitor:
         self._elevated_counts: dict[str, int] = {}
 
     def record_reading(self, foreign_airtimes: Mapping[str, float]) -> bool:
-        """Return whether `foreign_airtimes`, by radio ID, confirm a rise on any radio."""
+        """Return whether `foreign_airtimes`, by radio ID, confirm a rise on any radio.
+
+        The end of severe interference counts too, so that its alert is resolved promptly.
+        """
         baselines, elevated_counts = {}, {}
         is_confirmed = False
         for radio_id, airtime in foreign_airtimes.items():
-            baseline = baselines[radio_id] = min(self._baselines.get(radio_id, 0), airtime)
+            previous_baseline = self._baselines.get(radio_id, 0)
+            baseline = baselines[radio_id] = min(previous_baseline, airtime)
+            is_confirmed |= airtime < RECOVERED_AIRTIME <= previous_baseline
             if airtime < max(CONGESTED_AIRTIME, baseline + MIN_AIRTIME_RISE):
                 continue
             elevated_count = self._elevated_counts.get(radio_id, 0) + 1

@@ -10,7 +10,7 @@ from trellis.gateway.radios import read_radios
 from trellis.locations.models import Location
 from trellis.runtime import Runtime
 from trellis.tuning.channel_policy import RESCAN_INTERVAL, get_next_review_time
-from trellis.tuning.channels import check_channel_changes, tune_channels
+from trellis.tuning.channels import check_channel_changes, report_unfixed_radios, tune_channels
 from trellis.tuning.context import (
     ReviewContext,
     ReviewInterruptedError,
@@ -60,6 +60,7 @@ async def _run_review(context: ReviewContext) -> datetime | None:
     tuned_radios = radios if is_enabled and capabilities.has_channel_tuning else []
     if tuned_radios:
         await tune_channels(context, tuned_radios)
+    await report_unfixed_radios(context, tuned_radios)
     if is_enabled and capabilities.has_steering:
         await steer_weak_hosts(context, radios)
     return get_next_review_time(tuned_radios, context.history, started_at)

@@ -3,9 +3,10 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
+from trellis.core.pagination import is_after_cursor
 from trellis.devices.models import Device
 from trellis.equipment.models import Equipment, Node, NodeRole
 from trellis.gateway.capabilities import Capabilities
@@ -61,13 +62,7 @@ async def list_changes(
 ) -> TuningChangePage:
     query = CHANGES_QUERY.where(TuningChange.location_id == location_id)
     if cursor:
-        last_change = aliased(TuningChange)
-        last_time = select(last_change.created_at).where(
-            last_change.id == cursor, last_change.location_id == location_id
-        )
-        query = query.where(
-            tuple_(TuningChange.created_at, TuningChange.id) < (last_time.scalar_subquery(), cursor)
-        )
+        query = query.where(is_after_cursor(TuningChange.created_at, location_id, cursor))
     async with runtime.database.read() as session:
         rows = (await session.execute(query)).all()
     items = [TuningChangeResponse.model_validate(row) for row in rows[:PAGE_SIZE]]

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.alerts.interference import report_interference
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
 from trellis.equipment.models import Node, NodeRole
@@ -34,6 +35,8 @@ async def set_tuning_enabled(runtime: Runtime, access: Access, *, is_enabled: bo
             await session.flush()
             await request_review(session, location_id, runtime.clock.now())
     await runtime.events.publish(location_id, Topic.TUNING)
+    if not is_enabled:
+        await report_interference(runtime, location_id, [])
     return lease.location
 
 

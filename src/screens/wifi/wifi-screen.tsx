@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
+import { TuningStatusRow } from '@/components/tuning/tuning-rows';
 import { Halo, Icon, ListGroup, ListRow, Screen, Skeleton, SkeletonList } from '@/components/ui';
 import { CredentialsCard } from '@/components/wifi/credentials-card';
 import { GuestSwitchRow } from '@/components/wifi/guest-switch-row';
@@ -65,6 +66,7 @@ function WifiContent({ wifi }: { wifi: WifiResponse }): ReactElement {
             subtitle="Not available on your gateway"
           />
         )}
+        <TuningStatusRow />
       </ListGroup>
     </>
   );
@@ -75,7 +77,7 @@ function WifiSkeleton(): ReactElement {
     <>
       <Skeleton height={270} radius={radius.card} />
       <Skeleton height={sizes.control} radius={radius.control} />
-      <SkeletonList rowCount={2} />
+      <SkeletonList rowCount={3} />
     </>
   );
 }

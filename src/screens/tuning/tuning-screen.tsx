@@ -1,0 +1,104 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ConnectionBanner } from '@/components/status/connection-banner';
+import { QueryContent } from '@/components/status/query-content';
+import { ChangeCard } from '@/components/tuning/change-card';
+import { NoChanges } from '@/components/tuning/no-changes';
+import { TuningSwitch } from '@/components/tuning/tuning-switch';
+import {
+  Button,
+  InlineError,
+  Screen,
+  SectionHeader,
+  SkeletonCard,
+  SkeletonList,
+  useRefreshControl,
+} from '@/components/ui';
+import { spacing } from '@/design-system';
+import { useNow } from '@/hooks/use-now';
+import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useTuningChanges, useTuningStatus } from '@/hooks/use-tuning';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import type { TuningStatus } from '@/lib/api/generated/models';
+import { isTuningAvailable } from '@/lib/tuning-text';
+
+export function TuningScreen(): ReactElement {
+  const query = useTuningStatus();
+  return (
+    <Screen testID="tuning" isScrollable={false}>
+      <QueryContent query={query} skeleton={<TuningSkeleton />}>
+        {(status) => <TuningContent status={status} updatedAt={query.dataUpdatedAt} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+interface TuningContentProps {
+  status: TuningStatus;
+  updatedAt: number;
+}
+
+function TuningContent({ status, updatedAt }: TuningContentProps): ReactElement {
+  const query = useTuningChanges();
+  const refreshControl = useRefreshControl(useRefreshLocation());
+  const now = useNow();
+  const changes = query.data ?? [];
+
+  const header = (
+    <View style={styles.section}>
+      <ConnectionBanner updatedAt={updatedAt} />
+      {isTuningAvailable(status) && <TuningSwitch status={status} />}
+      {changes.length > 0 && <SectionHeader title="Recent changes" />}
+    </View>
+  );
+  const footer = (
+    <View style={styles.section}>
+      <QueryContent query={query} skeleton={<SkeletonCard height={150} />}>
+        {() => changes.length === 0 && <NoChanges status={status} />}
+      </QueryContent>
+      <InlineError message={query.isFetchNextPageError ? getErrorMessage(query.error) : null} />
+      {query.hasNextPage && (
+        <Button
+          label="Show older changes"
+          variant="secondary"
+          isLoading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={changes}
+      keyExtractor={(change) => change.id}
+      renderItem={({ item }) => <ChangeCard change={item} now={now} />}
+      ItemSeparatorComponent={CardGap}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      refreshControl={refreshControl}
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}
+
+function CardGap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+function TuningSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonList rowCount={1} />
+      <SkeletonCard height={150} />
+      <SkeletonCard height={150} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md, paddingVertical: spacing.sm },
+  gap: { height: spacing.md },
+});
