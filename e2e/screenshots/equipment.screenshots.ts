@@ -70,7 +70,9 @@ test('adding an extender', async ({ page, control, home, openHome, capture }) =>
   await control.patch(extenderPath, { isPowered: false });
   await meter.getByText('Looking for your extender').waitFor();
   await meter.getByText(/Still trying/).waitFor({ state: 'hidden' });
-  await page.getByText('Name saved').waitFor({ state: 'hidden' });
+  await page
+    .locator('[aria-hidden=true]', { hasText: 'Name saved' })
+    .waitFor({ state: 'attached' });
   await capture('extender-placement.waiting');
 
   await clickButton(page, 'Finish later');
@@ -111,4 +113,19 @@ test('replacing the gateway', async ({ page, control, home, openHome, capture })
   await control.setPower(newGateway, true);
   await page.getByText('Your gateway is ready').waitFor();
   await capture('replace-gateway.ready');
+});
+
+test('equipment while loading and after a failure', async ({ page, home, openHome, capture }) => {
+  let release = (): void => undefined;
+  const isReleased = new Promise<void>((resolve) => (release = resolve));
+  await page.route('**/locations/*/dashboard', async (route) => {
+    await isReleased;
+    await route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } });
+  });
+  await openHome(home);
+  await openMoreRow(page, 'Equipment');
+  await capture('equipment.loading');
+  release();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('equipment.error');
 });
