@@ -451,12 +451,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("alert_id", "user_id", name=op.f("pk_alert_reads")),
     )
     op.create_index(op.f("ix_alert_reads_user_id"), "alert_reads", ["user_id"], unique=False)
-    op.create_index(
-        "ix_devices_location_id_host_name",
-        "devices",
-        ["location_id", sa.literal_column("lower(host_name)")],
-        unique=False,
-    )
     op.add_column("equipment", sa.Column("fixed_utc_offset_minutes", sa.Integer(), nullable=True))
     op.add_column("equipment", sa.Column("restarted_at", sa.DateTime(timezone=True), nullable=True))
     op.add_column("equipment", sa.Column("released_guest_ssid", sa.Text(), nullable=True))
