@@ -12,5 +12,5 @@ export async function selectOption(label: string, value: string): Promise<void> 
   const doneButton = await screen.findByRole('button', { name: 'Done' });
   fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', value);
   fireEvent.press(doneButton);
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Done' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Done' })).not.toBeOnTheScreen());
 }

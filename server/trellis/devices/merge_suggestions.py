@@ -3,9 +3,8 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, func, or_, select
+from sqlalchemy import bindparam, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from trellis.devices.identification import PLACEHOLDER_HOST_NAMES
 from trellis.devices.models import Device, MergeDismissal
@@ -18,32 +17,42 @@ MAX_OVERLAP = timedelta(minutes=10)
 SUGGESTION_LIFETIME = timedelta(days=7)
 MAX_SUGGESTION_COUNT = 100
 
-PreviousDevice = aliased(Device)
-
-SELECT_SUGGESTIONS = (
-    select(Device.id.label("device_id"), PreviousDevice.id.label("previous_device_id"))
-    .join(
-        PreviousDevice,
-        and_(
-            PreviousDevice.location_id == Device.location_id,
-            func.lower(PreviousDevice.host_name) == func.lower(Device.host_name),
-        ),
+_host_name = func.lower(Device.host_name)
+_named_devices = (
+    select(
+        Device.id,
+        Device.online,
+        Device.is_private_address,
+        Device.first_seen,
+        Device.last_seen,
+        _host_name.label("host_name"),
+        func.count().over(partition_by=_host_name).label("host_name_count"),
     )
     .where(
-        Device.location_id == bindparam("location_id"),
-        Device.last_seen >= bindparam("seen_since"),
-        func.lower(Device.host_name).not_in(PLACEHOLDER_HOST_NAMES),
+        Device.location_id == bindparam("location_id"), _host_name.not_in(PLACEHOLDER_HOST_NAMES)
+    )
+    .subquery()
+)
+# Only the few devices that share a host name are paired, which keeps the join small.
+_newer = select(_named_devices).where(_named_devices.c.host_name_count > 1).cte("candidates")
+_previous = _newer.alias("previous")
+
+SELECT_SUGGESTIONS = (
+    select(_newer.c.id.label("device_id"), _previous.c.id.label("previous_device_id"))
+    .join_from(_newer, _previous, _previous.c.host_name == _newer.c.host_name)
+    .where(
+        _newer.c.last_seen >= bindparam("seen_since"),
         # Turning the private address off changes the address as much as turning it on.
-        or_(Device.is_private_address, PreviousDevice.is_private_address),
-        ~PreviousDevice.online,
-        PreviousDevice.first_seen < Device.first_seen,
-        PreviousDevice.last_seen <= Device.first_seen + MAX_OVERLAP,
+        or_(_newer.c.is_private_address, _previous.c.is_private_address),
+        ~_previous.c.online,
+        _previous.c.first_seen < _newer.c.first_seen,
+        _previous.c.last_seen <= _newer.c.first_seen + MAX_OVERLAP,
         ~exists().where(
-            MergeDismissal.device_id == Device.id,
-            MergeDismissal.previous_device_id == PreviousDevice.id,
+            MergeDismissal.device_id == _newer.c.id,
+            MergeDismissal.previous_device_id == _previous.c.id,
         ),
     )
-    .order_by(Device.first_seen.desc(), Device.id, PreviousDevice.last_seen.desc())
+    .order_by(_newer.c.first_seen.desc(), _newer.c.id, _previous.c.last_seen.desc())
     .limit(MAX_SUGGESTION_COUNT)
 )
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from trellis.core.database import Base
@@ -22,11 +22,7 @@ class DeviceType(StrEnum):
 
 class Device(Base):
     __tablename__ = "devices"
-    __table_args__ = (
-        UniqueConstraint("location_id", "mac"),
-        # Merge suggestions pair devices by host name.
-        Index("ix_devices_location_id_host_name", "location_id", text("lower(host_name)")),
-    )
+    __table_args__ = (UniqueConstraint("location_id", "mac"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     location_id: Mapped[UUID] = mapped_column(ForeignKey("locations.id", ondelete="CASCADE"))

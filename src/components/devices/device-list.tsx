@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ListItemFrame, useRefreshControl } from '@/components/ui';
@@ -18,11 +18,19 @@ import { useDeviceActions } from './use-device-actions';
 
 interface DeviceListProps {
   devices: readonly DeviceResponse[];
+  /** The list returns to its top when this changes. */
+  selectionKey: string;
   header: ReactElement;
   emptyState: ReactElement;
 }
 
-export function DeviceList({ devices, header, emptyState }: DeviceListProps): ReactElement {
+export function DeviceList({
+  devices,
+  selectionKey,
+  header,
+  emptyState,
+}: DeviceListProps): ReactElement {
+  const listRef = useRef<FlashListRef<DeviceResponse>>(null);
   const refreshControl = useRefreshControl(useRefreshLocation());
   const { isEnabled } = useManagement();
   const { runAction, pendingDeviceId, sheets } = useDeviceActions();
@@ -34,9 +42,14 @@ export function DeviceList({ devices, header, emptyState }: DeviceListProps): Re
     isLive: isEnabled,
   };
 
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [selectionKey]);
+
   return (
     <>
       <FlashList
+        // FlashList 2.0.2 stays blank if it loses its last item while its screen is hidden.
+        key={devices.length === 0 ? 'empty' : 'filled'}
+        ref={listRef}
         data={prioritizeDevices(devices, thisPhoneId)}
         keyExtractor={(device) => device.id}
         renderItem={({ item, index }) => (

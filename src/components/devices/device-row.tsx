@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
-import { ListRow, StatusPill, type SwipeAction, SwipeRow } from '@/components/ui';
+import { Icon, ListRow, StatusPill, type SwipeAction, SwipeRow } from '@/components/ui';
 import { useTheme } from '@/design-system';
 import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
 
@@ -9,6 +9,9 @@ import { DEVICE_STATUSES, DEVICE_TYPES } from './device-appearance';
 import type { DeviceSummary } from './device-summary';
 import { LinkIndicator } from './link-indicator';
 import type { DeviceAction } from './use-device-actions';
+
+// On a narrower screen, a pill leaves too little width for the reason of a pause.
+const MIN_WIDTH_FOR_PAUSE_PILL = 370;
 
 interface DeviceRowProps extends DeviceSummary {
   isManageable: boolean;
@@ -70,7 +73,10 @@ function buildSwipeActions({
 
 function RowStatus({ isPending, status, isWired, signalQuality }: DeviceRowProps): ReactElement {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   if (isPending) return <ActivityIndicator color={colors.primary} />;
   if (status === 'online') return <LinkIndicator isWired={isWired} quality={signalQuality} />;
+  if (status === 'paused' && width / fontScale < MIN_WIDTH_FOR_PAUSE_PILL)
+    return <Icon name="pause-circle" color="info" />;
   return <StatusPill {...DEVICE_STATUSES[status]} />;
 }

@@ -50,8 +50,7 @@ export function DevicesScreen(): ReactElement {
       <QueryContent query={query} skeleton={<SkeletonList />}>
         {() => (
           <DeviceList
-            // A new filter starts at the top of the list.
-            key={filter}
+            selectionKey={`${filter} ${searchText}`}
             devices={matches?.filter(DEVICE_FILTERS[filter]) ?? []}
             header={
               <View style={styles.header}>
