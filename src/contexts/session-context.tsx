@@ -3,6 +3,7 @@ import {
   useCallback,
   useEffect,
   useLayoutEffect,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -32,6 +33,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
   // Undefined until the keystore has been read.
   const [session, setSession] = useState<Session | null>();
   const [hasEnded, setHasEnded] = useState(false);
+  const isEndingRef = useRef(false);
 
   useEffect(() => {
     // Android's keystore becomes unreadable when its key is lost; signing in again repairs it.
@@ -49,16 +51,20 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
     // The app may have been closed before the last sign-out finished.
     await clearAccountData(keystore);
     await saveSession(keystore, newSession);
+    isEndingRef.current = false;
     setHasEnded(false);
     setSession(newSession);
   }
 
   const endSession = useCallback(() => {
+    isEndingRef.current = true;
     setSession(null);
     setHasEnded(true);
   }, []);
 
   const expireSession = useCallback(() => {
+    // The server also closes the socket of a session that the user has just ended.
+    if (isEndingRef.current) return;
     endSession();
     notify.info('You were signed out. Sign in again to continue.');
   }, [endSession]);

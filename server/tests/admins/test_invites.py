@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select
 
-from dev.demo.equipment import unplug_gateway
+from tests.support.equipment import take_home_offline
 from tests.support.invites import get_roles, list_invited_emails, request_invite
 from tests.support.responses import count_statuses, get_error
 from trellis.admins.models import Invite
@@ -146,15 +146,15 @@ async def test_invites_are_rate_limited(home, override_settings):
     assert get_error(await request_invite(home, "max@example.com")) == (429, "rate_limited")
 
 
-async def test_offline_location_refuses_an_invite(home):
-    await unplug_gateway(home)
+async def test_offline_location_refuses_an_invite(home, server, clock):
+    await take_home_offline(home, server, clock)
 
     assert get_error(await request_invite(home, EMAIL)) == (409, "gateway_offline")
 
 
-async def test_offline_location_allows_a_revocation(home):
+async def test_offline_location_allows_a_revocation(home, server, clock):
     await request_invite(home, EMAIL)
-    await unplug_gateway(home)
+    await take_home_offline(home, server, clock)
 
     assert (await revoke_first_invite(home)).status_code == 204
 

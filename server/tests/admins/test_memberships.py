@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from dev.demo.equipment import unplug_gateway
+from tests.support.equipment import take_home_offline
 from tests.support.invites import get_roles
 from tests.support.responses import count_statuses, get_error
 
@@ -112,7 +112,7 @@ async def test_concurrent_transfers_and_a_departure_leave_one_owner(home, admin,
 
 
 @pytest.mark.parametrize("change", [remove_admin, transfer_ownership])
-async def test_ways_out_work_while_the_location_is_offline(home, admin, change):
-    await unplug_gateway(home)
+async def test_ways_out_work_while_the_location_is_offline(home, admin, change, server, clock):
+    await take_home_offline(home, server, clock)
 
     assert (await change(home, home.client, admin)).status_code == 204

@@ -6,7 +6,7 @@
   {% if inviter_name %}
   ({{ inviter_email }})
   {% endif %}
-  invited you to be an admin. You’ll see what’s connected, pause devices and share the Wi-Fi, all from your own account.
+  invited you to be an admin. You’ll see what’s connected, pause devices and share the <span style="white-space: nowrap">Wi-Fi</span>, all from your own account.
 </p>
 <a href="{% block link %}{% endblock %}" style="display: block; margin: 24px 0; padding: 16px; background: #2bdd94; border-radius: 16px; color: #03140c; font-size: 16px; font-weight: 600; text-align: center; text-decoration: none">{% block action %}{% endblock %}</a>
 <p style="margin: 0; color: #9aa8bc">Or open the Trellis app, tap “I have an invite” and enter this code:</p>

@@ -12,16 +12,14 @@ interface AdminRowProps {
 export function AdminRow({ admin, onPress }: AdminRowProps): ReactElement {
   const name = getAdminName(admin);
   const isOwner = admin.role === 'owner';
-  const title = admin.isCurrentUser
-    ? admin.displayName
-      ? `${admin.displayName} (you)`
-      : 'You'
-    : name;
+  const ownTitle = admin.displayName ? `${admin.displayName} (you)` : 'You';
+  const title = admin.isCurrentUser ? ownTitle : name;
 
   return (
     <ListRow
       title={title}
       subtitle={title === admin.email ? undefined : admin.email}
+      subtitleLineCount={1}
       accessibilityLabel={`${title}, ${isOwner ? 'Owner' : 'Admin'}`}
       leading={<Avatar name={name} tone={admin.isCurrentUser ? 'primary' : undefined} />}
       trailing={

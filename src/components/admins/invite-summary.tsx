@@ -14,7 +14,7 @@ export function InviteSummary({ preview }: { preview: InvitePreview }): ReactEle
       <EmptyState
         icon="home-heart"
         title={`Help manage ${locationName}`}
-        message="As an admin, you can see what’s connected, pause devices and share the Wi-Fi."
+        message="As an admin, you can share the Wi-Fi, see what’s connected and pause devices."
       />
       <ListGroup
         title="Invited by"

@@ -49,6 +49,7 @@ export interface ListRowProps extends Omit<RowBodyProps, 'children'> {
   title: string;
   titleLineCount?: number;
   subtitle?: string;
+  subtitleLineCount?: number;
   subtitleTone?: Tone;
   icon?: IconName;
   tone?: Tone;
@@ -68,6 +69,7 @@ export function ListRow({
   title,
   titleLineCount = 2,
   subtitle,
+  subtitleLineCount,
   subtitleTone = 'textMuted',
   icon,
   tone = 'textMuted',
@@ -95,7 +97,7 @@ export function ListRow({
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color={subtitleTone}>
+              <Text variant="caption" color={subtitleTone} numberOfLines={subtitleLineCount}>
                 {subtitle}
               </Text>
             ) : null}

@@ -26,6 +26,8 @@ export function AdminsScreen(): ReactElement {
       <Text color="textMuted">
         Admins can manage everything at {location?.name ?? 'this location'}, using their own
         accounts.
+        {location?.status === 'offline' &&
+          ' While it’s offline, you can still remove admins and invites, leave, or transfer it.'}
       </Text>
       <QueryContent query={query} skeleton={<SkeletonList rowCount={2} />}>
         {(list) => (

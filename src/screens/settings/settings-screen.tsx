@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactElement {
             </View>
             <ListGroup
               title="Contact info"
-              footer="Only the other admins of your locations see this. Sign-in codes go to your e-mail."
+              footer="The other admins of your locations see this. People you invite see your name and e-mail."
             >
               <AccountFieldRow account={account} fieldName="displayName" />
               <AccountFieldRow account={account} fieldName="phoneNumber" />
