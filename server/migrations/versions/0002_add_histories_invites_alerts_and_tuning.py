@@ -110,6 +110,44 @@ def upgrade() -> None:
     op.create_index(op.f("ix_invites_inviter_id"), "invites", ["inviter_id"], unique=False)
     op.create_index(op.f("ix_invites_location_id"), "invites", ["location_id"], unique=False)
     op.create_table(
+        "outages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "cause",
+            sa.Enum(
+                "power",
+                "provider",
+                "restart",
+                "unknown",
+                name="outagecause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("unobserved_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unobserved_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_outages_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outages")),
+    )
+    op.create_index(op.f("ix_outages_ended_at"), "outages", ["ended_at"], unique=False)
+    op.create_index("ix_outages_history", "outages", ["location_id", "started_at"], unique=False)
+    op.create_index(
+        "uq_outages_ongoing",
+        "outages",
+        ["location_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "push_registrations",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
@@ -210,6 +248,128 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_tuning_reviews_due_at"), "tuning_reviews", ["due_at"], unique=False)
+    op.create_table(
+        "activity_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "setup_started",
+                "gateway_claimed",
+                "setup_completed",
+                "location_renamed",
+                "layout_changed",
+                "time_zone_changed",
+                "extender_added",
+                "extender_removed",
+                "node_renamed",
+                "gateway_restarted",
+                "gateway_replaced",
+                "device_renamed",
+                "device_type_changed",
+                "device_assigned",
+                "device_approved",
+                "device_removed",
+                "devices_merged",
+                "merge_dismissed",
+                "new_device_policy_changed",
+                "paused",
+                "resumed",
+                "allowance_started",
+                "allowance_ended",
+                "profile_created",
+                "profile_renamed",
+                "profile_devices_changed",
+                "profile_deleted",
+                "schedule_created",
+                "schedule_changed",
+                "schedule_enabled",
+                "schedule_disabled",
+                "schedule_deleted",
+                "wifi_renamed",
+                "wifi_password_changed",
+                "guest_network_enabled",
+                "guest_network_disabled",
+                "guest_network_renamed",
+                "guest_password_changed",
+                "guest_end_time_changed",
+                "speed_test_started",
+                "plan_speed_changed",
+                "nightly_test_enabled",
+                "nightly_test_disabled",
+                "tuning_enabled",
+                "tuning_disabled",
+                "alert_resolved",
+                "alert_fixed",
+                "invite_sent",
+                "invite_revoked",
+                "invite_accepted",
+                "admin_removed",
+                "admin_left",
+                "ownership_transferred",
+                name="activityaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("detail", sa.Text(), nullable=True),
+        sa.Column("subject_user_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_invite_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["users.id"],
+            name=op.f("fk_activity_entries_actor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_activity_entries_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_invite_id"],
+            ["invites.id"],
+            name=op.f("fk_activity_entries_subject_invite_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_user_id"],
+            ["users.id"],
+            name=op.f("fk_activity_entries_subject_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_entries")),
+    )
+    op.create_index(
+        op.f("ix_activity_entries_actor_id"), "activity_entries", ["actor_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_activity_entries_created_at"), "activity_entries", ["created_at"], unique=False
+    )
+    op.create_index(
+        "ix_activity_entries_history",
+        "activity_entries",
+        ["location_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_activity_entries_subject_invite_id"),
+        "activity_entries",
+        ["subject_invite_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_activity_entries_subject_user_id"),
+        "activity_entries",
+        ["subject_user_id"],
+        unique=False,
+    )
     op.create_table(
         "node_link_samples",
         sa.Column("node_id", sa.Uuid(), nullable=False),
@@ -540,3 +700,15 @@ def upgrade() -> None:
         sa.Column("is_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False),
     )
     op.add_column("wifi_changes", sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True))
+    op.add_column("wifi_changes", sa.Column("requester_id", sa.Uuid(), nullable=True))
+    op.create_index(
+        op.f("ix_wifi_changes_requester_id"), "wifi_changes", ["requester_id"], unique=False
+    )
+    op.create_foreign_key(
+        op.f("fk_wifi_changes_requester_id"),
+        "wifi_changes",
+        "users",
+        ["requester_id"],
+        ["id"],
+        ondelete="SET NULL",
+    )
