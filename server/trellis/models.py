@@ -1,6 +1,7 @@
 """Imports every model, so that Alembic sees all tables."""
 
 import trellis.accounts.models
+import trellis.activity.models
 import trellis.admins.models
 import trellis.alerts.models
 import trellis.auth.models
@@ -9,6 +10,7 @@ import trellis.devices.models
 import trellis.diagnostics.models
 import trellis.equipment.models
 import trellis.locations.models
+import trellis.outages.models
 import trellis.profiles.models
 import trellis.speed_tests.models
 import trellis.sync.models

@@ -1,6 +1,7 @@
 """Every router of the API."""
 
 from trellis.accounts.router import router as accounts_router
+from trellis.activity.router import router as activity_router
 from trellis.admins.page_router import router as invite_page_router
 from trellis.admins.router import router as admins_router
 from trellis.alerts.page_router import router as alert_page_router
@@ -15,6 +16,7 @@ from trellis.health.router import router as health_router
 from trellis.live_events.router import router as live_events_router
 from trellis.locations.router import router as locations_router
 from trellis.locations.setup_router import router as setup_router
+from trellis.outages.router import router as outages_router
 from trellis.pauses.router import router as pauses_router
 from trellis.profiles.router import router as profiles_router
 from trellis.speed_tests.router import router as speed_tests_router
@@ -39,6 +41,8 @@ ROUTERS = [
     alerts_router,
     alert_page_router,
     push_router,
+    outages_router,
+    activity_router,
     admins_router,
     invite_page_router,
     diagnostics_router,

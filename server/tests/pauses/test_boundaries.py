@@ -1,7 +1,6 @@
 """Pauses start and end on time, whether the gateway or the server keeps the time."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
 
 import pytest
 
@@ -15,7 +14,6 @@ from tests.sync.rows import (
     wait_for_equipment,
     wait_until_restored,
 )
-from trellis.locations.time_zone import write_time_zone
 
 MARGIN = timedelta(seconds=20)
 
@@ -140,7 +138,7 @@ async def test_boundary_missed_while_disconnected_is_applied_on_return(runtime, 
 @for_each_capability_set
 async def test_schedule_follows_a_new_time_zone(runtime, family):
     await family.add_schedule()
-    await write_time_zone(runtime, UUID(family.home.location_id), "America/New_York")
+    await family.home.send("PUT", "/time-zone", {"timeZone": "America/New_York"})
     assert (await family.get_pause_state())["reason"] == "schedule"
     assert not family.has_access
 

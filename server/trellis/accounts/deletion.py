@@ -8,6 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.accounts.models import User
 from trellis.accounts.schemas import AffectedLocation, DeletionOutcome
+from trellis.activity.models import ActivityAction
+from trellis.activity.recording import ActivityRecorder
 from trellis.admins.models import Invite
 from trellis.admins.service import end_membership
 from trellis.auth.models import SignInCode
@@ -42,6 +44,8 @@ async def delete_account(runtime: Runtime, user: User) -> None:
             else:
                 membership = await session.get_one(AdminMembership, (entry.id, user.id))
                 await end_membership(session, membership)
+                activity = ActivityRecorder(entry.id, None, runtime.clock)
+                activity.record(session, ActivityAction.ADMIN_LEFT)
 
         inviting_location_ids = await session.scalars(
             delete(Invite).where(Invite.email == user.email).returning(Invite.location_id)

@@ -6,6 +6,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.accounts.models import User
+from trellis.activity.models import ActivityAction
+from trellis.activity.recording import ActivityRecorder
 from trellis.admins.codes import hash_code
 from trellis.admins.models import Invite, InviteStatus
 from trellis.admins.schemas import InvitePreview
@@ -36,6 +38,8 @@ async def accept_invite(runtime: Runtime, user: User, code: str) -> LocationResp
                 location_id=location_id, user_id=user.id, role=AdminRole.ADMIN, added_at=now
             )
         )
+        activity = ActivityRecorder(location_id, user.id, runtime.clock)
+        activity.record(session, ActivityAction.INVITE_ACCEPTED)
     await runtime.events.publish_access_change(user.id)
     await runtime.events.publish(location_id, Topic.ADMINS)
     return await get_location(runtime, user.id, location_id)

@@ -11,6 +11,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.accounts.models import User
+from trellis.activity.models import ActivityAction
 from trellis.admins.codes import generate_code, hash_code
 from trellis.admins.models import OPEN_STATUSES, Invite, InviteStatus
 from trellis.admins.schemas import PendingInvite
@@ -63,6 +64,8 @@ async def revoke_invite(runtime: Runtime, access: Access, invite_id: UUID) -> No
         invite = await _lock_invite(session, access, invite_id)
         if invite.status is InviteStatus.ACCEPTED:
             raise ApiError(ErrorCode.INVITE_ACCEPTED, f"inviteId {invite_id} has been accepted")
+        if invite.status is not InviteStatus.REVOKED:
+            access.activity.record(session, ActivityAction.INVITE_REVOKED, invite_id=invite.id)
         invite.status = InviteStatus.REVOKED
     await runtime.events.publish(access.location.id, Topic.ADMINS)
 
@@ -119,6 +122,7 @@ async def _confirm_invite(runtime: Runtime, access: Access, invite_id: UUID) -> 
         if invite.status is InviteStatus.SENDING:
             invite.status = InviteStatus.PENDING
             invite.expires_at = invite.created_at + INVITE_LIFETIME
+        access.activity.record(session, ActivityAction.INVITE_SENT, invite_id=invite.id)
     return invite
 
 

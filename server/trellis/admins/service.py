@@ -6,6 +6,7 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.accounts.models import User
+from trellis.activity.models import ActivityAction
 from trellis.admins.models import OPEN_STATUSES, Invite, InviteStatus
 from trellis.admins.schemas import Admin, AdminList, PendingInvite
 from trellis.core.errors import ApiError, ErrorCode
@@ -63,6 +64,10 @@ async def remove_admin(runtime: Runtime, access: Access, user_id: UUID) -> None:
         if user_id == location.owner_id:
             raise ApiError(ErrorCode.OWNER_NOT_REMOVABLE, f"userId {user_id} is the owner")
         await end_membership(session, await _get_membership(session, location.id, user_id))
+        action = (
+            ActivityAction.ADMIN_LEFT if user_id == access.user_id else ActivityAction.ADMIN_REMOVED
+        )
+        access.activity.record(session, action, user_id=user_id)
     await runtime.events.publish_access_change(user_id)
     await runtime.events.publish(location.id, Topic.ADMINS)
 
@@ -89,6 +94,7 @@ async def transfer_ownership(runtime: Runtime, access: Access, user_id: UUID) ->
         previous_owner.role = AdminRole.ADMIN
         new_owner.role = AdminRole.OWNER
         location.owner_id = user_id
+        access.activity.record(session, ActivityAction.OWNERSHIP_TRANSFERRED, user_id=user_id)
     await runtime.events.publish(location.id, Topic.ADMINS, Topic.LOCATION)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from trellis.activity.models import ActivityAction
 from trellis.alerts.catalog import RULES
 from trellis.alerts.lifecycle import edit_alerts
 from trellis.alerts.models import Alert, AlertRule, AlertStatus
@@ -73,8 +74,8 @@ async def fix_alert(runtime: Runtime, access: Access, alert: Alert) -> None:
             raise ApiError(
                 ErrorCode.GATEWAY_REFUSED, f"The gateway still reports {alert.rule} after the fix"
             )
-        async with lease.commit():
-            pass
+        async with lease.commit() as session:
+            access.activity.record(session, ActivityAction.ALERT_FIXED, alert.title)
 
 
 async def _apply_fix(

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
+from trellis.activity.models import ActivityAction
 from trellis.alerts.lifecycle import close_alert
 from trellis.alerts.models import Alert, AlertRead, AlertResolution, AlertStatus
 from trellis.alerts.queries import get_alert
@@ -21,6 +22,8 @@ async def resolve_alert(runtime: Runtime, access: Access, alert_id: UUID) -> Non
         location = await lock_location(session, access.location.id)
         require_not_offline(location)
         alert = await get_alert(session, location.id, alert_id)
+        if alert.status is AlertStatus.OPEN:
+            access.activity.record(session, ActivityAction.ALERT_RESOLVED, alert.title)
         close_alert(alert, AlertResolution.MARKED, runtime.clock.now())
     await runtime.events.publish(location.id, Topic.ALERTS)
 

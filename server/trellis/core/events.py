@@ -26,6 +26,7 @@ class Topic(StrEnum):
     ALERTS = "alerts"
     SPEED_TESTS = "speed-tests"
     TUNING = "tuning"
+    OUTAGES = "outages"
 
 
 def get_location_channel(location_id: UUID) -> str:

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Executable, Uuid, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
+from trellis.activity.models import ActivityAction
 from trellis.alerts.checks import request_check
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
@@ -41,6 +42,7 @@ async def merge_devices(runtime: Runtime, access: Access, pair: MergeSuggestion)
         _copy_access(state, device, previous)
         state.statements += _build_history_copies(device.id, previous.id)
         state.delete_device(previous.id)
+        access.activity.record(state, ActivityAction.DEVICES_MERGED, previous.name)
     await runtime.events.publish(location_id, Topic.LOCATION)
     return build_device_response(device, state.location, state.create_evaluator())
 
@@ -50,12 +52,13 @@ async def dismiss_merge_suggestion(runtime: Runtime, access: Access, pair: Merge
     device_ids = {pair.device_id, pair.previous_device_id}
     async with runtime.database.transaction() as session:
         await request_check(session, access.location.id, runtime.clock.now())
-        found_ids = await session.scalars(
-            select(Device.id)
+        rows = await session.execute(
+            select(Device.id, Device.name)
             .where(Device.location_id == access.location.id, Device.id.in_(device_ids))
             .with_for_update(read=True, key_share=True)
         )
-        if missing_ids := device_ids - set(found_ids):
+        names = dict(rows.all())
+        if missing_ids := device_ids - names.keys():
             raise ApiError(
                 ErrorCode.DEVICE_NOT_FOUND, f"The location has no device {missing_ids.pop()}"
             )
@@ -64,6 +67,8 @@ async def dismiss_merge_suggestion(runtime: Runtime, access: Access, pair: Merge
             .values(device_id=pair.device_id, previous_device_id=pair.previous_device_id)
             .on_conflict_do_nothing()
         )
+        name, previous_name = names[pair.device_id], names[pair.previous_device_id]
+        access.activity.record(session, ActivityAction.MERGE_DISMISSED, name, previous_name)
     await runtime.events.publish(access.location.id, Topic.DEVICES)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.activity.models import ActivityAction
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
 from trellis.core.rate_limits import Quota
@@ -61,6 +62,8 @@ async def claim_extender(runtime: Runtime, access: Access, label: ClaimRequest) 
             )
             session.add(node)
         node.serial = label.serial
+        if extender.location_id is None:
+            access.activity.record(session, ActivityAction.EXTENDER_ADDED, node.name)
         claim_equipment(extender, location.id, now)
     await runtime.events.publish(location.id, Topic.NODES)
     return node.id
@@ -79,6 +82,7 @@ async def remove_extender(runtime: Runtime, access: Access, node_id: UUID) -> No
         is_same_unit = (Equipment.mac == node.mac) | (Equipment.serial == node.serial)
         await release_equipment(session, location.id, is_same_unit)
         await session.delete(node)
+        access.activity.record(session, ActivityAction.EXTENDER_REMOVED, node.name)
         location.next_alert_check_at = runtime.clock.now()
     await runtime.events.publish(location.id, Topic.NODES, Topic.DEVICES)
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.activity.models import ActivityAction
 from trellis.core.events import Topic
 from trellis.equipment.claims import (
     claim_equipment,
@@ -39,8 +40,9 @@ async def restart_gateway(runtime: Runtime, access: Access) -> None:
     # The lease keeps the restart from interrupting another write.
     async with hold_lease(runtime, access.location.id) as lease:
         await reboot_gateway(lease.start_write())
-        async with lease.commit():
+        async with lease.commit() as session:
             lease.gateway.restarted_at = runtime.clock.now()
+            access.activity.record(session, ActivityAction.GATEWAY_RESTARTED)
 
 
 async def replace_gateway(runtime: Runtime, access: Access, label: ClaimRequest) -> None:
@@ -59,6 +61,7 @@ async def replace_gateway(runtime: Runtime, access: Access, label: ClaimRequest)
         claim_equipment(gateway, location.id, now)
         await _update_gateway_node(session, location.id, mac=gateway.mac, serial=gateway.serial)
         await mark_unconfirmed(session, location.id, *GatewaySetting)
+        access.activity.record(session, ActivityAction.GATEWAY_REPLACED)
     await runtime.events.publish(location.id, *Topic)
 
 

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.activity.models import ActivityAction
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
 from trellis.devices.models import Device
@@ -75,6 +76,7 @@ async def rename_node(runtime: Runtime, access: Access, node_id: UUID, name: str
         location = await lock_location(session, access.location.id)
         require_not_offline(location)
         node = await get_node(session, location.id, node_id)
+        access.activity.record_rename(session, ActivityAction.NODE_RENAMED, node.name, name)
         node.name = name
     await runtime.events.publish(location.id, Topic.NODES)
 

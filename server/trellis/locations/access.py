@@ -7,6 +7,7 @@ from uuid import UUID
 from fastapi import Depends, Path
 from sqlalchemy import and_, bindparam, select
 
+from trellis.activity.recording import ActivityRecorder
 from trellis.auth.dependencies import BearerToken
 from trellis.auth.models import UserSession
 from trellis.auth.sessions import IS_CURRENT_SESSION, build_session_parameters, record_session_use
@@ -36,6 +37,7 @@ class Access:
     location: Location
     user_id: UUID
     role: AdminRole
+    activity: ActivityRecorder
 
     def require_owner(self) -> None:
         if self.role is not AdminRole.OWNER:
@@ -58,7 +60,8 @@ async def authorize_member(
     await record_session_use(runtime, token, row.last_used_at)
     if row.Location is None:
         raise ApiError(ErrorCode.LOCATION_NOT_FOUND, f"No location has locationId {location_id}")
-    return Access(row.Location, row.user_id, row.role)
+    activity = ActivityRecorder(location_id, row.user_id, runtime.clock)
+    return Access(row.Location, row.user_id, row.role, activity)
 
 
 LocationAccess = Annotated[Access, Depends(authorize_member)]

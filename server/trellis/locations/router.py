@@ -13,7 +13,7 @@ from trellis.locations.schemas import (
     TimeZoneResponse,
     TimeZoneUpdate,
 )
-from trellis.locations.time_zone import write_time_zone
+from trellis.locations.time_zone import change_time_zone
 from trellis.runtime import RuntimeDependency
 
 router = APIRouter(tags=["locations"])
@@ -49,7 +49,7 @@ async def set_time_zone(
     body: TimeZoneUpdate, access: LocationAccess, runtime: RuntimeDependency
 ) -> LocationResponse:
     """Change the time zone, and the gateway's schedules with it."""
-    await write_time_zone(runtime, access.location.id, body.time_zone)
+    await change_time_zone(runtime, access, body.time_zone)
     return await service.get_location(runtime, access.user_id, access.location.id)
 
 

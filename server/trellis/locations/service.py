@@ -7,6 +7,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.accounts.models import User
+from trellis.activity.models import ActivityAction
+from trellis.activity.recording import ActivityRecorder
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.devices.models import Device
 from trellis.locations.access import Access
@@ -77,11 +79,15 @@ async def create_location(
         )
         if stored_id is None:
             raise ApiError(ErrorCode.ID_CONFLICT, f"id {location_id} is already in use")
-        await session.execute(
+        new_owner_id = await session.scalar(
             insert(AdminMembership)
             .values(location_id=location_id, user_id=user_id, role=AdminRole.OWNER, added_at=now)
             .on_conflict_do_nothing()
+            .returning(AdminMembership.user_id)
         )
+        if new_owner_id:
+            activity = ActivityRecorder(location_id, user_id, runtime.clock)
+            activity.record(session, ActivityAction.SETUP_STARTED)
     await runtime.events.publish_access_change(user_id)
     return await get_location(runtime, user_id, location_id)
 

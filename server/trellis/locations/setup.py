@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.activity.models import ActivityAction
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
 from trellis.equipment.claims import (
@@ -20,6 +21,7 @@ from trellis.equipment.models import Equipment, Node, NodeRole
 from trellis.equipment.schemas import ClaimRequest
 from trellis.locations.access import Access
 from trellis.locations.deletion import delete_location, publish_deletion
+from trellis.locations.editing import rename_location, set_layout
 from trellis.locations.gateway_writes import IS_GATEWAY_READY, mark_unconfirmed
 from trellis.locations.layout import Layout, compute_layout_advice
 from trellis.locations.models import GatewaySetting, Location, LocationStatus
@@ -61,9 +63,9 @@ async def get_setup(runtime: Runtime, location_id: UUID) -> SetupResponse:
     )
 
 
-async def save_name(runtime: Runtime, location_id: UUID, name: str) -> None:
-    async with _complete_step(runtime, location_id, SetupStep.NAME) as (_, location):
-        location.name = name
+async def save_name(runtime: Runtime, access: Access, name: str) -> None:
+    async with _complete_step(runtime, access.location.id, SetupStep.NAME) as (session, location):
+        rename_location(session, access, location, name)
 
 
 async def save_step(runtime: Runtime, location_id: UUID, reached_step: int) -> None:
@@ -71,9 +73,9 @@ async def save_step(runtime: Runtime, location_id: UUID, reached_step: int) -> N
         pass
 
 
-async def save_layout(runtime: Runtime, location_id: UUID, layout: Layout) -> None:
-    async with _complete_step(runtime, location_id, SetupStep.LAYOUT) as (_, location):
-        location.layout = layout.model_dump(mode="json")
+async def save_layout(runtime: Runtime, access: Access, layout: Layout) -> None:
+    async with _complete_step(runtime, access.location.id, SetupStep.LAYOUT) as (session, location):
+        set_layout(session, access, location, layout)
 
 
 async def claim_gateway(runtime: Runtime, access: Access, label: ClaimRequest) -> None:
@@ -96,14 +98,15 @@ async def claim_gateway(runtime: Runtime, access: Access, label: ClaimRequest) -
                 )
             )
             await mark_unconfirmed(session, location.id, GatewaySetting.TIME_ZONE)
+            access.activity.record(session, ActivityAction.GATEWAY_CLAIMED)
         location.setup_step = max(location.setup_step, SetupStep.LAYOUT)
 
 
 async def start_wifi_step(
-    runtime: Runtime, location_id: UUID, request: WifiChangeCreate
+    runtime: Runtime, access: Access, request: WifiChangeCreate
 ) -> WifiChangeResponse:
     return await request_wifi_change(
-        runtime, location_id, request, lambda location: _require_step(location, SetupStep.WIFI)
+        runtime, access, request, lambda location: _require_step(location, SetupStep.WIFI)
     )
 
 

@@ -27,7 +27,7 @@ async def discard_setup(access: LocationAccess, runtime: RuntimeDependency) -> N
 async def save_setup_name(
     body: SetupNameUpdate, access: LocationAccess, runtime: RuntimeDependency
 ) -> SetupResponse:
-    await setup.save_name(runtime, access.location.id, body.name)
+    await setup.save_name(runtime, access, body.name)
     return await setup.get_setup(runtime, access.location.id)
 
 
@@ -44,7 +44,7 @@ async def claim_gateway(
 async def save_setup_layout(
     body: Layout, access: LocationAccess, runtime: RuntimeDependency
 ) -> SetupResponse:
-    await setup.save_layout(runtime, access.location.id, body)
+    await setup.save_layout(runtime, access, body)
     return await setup.get_setup(runtime, access.location.id)
 
 
@@ -61,4 +61,4 @@ async def start_setup_wifi(
     body: WifiChangeCreate, access: LocationAccess, runtime: RuntimeDependency
 ) -> WifiChangeResponse:
     """Start the last step. The location becomes active when the change is applied."""
-    return await setup.start_wifi_step(runtime, access.location.id, body)
+    return await setup.start_wifi_step(runtime, access, body)

@@ -1,27 +1,40 @@
 """Writes a location's time zone, and the access policy that depends on it."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from trellis.activity.models import ActivityAction
 from trellis.core.events import Topic
 from trellis.gateway.time_zone import apply_time_zone
+from trellis.locations.access import Access
 from trellis.locations.gateway_writes import hold_lease
 from trellis.locations.models import GatewaySetting
 from trellis.locations.time_zone_catalog import get_utc_offset_minutes
 from trellis.pauses.enforcement import commit_access_state, load_leased_state
+from trellis.pauses.state import AccessState
 from trellis.runtime import Runtime
 
 
 async def restore_time_zone(runtime: Runtime, location_id: UUID) -> None:
-    await write_time_zone(runtime, location_id, None)
+    async with _write_time_zone(runtime, location_id):
+        pass
 
 
-async def write_time_zone(runtime: Runtime, location_id: UUID, new_time_zone: str | None) -> None:
+async def change_time_zone(runtime: Runtime, access: Access, time_zone: str) -> None:
+    async with _write_time_zone(runtime, access.location.id) as state:
+        state.location.time_zone = time_zone
+        access.activity.record(state, ActivityAction.TIME_ZONE_CHANGED, detail=time_zone)
+
+
+@asynccontextmanager
+async def _write_time_zone(runtime: Runtime, location_id: UUID) -> AsyncIterator[AccessState]:
+    """Yield the state to change in memory; then apply it to the gateway and commit it."""
     settings = (GatewaySetting.TIME_ZONE, GatewaySetting.ACCESS)
     async with hold_lease(runtime, location_id, *settings) as lease:
         state = await load_leased_state(runtime, lease, ())
-        if new_time_zone:
-            lease.location.time_zone = new_time_zone
+        yield state
         zone = ZoneInfo(lease.location.time_zone)
         has_rule = await apply_time_zone(lease.start_write(), lease.capabilities, zone, state.now)
         has_fixed_offset = lease.capabilities.has_time_zone and not has_rule

@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, Executable, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from trellis.activity.models import ActivityEntry
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.devices.models import Device
 from trellis.locations.models import Location
@@ -34,6 +35,10 @@ class AccessState:
     deleted: list[Device | Profile] = field(default_factory=list)
     # Other writes that belong to the same commit. They run before the deletions.
     statements: list[Executable] = field(default_factory=list)
+    activity_entries: list[ActivityEntry] = field(default_factory=list)
+
+    def add(self, entry: ActivityEntry) -> None:
+        self.activity_entries.append(entry)
 
     def get_device(self, device_id: UUID) -> Device:
         if device_id not in self.devices:
@@ -84,6 +89,7 @@ class AccessState:
         session.add_all(self.profiles.values())
         await session.flush()
         session.add_all(self.devices.values())
+        session.add_all(self.activity_entries)
         await session.flush()
         for statement in self.statements:
             await session.execute(statement)

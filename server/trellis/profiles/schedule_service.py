@@ -1,6 +1,7 @@
 from datetime import time
 from uuid import UUID, uuid4
 
+from trellis.activity.models import ActivityAction
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.locations.access import Access
 from trellis.pauses.enforcement import change_access
@@ -26,6 +27,9 @@ async def create_schedule(
                 )
             await require_unused_id(runtime, PauseSchedule, request.id)
             profile.schedules.append(PauseSchedule(id=schedule_id, created_at=state.now))
+            access.activity.record(
+                state, ActivityAction.SCHEDULE_CREATED, profile.name, request.name
+            )
         _copy_fields(request, _get_schedule(profile, schedule_id))
     return build_response(state, profile_id)
 
@@ -34,7 +38,12 @@ async def update_schedule(
     runtime: Runtime, access: Access, profile_id: UUID, schedule_id: UUID, request: ScheduleUpdate
 ) -> ProfileResponse:
     async with change_access(runtime, access.location.id) as state:
-        _copy_fields(request, _get_schedule(state.get_profile(profile_id), schedule_id))
+        profile = state.get_profile(profile_id)
+        schedule = _get_schedule(profile, schedule_id)
+        access.activity.record(
+            state, _classify_update(schedule, request), profile.name, request.name
+        )
+        _copy_fields(request, schedule)
     return build_response(state, profile_id)
 
 
@@ -43,7 +52,9 @@ async def delete_schedule(
 ) -> ProfileResponse:
     async with change_access(runtime, access.location.id) as state:
         profile = state.get_profile(profile_id)
-        profile.schedules.remove(_get_schedule(profile, schedule_id))
+        schedule = _get_schedule(profile, schedule_id)
+        profile.schedules.remove(schedule)
+        access.activity.record(state, ActivityAction.SCHEDULE_DELETED, profile.name, schedule.name)
     return build_response(state, profile_id)
 
 
@@ -52,6 +63,12 @@ def _get_schedule(profile: Profile, schedule_id: UUID) -> PauseSchedule:
         if schedule.id == schedule_id:
             return schedule
     raise ApiError(ErrorCode.SCHEDULE_NOT_FOUND, f"The profile has no schedule {schedule_id}")
+
+
+def _classify_update(schedule: PauseSchedule, request: ScheduleUpdate) -> ActivityAction:
+    if request.enabled == schedule.enabled:
+        return ActivityAction.SCHEDULE_CHANGED
+    return ActivityAction.SCHEDULE_ENABLED if request.enabled else ActivityAction.SCHEDULE_DISABLED
 
 
 def _copy_fields(request: ScheduleUpdate, schedule: PauseSchedule) -> None:

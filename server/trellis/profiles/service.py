@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, func, select
 
+from trellis.activity.models import ActivityAction
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
 from trellis.devices.models import Device
@@ -69,6 +70,7 @@ async def create_profile(
             state.profiles[profile_id] = Profile(
                 id=profile_id, location_id=state.location.id, created_at=state.now, schedules=[]
             )
+            access.activity.record(state, ActivityAction.PROFILE_CREATED, request.name)
         state.get_profile(profile_id).name = request.name
         _replace_devices(state, profile_id, request.device_ids)
     return build_response(state, profile_id)
@@ -80,14 +82,22 @@ async def update_profile(
     async with change_access(runtime, access.location.id, request.device_ids or ()) as state:
         profile = state.get_profile(profile_id)
         if request.name is not None:
+            access.activity.record_rename(
+                state, ActivityAction.PROFILE_RENAMED, profile.name, request.name
+            )
             profile.name = request.name
-        if request.device_ids is not None:
+        device_ids = {device.id for device in state.get_profile_devices(profile_id)}
+        if request.device_ids is not None and request.device_ids != device_ids:
+            access.activity.record(state, ActivityAction.PROFILE_DEVICES_CHANGED, profile.name)
             _replace_devices(state, profile_id, request.device_ids)
     return build_response(state, profile_id)
 
 
 async def delete_profile(runtime: Runtime, access: Access, profile_id: UUID) -> None:
     async with change_access(runtime, access.location.id) as state:
+        access.activity.record(
+            state, ActivityAction.PROFILE_DELETED, state.get_profile(profile_id).name
+        )
         _replace_devices(state, profile_id, set())
         state.delete_profile(profile_id)
         if state.location.new_device_profile_id == profile_id:
@@ -100,13 +110,17 @@ async def pause_profile(
     runtime: Runtime, access: Access, profile_id: UUID, duration: PauseDuration
 ) -> ProfileResponse:
     async with change_access(runtime, access.location.id) as state:
-        changes.start_pause(state, state.get_profile(profile_id), duration)
+        profile = state.get_profile(profile_id)
+        changes.start_pause(state, profile, duration)
+        access.activity.record(state, ActivityAction.PAUSED, profile.name, duration)
     return build_response(state, profile_id)
 
 
 async def resume_profile(runtime: Runtime, access: Access, profile_id: UUID) -> ProfileResponse:
     async with change_access(runtime, access.location.id) as state:
-        changes.end_pause(state.get_profile(profile_id))
+        profile = state.get_profile(profile_id)
+        changes.end_pause(profile)
+        access.activity.record(state, ActivityAction.RESUMED, profile.name)
     return build_response(state, profile_id)
 
 
@@ -114,7 +128,9 @@ async def start_profile_allowance(
     runtime: Runtime, access: Access, profile_id: UUID, minutes: int
 ) -> ProfileResponse:
     async with change_access(runtime, access.location.id) as state:
-        changes.start_allowance(state, state.get_profile(profile_id), minutes)
+        profile = state.get_profile(profile_id)
+        changes.start_allowance(state, profile, minutes)
+        access.activity.record(state, ActivityAction.ALLOWANCE_STARTED, profile.name, minutes)
     return build_response(state, profile_id)
 
 
@@ -122,7 +138,9 @@ async def end_profile_allowance(
     runtime: Runtime, access: Access, profile_id: UUID
 ) -> ProfileResponse:
     async with change_access(runtime, access.location.id) as state:
-        changes.end_allowance(state, state.get_profile(profile_id))
+        profile = state.get_profile(profile_id)
+        changes.end_allowance(state, profile)
+        access.activity.record(state, ActivityAction.ALLOWANCE_ENDED, profile.name)
     return build_response(state, profile_id)
 
 
@@ -140,6 +158,10 @@ async def set_new_device_policy(
         profile = state.get_profile(settings.profile_id) if settings.profile_id else None
         state.location.new_device_policy = settings.policy
         state.location.new_device_profile_id = profile.id if profile else None
+        profile_name = profile.name if profile else None
+        access.activity.record(
+            state, ActivityAction.NEW_DEVICE_POLICY_CHANGED, profile_name, settings.policy
+        )
     await runtime.events.publish(access.location.id, Topic.NEW_DEVICE_POLICY)
 
 

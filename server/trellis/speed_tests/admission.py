@@ -5,11 +5,13 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.activity.models import ActivityAction
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
 from trellis.devices.models import Device
 from trellis.devices.phone import find_phone_device_id
 from trellis.gateway.capabilities import Capabilities
+from trellis.locations.access import Access
 from trellis.locations.gateway_writes import get_connected_gateway
 from trellis.locations.models import Location, LocationStatus
 from trellis.locations.service import lock_location
@@ -22,8 +24,9 @@ from trellis.usp.errors import GatewayOfflineError
 
 
 async def start_test(
-    runtime: Runtime, location: Location, request: SpeedTestCreate, request_address: str
+    runtime: Runtime, access: Access, request: SpeedTestCreate, request_address: str
 ) -> SpeedTest:
+    location = access.location
     await _require_capable_gateway(runtime, location, request.kind)
     if request.kind is SpeedTestKind.WIFI:
         job = run_wifi_test
@@ -31,7 +34,7 @@ async def start_test(
     else:
         job, arguments = run_internet_test, {}
 
-    test = await _admit_test(runtime, location.id, request.kind)
+    test = await _admit_test(runtime, access, request.kind)
     try:
         await runtime.jobs.enqueue(job.name, test_id=str(test.id), **arguments)
     except Exception:
@@ -72,7 +75,8 @@ async def _identify_phone(
     )
 
 
-async def _admit_test(runtime: Runtime, location_id: UUID, kind: SpeedTestKind) -> SpeedTest:
+async def _admit_test(runtime: Runtime, access: Access, kind: SpeedTestKind) -> SpeedTest:
+    location_id = access.location.id
     async with runtime.database.transaction() as session:
         await lifecycle.lock_admission(session)
         await lock_location(session, location_id)
@@ -89,6 +93,7 @@ async def _admit_test(runtime: Runtime, location_id: UUID, kind: SpeedTestKind) 
             await _postpone_nightly_test(session, preempted_test)
         test = lifecycle.build_test(location_id, kind, now)
         session.add(test)
+        access.activity.record(session, ActivityAction.SPEED_TEST_STARTED, detail=kind)
     if preempted_test:
         await lifecycle.create_transfer_store(runtime).revoke_grants(preempted_test.id)
     return test

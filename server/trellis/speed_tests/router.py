@@ -4,9 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Path, status
 
 from trellis.core.client_address import ClientAddress
+from trellis.core.csv_export import CsvResponse
 from trellis.locations.access import LocationAccess
 from trellis.runtime import RuntimeDependency
-from trellis.speed_tests import admission, service
+from trellis.speed_tests import admission, export, service
 from trellis.speed_tests.models import SpeedTestKind
 from trellis.speed_tests.schemas import (
     SpeedSettings,
@@ -26,7 +27,7 @@ async def start_speed_test(
     request_address: ClientAddress,
     runtime: RuntimeDependency,
 ) -> SpeedTestResponse:
-    test = await admission.start_test(runtime, access.location, body, request_address)
+    test = await admission.start_test(runtime, access, body, request_address)
     return service.build_test_response(test, runtime.clock.now())
 
 
@@ -41,6 +42,14 @@ async def list_speed_tests(
     return await service.list_tests(runtime, access.location.id, kind, cursor)
 
 
+@router.get("/export", response_class=CsvResponse)
+async def export_speed_tests(
+    kind: SpeedTestKind, access: LocationAccess, runtime: RuntimeDependency
+) -> CsvResponse:
+    """Return the finished tests of one kind as CSV, with times in the location's time zone."""
+    return await export.export_results(runtime, access.location, kind)
+
+
 @router.get("/settings")
 async def get_speed_settings(access: LocationAccess) -> SpeedSettings:
     return SpeedSettings.model_validate(access.location)
@@ -50,7 +59,7 @@ async def get_speed_settings(access: LocationAccess) -> SpeedSettings:
 async def update_speed_settings(
     body: SpeedSettingsUpdate, access: LocationAccess, runtime: RuntimeDependency
 ) -> SpeedSettings:
-    return await service.update_settings(runtime, access.location.id, body)
+    return await service.update_settings(runtime, access, body)
 
 
 @router.get("/{testId}")

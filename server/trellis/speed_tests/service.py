@@ -5,9 +5,11 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from trellis.activity.models import ActivityAction
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
-from trellis.core.pagination import is_after_cursor
+from trellis.core.paging import select_page, split_page
+from trellis.locations.access import Access
 from trellis.locations.service import lock_location, require_not_offline
 from trellis.runtime import Runtime
 from trellis.speed_tests.lifecycle import IS_RUNNING, create_transfer_store
@@ -28,6 +30,10 @@ from trellis.speed_tests.transfers import TransferDirection
 
 PAGE_SIZE = 30
 
+NIGHTLY_TEST_ACTIONS = {
+    True: ActivityAction.NIGHTLY_TEST_ENABLED,
+    False: ActivityAction.NIGHTLY_TEST_DISABLED,
+}
 DIRECTIONS_BY_PHASE = {
     SpeedTestPhase.DOWNLOAD: TransferDirection.DOWNLOAD,
     SpeedTestPhase.UPLOAD: TransferDirection.UPLOAD,
@@ -49,31 +55,31 @@ async def get_test(runtime: Runtime, location_id: UUID, test_id: UUID) -> SpeedT
 async def list_tests(
     runtime: Runtime, location_id: UUID, kind: SpeedTestKind, cursor: UUID | None
 ) -> SpeedTestPage:
-    query = (
-        select(SpeedTest)
-        .where(SpeedTest.location_id == location_id, SpeedTest.kind == kind)
-        # A running nightly test would look like an obstacle, although it yields to a user's.
-        .where(~(SpeedTest.is_nightly & IS_RUNNING))
-        .order_by(SpeedTest.started_at.desc(), SpeedTest.id.desc())
-        .limit(PAGE_SIZE + 1)
-    )
-    if cursor:
-        query = query.where(is_after_cursor(SpeedTest.started_at, location_id, cursor))
+    # A running nightly test would look like an obstacle, although it yields to a user's.
+    listed = select(SpeedTest).where(SpeedTest.kind == kind, ~(SpeedTest.is_nightly & IS_RUNNING))
+    query = select_page(listed, SpeedTest.started_at, location_id, cursor, PAGE_SIZE)
     async with runtime.database.read() as session:
         tests = list(await session.scalars(query))
     now = runtime.clock.now()
-    items = [build_test_response(test, now) for test in tests[:PAGE_SIZE]]
-    return SpeedTestPage(items=items, next_cursor=items[-1].id if len(tests) > PAGE_SIZE else None)
+    items, next_cursor = split_page([build_test_response(test, now) for test in tests], PAGE_SIZE)
+    return SpeedTestPage(items=items, next_cursor=next_cursor)
 
 
 async def update_settings(
-    runtime: Runtime, location_id: UUID, request: SpeedSettingsUpdate
+    runtime: Runtime, access: Access, request: SpeedSettingsUpdate
 ) -> SpeedSettings:
+    location_id = access.location.id
     async with runtime.database.transaction() as session:
         location = await lock_location(session, location_id)
         require_not_offline(location)
         for name in request.model_fields_set:
             setattr(location, name, getattr(request, name))
+        if "plan_speed_mbps" in request.model_fields_set:
+            access.activity.record(
+                session, ActivityAction.PLAN_SPEED_CHANGED, detail=request.plan_speed_mbps
+            )
+        if "is_nightly_test_enabled" in request.model_fields_set:
+            access.activity.record(session, NIGHTLY_TEST_ACTIONS[location.is_nightly_test_enabled])
         location.next_alert_check_at = runtime.clock.now()
     await runtime.events.publish(location_id, Topic.SPEED_TESTS)
     return SpeedSettings.model_validate(location)

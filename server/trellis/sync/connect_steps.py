@@ -1,5 +1,7 @@
 """Steps that establish a connection and keep its record correct."""
 
+from datetime import timedelta
+
 from sqlalchemy import update
 from starlette import status
 
@@ -16,6 +18,9 @@ async def update_capabilities(context: SyncContext) -> None:
     """Discover capabilities once per firmware version, and when the server checks for new ones."""
     client = context.create_client()
     identity = await read_identity(client)
+    if identity.uptime_seconds is not None:
+        uptime = timedelta(seconds=identity.uptime_seconds)
+        context.gateway.booted_at = context.runtime.clock.now() - uptime
     stored_fields = (context.stored_capabilities or {}).keys()
     if (
         identity.software_version == context.software_version

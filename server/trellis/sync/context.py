@@ -2,6 +2,7 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass, field
+from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -35,6 +36,8 @@ class ConnectedGateway:
     process_id: UUID
     connection_id: UUID = field(default_factory=uuid4)
     read_throttle: Throttle = field(default_factory=lambda: Throttle(READS_PER_SECOND, READ_BURST))
+    # From the uptime that the gateway reported when it connected.
+    booted_at: datetime | None = None
     # Work noted by the receive loop for the steps.
     host_notifications: set[Notification] = field(default_factory=set)
     late_written_settings: set[GatewaySetting] = field(default_factory=set)

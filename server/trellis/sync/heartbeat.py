@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.alerts.checks import postpone_checks
 from trellis.alerts.disconnections import discard_disconnections
+from trellis.outages.recording import mark_unobserved
 from trellis.runtime import Runtime
 from trellis.sync.models import ApiProcess
 from trellis.sync.presence import (
@@ -59,5 +60,7 @@ async def _excuse_downtime(session: AsyncSession, now: datetime) -> None:
     """Keep the gap in the heartbeats from counting against any gateway."""
     downtime = await session.scalar(select(func.now() - func.max(ApiProcess.heartbeat_at)))
     await postpone_checks(session, now + DOWNTIME_GRACE)
-    await discard_disconnections(session, since=now - (downtime or timedelta(0)))
+    down_since = now - (downtime or timedelta(0))
+    await discard_disconnections(session, down_since)
+    await mark_unobserved(session, down_since, now + DOWNTIME_GRACE)
     await extend_offline_deadlines(session, now)

@@ -10,6 +10,7 @@ from trellis.alerts.disconnections import end_disconnection, store_disconnection
 from trellis.core.events import Topic
 from trellis.equipment.models import Equipment, Node, NodeRole
 from trellis.locations.models import Location, LocationStatus
+from trellis.outages.recording import end_outage, start_outage
 from trellis.runtime import Runtime
 from trellis.sync.context import SyncContext
 
@@ -36,7 +37,7 @@ async def record_connection(context: SyncContext) -> None:
             .returning(Equipment.location_id)
         )
     if location_id is not None:
-        await _mark_location_online(runtime, location_id)
+        await _mark_location_online(runtime, location_id, gateway.booted_at)
 
 
 async def record_disconnection(
@@ -94,25 +95,31 @@ async def mark_overdue_locations_offline(runtime: Runtime) -> None:
         )
         locations = result.all()
         for location_id, offline_since in locations:
+            await start_outage(session, location_id, offline_since)
             await session.execute(
                 update(Node)
                 .where(Node.location_id == location_id, Node.role == NodeRole.GATEWAY)
                 .values(online=False, offline_since=offline_since, led_state=None)
             )
     for location_id, _ in locations:
-        await runtime.events.publish(location_id, Topic.LOCATION, Topic.NODES)
+        await runtime.events.publish(location_id, Topic.LOCATION, Topic.NODES, Topic.OUTAGES)
 
 
-async def _mark_location_online(runtime: Runtime, location_id: UUID) -> None:
+async def _mark_location_online(
+    runtime: Runtime, location_id: UUID, booted_at: datetime | None
+) -> None:
     now = runtime.clock.now()
     async with runtime.database.transaction() as session:
-        await session.execute(
+        recovered_id = await session.scalar(
             update(Location)
             .where(Location.id == location_id, Location.status == LocationStatus.OFFLINE)
             .values(status=LocationStatus.ONLINE, offline_since=None, next_alert_check_at=now)
+            .returning(Location.id)
         )
+        if recovered_id:
+            await end_outage(session, location_id, now, booted_at)
         await end_disconnection(session, location_id, now)
-    await runtime.events.publish(location_id, Topic.LOCATION, Topic.SETUP)
+    await runtime.events.publish(location_id, Topic.LOCATION, Topic.SETUP, Topic.OUTAGES)
 
 
 async def _clear_connections(

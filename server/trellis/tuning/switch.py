@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.activity.models import ActivityAction
 from trellis.alerts.interference import report_interference
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
@@ -32,6 +33,8 @@ async def set_tuning_enabled(runtime: Runtime, access: Access, *, is_enabled: bo
             offline_macs = await _list_offline_extender_macs(session, location_id)
             lease.location.unrestored_extender_macs = [] if is_enabled else offline_macs
             lease.location.is_tuning_enabled = is_enabled
+            action = ActivityAction.TUNING_ENABLED if is_enabled else ActivityAction.TUNING_DISABLED
+            access.activity.record(session, action)
             await session.flush()
             await request_review(session, location_id, runtime.clock.now())
     await runtime.events.publish(location_id, Topic.TUNING)

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
+from trellis.locations.access import Access
 from trellis.locations.gateway_writes import get_connected_gateway
 from trellis.locations.models import Location
 from trellis.locations.service import lock_location
@@ -31,7 +32,7 @@ IS_PENDING = WifiChange.status == WifiChangeStatus.PENDING
 
 async def request_wifi_change(
     runtime: Runtime,
-    location_id: UUID,
+    access: Access,
     request: WifiChangeCreate,
     check_location: Callable[[Location], None],
 ) -> WifiChangeResponse:
@@ -41,7 +42,7 @@ async def request_wifi_change(
         check_location(location)
         return build_primary_change(runtime, request)
 
-    return await start_change(runtime, location_id, request, build_change)
+    return await start_change(runtime, access, request, build_change)
 
 
 def build_primary_change(runtime: Runtime, request: WifiChangeCreate) -> WifiChange:
@@ -54,12 +55,12 @@ def build_primary_change(runtime: Runtime, request: WifiChangeCreate) -> WifiCha
 
 async def start_change(
     runtime: Runtime,
-    location_id: UUID,
+    access: Access,
     request: WifiChangeCreate | GuestChangeCreate,
     build_change: Callable[[AsyncSession, Location], Awaitable[WifiChange]],
 ) -> WifiChangeResponse:
     """Store a change and enqueue it. `build_change` validates it under the location's lock."""
-    now = runtime.clock.now()
+    location_id, now = access.location.id, runtime.clock.now()
     async with runtime.database.transaction() as session:
         location = await lock_location(session, location_id)
         if request.id and (earlier_change := await session.get(WifiChange, request.id)):
@@ -79,6 +80,7 @@ async def start_change(
 
         change.id = request.id or uuid4()
         change.location_id = location_id
+        change.requester_id = access.user_id
         change.created_at = now
         change.deadline_at = now + CHANGE_TIMEOUT
         session.add(change)

@@ -80,6 +80,9 @@ class WifiChange(Base):
     is_enabled: Mapped[bool] = mapped_column(server_default=true())
     ends_at: Mapped[datetime | None]
 
+    requester_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     status: Mapped[WifiChangeStatus] = mapped_column(default=WifiChangeStatus.PENDING)
     failure: Mapped[WifiChangeFailure | None]
     created_at: Mapped[datetime]

@@ -31,7 +31,7 @@ async def start_wifi_change(
     body: WifiChangeCreate, access: LocationAccess, runtime: RuntimeDependency
 ) -> WifiChangeResponse:
     """Start to change the primary network, which disconnects all its clients."""
-    return await service.request_primary_change(runtime, access.location.id, body)
+    return await service.request_primary_change(runtime, access, body)
 
 
 @router.post("/guest-changes", status_code=status.HTTP_202_ACCEPTED)
@@ -39,7 +39,7 @@ async def start_guest_change(
     body: GuestChangeCreate, access: LocationAccess, runtime: RuntimeDependency
 ) -> WifiChangeResponse:
     """Start to change the guest network. Its status is read like that of any Wi-Fi change."""
-    return await service.request_guest_change(runtime, access.location.id, body)
+    return await service.request_guest_change(runtime, access, body)
 
 
 @router.get("/changes/{changeId}")

@@ -1,11 +1,11 @@
 """Validating the changes that admins request after setup."""
 
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.core.errors import ApiError, ErrorCode
+from trellis.locations.access import Access
 from trellis.locations.models import Location
 from trellis.runtime import Runtime
 from trellis.wifi.changes import build_primary_change, start_change
@@ -16,22 +16,22 @@ from trellis.wifi.schemas import GuestChangeCreate, WifiChangeCreate, WifiChange
 
 
 async def request_primary_change(
-    runtime: Runtime, location_id: UUID, request: WifiChangeCreate
+    runtime: Runtime, access: Access, request: WifiChangeCreate
 ) -> WifiChangeResponse:
     async def build_change(session: AsyncSession, _location: Location) -> WifiChange:
-        networks = await get_networks(session, location_id)
+        networks = await get_networks(session, access.location.id)
         if networks.guest:
             _require_different_ssids(request.ssid, networks.guest.ssid)
         return build_primary_change(runtime, request)
 
-    return await start_change(runtime, location_id, request, build_change)
+    return await start_change(runtime, access, request, build_change)
 
 
 async def request_guest_change(
-    runtime: Runtime, location_id: UUID, request: GuestChangeCreate
+    runtime: Runtime, access: Access, request: GuestChangeCreate
 ) -> WifiChangeResponse:
     async def build_change(session: AsyncSession, _location: Location) -> WifiChange:
-        networks = await get_networks(session, location_id)
+        networks = await get_networks(session, access.location.id)
         if not networks.is_guest_supported:
             raise ApiError(ErrorCode.GUEST_NETWORK_UNSUPPORTED, "The gateway has no guest network")
         ssid = request.ssid or networks.guest_ssid
@@ -53,7 +53,7 @@ async def request_guest_change(
             ends_at=_resolve_end_time(request, guest, runtime.clock.now()) if is_enabled else None,
         )
 
-    return await start_change(runtime, location_id, request, build_change)
+    return await start_change(runtime, access, request, build_change)
 
 
 def _resolve_end_time(

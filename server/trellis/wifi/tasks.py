@@ -17,6 +17,7 @@ from trellis.locations.gateway_writes import (
 from trellis.locations.models import GatewaySetting, Location, LocationStatus
 from trellis.runtime import Runtime
 from trellis.usp.errors import GatewayError, GatewayOfflineError, GatewayTimeoutError
+from trellis.wifi.activity import record_change
 from trellis.wifi.changes import IS_PENDING, fail_changes
 from trellis.wifi.guest import write_guest_change
 from trellis.wifi.models import (
@@ -119,6 +120,7 @@ async def _apply_change(runtime: Runtime, change: WifiChange) -> None:
         async with lease.commit() as session:
             now = runtime.clock.now()
             await _mark_applied(session, change, now)
+            await record_change(runtime, session, change)
             settings.updated_at = now
             await session.merge(settings)
             if lease.location.status is LocationStatus.SETUP:
