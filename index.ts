@@ -3,7 +3,9 @@ import { createElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app';
+import { pollPushMessages } from '@/lib/push/background-poll';
 import { cameraLabelScanner } from '@/services/camera-label-scanner';
+import { devicePushService, initializeDevicePush } from '@/services/device-push-service';
 import { deviceTimePicker } from '@/services/device-time-picker';
 import { deviceKeystore } from '@/services/keystore';
 import { deviceNetworkStatus } from '@/services/network-status';
@@ -20,10 +22,13 @@ const services: Services = {
   keystore: deviceKeystore,
   labelScanner: cameraLabelScanner,
   networkStatus: deviceNetworkStatus,
+  pushService: devicePushService,
   shareSheet: deviceShareSheet,
   timePicker: deviceTimePicker,
   transport: createHttpTransport(apiUrl),
 };
+
+initializeDevicePush(() => pollPushMessages(services));
 
 registerRootComponent(() =>
   createElement(SafeAreaProvider, null, createElement(App, { services })),

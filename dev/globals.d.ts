@@ -1,5 +1,6 @@
 import type { FakeLabelScanner } from './services/fake-label-scanner';
 import type { FakeConnection, FakeNetworkStatus } from './services/fake-network-status';
+import type { FakePushService } from './services/fake-push-service';
 
 declare global {
   /** Set before the page loads, to start the dev entry in another state. */
@@ -15,5 +16,9 @@ declare global {
     | undefined;
 
   /** The running app's stand-ins, for end-to-end tests and the debugger's console. */
-  var trellisFakes: { labelScanner: FakeLabelScanner; networkStatus: FakeNetworkStatus };
+  var trellisFakes: {
+    labelScanner: FakeLabelScanner;
+    networkStatus: FakeNetworkStatus;
+    pushService: FakePushService;
+  };
 }

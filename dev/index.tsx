@@ -12,6 +12,7 @@ import { FakeLabelScanner } from './services/fake-label-scanner';
 import { FakeNetworkStatus } from './services/fake-network-status';
 import { FakeNetworkTransport } from './services/fake-network-transport';
 import { FakePersistentKeystore } from './services/fake-persistent-keystore';
+import { FakePushService } from './services/fake-push-service';
 import { FakeShareSheet } from './services/fake-share-sheet';
 import { FakeTimePicker } from './services/fake-time-picker';
 
@@ -27,12 +28,14 @@ const labelScanner = new FakeLabelScanner(async () => {
   return response.json();
 });
 labelScanner.isPermissionGranted = !config.isCameraDenied;
-globalThis.trellisFakes = { labelScanner, networkStatus };
+const pushService = new FakePushService();
+globalThis.trellisFakes = { labelScanner, networkStatus, pushService };
 
 const services: Services = {
   keystore: new FakePersistentKeystore(),
   labelScanner,
   networkStatus,
+  pushService,
   shareSheet: new FakeShareSheet(),
   timePicker: new FakeTimePicker(),
   transport: new FakeNetworkTransport(createHttpTransport(apiUrl), networkStatus),

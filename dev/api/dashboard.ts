@@ -1,5 +1,6 @@
 import type { DashboardResponse } from '@/lib/api/generated/models';
 
+import { getAlertOverview } from './alerts';
 import { findById, type Routes } from './routes';
 
 export const dashboardRoutes: Routes = {
@@ -9,6 +10,7 @@ export const dashboardRoutes: Routes = {
     onlineDeviceCount: state.devices.filter((device) => device.online).length,
     pausedDeviceCount: state.devices.filter((device) => device.pauseState.isPaused).length,
     nodes: state.nodes,
+    alerts: getAlertOverview(state, params.locationId),
     latestTuningChange: state.tuningChanges[0] ?? null,
   }),
 };

@@ -1,4 +1,5 @@
 import { accountRoutes, adminRoutes } from './admins';
+import { alertRoutes } from './alerts';
 import { authRoutes } from './auth';
 import { dashboardRoutes } from './dashboard';
 import { deviceRoutes } from './devices';
@@ -15,6 +16,7 @@ export const ROUTES: Routes = {
   'GET /health': () => ({ status: 'ok' }),
   ...accountRoutes,
   ...adminRoutes,
+  ...alertRoutes,
   ...authRoutes,
   ...dashboardRoutes,
   ...deviceRoutes,

@@ -3,6 +3,8 @@ import type {
   Admin,
   AffectedLocation,
   PendingInvite,
+  AlertCoverage,
+  AlertDetail,
   DeviceHistory,
   DeviceResponse,
   MergeSuggestion,
@@ -12,6 +14,7 @@ import type {
   NodeResponse,
   LocationResponse,
   ProfileResponse,
+  PushMessage,
   SetupGateway,
   SpeedSettings,
   SpeedTestResponse,
@@ -50,6 +53,11 @@ export interface ApiState {
   gatewayStatus: GatewayStatus;
   newDeviceSettings: NewDeviceSettings;
   profiles: ProfileResponse[];
+  /** Newest first. */
+  alerts: AlertDetail[];
+  alertCoverage: AlertCoverage;
+  isPushRegistered: boolean;
+  pushMessages: PushMessage[];
   tuningStatus: TuningStatus;
   tuningChanges: TuningChangeResponse[];
 }
@@ -77,6 +85,10 @@ export function createApiState(): ApiState {
     gatewayStatus: { isConnected: false, hasSettings: false },
     newDeviceSettings: { policy: 'allow', profileId: null },
     profiles: [],
+    alerts: [],
+    alertCoverage: { unsupportedRules: [], securityCheckedAt: null },
+    isPushRegistered: false,
+    pushMessages: [],
     tuningStatus: buildTuningStatus(),
     tuningChanges: [],
   };

@@ -15,6 +15,7 @@ import { FakeKeystore } from '../services/fake-keystore';
 import { FakeLabelScanner } from '../services/fake-label-scanner';
 import { FakeNetworkStatus } from '../services/fake-network-status';
 import { FakeNetworkTransport } from '../services/fake-network-transport';
+import { FakePushService } from '../services/fake-push-service';
 
 // With an empty Jest cache, the first mount compiles most of React Native.
 const MOUNT_TIMEOUT_MS = 120_000;
@@ -26,6 +27,7 @@ function createFakes() {
     keystore: new FakeKeystore(),
     labelScanner: new FakeLabelScanner(),
     networkStatus: new FakeNetworkStatus(),
+    pushService: new FakePushService(),
     shareSheet: new FakeShareSheet(),
   };
 }

@@ -29,7 +29,7 @@ interface SessionContextValue {
 const SessionContext = createContext<SessionContextValue | null>(null);
 
 export function SessionProvider({ children }: PropsWithChildren): ReactElement | null {
-  const { keystore, transport } = useServices();
+  const { keystore, pushService, transport } = useServices();
   // Undefined until the keystore has been read.
   const [session, setSession] = useState<Session | null>();
   const [hasEnded, setHasEnded] = useState(false);
@@ -44,8 +44,9 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
   useEffect(() => {
     if (hasEnded) {
       void clearAccountData(keystore);
+      void pushService.unregister();
     }
-  }, [hasEnded, keystore]);
+  }, [hasEnded, keystore, pushService]);
 
   async function startSession(newSession: Session): Promise<void> {
     // The app may have been closed before the last sign-out finished.

@@ -1,5 +1,7 @@
 export const SESSION_KEY = 'session';
 export const QUERY_CACHE_KEY = 'query-cache';
+export const PUSH_ENABLED_KEY = 'push-enabled';
+export const SHOWN_MESSAGES_KEY = 'shown-push-messages';
 export const LAST_LOCATION_KEY = 'last-location';
 export const PENDING_INVITE_KEY = 'pending-invite';
 /** The only item that sign-out keeps, since losing it would turn diagnostics back on. */

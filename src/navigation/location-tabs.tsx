@@ -4,6 +4,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 
+import { NotificationsButton } from '@/components/alerts/notifications-button';
 import { LocationSwitcher } from '@/components/locations/location-switcher';
 import { AddProfileButton } from '@/components/profiles/add-profile-button';
 import { Icon, Text, type IconName } from '@/components/ui';
@@ -60,6 +61,7 @@ export const LocationTabs = createBottomTabNavigator({
       options: {
         ...createTabOptions('Home', 'home-outline'),
         headerTitle: () => <LocationSwitcher />,
+        headerRight: () => <NotificationsButton />,
       },
     },
     Devices: { screen: DevicesScreen, options: createTabOptions('Devices', 'devices') },

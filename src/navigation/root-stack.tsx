@@ -1,11 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { MarkAllReadButton } from '@/components/alerts/mark-all-read-button';
 import { SettingsButton } from '@/components/locations/settings-button';
 import { AddExtenderButton } from '@/components/topology/add-extender-button';
 import { useSession } from '@/contexts/session-context';
 import { AcceptInviteScreen } from '@/screens/admins/accept-invite-screen';
 import { AdminsScreen } from '@/screens/admins/admins-screen';
 import { EnterInviteScreen } from '@/screens/admins/enter-invite-screen';
+import { AlertCoverageScreen } from '@/screens/alerts/alert-coverage-screen';
+import { AlertDetailScreen } from '@/screens/alerts/alert-detail-screen';
+import { NotificationsScreen } from '@/screens/alerts/notifications-screen';
 import { DeviceDetailScreen } from '@/screens/devices/device-detail-screen';
 import { DeviceMergesScreen } from '@/screens/devices/device-merges-screen';
 import { AddExtenderScreen } from '@/screens/equipment/add-extender-screen';
@@ -96,6 +100,19 @@ export const RootStack = createNativeStackNavigator({
         Tuning: { screen: TuningScreen, options: { title: 'Automatic tuning' } },
         DeviceDetail: { screen: DeviceDetailScreen, options: { title: 'Device' } },
         DeviceMerges: { screen: DeviceMergesScreen, options: { title: 'Merge devices' } },
+        Notifications: {
+          screen: NotificationsScreen,
+          options: {
+            title: 'Notifications',
+            headerRight: () => (
+              <LocationGuard>
+                <MarkAllReadButton />
+              </LocationGuard>
+            ),
+          },
+        },
+        AlertDetail: { screen: AlertDetailScreen, options: { title: 'Alert' } },
+        AlertCoverage: { screen: AlertCoverageScreen, options: { title: 'What Trellis watches' } },
         Topology: {
           screen: TopologyScreen,
           options: { title: 'Network map', headerRight: () => <AddExtenderButton /> },

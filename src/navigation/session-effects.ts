@@ -4,8 +4,10 @@ import { useLocationSelection } from '@/contexts/current-location-context';
 import { usePendingInvite } from '@/contexts/pending-invite-context';
 import { useLiveEvents } from '@/hooks/use-live-events';
 import { useLostLocationCleanup } from '@/hooks/use-lost-location-cleanup';
+import { usePushDelivery } from '@/hooks/use-push';
 import { notify } from '@/lib/notify';
 
+import { useAlertNavigation } from './alert-navigation';
 import { navigationRef } from './navigation-ref';
 
 /** Work that runs for as long as a user is signed in, whichever screen is open. */
@@ -14,6 +16,8 @@ export function SessionEffects(): null {
   useLostLocationCleanup();
   useLostLocationExit();
   usePendingInviteNavigation();
+  usePushDelivery();
+  useAlertNavigation();
   return null;
 }
 

@@ -1,6 +1,7 @@
 import type { Keystore } from './keystore';
 import type { LabelScanner } from './label-scanner';
 import type { NetworkStatus } from './network-status';
+import type { PushService } from './push-service';
 import type { ShareSheet } from './share-sheet';
 import type { TimePicker } from './time-picker';
 import type { Transport } from './transport';
@@ -10,6 +11,7 @@ export interface Services {
   keystore: Keystore;
   labelScanner: LabelScanner;
   networkStatus: NetworkStatus;
+  pushService: PushService;
   shareSheet: ShareSheet;
   timePicker: TimePicker;
   transport: Transport;

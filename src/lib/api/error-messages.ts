@@ -78,6 +78,8 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
   guest_network_unsupported: 'Your gateway doesn’t offer a guest network.',
   end_time_passed: 'That time has already passed. Choose a later one.',
 
+  alert_not_found: 'That alert is no longer available.',
+  alert_not_fixable: 'This alert can’t be fixed from the app. Follow its steps instead.',
   speed_test_running: 'Test already running. Only one test can run at a time here.',
   speed_test_unsupported:
     'Your gateway can’t test internet speed. Your provider may have an update.',

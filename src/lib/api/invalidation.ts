@@ -22,7 +22,7 @@ export function invalidateTopics(
     predicate(query) {
       const path = getPath(query);
       if (!isLocationQuery(query, locationId)) {
-        return path === '/locations';
+        return path === '/locations' || (path === '/push/messages' && topics.includes('alerts'));
       }
       const topic = path.split('/')[3] ?? 'location';
       return topic === 'dashboard' || topics.includes(topic);

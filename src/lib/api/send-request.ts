@@ -62,7 +62,7 @@ async function exchangeRequest<Body>(
   return parseBody(response, text) as Body;
 }
 
-async function fetchWithTimeout(
+export async function fetchWithTimeout(
   transport: Transport,
   path: string,
   init: RequestInit,

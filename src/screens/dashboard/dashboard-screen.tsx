@@ -4,6 +4,7 @@ import { DevicesCard } from '@/components/dashboard/devices-card';
 import { ExtenderAdviceCard } from '@/components/dashboard/extender-advice-card';
 import { NetworkCard } from '@/components/dashboard/network-card';
 import { SpeedCard, TestSpeedButton } from '@/components/dashboard/speed-card';
+import { UpdatesCard } from '@/components/dashboard/updates-card';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { ButtonRow, Screen, SkeletonCard, SkeletonList } from '@/components/ui';
@@ -29,6 +30,7 @@ export function DashboardScreen(): ReactElement {
               <ShareWifiButton />
               <TestSpeedButton />
             </ButtonRow>
+            <UpdatesCard dashboard={dashboard} />
             <ExtenderAdviceCard dashboard={dashboard} />
             <DevicesCard dashboard={dashboard} />
           </>

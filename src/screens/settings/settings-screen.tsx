@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AccountFieldRow } from '@/components/settings/account-field-row';
 import { DiagnosticsRow } from '@/components/settings/diagnostics-row';
+import { PushRow } from '@/components/settings/push-row';
 import { SignOutRow } from '@/components/settings/sign-out-row';
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
 import { QueryContent } from '@/components/status/query-content';
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactElement {
         )}
       </QueryContent>
       <ListGroup title="This phone">
+        <PushRow />
         <DiagnosticsRow />
       </ListGroup>
       <ListGroup>

@@ -50,7 +50,7 @@ def _describe_wps_pin() -> Finding:
         rule=AlertRule.WPS_PIN,
         subject="wps",
         title="Wi-Fi can be joined with a PIN",
-        summary="PIN pairing (WPS) is on. Someone nearby could guess the PIN and get on your Wi-Fi.",
+        summary="PIN pairing (WPS) is on. Someone nearby could guess the PIN and join.",
         steps=(
             "Choose “Turn off PIN pairing”. Your devices stay connected.",
             "Add new devices with your Wi-Fi password or its QR code.",
@@ -63,7 +63,7 @@ def _describe_remote_administration(gateway_node_id: UUID | None) -> Finding:
         rule=AlertRule.REMOTE_ADMINISTRATION,
         subject="remote-administration",
         title="Gateway settings are exposed",
-        summary="Remote access is on, so anyone on the internet can try to sign in to your gateway.",
+        summary="Remote access is on, so anyone online can try to sign in to your gateway.",
         steps=(
             "Choose “Turn off remote access”. Trellis keeps working wherever you are.",
             "If nobody at home turned it on, tell your provider.",

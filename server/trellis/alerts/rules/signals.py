@@ -86,7 +86,7 @@ def _describe_weak_link(node: Node, parent_name: str) -> Finding:
         rule=AlertRule.EXTENDER_WEAK_LINK,
         subject=f"link:{node.id}",
         title=f"{node.name} has a weak link",
-        summary=f"It’s too far from {parent_name} for a strong signal. Devices near it may be slow.",
+        summary=f"Its signal to {parent_name} is weak, so devices near it may feel slow.",
         steps=(
             f"Unplug {node.name}.",
             f"Plug it in halfway to {parent_name}, away from metal and thick walls.",

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, StatusPill, Text } from '@/components/ui';
+import { spacing } from '@/design-system';
+import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useNow } from '@/hooks/use-now';
+import type { AlertResponse } from '@/lib/api/generated/models';
+import { joinDetails } from '@/lib/format-quantity';
+import { formatDayAndTime } from '@/lib/format-time';
+
+import { CATEGORY_LABELS, SEVERITIES } from './alert-appearance';
+
+export function AlertHeader({ alert }: { alert: AlertResponse }): ReactElement {
+  const location = useCurrentLocation();
+  const now = useNow();
+  const severity = SEVERITIES[alert.severity];
+  const formatInstant = (instant: string): string =>
+    formatDayAndTime(instant, now, location?.utcOffsetMinutes);
+
+  return (
+    <>
+      {alert.resolvedAt && (
+        <Banner
+          tone="primary"
+          icon="check-circle-outline"
+          title={alert.resolution === 'marked' ? 'Marked resolved' : 'Resolved'}
+          message={`${formatInstant(alert.resolvedAt)}. ${
+            alert.resolution === 'marked'
+              ? 'It returns only if the cause goes away and happens again.'
+              : 'There’s nothing more to do.'
+          }`}
+        />
+      )}
+      <View style={styles.header}>
+        <View style={styles.pill}>
+          <StatusPill
+            label={joinDetails(severity.label, CATEGORY_LABELS[alert.category])}
+            tone={alert.resolvedAt ? 'textMuted' : severity.tone}
+          />
+        </View>
+        <Text variant="title" maxFontSizeMultiplier={1.5}>
+          {alert.title}
+        </Text>
+        <Text color="textMuted">{alert.summary}</Text>
+        <Text variant="caption" color="textMuted">
+          {joinDetails(location?.name, formatInstant(alert.startedAt))}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  pill: { flexDirection: 'row' },
+});
