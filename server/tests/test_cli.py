@@ -1,5 +1,6 @@
 import asyncio
 import csv
+import json
 
 import pytest
 from cryptography.fernet import Fernet
@@ -166,3 +167,12 @@ async def test_extender_has_no_token_to_reissue(run_command, register_equipment)
     result = await run_command("reissue-token", extender.serial)
 
     assert (result.exit_code, result.stdout) == (1, "")
+
+
+async def test_export_prints_each_diagnostic_report_as_json(run_command, client):
+    fields = {"kind": "render", "appVersion": "1.0.0", "osName": "ios", "osVersion": "18.1"}
+    await client.post("/diagnostics", data=fields | {"errorType": "TypeError"})
+
+    result = await run_command("export-diagnostics")
+
+    assert json.loads(result.stdout)["error_type"] == "TypeError"

@@ -71,5 +71,7 @@ export function InviteButton({ locationId, list }: InviteButtonProps): ReactElem
 }
 
 function getInviteErrorMessage(error: ApiError): string {
-  return error.code === 'validation_failed' ? INVALID_EMAIL_MESSAGE : getErrorMessage(error);
+  if (error.code === 'validation_failed') return INVALID_EMAIL_MESSAGE;
+  const message = getErrorMessage(error);
+  return error.code === 'rate_limited' ? `${message} There’s a daily limit on invites.` : message;
 }
