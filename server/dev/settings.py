@@ -14,6 +14,8 @@ RAISED_RATE_LIMIT = "100000/hour"
 
 class DevelopmentSettings(Settings):
     database_url: str = "postgresql://postgres@localhost/trellis_dev"
+    # Seeding inserts a year of history in single statements.
+    database_timeout_seconds: float = 30
     redis_url: str = "redis://localhost:6379"
     redis_prefix: str = "trellis-dev"
     encryption_key: EncryptionKey = SecretStr(PUBLIC_ENCRYPTION_KEY)

@@ -10,6 +10,7 @@ from fastapi.middleware.cors import CORSMiddleware
 import trellis.job_registry  # noqa: F401
 from trellis.core.clock import Clock
 from trellis.core.errors import ErrorBody
+from trellis.core.request_time import ArrivalTimeMiddleware
 from trellis.core.settings import Settings
 from trellis.error_handlers import add_error_handlers
 from trellis.routes import ROUTERS
@@ -49,6 +50,7 @@ def create_app(settings: Settings, clock: Clock) -> FastAPI:
     app = build_api()
     app.state.settings = settings
     app.state.clock = clock
+    app.add_middleware(ArrivalTimeMiddleware)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

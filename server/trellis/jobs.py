@@ -52,6 +52,8 @@ def create_celery(settings: Settings) -> Celery:
             "global_keyprefix": f"{settings.redis_prefix}:celery:",
             "socket_connect_timeout": 2,
             "socket_timeout": 2,
+            # A worker replaces a broker connection that has been silent for about this long.
+            "health_check_interval": 5,
         },
         task_default_queue="default",
         task_ignore_result=True,

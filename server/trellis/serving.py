@@ -3,6 +3,7 @@
 import uvicorn
 from fastapi import FastAPI
 
+from trellis.core.websocket_protocol import FrameLimitedProtocol
 from trellis.usp.records import MAX_RECORD_BYTES
 
 
@@ -13,6 +14,7 @@ def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
             host=host,
             port=port,
             log_config=None,
+            ws=FrameLimitedProtocol,
             ws_max_size=MAX_RECORD_BYTES,
             # Compression doubles a socket's memory, and hides the header in which Agents before
             # USP 1.3 send their endpoint ID.

@@ -150,11 +150,21 @@ async def test_foreign_row_that_allows_access_does_not_prevent_a_pause(
     assert not gateway.has_internet_access(HOST_MAC)
 
 
-async def test_foreign_row_that_denies_access_outlasts_a_pause(apply_policy, usp_client, gateway):
+async def test_foreign_row_that_denies_access_does_not_prevent_a_resume(
+    apply_policy, usp_client, gateway
+):
     await add_foreign_row(usp_client, "Deny")
 
     await apply_policy({HOST_MAC: DENIED})
     await apply_policy({})
+
+    assert gateway.has_internet_access(HOST_MAC)
+
+
+async def test_foreign_row_of_a_host_outside_the_policy_stays(apply_policy, usp_client, gateway):
+    await add_foreign_row(usp_client, "Deny")
+
+    await apply_policy({OTHER_MAC: DENIED})
 
     assert not gateway.has_internet_access(HOST_MAC)
 

@@ -1,7 +1,9 @@
+from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
 import pytest
+from redis import RedisError
 
 from trellis.locations.gateway_writes import hold_lease, mark_unconfirmed
 from trellis.locations.models import GatewaySetting, Location
@@ -23,6 +25,10 @@ async def load_marks(runtime, location_id):
         return (await session.get(Location, location_id)).unconfirmed_settings
 
 
+async def send_write(lease):
+    await lease.start_write().delete(["Device.Hosts.AccessControl.*."])
+
+
 async def test_mark_is_stored_before_the_write(runtime, location_id):
     async with hold_lease(runtime, location_id, ACCESS):
         assert await load_marks(runtime, location_id) == [ACCESS]
@@ -30,13 +36,13 @@ async def test_mark_is_stored_before_the_write(runtime, location_id):
 
 async def test_commit_clears_the_mark(runtime, location_id):
     async with hold_lease(runtime, location_id, ACCESS) as lease, lease.commit():
-        lease.start_write()
+        await send_write(lease)
     assert await load_marks(runtime, location_id) == []
 
 
 async def test_uncommitted_write_keeps_the_mark(runtime, location_id):
     async with hold_lease(runtime, location_id, ACCESS) as lease:
-        lease.start_write()
+        await send_write(lease)
     assert await load_marks(runtime, location_id) == [ACCESS]
 
 
@@ -44,6 +50,22 @@ async def test_lease_without_a_write_leaves_no_mark(runtime, location_id):
     async with hold_lease(runtime, location_id, GatewaySetting.WIFI):
         pass
     assert await load_marks(runtime, location_id) == []
+
+
+async def test_lease_that_only_read_leaves_no_mark(runtime, location_id):
+    async with hold_lease(runtime, location_id, GatewaySetting.WIFI) as lease:
+        await lease.start_write().get(["Device.WiFi.SSID.*.SSID"])
+    assert await load_marks(runtime, location_id) == []
+
+
+async def test_lease_outlasts_a_write_that_redis_may_still_deliver(runtime, location_id):
+    with suppress(RedisError):
+        async with hold_lease(runtime, location_id, ACCESS) as lease:
+            await send_write(lease)
+            raise RedisError
+    with pytest.raises(GatewayTimeoutError):
+        async with hold_lease(runtime, location_id, timeout_seconds=0.05):
+            pass
 
 
 async def test_mark_added_during_the_lease_survives_its_commit(runtime, location_id):

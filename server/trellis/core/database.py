@@ -5,7 +5,9 @@ from contextlib import AbstractAsyncContextManager
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
+from sqlalchemy.engine import AdaptedConnection, ExceptionContext
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -13,7 +15,8 @@ from trellis.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 2
 POOL_TIMEOUT_SECONDS = 5
-STATEMENT_TIMEOUT_SECONDS = 10
+# Frees the row locks of a process that has lost its route to the database.
+IDLE_TRANSACTION_TIMEOUT_SECONDS = 20
 
 
 def list_enum_values(members: Iterable[StrEnum]) -> list[str]:
@@ -42,6 +45,23 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+asyncpg")
 
 
+def _reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Make the pool replace a connection that closed while idle. Unlike a ping, this is free."""
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError("The pooled connection is closed")
+
+
+def _invalidate_pool_after_timeout(context: ExceptionContext) -> None:
+    """When one connection hangs, the others would each cost a call the same timeout."""
+    if isinstance(context.original_exception, TimeoutError):
+        context.invalidate_pool_on_disconnect = True
+
+
+def _terminate_connection(connection: AdaptedConnection, *_: object) -> None:
+    """A graceful close waits for the server, which would delay the failure of a hanging call."""
+    connection.driver_connection.terminate()
+
+
 class Database:
     def __init__(self, settings: Settings) -> None:
         self.engine = create_async_engine(
@@ -52,9 +72,16 @@ class Database:
             hide_parameters=True,
             connect_args={
                 "timeout": CONNECT_TIMEOUT_SECONDS,
-                "command_timeout": STATEMENT_TIMEOUT_SECONDS,
+                "command_timeout": settings.database_timeout_seconds,
+                "server_settings": {
+                    "statement_timeout": f"{settings.database_timeout_seconds}s",
+                    "idle_in_transaction_session_timeout": f"{IDLE_TRANSACTION_TIMEOUT_SECONDS}s",
+                },
             },
         )
+        event.listen(self.engine.sync_engine, "checkout", _reject_closed_connection)
+        event.listen(self.engine.sync_engine, "handle_error", _invalidate_pool_after_timeout)
+        event.listen(self.engine.sync_engine, "close", _terminate_connection)
         self._sessions = async_sessionmaker(self.engine, expire_on_commit=False)
         self._autocommit_sessions = async_sessionmaker(
             self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False

@@ -2,9 +2,9 @@
 
 import asyncio
 from collections.abc import AsyncIterator, Callable
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager, nullcontext, suppress
 from dataclasses import dataclass, field
-from typing import Self
+from typing import Any, Self
 
 import structlog
 from redis import RedisError
@@ -12,6 +12,8 @@ from redis.asyncio import Redis
 
 RECONNECT_DELAY_SECONDS = 0.5
 SUBSCRIBE_TIMEOUT_SECONDS = 2
+# A connection that is silent this long is probed, and replaced after as long again.
+IDLE_TIMEOUT_SECONDS = 3
 
 MessageHandler = Callable[[bytes], None]
 
@@ -28,9 +30,10 @@ class PubSub:
     def __init__(self, redis: Redis, prefix: str) -> None:
         self._redis = redis
         self._prefix = prefix
+        self._probe_channel = f"{prefix}:probe"
         self._subscriber = redis.pubsub()
         self._subscriptions: dict[str, Subscription] = {}
-        self._reconnect_callbacks: set[Callable[[], None]] = set()
+        self._disconnect_callbacks: set[Callable[[], None]] = set()
         self._is_connected = asyncio.Event()
 
     async def __aenter__(self) -> Self:
@@ -46,13 +49,20 @@ class PubSub:
         return await self._redis.publish(f"{self._prefix}:{channel}", payload)
 
     @asynccontextmanager
-    async def subscribe(self, channel: str, handler: MessageHandler) -> AsyncIterator[None]:
-        """Call `handler`, which must not block, for each message. Enters once Redis confirms."""
+    async def subscribe(
+        self, channel: str, handler: MessageHandler, *, is_required: bool = True
+    ) -> AsyncIterator[None]:
+        """Call `handler`, which must not block, for each message. Enters once Redis confirms.
+
+        Without a confirmation it raises RedisError if `is_required`, and otherwise enters and
+        subscribes at the next connection.
+        """
         key = f"{self._prefix}:{channel}"
         subscription = self._subscriptions.setdefault(key, Subscription())
         subscription.handlers.append(handler)
         try:
-            await self._confirm_subscription(key, subscription)
+            with nullcontext() if is_required else suppress(RedisError):
+                await self._confirm_subscription(key, subscription)
             yield
         finally:
             subscription.handlers.remove(handler)
@@ -60,10 +70,14 @@ class PubSub:
                 del self._subscriptions[key]
                 await self._unsubscribe(key)
 
-    def on_reconnect(self, callback: Callable[[], None]) -> Callable[[], None]:
-        """Register `callback` for after a gap in which messages were lost; return its remover."""
-        self._reconnect_callbacks.add(callback)
-        return lambda: self._reconnect_callbacks.discard(callback)
+    def is_subscribed(self, channel: str) -> bool:
+        subscription = self._subscriptions.get(f"{self._prefix}:{channel}")
+        return subscription is not None and subscription.confirmed.is_set()
+
+    def on_disconnect(self, callback: Callable[[], None]) -> Callable[[], None]:
+        """Register `callback` for the start of a gap in the messages; return its remover."""
+        self._disconnect_callbacks.add(callback)
+        return lambda: self._disconnect_callbacks.discard(callback)
 
     async def _confirm_subscription(self, key: str, subscription: Subscription) -> None:
         if subscription.confirmed.is_set():
@@ -88,21 +102,38 @@ class PubSub:
                 await self._read_until_disconnected()
             except RedisError as error:
                 logger.warning("Redis subscriber disconnected", error=str(error))
+            except Exception:
+                logger.exception("Redis subscriber failed")
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _read_until_disconnected(self) -> None:
         async with self._redis.pubsub() as self._subscriber:
-            # `listen` ends when no channel is subscribed, so one always is.
-            await self._subscriber.subscribe(f"{self._prefix}:idle", *self._subscriptions)
+            await self._subscriber.subscribe(self._probe_channel, *self._subscriptions)
             self._is_connected.set()
             try:
-                if any(entry.confirmed.is_set() for entry in self._subscriptions.values()):
-                    for callback in list(self._reconnect_callbacks):
-                        callback()
-                async for message in self._subscriber.listen():
+                while True:
+                    message = await self._receive_message()
                     self._dispatch_message(message["type"], message["channel"], message["data"])
             finally:
-                self._is_connected.clear()
+                self._handle_disconnection()
+
+    async def _receive_message(self) -> dict[str, Any]:
+        message: dict[str, Any] | None
+        message = await self._subscriber.get_message(timeout=IDLE_TIMEOUT_SECONDS)
+        if message is None:
+            # A connection that hangs raises no error. Redis confirms even a repeated subscription.
+            await self._subscriber.subscribe(self._probe_channel)
+            message = await self._subscriber.get_message(timeout=IDLE_TIMEOUT_SECONDS)
+        if message is None:
+            raise RedisError(f"Redis did not answer a probe within {IDLE_TIMEOUT_SECONDS} s")
+        return message
+
+    def _handle_disconnection(self) -> None:
+        self._is_connected.clear()
+        for subscription in self._subscriptions.values():
+            subscription.confirmed.clear()
+        for callback in list(self._disconnect_callbacks):
+            callback()
 
     def _dispatch_message(self, message_type: str, channel: bytes, payload: bytes) -> None:
         subscription = self._subscriptions.get(channel.decode())

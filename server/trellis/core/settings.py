@@ -36,6 +36,8 @@ class RedisSettings(BaseSettings):
 class Settings(RedisSettings):
     database_url: str
     database_pool_size: int = 10
+    # Of one statement. It is also how long a call waits for a connection that hangs.
+    database_timeout_seconds: float = Field(default=5, gt=0)
     encryption_key: EncryptionKey
     # Still decrypts stored values while they are rotated to encryption_key.
     previous_encryption_key: EncryptionKey | None = None

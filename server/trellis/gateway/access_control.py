@@ -40,7 +40,7 @@ async def apply_access_policy(
     if not capabilities.has_access_control:
         return
     model = await read_data_model(client, _PATHS_BY_SCHEDULE_FORM[capabilities.schedule_form])
-    policy = await _resolve_foreign_rows(client, model, policy)
+    await client.delete(_list_conflicting_rows(model, policy))
 
     rows: dict[str, DataObject] = {}
     obsolete_paths = []
@@ -65,26 +65,17 @@ def _check_support(capabilities: Capabilities, policy: AccessPolicy) -> None:
         raise UnsupportedOperationError("policy has allowed_windows; the gateway has no schedules")
 
 
-async def _resolve_foreign_rows(
-    client: UspClient, model: DataModel, policy: AccessPolicy
-) -> AccessPolicy:
-    """Delete the rows of other managers that are in the way, and return the rules left to write.
+def _list_conflicting_rows(model: DataModel, policy: AccessPolicy) -> list[str]:
+    """Return the paths of the rows that other managers have for the hosts in `policy`.
 
-    The table has one row for each MAC address, and an Alias cannot be changed. A foreign row that
-    denies access is at least as strict as any rule, so it stays in place of ours.
+    The table has one row for each MAC address, and an Alias cannot be changed. Even a row that
+    denies access is replaced, because it would outlast the pause and make a resume ineffective.
     """
-    remaining_policy = dict(policy)
-    replaced_paths = []
-    for row in model.get_rows(_RULES):
-        mac = row.get_mac("PhysAddress")
-        if mac is None or mac not in policy or is_own_row(row):
-            continue
-        if row.get_boolean("Enable") and row.get_raw("AccessPolicy") == "Deny":
-            remaining_policy.pop(mac, None)
-        else:
-            replaced_paths.append(row.path)
-    await client.delete(replaced_paths)
-    return remaining_policy
+    return [
+        row.path
+        for row in model.get_rows(_RULES)
+        if row.get_mac("PhysAddress") in policy and not is_own_row(row)
+    ]
 
 
 async def _write_with_shared_schedules(

@@ -36,7 +36,7 @@ class EventConnection:
         pubsub = self._runtime.pubsub
         async with self._subscriptions:
             user_id = await self._authenticate_user()
-            self._subscriptions.callback(pubsub.on_reconnect(self._handle_reconnect))
+            self._subscriptions.callback(pubsub.on_disconnect(self._handle_lost_events))
             await self._subscriptions.enter_async_context(
                 pubsub.subscribe(get_user_channel(user_id), self._handle_access_change)
             )
@@ -92,6 +92,6 @@ class EventConnection:
         self._is_access_stale = True
         self._has_work.set()
 
-    def _handle_reconnect(self) -> None:
+    def _handle_lost_events(self) -> None:
         self._has_lost_events = True
         self._has_work.set()

@@ -11,13 +11,15 @@ import asyncio
 import time
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
+from redis import RedisError
 from sqlalchemy import ColumnElement, String, func, literal, or_, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.core.request_time import get_request_age_seconds
 from trellis.equipment.models import Equipment
 from trellis.gateway.capabilities import Capabilities
 from trellis.locations.models import GatewaySetting, Location
@@ -27,7 +29,8 @@ from trellis.usp.errors import GatewayOfflineError, GatewayTimeoutError
 
 # Covers the commit that follows an answer received just before the timeout.
 LEASE_MARGIN = timedelta(seconds=5)
-LEASE_POLL_SECONDS = 0.02
+MIN_LEASE_POLL_SECONDS = 0.02
+MAX_LEASE_POLL_SECONDS = 0.25
 
 IS_GATEWAY_READY = Equipment.connection_id.is_not(None) & Equipment.capabilities.is_not(None)
 
@@ -50,17 +53,20 @@ class Lease:
 
         self._runtime = runtime
         self._settings = settings
-        self._deadline = deadline
+        self._client = runtime.usp.create_client(
+            str(gateway.endpoint_id), deadline - time.monotonic()
+        )
         self._location_id = location.id
         self._id = location.lease_id
         self._mark_count = len(location.unconfirmed_settings)
-        self._is_write_started = False
         self.earlier_marks = set(location.unconfirmed_settings[: self._mark_count - len(settings)])
 
+    @property
+    def has_sent_write(self) -> bool:
+        return self._client.has_sent_write
+
     def start_write(self) -> UspClient:
-        self._is_write_started = True
-        timeout_seconds = self._deadline - time.monotonic()
-        return self._runtime.usp.create_client(str(self.gateway.endpoint_id), timeout_seconds)
+        return self._client
 
     @asynccontextmanager
     async def commit(self) -> AsyncIterator[AsyncSession]:
@@ -72,7 +78,8 @@ class Lease:
         self.is_committed = True
 
     async def abandon(self) -> None:
-        own_marks = self._settings if self._is_write_started else ()
+        # A failed reading changed nothing, and restoring a passphrase would drop every client.
+        own_marks = self._settings if self.has_sent_write else ()
         async with self._runtime.database.transaction() as session:
             if not await self._release(session, self.earlier_marks.union(own_marks)):
                 # The next holder may have confirmed its state before this write arrived.
@@ -104,22 +111,37 @@ async def hold_lease(
     *settings: GatewaySetting,
     timeout_seconds: float | None = None,
 ) -> AsyncIterator[Lease]:
-    """Wait for the location's lease. The wait and the gateway's answers share one timeout."""
+    """Wait for the location's lease. The wait and the gateway's answers share one timeout.
+
+    In an HTTP request, the timeout counts from the request's arrival.
+    """
     if timeout_seconds is None:
         timeout_seconds = runtime.settings.gateway_timeout_seconds
-    deadline = time.monotonic() + timeout_seconds
+    deadline = time.monotonic() + timeout_seconds - get_request_age_seconds()
+    poll_seconds = MIN_LEASE_POLL_SECONDS
     while not (lease := await _acquire_lease(runtime, location_id, settings, deadline)):
         async with runtime.database.read() as session:
             await get_connected_gateway(session, location_id)
-        await asyncio.sleep(LEASE_POLL_SECONDS)
+        await asyncio.sleep(min(poll_seconds, deadline - time.monotonic()))
+        poll_seconds = min(poll_seconds * 1.5, MAX_LEASE_POLL_SECONDS)
         if time.monotonic() >= deadline:
             raise GatewayTimeoutError(f"Another write holds the lease of location {location_id}")
 
+    is_write_in_transit = False
     try:
         yield lease
+    except RedisError:
+        # Redis can still deliver the write until its deadline, and so after a restore. The lease
+        # is left to expire, which holds the restore back until then.
+        is_write_in_transit = lease.has_sent_write
+        raise
     finally:
-        if not lease.is_committed:
+        if not (lease.is_committed or is_write_in_transit):
             await lease.abandon()
+
+
+def is_lease_free(now: datetime) -> ColumnElement[bool]:
+    return or_(Location.lease_id.is_(None), Location.lease_expires_at <= now)
 
 
 async def get_connected_gateway(session: AsyncSession, location_id: UUID) -> Equipment:
@@ -151,7 +173,7 @@ async def _acquire_lease(
         update(Location)
         .where(
             Location.id == location_id,
-            or_(Location.lease_id.is_(None), Location.lease_expires_at <= now),
+            is_lease_free(now),
             Equipment.location_id == Location.id,
             IS_GATEWAY_READY,
         )

@@ -1,5 +1,6 @@
 """Steps that establish a connection and keep its record correct."""
 
+from contextlib import suppress
 from datetime import timedelta
 
 from sqlalchemy import update
@@ -12,6 +13,7 @@ from trellis.gateway.identity import read_identity
 from trellis.locations.models import GatewaySetting, LocationStatus
 from trellis.sync.context import SyncContext
 from trellis.sync.presence import record_connection
+from trellis.usp.errors import GatewayRefusedError
 
 
 async def update_capabilities(context: SyncContext) -> None:
@@ -53,6 +55,13 @@ async def mark_settings_for_restore(context: SyncContext) -> None:
 
 async def create_subscriptions(context: SyncContext) -> None:
     await subscriptions.ensure_subscriptions(context.create_client(), context.capabilities)
+    context.gateway.is_subscribed = True
+
+
+async def try_create_subscriptions(context: SyncContext) -> None:
+    """A gateway that refuses them can still be polled and paused, so its handshake continues."""
+    with suppress(GatewayRefusedError):
+        await create_subscriptions(context)
 
 
 async def configure_reconnect_backoff(context: SyncContext) -> None:

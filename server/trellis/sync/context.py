@@ -38,6 +38,7 @@ class ConnectedGateway:
     read_throttle: Throttle = field(default_factory=lambda: Throttle(READS_PER_SECOND, READ_BURST))
     # From the uptime that the gateway reported when it connected.
     booted_at: datetime | None = None
+    is_subscribed: bool = False
     # Work noted by the receive loop for the steps.
     host_notifications: set[Notification] = field(default_factory=set)
     late_written_settings: set[GatewaySetting] = field(default_factory=set)

@@ -4,19 +4,25 @@ import asyncio
 from collections import deque
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
 from starlette import status
 
 from trellis.core.dependency_errors import DEPENDENCY_ERRORS
+from trellis.locations.models import GatewaySetting
 from trellis.runtime import Runtime
 from trellis.sync import presence, steps
 from trellis.sync.admission import AdmissionLimiter
 from trellis.sync.context import ConnectedGateway
 from trellis.sync.failures import log_failure
 from trellis.sync.heartbeat import remove_dead_processes, store_heartbeat
-from trellis.sync.restore_steps import list_gateways_to_restore
+from trellis.sync.restore_steps import (
+    find_written_settings,
+    list_gateways_to_restore,
+    mark_gateway_settings,
+)
 from trellis.sync.session import GatewaySession
 
 # Together they leave part of the database pool to phones during a reconnect storm.
@@ -25,6 +31,15 @@ HANDSHAKE_CONCURRENCY = 2
 BACKGROUND_CONCURRENCY = 3
 # Keeps a sweep far shorter than the heartbeat timeout when a whole region disconnects.
 MAX_DISCONNECTIONS_PER_SWEEP = 500
+
+
+@dataclass(frozen=True, slots=True)
+class Disconnection:
+    equipment_id: UUID
+    connection_id: UUID
+    timestamp: datetime
+    # The settings that a late or unanswered write may have overwritten after their restore.
+    doubtful_settings: set[GatewaySetting]
 
 
 class SyncService:
@@ -36,8 +51,8 @@ class SyncService:
         self._handshake_limiter = AdmissionLimiter(HANDSHAKE_CONCURRENCY)
         self._background_limiter = AdmissionLimiter(BACKGROUND_CONCURRENCY)
         self._runtime = runtime
-        # Equipment ID, connection ID and time. They wait here until the database accepts them.
-        self._disconnections: deque[tuple[UUID, UUID, datetime]] = deque()
+        # They wait here until the database accepts them.
+        self._disconnections: deque[Disconnection] = deque()
         self._sweep_lock = asyncio.Lock()
 
     async def serve_gateway(self, gateway: ConnectedGateway) -> None:
@@ -55,8 +70,7 @@ class SyncService:
                 del self.sessions[gateway.equipment_id]
             # The server's own shutdown is recorded by `stop`, with a longer grace period.
             if close_code != status.WS_1012_SERVICE_RESTART:
-                now = self._runtime.clock.now()
-                self._disconnections.append((gateway.equipment_id, gateway.connection_id, now))
+                self._queue_disconnection(gateway)
 
     async def run_sweep(self) -> None:
         runtime = self._runtime
@@ -88,9 +102,24 @@ class SyncService:
                 now = self._runtime.clock.now()
                 await presence.release_process_connections(session, self.process_id, now)
 
+    def _queue_disconnection(self, gateway: ConnectedGateway) -> None:
+        overdue_paths = gateway.connection.write_log.take_overdue_paths(overdue_seconds=0)
+        settings = gateway.late_written_settings | find_written_settings(overdue_paths)
+        now = self._runtime.clock.now()
+        self._disconnections.append(
+            Disconnection(gateway.equipment_id, gateway.connection_id, now, settings)
+        )
+
     async def _record_disconnections(self) -> None:
         for _ in range(min(len(self._disconnections), MAX_DISCONNECTIONS_PER_SWEEP)):
-            await presence.record_disconnection(self._runtime, *self._disconnections[0])
+            entry = self._disconnections[0]
+            if entry.doubtful_settings:
+                await mark_gateway_settings(
+                    self._runtime, entry.equipment_id, entry.doubtful_settings
+                )
+            await presence.record_disconnection(
+                self._runtime, entry.equipment_id, entry.connection_id, entry.timestamp
+            )
             self._disconnections.popleft()
 
 

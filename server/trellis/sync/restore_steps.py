@@ -5,11 +5,12 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select, text, union
+from sqlalchemy import ColumnElement, and_, select, text, union
 
 from trellis.equipment.models import Equipment
 from trellis.equipment.release import complete_release
 from trellis.gateway import written_paths
+from trellis.locations.gateway_writes import is_lease_free, mark_unconfirmed
 from trellis.locations.models import GatewaySetting, Location
 from trellis.locations.time_zone import restore_time_zone
 from trellis.pauses.enforcement import restore_access
@@ -86,12 +87,22 @@ async def mark_late_writes(context: SyncContext) -> None:
     context.gateway.late_written_settings -= settings
 
 
+async def mark_gateway_settings(
+    runtime: Runtime, equipment_id: UUID, settings: Iterable[GatewaySetting]
+) -> None:
+    """Mark `settings` as unconfirmed at the gateway's location, if it has one."""
+    query = select(Equipment.location_id).where(Equipment.id == equipment_id)
+    async with runtime.database.transaction() as session:
+        if location_id := await session.scalar(query):
+            await mark_unconfirmed(session, location_id, *settings)
+
+
 def _needs_restore(now: datetime) -> ColumnElement[bool]:
     """While the lease is held, the markers may belong to a write that is still in progress."""
     return and_(
         # A literal, so that the planner can use the partial index.
         Location.unconfirmed_settings != text("'{}'"),
-        or_(Location.lease_expires_at.is_(None), Location.lease_expires_at <= now),
+        is_lease_free(now),
     )
 
 

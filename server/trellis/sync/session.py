@@ -6,6 +6,7 @@ from collections.abc import Iterable
 from contextlib import nullcontext, suppress
 
 from trellis.gateway.notifications import NotificationKind, parse_notification
+from trellis.locations.models import GatewaySetting
 from trellis.runtime import Runtime
 from trellis.sync import steps
 from trellis.sync.admission import AdmissionLimiter
@@ -20,6 +21,8 @@ MIN_RETRY_DELAY_SECONDS = 0.5
 MAX_RETRY_EXPONENT = 6
 STOP_TIMEOUT_SECONDS = 2
 MAX_HOST_NOTIFICATIONS = 4
+# Restoring these drops no client, so it can be repeated at every poll. The others get one repeat.
+NON_DISRUPTIVE_SETTINGS = {GatewaySetting.ACCESS, GatewaySetting.TIME_ZONE}
 
 
 def draw_jitter() -> float:
@@ -92,13 +95,18 @@ class GatewaySession:
         else:
             self.request_steps(steps.ON_NOTIFY)
 
-    def handle_late_write(self, paths: tuple[str, ...]) -> None:
-        if settings := find_written_settings(paths):
+    def handle_late_write(self, paths: Iterable[str]) -> None:
+        self._request_late_restore(find_written_settings(paths))
+
+    def _request_late_restore(self, settings: set[GatewaySetting]) -> None:
+        if settings:
             self.gateway.late_written_settings |= settings
             self.request_steps(steps.ON_LATE_WRITE)
 
     async def _run_forever(self) -> None:
         await self._complete_handshake()
+        if not self.gateway.is_subscribed:
+            self.request_steps(steps.ON_SUBSCRIPTIONS_REFUSED)
         while True:
             await self._has_work.wait()
             is_background, self._is_background = self._is_background, False
@@ -157,4 +165,13 @@ class GatewaySession:
 
     def _request_poll(self) -> None:
         self.request_background_steps(steps.ON_POLL)
+        self._recheck_unanswered_writes()
         self._schedule_poll()
+
+    def _recheck_unanswered_writes(self) -> None:
+        """A write whose answer is lost can have been applied after its restore."""
+        write_log = self.gateway.connection.write_log
+        overdue_settings = find_written_settings(write_log.list_overdue_paths())
+        self._request_late_restore(overdue_settings & NON_DISRUPTIVE_SETTINGS)
+        interval_seconds = self._runtime.settings.gateway_poll_interval_seconds
+        self.handle_late_write(write_log.take_overdue_paths(interval_seconds))

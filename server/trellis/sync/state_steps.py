@@ -1,6 +1,7 @@
 """Steps that store what a gateway reports."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -13,12 +14,14 @@ from trellis.gateway.state import NetworkState
 from trellis.locations.gateway_writes import mark_unconfirmed
 from trellis.locations.models import GatewaySetting, Location
 from trellis.sync.alert_steps import review_signals
-from trellis.sync.context import SyncContext
+from trellis.sync.context import READ_BURST, ConnectedGateway, SyncContext
 from trellis.sync.tuning_watch import detect_unrestored_extenders, update_tuning_watch
 from trellis.wifi.models import WifiConfig
 
 # A complete reading counts as this many readings of one host.
 COMPLETE_READ_COST = 10
+# Parsing takes time in proportion to size, so each of these counts as one more.
+BYTES_PER_READ_COST = 16 * 1024
 
 StateHandler = Callable[[SyncContext, UUID, NetworkState], Awaitable[None]]
 
@@ -79,8 +82,8 @@ async def refresh_state(context: SyncContext) -> None:
     if context.location_id is None:
         context.gateway.tuning_watch = None
         return
-    await context.gateway.read_throttle.consume(COMPLETE_READ_COST)
-    state = await read_network_state(context.create_client(), context.capabilities)
+    async with _throttle_reading(context.gateway, COMPLETE_READ_COST):
+        state = await read_network_state(context.create_client(), context.capabilities)
     for handler in STATE_HANDLERS:
         await handler(context, context.location_id, state)
 
@@ -101,11 +104,23 @@ async def refresh_notified_hosts(context: SyncContext) -> None:
             raise
 
 
+@asynccontextmanager
+async def _throttle_reading(gateway: ConnectedGateway, base_cost: int) -> AsyncIterator[None]:
+    await gateway.read_throttle.consume(base_cost)
+    initial_byte_count = gateway.connection.received_byte_count
+    try:
+        yield
+    finally:
+        byte_count = gateway.connection.received_byte_count - initial_byte_count
+        # The cap keeps a burst of other messages from suspending the readings for long.
+        gateway.read_throttle.charge(min(byte_count / BYTES_PER_READ_COST, READ_BURST))
+
+
 async def _refresh_host(
     context: SyncContext, location_id: UUID, notification: Notification
 ) -> None:
-    await context.gateway.read_throttle.consume(1)
-    host = await read_notified_host(context.create_client(), context.capabilities, notification)
+    async with _throttle_reading(context.gateway, 1):
+        host = await read_notified_host(context.create_client(), context.capabilities, notification)
     if host is None:
         # Only a complete reading records that a host has left.
         await refresh_state(context)

@@ -8,6 +8,7 @@ from trellis.sync.connect_steps import (
     configure_reconnect_backoff,
     create_subscriptions,
     mark_settings_for_restore,
+    try_create_subscriptions,
     update_capabilities,
     verify_connection,
 )
@@ -20,6 +21,8 @@ from trellis.sync.state_steps import refresh_notified_hosts, refresh_state
 HANDSHAKE_STEPS: tuple[Step, ...] = (
     update_capabilities,
     mark_settings_for_restore,
+    # A connected gateway is sent commands, whose results arrive only through a subscription.
+    try_create_subscriptions,
     record_connection,
 )
 
@@ -35,11 +38,11 @@ STEP_ORDER: tuple[Step, ...] = (
 )
 
 ON_CONNECT: tuple[Step, ...] = (
-    create_subscriptions,
     configure_reconnect_backoff,
     refresh_state,
     restore_unconfirmed_settings,
 )
+ON_SUBSCRIPTIONS_REFUSED: tuple[Step, ...] = (create_subscriptions,)
 ON_POLL: tuple[Step, ...] = (verify_connection, refresh_state, check_security)
 ON_NOTIFY: tuple[Step, ...] = (refresh_state,)
 ON_HOST_NOTIFY: tuple[Step, ...] = (refresh_notified_hosts,)

@@ -25,6 +25,7 @@ from trellis.usp.generated.usp_msg_pb2 import (
 )
 from trellis.usp.messages import FLUSH_REQUEST
 from trellis.usp.responses import Parameters, SupportedObject
+from trellis.usp.write_log import list_written_paths
 
 COMMAND_FLUSH_INTERVAL_SECONDS = 1
 
@@ -48,6 +49,8 @@ class UspClient:
 
     def __init__(self, transport: UspTransport, endpoint_id: str, timeout_seconds: float) -> None:
         self.endpoint_id = endpoint_id
+        # Whether a Set, an Add, a Delete or an Operate may have reached the gateway.
+        self.has_sent_write = False
         self._transport = transport
         self._deadline = time.time() + timeout_seconds
 
@@ -143,6 +146,7 @@ class UspClient:
                 await self._send(FLUSH_REQUEST)
 
     async def _send(self, request: Request) -> Response:
+        self.has_sent_write |= bool(list_written_paths(request))
         async with self._enforce_deadline():
             body = await self._transport.send_request(self.endpoint_id, request, self._deadline)
         return responses.parse_body(body, str(request.WhichOneof("req_type")))

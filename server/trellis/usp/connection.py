@@ -44,17 +44,18 @@ class GatewayConnection:
         websocket: WebSocket,
         endpoint_id: str,
         controller_id: str,
-        publish_command_notify: Callable[[str, Notify], Awaitable[None]],
+        publish_command_notify: Callable[[str, Notify], Awaitable[bool]],
     ) -> None:
         self.endpoint_id = endpoint_id
         self.connected_at = time.time()
+        self.write_log = WriteLog()
+        self.received_byte_count = 0
         self._websocket = websocket
         self._controller_id = controller_id
         self._publish_command_notify = publish_command_notify
         self._close_code: asyncio.Future[int] = asyncio.get_running_loop().create_future()
         # A result of None means that the connection closed first.
         self._pending: dict[str, asyncio.Future[Body | None]] = {}
-        self._write_log = WriteLog()
         self._notify_hashes: deque[int] = deque(maxlen=DUPLICATE_WINDOW_SIZE)
         self._throttle = Throttle(UNSOLICITED_TOKENS_PER_SECOND, UNSOLICITED_TOKENS_PER_SECOND)
 
@@ -95,7 +96,7 @@ class GatewayConnection:
         message = build_request_message(request)
         msg_id = message.header.msg_id
         future = self._pending[msg_id] = asyncio.Future[Body | None]()
-        self._write_log.record_request(msg_id, request, deadline)
+        self.write_log.record_request(msg_id, request, deadline)
         try:
             async with asyncio.timeout(deadline - time.time()):
                 await self._send_message(message)
@@ -136,6 +137,7 @@ class GatewayConnection:
         data: bytes | None = event.get("bytes")
         if data is None:
             return self._reject(status.WS_1003_UNSUPPORTED_DATA, "text frame")
+        self.received_byte_count += len(data)
         if len(data) > MAX_RECORD_BYTES:
             return self._reject(status.WS_1009_MESSAGE_TOO_BIG, "oversized Record")
         try:
@@ -157,7 +159,8 @@ class GatewayConnection:
 
     def _handle_answer(self, message: Msg, listener: ConnectionListener) -> bool:
         """Return whether a request was waiting for `message`."""
-        self._report_late_write(message.header.msg_id, listener)
+        if late_paths := self.write_log.record_answer(message.header.msg_id, message.body):
+            listener.handle_late_write(late_paths)
         future = self._pending.pop(message.header.msg_id, None)
         if future is not None:
             future.set_result(message.body)
@@ -168,17 +171,16 @@ class GatewayConnection:
         # A retry repeats the msg_id and the content. It is acknowledged again but handled once.
         notify_hash = hash((message.header.msg_id, notify.SerializeToString(deterministic=True)))
         if notify_hash not in self._notify_hashes:
-            self._notify_hashes.append(notify_hash)
-            self._report_late_write(notify.oper_complete.command_key, listener)
+            if late_paths := self.write_log.record_completion(notify.oper_complete.command_key):
+                listener.handle_late_write(late_paths)
             listener.handle_notify(notify)
-            if notify.HasField("oper_complete") or notify.event.event_name == "Boot!":
-                await self._publish_command_notify(self.endpoint_id, notify)
+            ends_command = notify.HasField("oper_complete") or notify.event.event_name == "Boot!"
+            if ends_command and not await self._publish_command_notify(self.endpoint_id, notify):
+                # The Agent repeats an unacknowledged Notify, so the result outlives the outage.
+                return
+            self._notify_hashes.append(notify_hash)
         if notify.send_resp or notify.HasField("on_board_req"):
             await self._send_message(build_notify_response(message))
-
-    def _report_late_write(self, key: str, listener: ConnectionListener) -> None:
-        if paths := self._write_log.pop_late_paths(key):
-            listener.handle_late_write(paths)
 
     def _reject(self, code: int, reason: str) -> None:
         logger.warning("gateway_message_rejected", endpoint_id=self.endpoint_id, reason=reason)

@@ -41,13 +41,17 @@ class UspRouter:
         self._pubsub = pubsub
         self._reply_channel = f"usp:replies:{uuid4().hex}"
         self._connections: dict[str, GatewayConnection] = {}
-        self._replies: dict[str, asyncio.Queue[RoutedReply]] = {}
+        # None in a queue means that the subscriber was disconnected, so the reply may be lost.
+        self._replies: dict[str, asyncio.Queue[RoutedReply | None]] = {}
         self._tasks: set[asyncio.Task[None]] = set()
         self._exit_stack = AsyncExitStack()
 
     async def __aenter__(self) -> Self:
-        subscription = self._pubsub.subscribe(self._reply_channel, self._handle_reply)
-        await self._exit_stack.enter_async_context(subscription)
+        # A process also starts while Redis is down, and routes requests once it is back.
+        await self._exit_stack.enter_async_context(
+            self._pubsub.subscribe(self._reply_channel, self._handle_reply, is_required=False)
+        )
+        self._exit_stack.callback(self._pubsub.on_disconnect(self._fail_routed_requests))
         return self
 
     async def __aexit__(self, *exception_info: object) -> None:
@@ -113,13 +117,17 @@ class UspRouter:
             yield
 
     async def _route_request(self, endpoint_id: str, request: RoutedRequest) -> Body:
-        replies = self._replies[request.request_id] = asyncio.Queue[RoutedReply]()
+        if not self._pubsub.is_subscribed(self._reply_channel):
+            raise RedisError(f"{self._reply_channel} is not subscribed")
+        replies = self._replies[request.request_id] = asyncio.Queue[RoutedReply | None]()
         envelope = GatewayEnvelope(request=request).SerializeToString()
         try:
             receiver_count = await self._pubsub.publish(_get_gateway_channel(endpoint_id), envelope)
             # While a connection is being replaced, the closed one answers NOT_SENT as well.
             for _ in range(receiver_count):
                 reply = await replies.get()
+                if reply is None:
+                    raise RedisError(f"The subscriber disconnected while awaiting {endpoint_id}")
                 if reply.HasField("usp_body"):
                     return Body.FromString(reply.usp_body)
                 if reply.failure == RoutedReply.OUTCOME_UNKNOWN:
@@ -132,6 +140,10 @@ class UspRouter:
         reply = RoutedReply.FromString(data)
         if replies := self._replies.get(reply.request_id):
             replies.put_nowait(reply)
+
+    def _fail_routed_requests(self) -> None:
+        for replies in self._replies.values():
+            replies.put_nowait(None)
 
     def _handle_envelope(self, connection: GatewayConnection, data: bytes) -> None:
         envelope = GatewayEnvelope.FromString(data)
@@ -154,15 +166,19 @@ class UspRouter:
             reply.failure = RoutedReply.OUTCOME_UNKNOWN
         await self._publish_result(request.reply_channel, reply.SerializeToString())
 
-    async def _publish_command_notify(self, endpoint_id: str, notify: Notify) -> None:
-        await self._publish_result(_get_command_channel(endpoint_id), notify.SerializeToString())
+    async def _publish_command_notify(self, endpoint_id: str, notify: Notify) -> bool:
+        channel = _get_command_channel(endpoint_id)
+        return await self._publish_result(channel, notify.SerializeToString())
 
-    async def _publish_result(self, channel: str, data: bytes) -> None:
+    async def _publish_result(self, channel: str, data: bytes) -> bool:
+        """Return whether Redis accepted `data`."""
         try:
             await self._pubsub.publish(channel, data)
         except RedisError as error:
             # The waiting caller times out, and the gateway stays connected.
             logger.warning("gateway_result_lost", channel=channel, error=str(error))
+            return False
+        return True
 
     def _start_task(self, coroutine: Coroutine[Any, Any, None]) -> None:
         task = asyncio.create_task(coroutine)

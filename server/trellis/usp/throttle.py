@@ -13,8 +13,12 @@ class Throttle:
 
     async def consume(self, cost: float) -> None:
         """Take `cost` tokens. Always yields to the event loop, so that other tasks run."""
+        self.charge(cost)
+        await asyncio.sleep(max(0, -self._tokens / self._tokens_per_second))
+
+    def charge(self, cost: float) -> None:
+        """Take `cost` tokens without waiting. The next `consume` waits for any deficit."""
         now = time.monotonic()
         refill = (now - self._updated_at) * self._tokens_per_second
         self._tokens = min(self._capacity, self._tokens + refill) - cost
         self._updated_at = now
-        await asyncio.sleep(max(0, -self._tokens / self._tokens_per_second))

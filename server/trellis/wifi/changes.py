@@ -1,12 +1,14 @@
 """Requesting a Wi-Fi change, and reading its status."""
 
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.core.dependency_errors import DEPENDENCY_ERRORS
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
 from trellis.locations.access import Access
@@ -61,6 +63,8 @@ async def start_change(
 ) -> WifiChangeResponse:
     """Store a change and enqueue it. `build_change` validates it under the location's lock."""
     location_id, now = access.location.id, runtime.clock.now()
+    # No job can run without Redis, so its outage refuses the change before anything is stored.
+    await runtime.redis.ping()
     async with runtime.database.transaction() as session:
         location = await lock_location(session, location_id)
         if request.id and (earlier_change := await session.get(WifiChange, request.id)):
@@ -84,7 +88,9 @@ async def start_change(
         change.created_at = now
         change.deadline_at = now + CHANGE_TIMEOUT
         session.add(change)
-    await runtime.jobs.enqueue(APPLY_JOB_NAME, change_id=str(change.id))
+    # The commit has accepted the change, and `requeue_wifi_changes` makes up for a lost job.
+    with suppress(*DEPENDENCY_ERRORS):
+        await runtime.jobs.enqueue(APPLY_JOB_NAME, change_id=str(change.id))
     await runtime.events.publish(location_id, Topic.WIFI, Topic.SETUP)
     return build_change_response(change, now)
 

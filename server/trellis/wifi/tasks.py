@@ -12,6 +12,7 @@ from trellis.locations.gateway_writes import (
     Lease,
     get_connected_gateway,
     hold_lease,
+    is_lease_free,
     mark_unconfirmed,
 )
 from trellis.locations.models import GatewaySetting, Location, LocationStatus
@@ -32,6 +33,7 @@ from trellis.wifi.networks import decrypt_credentials
 from trellis.wifi.restore import write_credentials
 
 CHANGE_RETENTION = timedelta(days=30)
+REQUEUE_INTERVAL = timedelta(seconds=5)
 
 
 @define_job(queue="slow")
@@ -45,6 +47,23 @@ async def apply_wifi_change(runtime: Runtime, change_id: str) -> None:
         async with runtime.database.transaction() as session:
             await fail_changes(session, _classify_failure(error), WifiChange.id == change.id)
     await runtime.events.publish(change.location_id, Topic.WIFI, Topic.SETUP, Topic.LOCATION)
+
+
+@define_job(interval=REQUEUE_INTERVAL)
+async def requeue_wifi_changes(runtime: Runtime) -> None:
+    """Enqueue the pending changes that no job is applying: theirs was lost or interrupted."""
+    now = runtime.clock.now()
+    query = select(WifiChange.id).where(
+        IS_PENDING,
+        WifiChange.created_at <= now - REQUEUE_INTERVAL,
+        WifiChange.deadline_at > now,
+        WifiChange.location_id == Location.id,
+        is_lease_free(now),
+    )
+    async with runtime.database.read() as session:
+        change_ids = (await session.scalars(query)).all()
+    for change_id in change_ids:
+        await runtime.jobs.enqueue(apply_wifi_change.name, change_id=str(change_id))
 
 
 @define_job(interval=timedelta(seconds=5))

@@ -1,0 +1,43 @@
+"""A limit on the WebSocket frames that uvicorn handles without involving the application."""
+
+import time
+
+from uvicorn.protocols.websockets.websockets_sansio_impl import WebSocketsSansIOProtocol
+from websockets.frames import Frame
+
+WINDOW_SECONDS = 10
+MAX_SMALL_FRAMES_PER_WINDOW = 200
+# OB-USP-A sends fragments of 2,048 bytes.
+MIN_FRAGMENT_BYTES = 128
+
+
+class FrameLimitedProtocol(WebSocketsSansIOProtocol):
+    """Drops a peer that floods it with pings, pongs or tiny fragments.
+
+    uvicorn stops reading only while a whole message waits for the application, so these frames
+    would occupy the event loop. It also buffers a pong for each ping, even if the peer never reads.
+    """
+
+    _window_end = 0.0
+    _small_frame_count = 0
+
+    def handle_ping(self) -> None:
+        if self._admit_small_frame():
+            super().handle_ping()
+
+    def handle_pong(self, event: Frame) -> None:
+        if self._admit_small_frame():
+            super().handle_pong(event)
+
+    def handle_cont(self, event: Frame) -> None:
+        if event.fin or len(event.data) >= MIN_FRAGMENT_BYTES or self._admit_small_frame():
+            super().handle_cont(event)
+
+    def _admit_small_frame(self) -> bool:
+        now = time.monotonic()
+        if now >= self._window_end:
+            self._window_end, self._small_frame_count = now + WINDOW_SECONDS, 0
+        self._small_frame_count += 1
+        if self._small_frame_count > MAX_SMALL_FRAMES_PER_WINDOW:
+            self.transport.abort()
+        return not self.transport.is_closing()
