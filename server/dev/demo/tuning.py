@@ -9,7 +9,7 @@ from trellis.tuning.context import load_node_ids, store_latest_change
 from trellis.tuning.models import TuningChange, TuningKind, TuningOutcome
 
 # Age in hours, kind, outcome, band, previous and new channel, and interference before and after.
-GATEWAY_CHANGES = (
+CHANGES = (
     (3, TuningKind.CHANNEL, TuningOutcome.IMPROVED, Band.GHZ_2_4, 11, 6, 71, 18),
     (98.8, TuningKind.UNDO, TuningOutcome.IMPROVED, Band.GHZ_5, 149, 36, 47, 33),
     (99, TuningKind.CHANNEL, TuningOutcome.WORSE, Band.GHZ_5, 36, 149, 34, 48),
@@ -39,7 +39,7 @@ async def add_tuning_history(home: Home) -> None:
                 value_before=before,
                 value_after=after,
             )
-            for age, kind, outcome, band, previous_channel, channel, before, after in GATEWAY_CHANGES
+            for age, kind, outcome, band, previous_channel, channel, before, after in CHANGES
         ]
         steering = TuningChange(
             location_id=location.id,
