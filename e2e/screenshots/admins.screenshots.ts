@@ -15,8 +15,9 @@ async function closeSheet(page: Page, buttonName: string): Promise<void> {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
-function setOffline(page: Page): Promise<void> {
-  return page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+async function setOffline(page: Page): Promise<void> {
+  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await page.getByRole('alert').filter({ hasText: 'You’re offline.' }).waitFor();
 }
 
 test('admins', async ({ page, demoHome, openHome, capture }) => {

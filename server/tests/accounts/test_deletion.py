@@ -38,6 +38,7 @@ async def test_no_table_holds_the_address_name_or_phone_number_afterwards(
     check_response(await client.post("/auth/code", json={"email": user.email}))
     await jobs.wait_until_idle()
     assert {"users", "invites"} <= set(await find_tables_containing(runtime, user.email))
+    assert "activity_entries" in await find_tables_containing(runtime, str(user.user_id))
 
     check_response(await user.delete("/account"))
 
