@@ -7,7 +7,7 @@ import type {
 } from '@/lib/api/generated/models';
 
 import { createId } from './ids';
-import { findById, Refusal, type RouteContext, type Routes } from './routes';
+import { findById, getPage, Refusal, type RouteContext, type Routes } from './routes';
 import type { ApiState } from './state';
 
 const PAGE_SIZE = 30;
@@ -66,10 +66,7 @@ function resolveAlert(
 export const alertRoutes: Routes = {
   'GET /locations/:locationId/alerts': ({ state, params, query }): AlertPage => {
     const alerts = listAlerts(state, params.locationId, query.get('status'));
-    const start = alerts.findIndex(({ id }) => id === query.get('cursor')) + 1;
-    const items = alerts.slice(start, start + PAGE_SIZE);
-    const lastId = items.at(-1)?.id ?? null;
-    return { items, nextCursor: lastId === alerts.at(-1)?.id ? null : lastId };
+    return getPage(alerts, query.get('cursor'), PAGE_SIZE);
   },
   'GET /locations/:locationId/alerts/coverage': ({ state }): AlertCoverage => state.alertCoverage,
   'POST /locations/:locationId/alerts/security-check': ({ state }): void => {

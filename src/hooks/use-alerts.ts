@@ -23,13 +23,10 @@ import {
   AlertStatus,
 } from '@/lib/api/generated/models';
 import { invalidateTopics } from '@/lib/api/invalidation';
+import { flattenPages } from '@/lib/api/pagination';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
 
 import { useDashboard } from './use-dashboard';
-
-function listPageItems({ pages }: InfiniteData<AlertPage>): AlertResponse[] {
-  return pages.flatMap((page) => page.items);
-}
 
 /** Returns the alerts of one status that have been loaded so far, newest first. */
 export function useAlerts(status: AlertStatus): UseInfiniteQueryResult<AlertResponse[], ApiError> {
@@ -41,7 +38,7 @@ export function useAlerts(status: AlertStatus): UseInfiniteQueryResult<AlertResp
       listAlerts(locationId, { status, cursor: pageParam }, { signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: listPageItems,
+    select: flattenPages,
   });
 }
 
@@ -55,7 +52,7 @@ export function useAlert(alertId: string): UseQueryResult<AlertDetail, ApiError>
     const listedAlerts = Object.values(AlertStatus).flatMap((status) => {
       const queryKey = getListAlertsQueryKey(locationId, { status });
       const data = queryClient.getQueryData<InfiniteData<AlertPage>>(queryKey);
-      return data ? listPageItems(data) : [];
+      return data ? flattenPages(data) : [];
     });
     const alerts = [dashboard.data?.alerts.topAlert, ...listedAlerts];
     const alert = alerts.find((candidate) => candidate?.id === alertId);

@@ -5,6 +5,7 @@ from sqlalchemy import delete, select
 from dev.api_client import UserClient, create_user_client
 from dev.demo import (
     admins,
+    alerts,
     device_history,
     devices,
     equipment,
@@ -42,6 +43,7 @@ DEMO_STEPS: Sequence[Callable[[Home], Awaitable[None]]] = (
     tuning.add_tuning_history,
     device_history.add_device_history,
     device_history.add_previous_address,
+    alerts.add_alerts,
 )
 
 

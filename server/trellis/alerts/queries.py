@@ -3,9 +3,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, case, exists, func, select, tuple_
+from sqlalchemy import Row, bindparam, case, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from trellis.alerts.catalog import RULES
 from trellis.alerts.evidence import load_evidence
@@ -18,6 +17,7 @@ from trellis.alerts.schemas import (
     AlertResponse,
 )
 from trellis.core.errors import ApiError, ErrorCode
+from trellis.core.pagination import is_after_cursor
 from trellis.equipment.models import Equipment, NodeRole
 from trellis.gateway.capabilities import Capabilities
 from trellis.locations.access import Access
@@ -60,13 +60,7 @@ async def list_alerts(
 ) -> AlertPage:
     query = ALERTS_QUERY.where(Alert.status == status).order_by(*NEWEST_FIRST).limit(PAGE_SIZE + 1)
     if cursor:
-        last_alert = aliased(Alert)
-        last_time = select(last_alert.created_at).filter_by(
-            id=cursor, location_id=access.location.id
-        )
-        query = query.where(
-            tuple_(Alert.created_at, Alert.id) < (last_time.scalar_subquery(), cursor)
-        )
+        query = query.where(is_after_cursor(Alert.created_at, access.location.id, cursor))
     async with runtime.database.read() as session:
         rows = (await session.execute(query, _build_parameters(access))).all()
     items = [_build_response(row) for row in rows[:PAGE_SIZE]]

@@ -1,0 +1,155 @@
+import asyncio
+from datetime import timedelta
+from uuid import UUID
+
+import pytest
+from sqlalchemy import func, select, update
+
+from tests.support.alerts import AlertDriver
+from tests.support.server import run_api_server
+from tests.sync.rows import wait_for_equipment, wait_for_location
+from trellis.alerts.evaluation import evaluate_location
+from trellis.alerts.models import Disconnection
+from trellis.sync.heartbeat import HEARTBEAT_TIMEOUT
+from trellis.sync.models import ApiProcess
+from trellis.sync.tasks import evaluate_alert_rules
+
+
+async def expire_heartbeats(runtime):
+    async with runtime.database.transaction() as session:
+        await session.execute(
+            update(ApiProcess).values(heartbeat_at=func.now() - 2 * HEARTBEAT_TIMEOUT)
+        )
+
+
+@pytest.fixture
+async def offline_driver(driver):
+    await driver.power_off()
+    await driver.advance(minutes=2)
+    return driver
+
+
+async def test_no_alert_before_two_minutes_offline(driver):
+    await driver.power_off()
+    await driver.advance(seconds=90)
+    assert await driver.list_alerts() == []
+
+
+async def test_gateway_offline_for_two_minutes_opens_a_critical_alert(driver):
+    await driver.power_off()
+    await driver.advance(seconds=60)
+    await driver.advance(seconds=60)
+    [alert] = await driver.list_alerts()
+    assert (alert["rule"], alert["severity"]) == ("gateway_offline", "critical")
+
+
+async def test_offline_alert_resolves_when_the_gateway_returns(runtime, offline_driver):
+    await offline_driver.power_on()
+    await wait_for_location(runtime, offline_driver.home, lambda row: row.status == "online")
+    await offline_driver.advance()
+    assert await offline_driver.list_rules("resolved") == ["gateway_offline"]
+
+
+async def test_long_outage_sends_one_mail(offline_driver, mailbox):
+    await offline_driver.advance(hours=5)
+    assert [mail.subject for mail in mailbox.messages] == ["Maple Street: Your gateway is offline"]
+
+
+async def test_offline_location_refuses_mark_resolved(offline_driver, home):
+    [alert] = await offline_driver.list_alerts()
+    response = await home.client.post(f"{home.path}/alerts/{alert['id']}/resolve")
+    assert response.json()["code"] == "gateway_offline"
+
+
+async def test_concurrent_evaluations_open_one_alert(runtime, server, clock, driver, mailbox):
+    await driver.power_off()
+    clock.advance(timedelta(minutes=2))
+    await server.app.state.sync.run_sweep()
+    location_id = UUID(driver.home.location_id)
+    await asyncio.gather(*(evaluate_location(runtime, location_id) for _ in range(6)))
+    await asyncio.gather(*(driver.advance() for _ in range(3)))
+    assert (len(await driver.list_alerts()), len(mailbox.messages)) == (1, 1)
+
+
+async def test_four_disconnections_open_no_alert(driver):
+    await driver.flap(4)
+    assert await driver.list_alerts() == []
+
+
+async def test_five_disconnections_over_more_than_ten_minutes_open_no_alert(driver):
+    await driver.flap(5, interval_seconds=180)
+    assert await driver.list_alerts() == []
+
+
+async def test_twenty_flaps_give_one_alert_and_one_mail(driver, mailbox):
+    await driver.flap(20, interval_seconds=25)
+    assert await driver.list_rules() == ["gateway_unstable"]
+    assert await driver.list_rules("resolved") == []
+    assert len(mailbox.messages) == 1
+
+
+async def test_flap_alert_charts_the_disconnections(driver):
+    await driver.flap(5)
+    points = (await driver.get_detail())["evidence"]["points"]
+    assert sum(point["value"] for point in points) == 5
+
+
+async def test_flap_alert_resolves_after_ten_stable_minutes(driver):
+    await driver.flap(5)
+    await driver.advance(minutes=8)
+    assert await driver.list_rules() == ["gateway_unstable"]
+    await driver.advance(minutes=2)
+    assert await driver.list_rules("resolved") == ["gateway_unstable"]
+
+
+async def test_outage_followed_by_flaps_is_one_alert_and_one_mail(offline_driver, mailbox):
+    await offline_driver.power_on()
+    await offline_driver.flap(6)
+    assert await offline_driver.list_rules() == ["gateway_unstable"]
+    assert await offline_driver.list_rules("resolved") == []
+    assert len(mailbox.messages) == 1
+
+
+async def test_flaps_that_end_in_an_outage_stay_one_alert(driver):
+    await driver.flap(5)
+    await driver.power_off()
+    await driver.advance(minutes=15)
+    assert await driver.list_rules() == ["gateway_offline"]
+    assert await driver.list_rules("resolved") == []
+
+
+async def test_server_restart_gives_no_alert(runtime, settings, clock, server, create_home):
+    async with run_api_server(settings, clock) as stopping_server:
+        home = await create_home(server=stopping_server)
+    home.client.base_url = server.url
+    driver = AlertDriver(home, server, clock)
+    await driver.advance(seconds=100)
+    home.gateway.set_url(
+        home.gateway.config.url.replace(stopping_server.websocket_url, server.websocket_url)
+    )
+    await wait_for_equipment(runtime, home.gateway, lambda row: row.connection_id is not None)
+    await driver.advance(minutes=5)
+    assert await driver.list_alerts() == await driver.list_alerts("resolved") == []
+    async with runtime.database.read() as session:
+        assert await session.scalar(select(func.count()).select_from(Disconnection)) == 0
+
+
+async def test_time_of_the_servers_downtime_opens_no_alert(runtime, server, clock, driver):
+    await driver.power_off()
+    await driver.advance(seconds=40)
+    # Holding the sweep's lock stops this process's heartbeats.
+    async with server.app.state.sync._sweep_lock:
+        await expire_heartbeats(runtime)
+        clock.advance(timedelta(minutes=30))
+        await evaluate_alert_rules.run(runtime)
+    await driver.advance()
+    await driver.advance(seconds=100)
+    assert await driver.list_alerts() == []
+
+
+async def test_disconnections_during_the_servers_downtime_do_not_count(runtime, driver):
+    await driver.flap(4, interval_seconds=0)
+    await expire_heartbeats(runtime)
+    await driver.advance()
+    await driver.flap(1, interval_seconds=150)
+    assert await driver.list_alerts() == []
