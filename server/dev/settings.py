@@ -6,7 +6,7 @@ from typing import Literal
 from pydantic import EmailStr, HttpUrl, SecretStr
 
 from dev.listeners import LOOPBACK_HOST
-from trellis.core.settings import EncryptionKey, Settings
+from trellis.core.settings import EncryptionKey, Origins, Settings
 
 PUBLIC_ENCRYPTION_KEY = base64.urlsafe_b64encode(b"not a secret: development only..").decode()
 RAISED_RATE_LIMIT = "100000/hour"
@@ -20,7 +20,7 @@ class DevelopmentSettings(Settings):
     redis_prefix: str = "trellis-dev"
     encryption_key: EncryptionKey = SecretStr(PUBLIC_ENCRYPTION_KEY)
     # The preview's origin depends on the port and the host address that Metro gets.
-    cors_origins: list[str] = ["*"]  # noqa: RUF012
+    cors_origins: Origins = ["*"]  # noqa: RUF012
     public_url: HttpUrl = HttpUrl(f"http://{LOOPBACK_HOST}:8000")
     smtp_host: str = LOOPBACK_HOST
     smtp_security: Literal["starttls", "tls", "none"] = "none"

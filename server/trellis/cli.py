@@ -9,6 +9,7 @@ from pathlib import Path
 from typing import Annotated, NoReturn, TypeVar
 
 import typer
+from prometheus_client import start_http_server
 from pydantic import ValidationError
 
 from trellis.app import build_api, create_app
@@ -52,33 +53,47 @@ def read_environment(settings_type: type[SettingsT]) -> SettingsT:
         )
 
 
+def start_telemetry(settings: RedisSettings) -> None:
+    configure_logging()
+    if settings.metrics_port is None:
+        return
+    try:
+        start_http_server(settings.metrics_port, settings.metrics_host)
+    except OSError as error:
+        exit_with_error(f"METRICS_PORT: Cannot listen on {settings.metrics_port}: {error.strerror}")
+
+
 @cli.command("api")
 def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the API and the gateways' sockets."""
-    configure_logging()
-    create_server(create_app(load_settings(), SystemClock()), host, port).run()
+    settings = load_settings()
+    start_telemetry(settings)
+    create_server(create_app(settings, SystemClock()), host, port).run()
 
 
 @cli.command("transfers")
 def run_transfer_app(host: str = "127.0.0.1", port: int = 8001) -> None:
     """Serve the speed tests' downloads and uploads. It needs only the API's Redis."""
-    configure_logging()
-    create_server(create_transfer_app(read_environment(RedisSettings)), host, port).run()
+    settings = read_environment(RedisSettings)
+    start_telemetry(settings)
+    create_server(create_transfer_app(settings), host, port).run()
 
 
 @cli.command("worker")
 def run_worker(queue: QueueName = "default") -> None:
     """Run the jobs of one queue."""
-    configure_logging()
-    celery = create_celery_app(load_settings(), SystemClock())
+    settings = load_settings()
+    start_telemetry(settings)
+    celery = create_celery_app(settings, SystemClock())
     celery.start(["--quiet", "worker", f"--queues={queue}", f"--hostname={queue}@%h"])
 
 
 @cli.command("beat")
 def run_beat() -> None:
     """Enqueue the periodic jobs. Run exactly one."""
-    configure_logging()
-    create_celery_app(load_settings(), SystemClock()).start(["--quiet", "beat"])
+    settings = load_settings()
+    start_telemetry(settings)
+    create_celery_app(settings, SystemClock()).start(["--quiet", "beat"])
 
 
 @cli.command("migrate")

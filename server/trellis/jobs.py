@@ -8,6 +8,7 @@ from typing import Literal, Protocol
 
 from celery import Celery
 
+from trellis.core.job_metrics import connect_job_metrics
 from trellis.core.settings import Settings
 
 QueueName = Literal["default", "slow"]
@@ -46,6 +47,7 @@ class JobQueue(Protocol):
 
 
 def create_celery(settings: Settings) -> Celery:
+    connect_job_metrics()
     celery = Celery("trellis", broker=settings.redis_url, set_as_current=False)
     celery.conf.update(
         broker_transport_options={

@@ -14,6 +14,9 @@ def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
             host=host,
             port=port,
             log_config=None,
+            # The applications log their requests, and the API applies TRUSTED_PROXIES itself.
+            access_log=False,
+            proxy_headers=False,
             ws=FrameLimitedProtocol,
             ws_max_size=MAX_RECORD_BYTES,
             # Compression doubles a socket's memory, and hides the header in which Agents before

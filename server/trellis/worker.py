@@ -44,6 +44,8 @@ class JobRunner:
 
 def create_celery_app(settings: Settings, clock: Clock) -> Celery:
     runner = JobRunner(settings, clock)
+    # With a receiver for this signal, Celery leaves the logging configuration as it is.
+    signals.setup_logging.connect(lambda **_: None, weak=False)
     signals.worker_init.connect(runner.start, weak=False)
     signals.worker_shutdown.connect(runner.stop, weak=False)
 
@@ -52,7 +54,6 @@ def create_celery_app(settings: Settings, clock: Clock) -> Celery:
         worker_pool="threads",
         worker_concurrency=CONCURRENT_JOB_COUNT,
         worker_prefetch_multiplier=1,
-        worker_hijack_root_logger=False,
         broker_connection_max_retries=None,
         beat_scheduler="celery.beat:Scheduler",
     )

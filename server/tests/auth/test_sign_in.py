@@ -185,3 +185,15 @@ async def test_cleanup_deletes_only_expired_codes(runtime, clock, jobs):
     await jobs.run(delete_expired_credentials)
 
     assert await count_rows(runtime, SignInCode) == 1
+
+
+async def test_tries_over_the_rate_limit_do_not_void_a_code(client, runtime, override_settings):
+    override_settings(verification_rate_limit="1/hour")
+    await verify_code(client, "000000")
+    await store_code(runtime, EMAIL, "123456")
+
+    statuses = [(await verify_code(client, "000000")).status_code for _ in range(3)]
+
+    assert statuses == [429, 429, 429]
+    async with runtime.database.read() as session:
+        assert await session.scalar(select(SignInCode.attempts_left)) == 3

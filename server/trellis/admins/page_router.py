@@ -5,7 +5,7 @@ from fastapi.responses import HTMLResponse
 
 from trellis.admins.acceptance import build_preview, find_open_invite
 from trellis.admins.codes import format_code
-from trellis.core.client_address import ClientAddress
+from trellis.core.client_address import ClientNetwork
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.templates import render_template
 from trellis.runtime import RuntimeDependency
@@ -47,10 +47,10 @@ router = APIRouter(include_in_schema=False)
 
 @router.get("/invite/{code}")
 async def get_invite_page(
-    code: str, client_address: ClientAddress, runtime: RuntimeDependency
+    code: str, client_network: ClientNetwork, runtime: RuntimeDependency
 ) -> HTMLResponse:
     try:
-        invite = await find_open_invite(runtime, code, client_address)
+        invite = await find_open_invite(runtime, code, client_network)
         preview = await build_preview(runtime, invite)
     except ApiError as error:
         title, message = REFUSAL_TEXTS[error.code]

@@ -4,7 +4,7 @@ from trellis.auth import service
 from trellis.auth.dependencies import CurrentUserAndToken
 from trellis.auth.schemas import CodeRequest, CodeSent, CodeVerification, SessionToken
 from trellis.auth.sessions import SessionStrategy
-from trellis.core.client_address import ClientAddress
+from trellis.core.client_address import ClientNetwork
 from trellis.runtime import RuntimeDependency
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -12,15 +12,17 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/code")
 async def request_code(
-    body: CodeRequest, client_address: ClientAddress, runtime: RuntimeDependency
+    body: CodeRequest, client_network: ClientNetwork, runtime: RuntimeDependency
 ) -> CodeSent:
-    wait_seconds = await service.send_code(runtime, body.email, client_address)
+    wait_seconds = await service.send_code(runtime, body.email, client_network)
     return CodeSent(resend_after_seconds=wait_seconds)
 
 
 @router.post("/verify")
-async def verify_code(body: CodeVerification, runtime: RuntimeDependency) -> SessionToken:
-    await service.consume_code(runtime, body.email, body.code)
+async def verify_code(
+    body: CodeVerification, client_network: ClientNetwork, runtime: RuntimeDependency
+) -> SessionToken:
+    await service.consume_code(runtime, body.email, body.code, client_network)
     return SessionToken(token=await service.create_session(runtime, body.email))
 
 

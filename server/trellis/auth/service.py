@@ -18,13 +18,13 @@ CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 3
 
 
-async def send_code(runtime: Runtime, email: str, client_address: str) -> int:
+async def send_code(runtime: Runtime, email: str, client_network: str) -> int:
     """Mail a new code, which voids the previous one; return the seconds until another may be."""
     settings = runtime.settings
     quotas = (
-        Quota(settings.sign_in_rate_limit_per_pair, f"sign-in:{email}:{client_address}"),
+        Quota(settings.sign_in_rate_limit_per_pair, f"sign-in:{email}:{client_network}"),
         Quota(settings.sign_in_rate_limit_per_email, f"sign-in:{email}"),
-        Quota(settings.sign_in_rate_limit_per_ip, f"sign-in:{client_address}"),
+        Quota(settings.sign_in_rate_limit_per_ip, f"sign-in:{client_network}"),
     )
     code = f"{secrets.randbelow(1_000_000):06d}"
     async with runtime.rate_limiter.count_success(*quotas):
@@ -54,7 +54,10 @@ async def store_code(runtime: Runtime, email: str, code: str) -> None:
         )
 
 
-async def consume_code(runtime: Runtime, email: str, code: str) -> None:
+async def consume_code(runtime: Runtime, email: str, code: str, client_network: str) -> None:
+    await runtime.rate_limiter.count_attempt(
+        Quota(runtime.settings.verification_rate_limit, f"verification:{email}:{client_network}")
+    )
     async with runtime.database.transaction() as session:
         stored = await session.get(SignInCode, email, with_for_update=True)
         if stored is None or stored.attempts_left == 0 or stored.expires_at <= runtime.clock.now():

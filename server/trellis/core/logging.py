@@ -6,12 +6,19 @@ import re
 import structlog
 from structlog.typing import EventDict, Processor
 
-# These path segments are credentials, and uvicorn logs request paths.
-SECRET_PATH_PATTERN = re.compile(r"(/(?:usp|invites?|transfers)/)[^\s/?\"]+")
+# These path segments are credentials. Uvicorn logs a WebSocket's path, and a gateway's error can
+# quote a URL. Source files are exempt, so that a traceback stays readable.
+SECRET_PATH_PATTERN = re.compile(
+    r"(/(?:usp|invites?|transfers)/+)(?![\w/]+\.py\")[^\s/?\"]+", re.IGNORECASE
+)
+# At INFO these report every job, several times a second. The metrics count jobs instead.
+JOB_LOGGER_NAMES = ("celery.app.trace", "celery.beat", "celery.worker.strategy")
 
 
 def redact_secret_paths(_logger: object, _method: str, entry: EventDict) -> EventDict:
-    entry["event"] = SECRET_PATH_PATTERN.sub(r"\1[redacted]", str(entry["event"]))
+    for key, value in entry.items():
+        if isinstance(value, str) and "/" in value:
+            entry[key] = SECRET_PATH_PATTERN.sub(r"\1[redacted]", value)
     return entry
 
 
@@ -25,6 +32,7 @@ def configure_logging(renderer: Processor | None = None, level: int = logging.IN
     structlog.configure(
         processors=[*common_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
         logger_factory=structlog.stdlib.LoggerFactory(),
+        wrapper_class=structlog.make_filtering_bound_logger(level),
     )
     handler = logging.StreamHandler()
     handler.setFormatter(
@@ -34,3 +42,6 @@ def configure_logging(renderer: Processor | None = None, level: int = logging.IN
         )
     )
     logging.basicConfig(handlers=[handler], level=level, force=True)
+    logging.captureWarnings(True)
+    for name in JOB_LOGGER_NAMES:
+        logging.getLogger(name).setLevel(logging.WARNING)

@@ -4,8 +4,16 @@ from typing import Annotated, Literal
 
 import limits
 from cryptography.fernet import Fernet
-from pydantic import AfterValidator, EmailStr, Field, HttpUrl, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    EmailStr,
+    Field,
+    HttpUrl,
+    IPvAnyNetwork,
+    SecretStr,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
 def validate_rate_limit(value: str) -> str:
@@ -18,8 +26,14 @@ def validate_encryption_key(value: SecretStr) -> SecretStr:
     return value
 
 
+def split_list(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
 RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 """One or more limits separated by semicolons, such as `1/30 seconds; 5/hour`."""
+
+Origins = Annotated[list[str], NoDecode, BeforeValidator(split_list)]
 
 EncryptionKey = Annotated[SecretStr, AfterValidator(validate_encryption_key)]
 
@@ -31,6 +45,9 @@ class RedisSettings(BaseSettings):
 
     redis_url: str
     redis_prefix: str = "trellis"
+    # Prometheus metrics have their own listener, so the public port never serves them.
+    metrics_host: str = "127.0.0.1"
+    metrics_port: int | None = Field(default=None, ge=1, le=65535)
 
 
 class Settings(RedisSettings):
@@ -43,7 +60,9 @@ class Settings(RedisSettings):
     previous_encryption_key: EncryptionKey | None = None
     # The address at which a browser reaches this API. Invite mails link to it.
     public_url: HttpUrl
-    cors_origins: list[str] = []
+    cors_origins: Origins = []
+    # X-Forwarded-For is ignored unless the connection comes from one of these.
+    trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode, BeforeValidator(split_list)] = []
 
     smtp_host: str
     smtp_port: int = 587
@@ -79,6 +98,8 @@ class Settings(RedisSettings):
     sign_in_rate_limit_per_pair: RateLimit = "1/30 seconds; 5/hour; 10/day"
     sign_in_rate_limit_per_email: RateLimit = "30/day"
     sign_in_rate_limit_per_ip: RateLimit = "100/hour"
+    # Per pair. Three wrong tries void a code, so unlimited tries could void each new one.
+    verification_rate_limit: RateLimit = "20/hour; 40/day"
     # Per admin, of all their locations.
     invite_rate_limit: RateLimit = "20/day"
     # Per user in the app, and per IP address on the invite page.

@@ -1,14 +1,17 @@
-"""A limit on the WebSocket frames that uvicorn handles without involving the application."""
+"""Limits on the WebSocket frames that uvicorn handles without involving the application."""
 
 import time
 
 from uvicorn.protocols.websockets.websockets_sansio_impl import WebSocketsSansIOProtocol
 from websockets.frames import Frame
+from websockets.http11 import Request
 
 WINDOW_SECONDS = 10
 MAX_SMALL_FRAMES_PER_WINDOW = 200
 # OB-USP-A sends fragments of 2,048 bytes.
 MIN_FRAGMENT_BYTES = 128
+# A phone sends only its token.
+MAX_PHONE_MESSAGE_BYTES = 1024
 
 
 class FrameLimitedProtocol(WebSocketsSansIOProtocol):
@@ -20,6 +23,12 @@ class FrameLimitedProtocol(WebSocketsSansIOProtocol):
 
     _window_end = 0.0
     _small_frame_count = 0
+
+    def handle_connect(self, event: Request) -> None:
+        # uvicorn has one size limit for all paths, but /events is accepted before authentication.
+        if not event.path.startswith("/usp/"):
+            self.conn.max_message_size = MAX_PHONE_MESSAGE_BYTES
+        super().handle_connect(event)
 
     def handle_ping(self) -> None:
         if self._admit_small_frame():

@@ -1,16 +1,14 @@
 """Recognizes the phone that sent a request among a location's devices."""
 
-from ipaddress import IPv4Address, IPv6Address, ip_address, ip_network
+from ipaddress import IPv4Address, IPv6Address
 from uuid import UUID
 
 from sqlalchemy import and_, select
 
+from trellis.core.client_address import get_subscriber_network, parse_address
 from trellis.devices.models import Device
 from trellis.equipment.models import Equipment, NodeRole
 from trellis.runtime import Runtime
-
-# IPv6 has no NAT: a phone has its own address within the prefix that the provider gives the home.
-HOME_PREFIX_LENGTHS = {4: 32, 6: 56}
 
 
 async def find_phone_device_id(
@@ -44,15 +42,9 @@ def is_other_network(request_address: str, gateway_address: str | None) -> bool:
     gateway_ip = _parse_public_address(gateway_address or "")
     if request_ip is None or gateway_ip is None or request_ip.version != gateway_ip.version:
         return False
-    home_network = ip_network((gateway_ip, HOME_PREFIX_LENGTHS[gateway_ip.version]), strict=False)
-    return request_ip not in home_network
+    return request_ip not in get_subscriber_network(gateway_ip)
 
 
 def _parse_public_address(text: str) -> IPv4Address | IPv6Address | None:
-    try:
-        address = ip_address(text)
-    except ValueError:
-        return None
-    if isinstance(address, IPv6Address) and address.ipv4_mapped:
-        address = address.ipv4_mapped
-    return address if address.is_global else None
+    address = parse_address(text)
+    return address if address and address.is_global else None

@@ -12,10 +12,10 @@ FRAME_PATTERN = re.compile(r"[\w$.]{1,100}:\d{1,9}:\d{1,9}", re.ASCII)
 MAX_FRAME_COUNT = 100
 
 
-async def store_report(runtime: Runtime, upload: DiagnosticUpload, client_address: str) -> None:
+async def store_report(runtime: Runtime, upload: DiagnosticUpload, client_network: str) -> None:
     settings = runtime.settings
     await runtime.rate_limiter.count_attempt(
-        Quota(settings.diagnostics_rate_limit_per_ip, f"diagnostics:{client_address}"),
+        Quota(settings.diagnostics_rate_limit_per_ip, f"diagnostics:{client_network}"),
         Quota(settings.diagnostics_rate_limit_total, "diagnostics"),
     )
     stack = (await upload.stack.read()).decode(errors="replace") if upload.stack else ""

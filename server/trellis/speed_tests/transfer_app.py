@@ -15,6 +15,7 @@ from fastapi import APIRouter, FastAPI, Header, HTTPException, Request, Response
 from fastapi.responses import StreamingResponse
 from starlette.requests import ClientDisconnect
 
+from trellis.core.request_telemetry import RequestTelemetryMiddleware
 from trellis.core.settings import RedisSettings
 from trellis.runtime import create_redis
 from trellis.speed_tests.transfers import Grant, TransferDirection, TransferStore
@@ -135,5 +136,6 @@ def create_transfer_app(settings: RedisSettings) -> FastAPI:
             yield
 
     app = FastAPI(lifespan=run_lifespan, openapi_url=None)
+    app.add_middleware(RequestTelemetryMiddleware)
     app.include_router(router)
     return app

@@ -24,6 +24,7 @@ from trellis.usp.generated.usp_msg_pb2 import (
     Set,
 )
 from trellis.usp.messages import FLUSH_REQUEST
+from trellis.usp.metrics import measure_call
 from trellis.usp.responses import Parameters, SupportedObject
 from trellis.usp.write_log import list_written_paths
 
@@ -57,15 +58,17 @@ class UspClient:
     async def get(self, paths: Iterable[str], max_depth: int = 0) -> dict[str, Parameters]:
         """Return parameters by object path. A path that the gateway lacks yields no entry."""
         get = Get(param_paths=paths, max_depth=max_depth)
-        return responses.parse_get((await self._send(Request(get=get))).get_resp)
+        with measure_call("get"):
+            return responses.parse_get((await self._send(Request(get=get))).get_resp)
 
     async def get_supported_dm(self, paths: Iterable[str]) -> dict[str, SupportedObject]:
         """Return the schema at and below `paths`, by object path with "{i}" for instances."""
         query = GetSupportedDM(
             obj_paths=paths, return_commands=True, return_events=True, return_params=True
         )
-        response = await self._send(Request(get_supported_dm=query))
-        return responses.parse_supported_dm(response.get_supported_dm_resp)
+        with measure_call("get_supported_dm"):
+            response = await self._send(Request(get_supported_dm=query))
+            return responses.parse_supported_dm(response.get_supported_dm_resp)
 
     async def set(self, updates: Mapping[str, Mapping[str, str]]) -> list[str]:
         """Write parameters by object or search path, and return the affected object paths."""
@@ -76,7 +79,8 @@ class UspClient:
             settings = request.update_objs.add(obj_path=path).param_settings
             for name, value in parameters.items():
                 settings.add(param=name, value=value, required=True)
-        return responses.parse_set((await self._send(Request(set=request))).set_resp)
+        with measure_call("set"):
+            return responses.parse_set((await self._send(Request(set=request))).set_resp)
 
     async def add(self, rows: Sequence[tuple[str, Mapping[str, str]]]) -> list[str]:
         """Create a row for each (table path, parameters), and return their paths in order."""
@@ -87,7 +91,8 @@ class UspClient:
             settings = request.create_objs.add(obj_path=table_path).param_settings
             for name, value in parameters.items():
                 settings.add(param=name, value=value, required=True)
-        paths = responses.parse_add((await self._send(Request(add=request))).add_resp)
+        with measure_call("add"):
+            paths = responses.parse_add((await self._send(Request(add=request))).add_resp)
         if len(paths) != len(rows):
             raise GatewayRefusedError(f"Add of {len(rows)} rows reported {len(paths)} results")
         return paths
@@ -96,14 +101,19 @@ class UspClient:
         """Delete rows by instance or search path, and return the paths of those that existed."""
         if not paths:
             return []
-        response = await self._send(Request(delete=Delete(obj_paths=paths)))
-        return responses.parse_delete(response.delete_resp)
+        with measure_call("delete"):
+            response = await self._send(Request(delete=Delete(obj_paths=paths)))
+            return responses.parse_delete(response.delete_resp)
 
     async def operate(self, command: str, inputs: Mapping[str, str] | None = None) -> Parameters:
         """Run `command` and return its outputs, awaiting the result of an asynchronous one.
 
         The caller checks the `Status` output, whose success value differs between commands.
         """
+        with measure_call("operate"):
+            return await self._run_command(command, inputs)
+
+    async def _run_command(self, command: str, inputs: Mapping[str, str] | None) -> Parameters:
         command_key = uuid4().hex
         operate = Operate(
             command=command, command_key=command_key, send_resp=True, input_args=inputs

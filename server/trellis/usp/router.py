@@ -20,6 +20,7 @@ from trellis.usp.connection import GatewayConnection
 from trellis.usp.errors import GatewayOfflineError, GatewayTimeoutError
 from trellis.usp.generated.routing_pb2 import GatewayEnvelope, RoutedReply, RoutedRequest
 from trellis.usp.generated.usp_msg_pb2 import Body, Notify, Request
+from trellis.usp.metrics import CONNECTED_GATEWAYS
 from trellis.usp.records import USP_SUBPROTOCOL
 
 logger = structlog.get_logger()
@@ -83,7 +84,8 @@ class UspRouter:
         self._connections[endpoint_id] = connection
         try:
             async with self._pubsub.subscribe(channel, partial(self._handle_envelope, connection)):
-                yield connection
+                with CONNECTED_GATEWAYS.track_inprogress():
+                    yield connection
         finally:
             connection.close()
             if self._connections.get(endpoint_id) is connection:
