@@ -96,6 +96,7 @@ export class FakeApi implements Transport {
         query: new URLSearchParams(search),
         body: body as never,
       });
+      if (result instanceof Response) return result;
       return result === undefined
         ? new Response(null, { status: 204 })
         : new Response(JSON.stringify(result));

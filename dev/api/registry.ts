@@ -3,6 +3,7 @@ import { alertRoutes } from './alerts';
 import { authRoutes } from './auth';
 import { dashboardRoutes } from './dashboard';
 import { deviceRoutes } from './devices';
+import { historyRoutes } from './history';
 import { locationRoutes } from './locations';
 import { nodeRoutes } from './nodes';
 import { profileRoutes } from './profiles';
@@ -20,6 +21,7 @@ export const ROUTES: Routes = {
   ...authRoutes,
   ...dashboardRoutes,
   ...deviceRoutes,
+  ...historyRoutes,
   ...locationRoutes,
   ...nodeRoutes,
   ...profileRoutes,

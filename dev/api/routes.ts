@@ -12,7 +12,7 @@ export interface RouteContext<Body = unknown> {
   body: Body;
 }
 
-/** Returns the response body, or nothing for a 204. Each handler declares its own body type. */
+/** Returns a JSON body, a Response, or nothing for a 204. Each handler declares its body type. */
 export type RouteHandler = (context: RouteContext<never>) => unknown;
 
 export type Routes = Record<RouteName, RouteHandler>;

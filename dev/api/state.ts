@@ -1,5 +1,6 @@
 import type {
   Account,
+  ActivityEntryResponse,
   Admin,
   AffectedLocation,
   PendingInvite,
@@ -13,6 +14,8 @@ import type {
   NewDeviceSettings,
   NodeResponse,
   LocationResponse,
+  OutageResponse,
+  OutageSummary,
   ProfileResponse,
   PushMessage,
   SetupGateway,
@@ -32,6 +35,9 @@ import { buildWifi } from './wifi';
 export interface ApiState {
   account: Account;
   affectedLocations: AffectedLocation[];
+  activity: ActivityEntryResponse[];
+  outages: OutageResponse[];
+  outageSummary: OutageSummary;
   admins: Admin[];
   invites: PendingInvite[];
   /** The location that any invite code leads to. */
@@ -66,6 +72,9 @@ export function createApiState(): ApiState {
   return {
     account: buildAccount(),
     affectedLocations: [],
+    activity: [],
+    outages: [],
+    outageSummary: { outageCount: 0, offlineSeconds: 0, longestSeconds: 0, days: [] },
     admins: [],
     invites: [],
     invitingLocation: null,

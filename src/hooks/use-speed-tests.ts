@@ -1,7 +1,6 @@
 import {
   type InfiniteData,
   type QueryClient,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
@@ -21,9 +20,9 @@ import {
 } from '@/lib/api/generated/endpoints/speed-tests';
 import type { SpeedTestKind, SpeedTestPage, SpeedTestResponse } from '@/lib/api/generated/models';
 import { invalidateTopics } from '@/lib/api/invalidation';
-import { flattenPages } from '@/lib/api/pagination';
-import { PERSISTED_QUERY } from '@/lib/api/persistence';
 import { haptics } from '@/lib/haptics';
+
+import { usePagedQuery } from './use-paged-query';
 
 const POLL_INTERVAL_MS = 500;
 
@@ -32,15 +31,9 @@ export function useSpeedTests(
   kind: SpeedTestKind,
 ): UseInfiniteQueryResult<SpeedTestResponse[], ApiError> {
   const locationId = useLocationId();
-  return useInfiniteQuery({
-    ...PERSISTED_QUERY,
-    queryKey: getListSpeedTestsQueryKey(locationId, { kind }),
-    queryFn: ({ pageParam, signal }) =>
-      listSpeedTests(locationId, { kind, cursor: pageParam }, { signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
-  });
+  return usePagedQuery(getListSpeedTestsQueryKey(locationId, { kind }), (cursor, signal) =>
+    listSpeedTests(locationId, { kind, cursor }, { signal }),
+  );
 }
 
 /** Returns the latest state of the test that is running among `tests`, and polls it until it ends. */

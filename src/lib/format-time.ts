@@ -45,6 +45,11 @@ export function formatShortDate(instant: Instant, utcOffsetMinutes?: number): st
   return format(instant, 'MMM d', getZoneOptions(utcOffsetMinutes));
 }
 
+/** Returns "January 2027". */
+export function formatMonth(instant: Instant, utcOffsetMinutes?: number): string {
+  return format(instant, 'MMMM yyyy', getZoneOptions(utcOffsetMinutes));
+}
+
 /** Returns "Today", "Yesterday", "Tomorrow", a weekday within six days of `now`, or else a date. */
 export function formatDay(instant: Instant, now: Instant, utcOffsetMinutes?: number): string {
   const options = getZoneOptions(utcOffsetMinutes);

@@ -4,6 +4,8 @@ import { MarkAllReadButton } from '@/components/alerts/mark-all-read-button';
 import { SettingsButton } from '@/components/locations/settings-button';
 import { AddExtenderButton } from '@/components/topology/add-extender-button';
 import { useSession } from '@/contexts/session-context';
+import { ActivityScreen } from '@/screens/activity/activity-screen';
+import { OutagesScreen } from '@/screens/activity/outages-screen';
 import { AcceptInviteScreen } from '@/screens/admins/accept-invite-screen';
 import { AdminsScreen } from '@/screens/admins/admins-screen';
 import { EnterInviteScreen } from '@/screens/admins/enter-invite-screen';
@@ -95,6 +97,8 @@ export const RootStack = createNativeStackNavigator({
         SpeedTest: { screen: SpeedTestScreen, options: { title: 'Speed test' } },
         SpeedHistory: { screen: SpeedHistoryScreen, options: { title: 'Speed history' } },
         Admins: { screen: AdminsScreen, options: { title: 'Admins' } },
+        Activity: { screen: ActivityScreen, options: { title: 'Activity' } },
+        Outages: { screen: OutagesScreen, options: { title: 'Outages' } },
         ChangeWifi: { screen: ChangeWifiScreen, options: { title: 'Change Wi-Fi' } },
         GuestNetwork: { screen: GuestNetworkScreen, options: { title: 'Guest network' } },
         Tuning: { screen: TuningScreen, options: { title: 'Automatic tuning' } },

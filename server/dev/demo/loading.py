@@ -9,6 +9,7 @@ from dev.demo import (
     device_history,
     devices,
     equipment,
+    history,
     nodes,
     pauses,
     profiles,
@@ -43,6 +44,8 @@ DEMO_STEPS: Sequence[Callable[[Home], Awaitable[None]]] = (
     tuning.add_tuning_history,
     device_history.add_device_history,
     device_history.add_previous_address,
+    history.add_outages,
+    history.add_activity,
     alerts.add_alerts,
 )
 

@@ -10,7 +10,7 @@ from trellis.accounts.models import User
 from trellis.activity.models import ActivityEntry
 from trellis.activity.schemas import ActivityEntryResponse, ActivityPage
 from trellis.admins.models import Invite
-from trellis.core.paging import select_page, split_page
+from trellis.core.pagination import select_page, split_page
 from trellis.locations.access import Access
 from trellis.locations.time_zone_catalog import get_utc_offset_minutes
 from trellis.runtime import Runtime

@@ -17,7 +17,7 @@ from trellis.alerts.schemas import (
     AlertResponse,
 )
 from trellis.core.errors import ApiError, ErrorCode
-from trellis.core.pagination import is_after_cursor
+from trellis.core.pagination import select_page, split_page
 from trellis.equipment.models import Equipment, NodeRole
 from trellis.gateway.capabilities import Capabilities
 from trellis.locations.access import Access
@@ -58,13 +58,12 @@ async def load_overview(session: AsyncSession, access: Access) -> AlertOverview:
 async def list_alerts(
     runtime: Runtime, access: Access, status: AlertStatus, cursor: UUID | None
 ) -> AlertPage:
-    query = ALERTS_QUERY.where(Alert.status == status).order_by(*NEWEST_FIRST).limit(PAGE_SIZE + 1)
-    if cursor:
-        query = query.where(is_after_cursor(Alert.created_at, access.location.id, cursor))
+    listed = ALERTS_QUERY.where(Alert.status == status)
+    query = select_page(listed, Alert.created_at, access.location.id, cursor, PAGE_SIZE)
     async with runtime.database.read() as session:
         rows = (await session.execute(query, _build_parameters(access))).all()
-    items = [_build_response(row) for row in rows[:PAGE_SIZE]]
-    return AlertPage(items=items, next_cursor=items[-1].id if len(rows) > PAGE_SIZE else None)
+    items, next_cursor = split_page([_build_response(row) for row in rows], PAGE_SIZE)
+    return AlertPage(items=items, next_cursor=next_cursor)
 
 
 async def get_alert(session: AsyncSession, location_id: UUID, alert_id: UUID) -> Alert:

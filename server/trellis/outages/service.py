@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from trellis.core.csv_export import Cell, CsvResponse, build_csv_response, format_local_time
-from trellis.core.paging import select_page, split_page
+from trellis.core.pagination import select_page, split_page
 from trellis.locations.models import Location
 from trellis.locations.time_zone_catalog import get_utc_offset_minutes
 from trellis.outages.models import Outage, OutageCause

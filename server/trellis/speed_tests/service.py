@@ -8,7 +8,7 @@ from sqlalchemy import select
 from trellis.activity.models import ActivityAction
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
-from trellis.core.paging import select_page, split_page
+from trellis.core.pagination import select_page, split_page
 from trellis.locations.access import Access
 from trellis.locations.service import lock_location, require_not_offline
 from trellis.runtime import Runtime

@@ -58,7 +58,9 @@ async def has_live_process(runtime: Runtime) -> bool:
 
 async def _excuse_downtime(session: AsyncSession, now: datetime) -> None:
     """Keep the gap in the heartbeats from counting against any gateway."""
-    downtime = await session.scalar(select(func.now() - func.max(ApiProcess.heartbeat_at)))
+    downtime: timedelta | None = await session.scalar(
+        select(func.now() - func.max(ApiProcess.heartbeat_at))
+    )
     await postpone_checks(session, now + DOWNTIME_GRACE)
     down_since = now - (downtime or timedelta(0))
     await discard_disconnections(session, down_since)

@@ -90,7 +90,7 @@ async def mark_overdue_locations_offline(runtime: Runtime) -> None:
                 offline_since=overdue.c.disconnected_at,
                 next_alert_check_at=runtime.clock.now(),
             )
-            .returning(Location.id, Location.offline_since)
+            .returning(Location.id, overdue.c.disconnected_at)
             .execution_options(synchronize_session=False)
         )
         locations = result.all()

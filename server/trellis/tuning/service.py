@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
-from trellis.core.pagination import is_after_cursor
+from trellis.core.pagination import select_page, split_page
 from trellis.devices.models import Device
 from trellis.equipment.models import Equipment, Node, NodeRole
 from trellis.gateway.capabilities import Capabilities
@@ -29,8 +29,6 @@ CHANGES_QUERY = (
     .outerjoin(Node, Node.id == TuningChange.node_id)
     .outerjoin(PREVIOUS_NODE, PREVIOUS_NODE.id == TuningChange.previous_node_id)
     .outerjoin(Device, Device.id == TuningChange.device_id)
-    .order_by(TuningChange.created_at.desc(), TuningChange.id.desc())
-    .limit(PAGE_SIZE + 1)
 )
 
 
@@ -60,11 +58,10 @@ async def get_status(runtime: Runtime, location: Location) -> TuningStatus:
 async def list_changes(
     runtime: Runtime, location_id: UUID, cursor: UUID | None
 ) -> TuningChangePage:
-    query = CHANGES_QUERY.where(TuningChange.location_id == location_id)
-    if cursor:
-        query = query.where(is_after_cursor(TuningChange.created_at, location_id, cursor))
+    query = select_page(CHANGES_QUERY, TuningChange.created_at, location_id, cursor, PAGE_SIZE)
     async with runtime.database.read() as session:
         rows = (await session.execute(query)).all()
-    items = [TuningChangeResponse.model_validate(row) for row in rows[:PAGE_SIZE]]
-    next_cursor = items[-1].id if len(rows) > PAGE_SIZE else None
+    items, next_cursor = split_page(
+        [TuningChangeResponse.model_validate(row) for row in rows], PAGE_SIZE
+    )
     return TuningChangePage(items=items, next_cursor=next_cursor)

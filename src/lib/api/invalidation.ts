@@ -11,7 +11,8 @@ export function isLocationQuery(query: Query, locationId: string): boolean {
 
 /**
  * Refetches what a change made stale. A topic is the path segment after /locations/{locationId}/,
- * or "location" for the location itself. The dashboard and the list summarize every topic.
+ * or "location" for the location itself. The dashboard, the activity log and the list of locations
+ * depend on every topic.
  */
 export function invalidateTopics(
   queryClient: QueryClient,
@@ -25,7 +26,7 @@ export function invalidateTopics(
         return path === '/locations' || (path === '/push/messages' && topics.includes('alerts'));
       }
       const topic = path.split('/')[3] ?? 'location';
-      return topic === 'dashboard' || topics.includes(topic);
+      return ['dashboard', 'activity', ...topics].includes(topic);
     },
   });
 }

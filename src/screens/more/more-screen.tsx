@@ -39,6 +39,22 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('LocationSettings')}
         />
       </ListGroup>
+      <ListGroup title="History">
+        <ListRow
+          icon="history"
+          tone="info"
+          title="Activity"
+          subtitle="Who changed what, and when"
+          onPress={() => navigation.navigate('Activity')}
+        />
+        <ListRow
+          icon="web-off"
+          tone="info"
+          title="Outages"
+          subtitle="When the internet was down, and why"
+          onPress={() => navigation.navigate('Outages')}
+        />
+      </ListGroup>
       <ListGroup title="Your account">
         <ListRow
           icon="cog-outline"

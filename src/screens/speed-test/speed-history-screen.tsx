@@ -3,24 +3,25 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ExportButton } from '@/components/history/export-button';
+import { NextPageButton } from '@/components/history/next-page-button';
 import { SpeedChart } from '@/components/speed-test/speed-chart';
 import { SpeedTestRow } from '@/components/speed-test/speed-test-row';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import {
-  Button,
-  InlineError,
   ListItemFrame,
   Screen,
   SectionHeader,
   SkeletonList,
   useRefreshControl,
 } from '@/components/ui';
+import { useLocationId } from '@/contexts/current-location-context';
 import { spacing } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
 import { useRefreshLocation } from '@/hooks/use-refresh-location';
 import { useSpeedTests } from '@/hooks/use-speed-tests';
-import { getErrorMessage } from '@/lib/api/error-messages';
+import { exportSpeedTests } from '@/lib/api/generated/endpoints/speed-tests';
 import type { SpeedTestKind } from '@/lib/api/generated/models';
 import { hasEnded, KIND_LABELS } from '@/lib/speed-text';
 
@@ -28,6 +29,7 @@ export function SpeedHistoryScreen({
   route,
 }: StaticScreenProps<{ kind: SpeedTestKind }>): ReactElement {
   const { kind } = route.params;
+  const locationId = useLocationId();
   const query = useSpeedTests(kind);
   const refreshControl = useRefreshControl(useRefreshLocation());
   const now = useNow();
@@ -37,20 +39,18 @@ export function SpeedHistoryScreen({
     <View style={styles.section}>
       <ConnectionBanner updatedAt={query.dataUpdatedAt} />
       <SpeedChart tests={tests} />
+      {tests.some(({ status }) => status === 'done') && (
+        <ExportButton
+          fileName={`trellis-${kind}-speed.csv`}
+          fetchCsv={() => exportSpeedTests(locationId, { kind })}
+        />
+      )}
       <SectionHeader title={`${KIND_LABELS[kind]} tests`} />
     </View>
   );
   const footer = (
     <View style={styles.section}>
-      <InlineError message={query.isFetchNextPageError ? getErrorMessage(query.error) : null} />
-      {query.hasNextPage && (
-        <Button
-          label="Show older results"
-          variant="secondary"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton query={query} label="Show older results" />
     </View>
   );
 

@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ConnectionBanner } from '@/components/status/connection-banner';
+import { QueryContent } from '@/components/status/query-content';
+import { ListItemFrame, SectionHeader, SkeletonList, useRefreshControl } from '@/components/ui';
+import { spacing } from '@/design-system';
+import { useRefreshLocation } from '@/hooks/use-refresh-location';
+
+import { NextPageButton } from './next-page-button';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  /** Consecutive items with the same heading share a card. */
+  getHeading: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  nextPageLabel: string;
+  emptyState: ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A location's history, newest first, in every state of its query. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  getHeading,
+  renderRow,
+  nextPageLabel,
+  emptyState,
+  header,
+  footer,
+}: PagedListProps<Item>): ReactElement {
+  const refreshControl = useRefreshControl(useRefreshLocation());
+  const items = query.data ?? [];
+  const headings = items.map(getHeading);
+  const rows = items.map((item, index) => ({
+    item,
+    heading: headings[index] === headings[index - 1] ? undefined : headings[index],
+    isLast: headings[index] !== headings[index + 1],
+  }));
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item: { item, heading, isLast } }) => (
+        <>
+          {heading && (
+            <View style={styles.heading}>
+              <SectionHeader title={heading} />
+            </View>
+          )}
+          <ListItemFrame isFirst={heading !== undefined} isLast={isLast}>
+            {renderRow(item)}
+          </ListItemFrame>
+        </>
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <ConnectionBanner updatedAt={query.dataUpdatedAt} />
+          {header}
+        </View>
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <QueryContent query={query} skeleton={<SkeletonList rowCount={6} />}>
+            {() => items.length === 0 && emptyState}
+          </QueryContent>
+          <NextPageButton query={query} label={nextPageLabel} />
+          {footer}
+        </View>
+      }
+      // A new item has to appear at the top, not above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  heading: { paddingVertical: spacing.sm },
+  footer: { gap: spacing.md, paddingVertical: spacing.xl },
+});

@@ -1,0 +1,35 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import type { ReactElement } from 'react';
+
+import { type IconName, ListRow } from '@/components/ui';
+import type { Tone } from '@/design-system';
+import type { OutageCause, OutageResponse } from '@/lib/api/generated/models';
+import { formatDayAndTime, formatDuration } from '@/lib/format-time';
+
+const APPEARANCES: Record<OutageCause | 'ongoing', { title: string; icon: IconName; tone: Tone }> =
+  {
+    provider: { title: 'Internet provider', icon: 'web-off', tone: 'danger' },
+    power: { title: 'Power cut', icon: 'power-plug-off-outline', tone: 'warning' },
+    restart: { title: 'Restart from the app', icon: 'restart', tone: 'info' },
+    unknown: { title: 'Cause unknown', icon: 'help', tone: 'textMuted' },
+    ongoing: { title: 'Still offline', icon: 'alert-outline', tone: 'danger' },
+  };
+
+interface OutageRowProps {
+  outage: OutageResponse;
+  /** The time up to which an ongoing outage is known to have lasted. */
+  observedAt: number;
+  now: number;
+}
+
+export function OutageRow({ outage, observedAt, now }: OutageRowProps): ReactElement {
+  const { startedAt, endedAt } = outage;
+  const seconds = Math.max(differenceInSeconds(endedAt ?? observedAt, startedAt), 0);
+  return (
+    <ListRow
+      {...APPEARANCES[endedAt ? outage.cause : 'ongoing']}
+      subtitle={formatDayAndTime(startedAt, now, outage.utcOffsetMinutes)}
+      value={formatDuration(seconds)}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { ActivityRow } from '@/components/activity/activity-row';
+import { PagedList } from '@/components/history/paged-list';
+import { EmptyState, Screen, Text } from '@/components/ui';
+import { useActivity } from '@/hooks/use-activity';
+import { useNow } from '@/hooks/use-now';
+import { formatDay } from '@/lib/format-time';
+
+export function ActivityScreen(): ReactElement {
+  const query = useActivity();
+  const now = useNow();
+
+  return (
+    <Screen testID="activity" isScrollable={false}>
+      <PagedList
+        query={query}
+        getHeading={(entry) => formatDay(entry.createdAt, now, entry.utcOffsetMinutes)}
+        renderRow={(entry) => <ActivityRow entry={entry} />}
+        nextPageLabel="Show older activity"
+        emptyState={
+          <EmptyState
+            icon="history"
+            title="No recent changes"
+            message="When an admin pauses a device or changes a setting, you’ll see who did it and when."
+          />
+        }
+        footer={
+          query.isSuccess &&
+          !query.hasNextPage && (
+            <Text variant="caption" color="textMuted" align="center">
+              Activity is kept for 90 days.
+            </Text>
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { ExportButton } from '@/components/history/export-button';
+import { PagedList } from '@/components/history/paged-list';
+import { OutageRow } from '@/components/outages/outage-row';
+import { OutageSummaryCard } from '@/components/outages/outage-summary-card';
+import { EmptyState, Screen, Text } from '@/components/ui';
+import { useConnectionStatus } from '@/contexts/connection-context';
+import { useLocationId } from '@/contexts/current-location-context';
+import { useNow } from '@/hooks/use-now';
+import { useOutages } from '@/hooks/use-outages';
+import { exportOutages } from '@/lib/api/generated/endpoints/outages';
+import { formatMonth } from '@/lib/format-time';
+
+export function OutagesScreen(): ReactElement {
+  const locationId = useLocationId();
+  const query = useOutages();
+  const now = useNow();
+  const observedAt = useConnectionStatus() === 'online' ? now : query.dataUpdatedAt;
+  const latestOutage = query.data?.[0];
+
+  return (
+    <Screen testID="outages" isScrollable={false}>
+      <PagedList
+        query={query}
+        getHeading={(outage) => formatMonth(outage.startedAt, outage.utcOffsetMinutes)}
+        renderRow={(outage) => <OutageRow outage={outage} observedAt={observedAt} now={now} />}
+        nextPageLabel="Show older outages"
+        emptyState={
+          <EmptyState
+            icon="web-check"
+            title="No outages"
+            message="If your internet goes down, you’ll see when, for how long and why, ready to send to your provider."
+          />
+        }
+        header={
+          latestOutage && (
+            <>
+              <OutageSummaryCard isOngoing={latestOutage.endedAt === null} />
+              <ExportButton
+                fileName="trellis-outages.csv"
+                fetchCsv={() => exportOutages(locationId)}
+              />
+            </>
+          )
+        }
+        footer={
+          latestOutage && (
+            <Text variant="caption" color="textMuted" align="center">
+              The cause is worked out when the gateway reconnects. Unplugging it looks like a power
+              cut, and a loose cable like a provider outage. Restarts from the app aren’t in the
+              totals. Outages are kept for a year.
+            </Text>
+          )
+        }
+      />
+    </Screen>
+  );
+}
