@@ -31,6 +31,8 @@ export function buildTuningChange(
     outcome: 'improved',
     valueBefore: 71,
     valueAfter: 18,
+    qualityBefore: null,
+    qualityAfter: null,
     band: '2.4',
     nodeName: 'Living room',
     previousChannel: 6,

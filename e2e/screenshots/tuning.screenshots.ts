@@ -25,7 +25,12 @@ test('tuning with failed changes and long names', async ({ page, demoHome, openH
   await page.route('**/tuning/changes*', async (route) => {
     const response = await route.fetch();
     const { items } = await response.json();
-    const names = { deviceName: LONG_NAME, nodeName: LONG_NAME, valueAfter: null };
+    const names = {
+      deviceName: LONG_NAME,
+      nodeName: LONG_NAME,
+      valueAfter: null,
+      qualityAfter: null,
+    };
     const changes = ['checking', 'not_applied', 'refused'].map((outcome, index) => ({
       ...items[index],
       ...names,

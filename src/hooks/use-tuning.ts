@@ -1,5 +1,4 @@
 import {
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQueryClient,
   type UseQueryResult,
@@ -15,8 +14,9 @@ import {
   useUpdateTuning,
 } from '@/lib/api/generated/endpoints/tuning';
 import type { TuningChangeResponse, TuningStatus } from '@/lib/api/generated/models';
-import { flattenPages } from '@/lib/api/pagination';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
+
+import { usePagedQuery } from './use-paged-query';
 
 export function useTuningStatus(): UseQueryResult<TuningStatus, ApiError> {
   return useGetTuning<TuningStatus>(useLocationId(), { query: PERSISTED_QUERY });
@@ -35,13 +35,7 @@ export function useSaveTuning(): ReturnType<typeof useUpdateTuning<ApiError>> {
 /** Returns the changes that have been loaded so far, newest first. */
 export function useTuningChanges(): UseInfiniteQueryResult<TuningChangeResponse[], ApiError> {
   const locationId = useLocationId();
-  return useInfiniteQuery({
-    ...PERSISTED_QUERY,
-    queryKey: getListTuningChangesQueryKey(locationId),
-    queryFn: ({ pageParam, signal }) =>
-      listTuningChanges(locationId, { cursor: pageParam }, { signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
-  });
+  return usePagedQuery(getListTuningChangesQueryKey(locationId), (cursor, signal) =>
+    listTuningChanges(locationId, { cursor }, { signal }),
+  );
 }

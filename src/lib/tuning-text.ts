@@ -1,11 +1,13 @@
 import type {
+  SignalQuality,
   TuningChangeResponse,
   TuningKind,
   TuningOutcome,
   TuningStatus,
   TuningSummary,
 } from './api/generated/models';
-import { formatCount, formatDbm } from './format-quantity';
+import { formatCount } from './format-quantity';
+import { SIGNAL_QUALITIES } from './signal-quality';
 
 interface OutcomeAppearance {
   label: string;
@@ -80,21 +82,26 @@ export function getMeasureName(kind: TuningKind): string {
   return kind === 'steering' ? 'Signal' : 'Interference';
 }
 
-export function formatChangeValue(kind: TuningKind, value: number): string {
-  return kind === 'steering' ? formatDbm(value) : `${value}%`;
+/** Only a signal has a `quality`. Any other value is a percentage of airtime. */
+export function formatChangeValue(value: number, quality: SignalQuality | null): string {
+  return quality ? SIGNAL_QUALITIES[quality].label : `${value}%`;
 }
 
 export function describeChangeResult(change: TuningSummary): string {
-  const { kind, valueBefore, valueAfter } = change;
+  const { valueBefore, valueAfter, qualityBefore, qualityAfter } = change;
   if (valueAfter === null) {
     return describeMissingResult(change);
   }
-  const after = formatChangeValue(kind, valueAfter);
+  const measureName = getMeasureName(change.kind);
+  const before = formatChangeValue(valueBefore, qualityBefore).toLowerCase();
+  const after = formatChangeValue(valueAfter, qualityAfter).toLowerCase();
   if (change.outcome === 'unchanged') {
-    return `${getMeasureName(kind)} stayed at about ${after}`;
+    return `${measureName} stayed about the same`;
   }
   const verb = valueAfter < valueBefore ? 'fell' : 'rose';
-  return `${getMeasureName(kind)} ${verb} from ${formatChangeValue(kind, valueBefore)} to ${after}`;
+  return before === after
+    ? `${measureName} ${verb}, but is still ${after}`
+    : `${measureName} ${verb} from ${before} to ${after}`;
 }
 
 function describeMissingResult({ kind, outcome }: TuningSummary): string {

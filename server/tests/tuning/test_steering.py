@@ -1,5 +1,6 @@
 import pytest
 
+from dev.polling import wait_until
 from dev.simulator import CommandOutcome
 from tests.gateway.results import EXTENDER_MAC, HOST_MAC
 
@@ -19,8 +20,23 @@ async def test_weak_host_is_moved_to_the_better_node(mesh):
 
     [change] = await mesh.list_changes()
     expected = {"deviceName": "Tablet", "valueBefore": -82, "valueAfter": -55}
-    assert change.items() >= (expected | {"outcome": "improved"}).items()
+    assert change.items() >= (expected | {"outcome": "improved", "qualityBefore": "weak"}).items()
     assert host.node_mac == EXTENDER_MAC.lower()
+
+
+@pytest.fixture
+def fast_polls(override_settings):
+    override_settings(gateway_poll_interval_seconds=0.1)
+
+
+async def test_host_that_stays_weak_is_moved_unprompted(fast_polls, mesh):
+    host = await add_host(mesh)
+
+    async def has_moved():
+        await mesh.run_due_reviews()
+        return host.node_mac == EXTENDER_MAC.lower()
+
+    assert await wait_until(has_moved)
 
 
 @pytest.mark.parametrize(

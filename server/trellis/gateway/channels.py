@@ -1,5 +1,6 @@
 """Moving radios between channels."""
 
+import asyncio
 from collections import defaultdict
 
 from trellis.gateway.capabilities import Capabilities
@@ -43,9 +44,14 @@ async def change_channel(
 async def restore_automatic_channels(client: UspClient, capabilities: Capabilities) -> None:
     """Leave the choice of channel to the gateway again, on every online node."""
     if capabilities.has_mesh_channel_selection:
-        for radio in await read_radios(client, capabilities):
-            if radio.usable_channels:
-                await _request_channels(client, radio, set(radio.usable_channels))
+        # Concurrently, because each command waits for its node and all share one deadline.
+        await asyncio.gather(
+            *(
+                _request_channels(client, radio, set(radio.usable_channels))
+                for radio in await read_radios(client, capabilities)
+                if radio.usable_channels
+            )
+        )
     model = await read_data_model(client, [f"{GATEWAY_RADIOS}*."])
     await client.set(
         {

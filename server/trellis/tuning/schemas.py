@@ -1,9 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from trellis.core.schemas import ApiModel
+from trellis.equipment.signal_quality import WEAK_DEVICE_SIGNAL_DBM, SignalQuality, classify_signal
 from trellis.gateway.state import Band
 from trellis.tuning.models import TuningKind, TuningOutcome
 
@@ -29,6 +30,18 @@ class TuningSummary(ApiModel):
         description="The airtime of other networks in percent; for `steering`, the signal in dBm."
     )
     value_after: int | None
+
+    @computed_field
+    def quality_before(self) -> SignalQuality | None:
+        return self._classify_value(self.value_before)
+
+    @computed_field
+    def quality_after(self) -> SignalQuality | None:
+        return self._classify_value(self.value_after)
+
+    def _classify_value(self, value: int | None) -> SignalQuality | None:
+        is_signal = self.kind is TuningKind.STEERING
+        return classify_signal(value, WEAK_DEVICE_SIGNAL_DBM) if is_signal else None
 
 
 class TuningChangeResponse(TuningSummary):

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar, Text } from '@/components/ui';
 import { spacing, type Tone } from '@/design-system';
-import type { TuningChangeResponse, TuningKind } from '@/lib/api/generated/models';
+import type { SignalQuality, TuningChangeResponse } from '@/lib/api/generated/models';
+import { formatDbm } from '@/lib/format-quantity';
 import { formatChangeValue, getMeasureName, TUNING_OUTCOMES } from '@/lib/tuning-text';
 
 const EMPTY_BAR_DBM = -90;
@@ -11,44 +12,60 @@ const FULL_BAR_DBM = -40;
 
 /** The values before and after a change, side by side. */
 export function ChangeComparison({ change }: { change: TuningChangeResponse }): ReactElement {
-  const { kind, valueBefore, valueAfter, outcome } = change;
+  const measureName = getMeasureName(change.kind);
   return (
     <View style={styles.row}>
-      <Reading kind={kind} label="before" value={valueBefore} tone="textMuted" />
-      <Reading kind={kind} label="after" value={valueAfter} tone={TUNING_OUTCOMES[outcome].tone} />
+      <Reading
+        label={`${measureName} before`}
+        value={change.valueBefore}
+        quality={change.qualityBefore}
+        tone="textMuted"
+      />
+      <Reading
+        label={`${measureName} after`}
+        value={change.valueAfter}
+        quality={change.qualityAfter}
+        tone={TUNING_OUTCOMES[change.outcome].tone}
+      />
     </View>
   );
 }
 
 interface ReadingProps {
-  kind: TuningKind;
   label: string;
   value: number | null;
+  quality: SignalQuality | null;
   tone: Tone;
 }
 
-function Reading({ kind, label, value, tone }: ReadingProps): ReactElement {
-  const name = `${getMeasureName(kind)} ${label}`;
+function Reading({ label, value, quality, tone }: ReadingProps): ReactElement {
   return (
     <View style={styles.reading}>
       <Text variant="caption" color="textMuted">
-        {name}
+        {label}
       </Text>
-      <Text variant="subheading" color={value === null ? 'textMuted' : 'text'}>
-        {value === null ? '–' : formatChangeValue(kind, value)}
-      </Text>
-      <ProgressBar label={name} value={value === null ? 0 : getFraction(kind, value)} tone={tone} />
+      <View style={styles.value}>
+        <Text variant="subheading" color={value === null ? 'textMuted' : 'text'}>
+          {value === null ? '–' : formatChangeValue(value, quality)}
+        </Text>
+        {quality && value !== null && (
+          <Text variant="caption" color="textMuted">
+            {formatDbm(value)}
+          </Text>
+        )}
+      </View>
+      <ProgressBar label={label} value={getFraction(value ?? 0, quality)} tone={tone} />
     </View>
   );
 }
 
-function getFraction(kind: TuningKind, value: number): number {
-  const fraction =
-    kind === 'steering' ? (value - EMPTY_BAR_DBM) / (FULL_BAR_DBM - EMPTY_BAR_DBM) : value / 100;
+function getFraction(value: number, quality: SignalQuality | null): number {
+  const fraction = quality ? (value - EMPTY_BAR_DBM) / (FULL_BAR_DBM - EMPTY_BAR_DBM) : value / 100;
   return Math.min(1, Math.max(0, fraction));
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg },
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   reading: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
 });

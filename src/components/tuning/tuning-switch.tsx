@@ -34,7 +34,7 @@ export function TuningSwitch({ status }: { status: TuningStatus }): ReactElement
         <ListRow
           icon="auto-fix"
           tone={status.isEnabled ? 'primary' : 'textMuted'}
-          title="Tune my Wi-Fi"
+          title="Automatic tuning"
           subtitle={status.isEnabled ? 'On, around the clock' : 'Off'}
           control={
             <Switch

@@ -5,8 +5,16 @@ import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { pressButton } from '@dev/testing/render-setup';
 
-async function renderHome({ status = {}, changes = [], location = {} } = {}) {
-  const home = createHome(location);
+const STEERING = {
+  kind: 'steering',
+  valueBefore: -81,
+  valueAfter: -60,
+  qualityBefore: 'weak',
+  qualityAfter: 'good',
+};
+
+async function renderHome({ status = {}, changes = [] } = {}) {
+  const home = createHome();
   home.api.state.tuningStatus = buildTuningStatus(status);
   home.api.state.tuningChanges = changes.map((change) => buildTuningChange(change));
   return { ...home, ...(await renderApp(home)) };
@@ -34,8 +42,8 @@ describe('Automatic tuning', () => {
   });
 
   it('names the device and both nodes of a steering change', async () => {
-    const change = { kind: 'steering', deviceName: 'iPad', previousNodeName: 'Garage' };
-    await renderTuning({ changes: [{ ...change, valueBefore: -81, valueAfter: -55 }] });
+    const change = { deviceName: 'iPad', previousNodeName: 'Garage' };
+    await renderTuning({ changes: [{ ...STEERING, ...change }] });
     expect(
       await screen.findByText(/^iPad had a weak signal from Garage, and Living room/),
     ).toBeOnTheScreen();
@@ -100,6 +108,11 @@ describe('Automatic tuning', () => {
     await renderHome({ changes: [{}] });
     fireEvent.press(await screen.findByText('Interference fell from 71% to 18%'));
     expect(await findSwitch()).toBeOnTheScreen();
+  });
+
+  it('describes a signal in words on the Dashboard', async () => {
+    await renderHome({ changes: [STEERING] });
+    expect(await screen.findByText('Signal rose from weak to good')).toBeOnTheScreen();
   });
 
   it('opens from My Wi-Fi', async () => {

@@ -2,14 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NextPageButton } from '@/components/history/next-page-button';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { ChangeCard } from '@/components/tuning/change-card';
 import { NoChanges } from '@/components/tuning/no-changes';
 import { TuningSwitch } from '@/components/tuning/tuning-switch';
 import {
-  Button,
-  InlineError,
   Screen,
   SectionHeader,
   SkeletonCard,
@@ -20,7 +19,6 @@ import { spacing } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
 import { useRefreshLocation } from '@/hooks/use-refresh-location';
 import { useTuningChanges, useTuningStatus } from '@/hooks/use-tuning';
-import { getErrorMessage } from '@/lib/api/error-messages';
 import type { TuningStatus } from '@/lib/api/generated/models';
 import { isTuningAvailable } from '@/lib/tuning-text';
 
@@ -58,15 +56,7 @@ function TuningContent({ status, updatedAt }: TuningContentProps): ReactElement 
       <QueryContent query={query} skeleton={<SkeletonCard height={150} />}>
         {() => changes.length === 0 && <NoChanges status={status} />}
       </QueryContent>
-      <InlineError message={query.isFetchNextPageError ? getErrorMessage(query.error) : null} />
-      {query.hasNextPage && (
-        <Button
-          label="Show older changes"
-          variant="secondary"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton query={query} label="Show older changes" />
     </View>
   );
 
