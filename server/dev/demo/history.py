@@ -2,7 +2,7 @@ from datetime import timedelta
 from itertools import cycle, islice
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import insert, select, update
 
 from dev.homes import Home
 from trellis.activity.models import ActivityAction, ActivityEntry
@@ -28,6 +28,12 @@ ACTIONS = (
     (ActivityAction.PAUSED, "Living Room TV", "until_morning"),
     (ActivityAction.WIFI_PASSWORD_CHANGED, None, None),
 )
+# The other entries of the demo steps belong to the day of the setup.
+RECENT_ACTIONS = (
+    ActivityAction.PAUSED,
+    ActivityAction.INVITE_SENT,
+    ActivityAction.GUEST_NETWORK_ENABLED,
+)
 ACTIVITY_INTERVAL = timedelta(hours=9, minutes=17)
 
 
@@ -48,10 +54,16 @@ async def add_outages(home: Home, day_count: int = 30) -> None:
 
 
 async def add_activity(home: Home, day_count: int = 30) -> None:
-    """Store earlier changes, by each of the location's admins in turn."""
+    """Backdate the setup, and store changes since then by each of the admins in turn."""
     location_id, now = UUID(home.location_id), home.runtime.clock.now()
     entry_count = timedelta(days=day_count) // ACTIVITY_INTERVAL
     async with home.runtime.database.transaction() as session:
+        await session.execute(
+            update(ActivityEntry)
+            .filter_by(location_id=location_id)
+            .where(ActivityEntry.action.not_in(RECENT_ACTIONS))
+            .values(created_at=ActivityEntry.created_at - timedelta(days=day_count))
+        )
         query = select(AdminMembership.user_id).filter_by(location_id=location_id)
         actor_ids = cycle(await session.scalars(query))
         session.add_all(

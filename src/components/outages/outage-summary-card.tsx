@@ -45,7 +45,7 @@ function DailyChart({ summary }: { summary: OutageSummary }): ReactElement {
         time: parseISO(day).getTime(),
         value: offlineSeconds / unitSeconds,
       }))}
-      summary={`Time offline each day. The longest outage lasted ${formatDuration(summary.longestSeconds)}.`}
+      summary={`The longest outage lasted ${formatDuration(summary.longestSeconds)}.`}
       formatValue={(value) =>
         value === 0 ? 'No outages' : formatDuration(Math.round(value * unitSeconds))
       }

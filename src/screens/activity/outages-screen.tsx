@@ -16,7 +16,8 @@ export function OutagesScreen(): ReactElement {
   const locationId = useLocationId();
   const query = useOutages();
   const now = useNow();
-  const observedAt = useConnectionStatus() === 'online' ? now : query.dataUpdatedAt;
+  const observedAt =
+    useConnectionStatus() === 'online' ? Math.max(now, query.dataUpdatedAt) : query.dataUpdatedAt;
   const latestOutage = query.data?.[0];
 
   return (
