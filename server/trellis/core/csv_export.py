@@ -4,6 +4,7 @@ import csv
 import io
 from collections.abc import Iterable, Sequence
 from datetime import datetime
+from typing import Any
 from zoneinfo import ZoneInfo
 
 from fastapi import Response
@@ -17,6 +18,13 @@ Cell = str | float | None
 
 class CsvResponse(Response):
     media_type = "text/csv"
+
+
+# With CsvResponse as its response class, a route would also document its errors as text/csv.
+CSV_ROUTE_OPTIONS: dict[str, Any] = {
+    "response_class": Response,
+    "responses": {200: {"content": {CsvResponse.media_type: {"schema": {"type": "string"}}}}},
+}
 
 
 def build_csv_response(header: Sequence[str], rows: Iterable[Sequence[Cell]]) -> CsvResponse:

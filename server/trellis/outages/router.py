@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from trellis.core.csv_export import CsvResponse
+from trellis.core.csv_export import CSV_ROUTE_OPTIONS, CsvResponse
 from trellis.locations.access import LocationAccess
 from trellis.outages import service, summary
 from trellis.outages.schemas import OutagePage, OutageSummary
@@ -24,7 +24,7 @@ async def get_outage_summary(access: LocationAccess, runtime: RuntimeDependency)
     return await summary.get_summary(runtime, access.location)
 
 
-@router.get("/export", response_class=CsvResponse)
+@router.get("/export", **CSV_ROUTE_OPTIONS)
 async def export_outages(access: LocationAccess, runtime: RuntimeDependency) -> CsvResponse:
     """Return every stored outage as CSV, with times in the location's time zone."""
     return await service.export_outages(runtime, access.location)

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, status
 
 from trellis.core.client_address import ClientAddress
-from trellis.core.csv_export import CsvResponse
+from trellis.core.csv_export import CSV_ROUTE_OPTIONS, CsvResponse
 from trellis.locations.access import LocationAccess
 from trellis.runtime import RuntimeDependency
 from trellis.speed_tests import admission, export, service
@@ -42,7 +42,7 @@ async def list_speed_tests(
     return await service.list_tests(runtime, access.location.id, kind, cursor)
 
 
-@router.get("/export", response_class=CsvResponse)
+@router.get("/export", **CSV_ROUTE_OPTIONS)
 async def export_speed_tests(
     kind: SpeedTestKind, access: LocationAccess, runtime: RuntimeDependency
 ) -> CsvResponse:
