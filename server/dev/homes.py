@@ -120,7 +120,7 @@ async def set_up_home(
     response = await owner.post("/locations", json={"name": name, "timeZone": time_zone})
     location_id = check_response(response).json()["id"]
     home = Home(runtime, owner, gateway, location_id, name, ssid, password)
-    await _complete_setup_steps(home)
+    await complete_setup_steps(home)
     if run_sweep:
         await run_sweep()
 
@@ -130,7 +130,7 @@ async def set_up_home(
     return home
 
 
-async def _complete_setup_steps(home: Home) -> None:
+async def complete_setup_steps(home: Home) -> None:
     config = home.gateway.config
     await home.send("PUT", "/setup/claim", {"mac": config.mac, "serial": config.serial})
     await home.send("PUT", "/setup/layout", LAYOUT)

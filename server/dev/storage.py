@@ -32,7 +32,7 @@ def prepare_storage(settings: Settings) -> None:
 
 
 @contextmanager
-def open_temporary_storage(settings: Settings) -> Iterator[Settings]:
+def open_temporary_storage(settings: Settings, revision: str = "head") -> Iterator[Settings]:
     """Yield a copy of `settings` with a new migrated database and Redis prefix, removed on exit."""
     name = f"trellis_temporary_{secrets.token_hex(6)}"
     asyncio.run(_check_redis(settings))
@@ -45,7 +45,7 @@ def open_temporary_storage(settings: Settings) -> Iterator[Settings]:
         }
     )
     try:
-        upgrade_database(temporary_settings.database_url)
+        upgrade_database(temporary_settings.database_url, revision)
         yield temporary_settings
     finally:
         asyncio.run(_execute(settings.database_url, f"DROP DATABASE {name} WITH (FORCE)"))

@@ -6,7 +6,7 @@ def test_gateway_token_is_redacted_from_a_logged_path():
 
     redacted = redact_secret_paths(None, "info", entry)
 
-    assert redacted["event"] == '"WebSocket /usp/[redacted]?eid=os::1" [accepted]'
+    assert redacted["event"] == '"WebSocket /[redacted]?eid=os::1" [accepted]'
 
 
 def test_transfer_url_is_redacted_from_a_traceback():

@@ -6,10 +6,11 @@ import re
 import structlog
 from structlog.typing import EventDict, Processor
 
-# These path segments are credentials. Uvicorn logs a WebSocket's path, and a gateway's error can
-# quote a URL. Source files are exempt, so that a traceback stays readable.
-SECRET_PATH_PATTERN = re.compile(
-    r"(/(?:usp|invites?|transfers)/+)(?![\w/]+\.py\")[^\s/?\"]+", re.IGNORECASE
+SECRET_PATTERNS = (
+    # Uvicorn logs a WebSocket's URL, and a misconfigured gateway can have its token anywhere in it.
+    re.compile(r'(?<="WebSocket /)(?!events")\S*?(?=(\?eid=[^\s&]*)?"\s)'),
+    # An error can quote a URL. Source files are exempt, so that a traceback stays readable.
+    re.compile(r'((?<=/usp/)|(?<=/invite/)|(?<=/invites/)|(?<=/transfers/))(?![\w/]+\.py")[\w-]+'),
 )
 # At INFO these report every job, several times a second. The metrics count jobs instead.
 JOB_LOGGER_NAMES = ("celery.app.trace", "celery.beat", "celery.worker.strategy")
@@ -18,7 +19,9 @@ JOB_LOGGER_NAMES = ("celery.app.trace", "celery.beat", "celery.worker.strategy")
 def redact_secret_paths(_logger: object, _method: str, entry: EventDict) -> EventDict:
     for key, value in entry.items():
         if isinstance(value, str) and "/" in value:
-            entry[key] = SECRET_PATH_PATTERN.sub(r"\1[redacted]", value)
+            for pattern in SECRET_PATTERNS:
+                value = pattern.sub("[redacted]", value)
+            entry[key] = value
     return entry
 
 
