@@ -15,4 +15,5 @@ pytest_plugins = [
 ]
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+settings.register_profile("long", max_examples=2000, deadline=None, database=None)
 settings.load_profile("seeded")
