@@ -4,8 +4,14 @@ import { buildTuningChange, buildTuningStatus } from '@dev/api/tuning';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { pressButton } from '@dev/testing/render-setup';
+import type { TuningChangeResponse, TuningStatus } from '@/lib/api/generated/models';
 
-const STEERING = {
+interface HomeOptions {
+  status?: Partial<TuningStatus>;
+  changes?: Partial<TuningChangeResponse>[];
+}
+
+const STEERING: Partial<TuningChangeResponse> = {
   kind: 'steering',
   valueBefore: -81,
   valueAfter: -60,
@@ -13,14 +19,14 @@ const STEERING = {
   qualityAfter: 'good',
 };
 
-async function renderHome({ status = {}, changes = [] } = {}) {
+async function renderHome({ status = {}, changes = [] }: HomeOptions = {}) {
   const home = createHome();
   home.api.state.tuningStatus = buildTuningStatus(status);
   home.api.state.tuningChanges = changes.map((change) => buildTuningChange(change));
   return { ...home, ...(await renderApp(home)) };
 }
 
-async function renderTuning(options) {
+async function renderTuning(options?: HomeOptions) {
   const app = await renderHome(options);
   app.navigate('Tuning');
   return app;
