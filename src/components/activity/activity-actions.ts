@@ -3,6 +3,7 @@ import type { IconName } from '@/components/ui';
 import type { Tone } from '@/design-system';
 import type {
   ActivityAction,
+  ActivityEntryResponse,
   DeviceType,
   NewDevicePolicy,
   PauseDuration,
@@ -49,7 +50,7 @@ function describeSchedule(verb: string): Describe {
   return ({ subject, detail }) => `${verb} ${detail ? `“${detail}”` : 'a schedule'} for ${subject}`;
 }
 
-export const ACTIONS: Record<ActivityAction, ActionAppearance> = {
+const ACTIONS: Record<ActivityAction, ActionAppearance> = {
   setup_started: ['home-plus-outline', 'primary', 'Started setup'],
   gateway_claimed: ['router-wireless', 'primary', 'Added the gateway'],
   setup_completed: ['check', 'primary', ({ subject }) => `Finished setting up “${subject}”`],
@@ -165,3 +166,17 @@ export const ACTIONS: Record<ActivityAction, ActionAppearance> = {
   admin_left: ['logout', 'textMuted', 'Left this location'],
   ownership_transferred: ['crown-outline', 'warning', ({ subject }) => `Made ${subject} the owner`],
 };
+
+// The server can be newer than the installed app.
+const UNKNOWN_ACTION: ActionAppearance = ['history', 'textMuted', 'Made a change'];
+
+export function describeEntry(entry: ActivityEntryResponse): {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+} {
+  const [icon, tone, text] = ACTIONS[entry.action] ?? UNKNOWN_ACTION;
+  // A subject that is a person has no name once the account is deleted.
+  const values = { subject: entry.subject ?? 'someone', detail: entry.detail ?? '' };
+  return { icon, tone, title: typeof text === 'string' ? text : text(values) };
+}
