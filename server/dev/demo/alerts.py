@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import update
 
+from dev.demo.devices import HOME_AGE
 from dev.homes import Home
 from dev.simulator import InsecureSetting
 from trellis.alerts.evaluation import evaluate_location
@@ -22,6 +23,7 @@ from trellis.equipment.models import Node
 from trellis.equipment.nodes import load_nodes
 from trellis.gateway.security import SecurityState
 from trellis.gateway.state import Band
+from trellis.locations.models import Location
 
 PAST_ALERT_AGES = tuple(timedelta(days=days, hours=3) for days in (3, 6, 12))
 PAST_ALERT_DURATION = timedelta(minutes=40)
@@ -32,6 +34,10 @@ async def add_alerts(home: Home) -> None:
     runtime, location_id = home.runtime, UUID(home.location_id)
     await add_resolved_alerts(home, PAST_ALERT_AGES)
     await add_link_samples(home)
+    async with runtime.database.transaction() as session:
+        # No device counts as new during a location's first day.
+        location = await session.get_one(Location, location_id)
+        location.activated_at = runtime.clock.now() - HOME_AGE
     await evaluate_location(runtime, location_id)
     async with runtime.database.transaction() as session:
         await session.execute(
@@ -87,10 +93,9 @@ async def add_link_samples(home: Home) -> None:
 
 def _build_past_findings(nodes: Sequence[Node], now: datetime) -> list[Finding]:
     gateway_id = get_gateway_node_id(nodes)
+    security_state = SecurityState(is_remote_administration_enabled=True)
     return [
         *find_connection_problems(gateway_id, now, [], now),
         *find_interference([CongestedRadio(Band.GHZ_2_4, nodes[0].name, 0.68)]),
-        *find_insecure_settings(
-            SecurityState(is_remote_administration_enabled=True), gateway_id, []
-        ),
+        *find_insecure_settings(security_state, gateway_id, []),
     ]

@@ -17,7 +17,7 @@ function formatMbps(rate: number): string {
 function summarizeSignal(levels: readonly number[], threshold: number | null): string {
   const latest = levels.at(-1) ?? 0;
   const prefix = threshold !== null && latest < threshold ? 'Weak signal' : 'Signal';
-  return `${prefix} at the last reading: ${formatDbm(latest)}. Higher is better.`;
+  return `${prefix} at the last reading: ${formatDbm(latest)}.`;
 }
 
 interface EvidenceChartProps {

@@ -50,7 +50,7 @@ def _describe_wps_pin() -> Finding:
         rule=AlertRule.WPS_PIN,
         subject="wps",
         title="Wi-Fi can be joined with a PIN",
-        summary="PIN pairing (WPS) is on. Someone nearby could guess the PIN and join.",
+        summary="PIN pairing is on. Someone nearby could guess the PIN and join.",
         steps=(
             "Choose “Turn off PIN pairing”. Your devices stay connected.",
             "Add new devices with your Wi-Fi password or its QR code.",
@@ -87,7 +87,7 @@ def _describe_open_ports(ports: Sequence[OpenPort], online_devices: Sequence[Dev
         subject="upnp",
         title=f"{opener} can be reached from outside",
         summary=(
-            f"{opener} opened {opened_ports} to the internet without asking (UPnP). "
+            f"{opener} opened {opened_ports} to the internet without asking. "
             "Game consoles do this for online play, but so does malware."
         ),
         steps=(

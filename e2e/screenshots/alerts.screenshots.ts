@@ -1,0 +1,136 @@
+import type { Page } from '@playwright/test';
+import { addMinutes } from 'date-fns';
+
+import { enableInsecureSetting, openAlert, openNotifications } from '../support/alerts';
+import type { ControlApi } from '../support/control-api';
+import { expect, test } from '../support/fixtures';
+import { takeHomeOffline } from '../support/homes';
+
+const LONG_NAME = 'Grandma’s extremely old living room TV 4';
+
+async function goBack(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Back' }).click();
+}
+
+async function advanceClock(control: ControlApi, minutes: number): Promise<void> {
+  const { timestamp } = await control.get<{ timestamp: string }>('/clock');
+  await control.setClock(addMinutes(timestamp, minutes).toISOString());
+}
+
+test('alerts of a lived-in home', async ({ page, control, demoHome, openHome, capture }) => {
+  await enableInsecureSetting(control, demoHome, 'wpa1');
+  await openHome(demoHome);
+  await page.getByText('Wi-Fi uses old security').waitFor();
+  await capture('dashboard.alerts');
+
+  await openNotifications(page);
+  await page.getByText('What Trellis watches').waitFor();
+  await capture('notifications.open');
+
+  await openAlert(page, /has a weak signal/);
+  await page.getByText(/at the last reading/).waitFor();
+  await capture('alert.weak-device');
+  await goBack(page);
+
+  await openAlert(page, /joined your network|new address/);
+  await page.getByRole('button', { name: 'Merge', exact: true }).waitFor();
+  await capture('alert.returning-device');
+  await goBack(page);
+
+  await openAlert(page, 'Wi-Fi uses old security');
+  await capture('alert.fix');
+  await page.getByRole('button', { name: 'Secure my Wi-Fi' }).click();
+  await page.getByText('Devices will reconnect').waitFor();
+  await capture('alert.fix-warning');
+  await page.getByRole('button', { name: 'Secure now' }).click();
+  await page.getByText('There’s nothing more to do.').waitFor();
+  await capture('alert.resolved');
+  await goBack(page);
+
+  await page.getByRole('tab', { name: 'Resolved' }).click();
+  await page.getByText('Your gateway is offline').waitFor();
+  await capture('notifications.resolved');
+});
+
+test('slow internet', async ({ page, demoHome, createApiClient, openHome, capture }) => {
+  await createApiClient(demoHome).patch(`/locations/${demoHome.locationId}/speed-tests/settings`, {
+    planSpeedMbps: 250,
+  });
+  await openHome(demoHome);
+  await openNotifications(page);
+  await openAlert(page, 'Your internet is slow');
+  await page.getByText(/Download speed in your last/).waitFor();
+  await capture('alert.slow-internet');
+});
+
+test('a new device with a long name', async ({ page, control, home, openHome, capture }) => {
+  await advanceClock(control, 25 * 60);
+  await page.clock.setSystemTime(addMinutes(Date.now(), 25 * 60));
+  await control.post(`/gateways/${home.gateway.mac}/clients`, {
+    mac: '24:0A:C4:00:4F:2A',
+    hostName: LONG_NAME,
+  });
+  await openHome(home);
+  await openNotifications(page);
+  await openAlert(page, /joined your network/);
+  await page.getByRole('button', { name: 'Not mine' }).waitFor();
+  await capture('alert.new-device');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await capture('alert.narrow');
+  await goBack(page);
+  await capture('notifications.narrow');
+});
+
+test('an offline gateway', async ({ page, control, home, openHome, capture }) => {
+  await openHome(home);
+  await takeHomeOffline(control, home);
+  await advanceClock(control, 2);
+  await openNotifications(page);
+  await page.getByTestId('notifications').getByText('Your gateway is offline').waitFor();
+  await capture('notifications.location-offline');
+  await openAlert(page, 'Your gateway is offline');
+  await capture('alert.gateway-offline');
+});
+
+test('a fix that fails', async ({ page, control, home, openHome, capture }) => {
+  await enableInsecureSetting(control, home, 'upnp_port');
+  await control.post(`/gateways/${home.gateway.mac}/faults`, { kind: 'refuse', writesOnly: true });
+  await openHome(home);
+  await openNotifications(page);
+  await openAlert(page, /reached from outside/);
+  const response = page.waitForResponse('**/fix');
+  await page.getByRole('button', { name: 'Close ports' }).click();
+  await response;
+  await expect(page.getByRole('button', { name: 'Close ports' })).toBeEnabled();
+  await capture('alert.fix-error');
+
+  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await capture('alert.phone-offline');
+});
+
+test('a basic gateway without alerts', async ({ page, control, openHome, capture }) => {
+  await openHome(await control.createHome({ capabilitySet: 'gateway_only' }));
+  await openNotifications(page);
+  await page.getByText(/Your gateway can’t do/).waitFor();
+  await capture('notifications.empty');
+
+  await page.evaluate(() => (trellisFakes.pushService.isPermissionGranted = false));
+  await page.getByRole('switch', { name: 'Push notifications' }).click();
+  await page.getByText('Allow in phone settings').waitFor();
+  await capture('notifications.push-refused');
+
+  await page.getByRole('button', { name: /What Trellis watches/ }).click();
+  await page.getByText('Repeated drops').waitFor();
+  await capture('alert-coverage.limited');
+});
+
+test('notifications before their first load', async ({ page, home, openHome, capture }) => {
+  await page.route('**/alerts?*', () => undefined);
+  await openHome(home);
+  await openNotifications(page);
+  await capture('notifications.loading');
+
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('notifications.error');
+});
