@@ -105,6 +105,8 @@ async def test_edge_values_get_documented_responses(create_filled_home):
                 if response.is_server_error:
                     server_errors[operation.name, field.name, ascii(value)[:50]] = response.text
                 else:
+                    # Schemathesis reads the request too, and httpx streams a multipart one.
+                    response.request.read()
                     case.validate_response(response, checks=CHECKS)
 
     assert server_errors == {}
