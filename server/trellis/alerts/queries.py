@@ -16,6 +16,7 @@ from trellis.alerts.schemas import (
     AlertPage,
     AlertResponse,
 )
+from trellis.core.database import Executor
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.pagination import select_page, split_page
 from trellis.equipment.models import Equipment, NodeRole
@@ -46,8 +47,8 @@ OVERVIEW_QUERY = (
 )
 
 
-async def load_overview(session: AsyncSession, access: Access) -> AlertOverview:
-    row = (await session.execute(OVERVIEW_QUERY, _build_parameters(access))).one_or_none()
+async def load_overview(executor: Executor, access: Access) -> AlertOverview:
+    row = (await executor.execute(OVERVIEW_QUERY, _build_parameters(access))).one_or_none()
     if row is None:
         return AlertOverview(open_count=0, unread_count=0, top_alert=None)
     return AlertOverview(

@@ -8,7 +8,12 @@ from enum import StrEnum
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
 from sqlalchemy.engine import AdaptedConnection, ExceptionContext
 from sqlalchemy.exc import DisconnectionError
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
 from sqlalchemy.orm import DeclarativeBase
 
 from trellis.core.settings import Settings
@@ -17,6 +22,9 @@ CONNECT_TIMEOUT_SECONDS = 2
 POOL_TIMEOUT_SECONDS = 5
 # Frees the row locks of a process that has lost its route to the database.
 IDLE_TRANSACTION_TIMEOUT_SECONDS = 20
+
+Executor = AsyncSession | AsyncConnection
+"""Runs a statement that selects columns, and so needs no session."""
 
 
 def list_enum_values(members: Iterable[StrEnum]) -> list[str]:
@@ -83,13 +91,18 @@ class Database:
         event.listen(self.engine.sync_engine, "handle_error", _invalidate_pool_after_timeout)
         event.listen(self.engine.sync_engine, "close", _terminate_connection)
         self._sessions = async_sessionmaker(self.engine, expire_on_commit=False)
+        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self._autocommit_sessions = async_sessionmaker(
-            self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
+            self._autocommit_engine, expire_on_commit=False
         )
 
     def read(self) -> AsyncSession:
         """Return an autocommit session, which saves the BEGIN and ROLLBACK round trips."""
         return self._autocommit_sessions()
+
+    def read_columns(self) -> AsyncConnection:
+        """Like `read`, without the cost of a session, for frequent reads that need no entities."""
+        return self._autocommit_engine.connect()
 
     def transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Return a session that commits on exit and rolls back on an exception."""

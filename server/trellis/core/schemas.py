@@ -9,13 +9,16 @@ from pydantic.alias_generators import to_camel
 MAX_NAME_LENGTH = 40
 
 
+API_CONFIG = ConfigDict(
+    alias_generator=to_camel,
+    validate_by_name=True,
+    serialize_by_alias=True,
+    from_attributes=True,
+)
+
+
 class ApiModel(BaseModel):
-    model_config = ConfigDict(
-        alias_generator=to_camel,
-        validate_by_name=True,
-        serialize_by_alias=True,
-        from_attributes=True,
-    )
+    model_config = API_CONFIG
 
 
 def reject_control_characters(value: str) -> str:

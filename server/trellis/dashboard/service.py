@@ -23,11 +23,11 @@ DEVICE_GROUPS_QUERY = (
 
 async def get_dashboard(runtime: Runtime, access: Access) -> DashboardResponse:
     location = access.location
-    async with runtime.database.read() as session:
-        groups = (await session.execute(DEVICE_GROUPS_QUERY, {"location_id": location.id})).all()
-        profiles = await load_profile_summaries(session, location.id)
-        nodes = await list_nodes(session, location)
-        alerts = await load_overview(session, access)
+    async with runtime.database.read_columns() as connection:
+        groups = (await connection.execute(DEVICE_GROUPS_QUERY, {"location_id": location.id})).all()
+        profiles = await load_profile_summaries(connection, location.id)
+        nodes = await list_nodes(connection, location)
+        alerts = await load_overview(connection, access)
 
     now = runtime.clock.now()
     evaluator = PauseEvaluator(profiles, location.time_zone, now)

@@ -1,16 +1,21 @@
+from dataclasses import dataclass
 from datetime import date, datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import ConfigDict, Field
+from pydantic import ConfigDict, Field, with_config
 
-from trellis.core.schemas import ApiModel, Name
+from trellis.core.schemas import API_CONFIG, ApiModel, Name
 from trellis.devices.models import DeviceType
 from trellis.equipment.signal_quality import SignalQuality
 from trellis.gateway.state import Band
 from trellis.pauses.schemas import PauseState
 
 
-class DeviceResponse(ApiModel):
+# Not an ApiModel, whose constructor would validate every stored value of every listed device.
+@with_config(API_CONFIG)
+@dataclass(slots=True)
+class DeviceResponse:
     id: UUID
     location_id: UUID
     mac: str
@@ -20,8 +25,10 @@ class DeviceResponse(ApiModel):
     online: bool
     first_seen: datetime
     last_seen: datetime
-    is_new: bool = Field(description="Joined within a day, but not on the day of the setup.")
-    is_removable: bool = Field(description="Offline for the last 30 days.")
+    is_new: Annotated[
+        bool, Field(description="Joined within a day, but not on the day of the setup.")
+    ]
+    is_removable: Annotated[bool, Field(description="Offline for the last 30 days.")]
     node_id: UUID | None
     is_wired: bool
     band: Band | None
@@ -30,7 +37,9 @@ class DeviceResponse(ApiModel):
     ip: str | None
     profile_id: UUID | None
     profile_name: str | None
-    paused: bool = Field(description="The device's own pause; pauseState counts every cause.")
+    paused: Annotated[
+        bool, Field(description="The device's own pause; pauseState counts every cause.")
+    ]
     pause_state: PauseState
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.activity.models import ActivityAction
+from trellis.core.database import Executor
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
 from trellis.devices.models import Device
@@ -34,9 +35,9 @@ NODE_LIST_QUERY = (
 )
 
 
-async def list_nodes(session: AsyncSession, location: Location) -> list[NodeResponse]:
+async def list_nodes(executor: Executor, location: Location) -> list[NodeResponse]:
     """Return the gateway, then the extenders in the order in which they joined."""
-    rows = await session.execute(NODE_LIST_QUERY, {"location_id": location.id})
+    rows = await executor.execute(NODE_LIST_QUERY, {"location_id": location.id})
     # Nothing is known about the mesh behind an unreachable gateway.
     is_reachable = location.status is not LocationStatus.OFFLINE
     return [

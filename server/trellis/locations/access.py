@@ -15,10 +15,12 @@ from trellis.core.errors import ApiError, ErrorCode
 from trellis.locations.models import AdminMembership, AdminRole, Location
 from trellis.runtime import RuntimeDependency
 
+LOCATION_COLUMNS = Location.__table__.columns
+
 # One statement reads the session, the membership and the location. The joins are outer, so that
 # an invalid token (no row) differs from a non-member (a row without a location).
 SELECT_ACCESS = (
-    select(UserSession.user_id, UserSession.last_used_at, AdminMembership.role, Location)
+    select(UserSession.user_id, UserSession.last_used_at, AdminMembership.role, *LOCATION_COLUMNS)
     .select_from(UserSession)
     .outerjoin(
         AdminMembership,
@@ -34,6 +36,7 @@ SELECT_ACCESS = (
 
 @dataclass(frozen=True)
 class Access:
+    # A snapshot that belongs to no session. Changes go through `lock_location` or a lease.
     location: Location
     user_id: UUID
     role: AdminRole
@@ -52,16 +55,17 @@ async def authorize_member(
     if token is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is missing")
     parameters = build_session_parameters(token, runtime.clock.now())
-    async with runtime.database.read() as session:
-        result = await session.execute(SELECT_ACCESS, {**parameters, "location_id": location_id})
+    async with runtime.database.read_columns() as connection:
+        result = await connection.execute(SELECT_ACCESS, {**parameters, "location_id": location_id})
         row = result.one_or_none()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is invalid or expired")
-    await record_session_use(runtime, token, row.last_used_at)
-    if row.Location is None:
+    user_id, last_used_at, role, *location_values = row
+    await record_session_use(runtime, token, last_used_at)
+    if role is None:
         raise ApiError(ErrorCode.LOCATION_NOT_FOUND, f"No location has locationId {location_id}")
-    activity = ActivityRecorder(location_id, row.user_id, runtime.clock)
-    return Access(row.Location, row.user_id, row.role, activity)
+    location = Location(**dict(zip(LOCATION_COLUMNS.keys(), location_values, strict=True)))
+    return Access(location, user_id, role, ActivityRecorder(location_id, user_id, runtime.clock))
 
 
 LocationAccess = Annotated[Access, Depends(authorize_member)]

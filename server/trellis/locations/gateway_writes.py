@@ -15,7 +15,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from redis import RedisError
-from sqlalchemy import ColumnElement, String, func, literal, or_, select, update
+from sqlalchemy import ColumnElement, Integer, String, bindparam, func, or_, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -33,6 +33,40 @@ MIN_LEASE_POLL_SECONDS = 0.02
 MAX_LEASE_POLL_SECONDS = 0.25
 
 IS_GATEWAY_READY = Equipment.connection_id.is_not(None) & Equipment.capabilities.is_not(None)
+
+
+def is_lease_free(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+    return or_(Location.lease_id.is_(None), Location.lease_expires_at <= now)
+
+
+# Building these statements takes longer than running them, so they are built once.
+_stored_marks = Location.unconfirmed_settings
+_marks = bindparam("marks", type_=ARRAY(String))
+ADD_MARKS = (
+    update(Location)
+    .where(Location.id == bindparam("target_id"))
+    .values(unconfirmed_settings=_stored_marks + _marks)
+    .execution_options(synchronize_session=False)
+)
+ACQUIRE_LEASE = (
+    ADD_MARKS.where(
+        is_lease_free(bindparam("now")), Equipment.location_id == Location.id, IS_GATEWAY_READY
+    )
+    .values(lease_id=bindparam("holder_id"), lease_expires_at=bindparam("expires_at"))
+    .returning(Location, Equipment)
+)
+# Only the holder removes marks, and everyone else appends. The marks after those that a lease saw
+# are therefore newer than the state it wrote, and must stay.
+_newer_marks = _stored_marks[
+    bindparam("seen_count", type_=Integer) + 1 : func.cardinality(_stored_marks)
+]
+RELEASE_LEASE = (
+    update(Location)
+    .where(Location.id == bindparam("target_id"), Location.lease_id == bindparam("holder_id"))
+    .values(lease_id=None, lease_expires_at=None, unconfirmed_settings=_marks + _newer_marks)
+    .returning(Location.id)
+    .execution_options(synchronize_session=False)
+)
 
 
 class Lease:
@@ -86,22 +120,13 @@ class Lease:
                 await mark_unconfirmed(session, self._location_id, *own_marks)
 
     async def _release(self, session: AsyncSession, marks: set[str]) -> bool:
-        # Only the holder removes marks, and everyone else appends. The marks after those that
-        # this lease saw are therefore newer than the state it wrote, and must stay.
-        column = Location.unconfirmed_settings
-        newer_marks = column[self._mark_count + 1 : func.cardinality(column)]
-        released_id = await session.scalar(
-            update(Location)
-            .where(Location.id == self._location_id, Location.lease_id == self._id)
-            .values(
-                lease_id=None,
-                lease_expires_at=None,
-                unconfirmed_settings=_to_array(sorted(marks)) + newer_marks,
-            )
-            .returning(Location.id)
-            .execution_options(synchronize_session=False)
-        )
-        return released_id is not None
+        parameters = {
+            "target_id": self._location_id,
+            "holder_id": self._id,
+            "marks": sorted(marks),
+            "seen_count": self._mark_count,
+        }
+        return await session.scalar(RELEASE_LEASE, parameters) is not None
 
 
 @asynccontextmanager
@@ -140,10 +165,6 @@ async def hold_lease(
             await lease.abandon()
 
 
-def is_lease_free(now: datetime) -> ColumnElement[bool]:
-    return or_(Location.lease_id.is_(None), Location.lease_expires_at <= now)
-
-
 async def get_connected_gateway(session: AsyncSession, location_id: UUID) -> Equipment:
     gateway = await session.scalar(
         select(Equipment).where(Equipment.location_id == location_id, IS_GATEWAY_READY)
@@ -157,39 +178,21 @@ async def mark_unconfirmed(
     session: AsyncSession, location_id: UUID, *settings: GatewaySetting
 ) -> None:
     """Have `sync` write the stored `settings` to the gateway."""
-    await session.execute(
-        update(Location)
-        .where(Location.id == location_id)
-        .values(unconfirmed_settings=Location.unconfirmed_settings + _to_array(settings))
-        .execution_options(synchronize_session=False)
-    )
+    await session.execute(ADD_MARKS, {"target_id": location_id, "marks": list(settings)})
 
 
 async def _acquire_lease(
     runtime: Runtime, location_id: UUID, settings: Sequence[GatewaySetting], deadline: float
 ) -> Lease | None:
     now = runtime.clock.now()
-    statement = (
-        update(Location)
-        .where(
-            Location.id == location_id,
-            is_lease_free(now),
-            Equipment.location_id == Location.id,
-            IS_GATEWAY_READY,
-        )
-        .values(
-            lease_id=uuid4(),
-            lease_expires_at=now + timedelta(seconds=deadline - time.monotonic()) + LEASE_MARGIN,
-            unconfirmed_settings=Location.unconfirmed_settings + _to_array(settings),
-        )
-        .returning(Location, Equipment)
-        .execution_options(synchronize_session=False)
-    )
+    parameters = {
+        "target_id": location_id,
+        "marks": list(settings),
+        "now": now,
+        "holder_id": uuid4(),
+        "expires_at": now + timedelta(seconds=deadline - time.monotonic()) + LEASE_MARGIN,
+    }
     # A single statement is atomic on the autocommit session, which saves two round trips.
     async with runtime.database.read() as session:
-        row = (await session.execute(statement)).one_or_none()
+        row = (await session.execute(ACQUIRE_LEASE, parameters)).one_or_none()
     return Lease(runtime, row.Location, row.Equipment, settings, deadline) if row else None
-
-
-def _to_array(settings: Sequence[str]) -> ColumnElement[Sequence[str]]:
-    return literal(list(settings), ARRAY(String))

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, or_, select
+from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, inspect, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -21,6 +21,17 @@ from trellis.pauses.subjects import (
     build_profile_rules,
 )
 from trellis.profiles.models import Profile
+
+DEVICES_QUERY = select(Device).where(
+    Device.location_id == bindparam("location_id"),
+    or_(HAS_PAUSE_RULES, Device.id == any_(bindparam("device_ids", type_=ARRAY(Uuid)))),
+)
+PROFILES_QUERY = (
+    select(Profile)
+    .where(Profile.location_id == bindparam("location_id"))
+    .options(joinedload(Profile.schedules))
+    .order_by(Profile.created_at, Profile.id)
+)
 
 
 @dataclass
@@ -88,7 +99,7 @@ class AccessState:
         # A new profile has to exist before a device refers to it.
         session.add_all(self.profiles.values())
         await session.flush()
-        session.add_all(self.devices.values())
+        session.add_all(device for device in self.devices.values() if inspect(device).modified)
         session.add_all(self.activity_entries)
         await session.flush()
         for statement in self.statements:
@@ -100,25 +111,12 @@ class AccessState:
 async def load_access_state(
     session: AsyncSession, location: Location, now: datetime, device_ids: Collection[UUID] = ()
 ) -> AccessState:
-    devices = await session.scalars(
-        select(Device).where(
-            Device.location_id == location.id, or_(HAS_PAUSE_RULES, Device.id.in_(device_ids))
-        )
-    )
-    profiles = await load_profiles(session, Profile.location_id == location.id)
+    parameters = {"location_id": location.id, "device_ids": list(device_ids)}
+    devices = await session.scalars(DEVICES_QUERY, parameters)
+    profiles = (await session.scalars(PROFILES_QUERY, parameters)).unique()
     return AccessState(
         location=location,
         now=now,
         devices={device.id: device for device in devices},
         profiles={profile.id: profile for profile in profiles},
     )
-
-
-async def load_profiles(session: AsyncSession, *conditions: ColumnElement[bool]) -> list[Profile]:
-    profiles = await session.scalars(
-        select(Profile)
-        .where(*conditions)
-        .options(joinedload(Profile.schedules))
-        .order_by(Profile.created_at, Profile.id)
-    )
-    return list(profiles.unique())

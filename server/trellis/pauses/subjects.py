@@ -7,8 +7,8 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import Row, bindparam, or_, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
+from trellis.core.database import Executor
 from trellis.devices.models import Device
 from trellis.devices.rows import DeviceRow
 from trellis.pauses.rules import FOREVER, NEVER, NamedWindow, PauseRules, compute_pause_state
@@ -96,10 +96,10 @@ def build_profile_rules(
 
 
 async def load_profile_summaries(
-    session: AsyncSession, location_id: UUID
+    executor: Executor, location_id: UUID
 ) -> dict[UUID, ProfileSummary]:
     rows_by_profile: dict[UUID, list[AnyRow]] = {}
-    for row in await session.execute(PROFILE_SUMMARY_QUERY, {"location_id": location_id}):
+    for row in await executor.execute(PROFILE_SUMMARY_QUERY, {"location_id": location_id}):
         rows_by_profile.setdefault(row.id, []).append(row)
     return {
         profile_id: ProfileSummary(rows[0].profile_name, build_profile_rules(rows[0], rows))

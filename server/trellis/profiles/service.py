@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 
 from trellis.activity.models import ActivityAction
 from trellis.core.errors import ApiError, ErrorCode
@@ -16,7 +16,7 @@ from trellis.locations.models import Location, NewDevicePolicy
 from trellis.pauses import changes
 from trellis.pauses.enforcement import change_access
 from trellis.pauses.schemas import PauseDuration
-from trellis.pauses.state import AccessState, load_profiles
+from trellis.pauses.state import PROFILES_QUERY, AccessState
 from trellis.profiles.models import PauseSchedule, Profile
 from trellis.profiles.responses import build_profile_response
 from trellis.profiles.schemas import (
@@ -29,17 +29,20 @@ from trellis.runtime import Runtime
 
 MAX_PROFILES_PER_LOCATION = 20
 
+MEMBER_IDS_QUERY = (
+    select(Device.profile_id, func.array_agg(Device.id))
+    .where(Device.location_id == bindparam("location_id"), Device.profile_id.is_not(None))
+    .group_by(Device.profile_id)
+)
+
 
 async def list_profiles(
     runtime: Runtime, location: Location, *conditions: ColumnElement[bool]
 ) -> list[ProfileResponse]:
     async with runtime.database.read() as session:
-        profiles = await load_profiles(session, Profile.location_id == location.id, *conditions)
-        rows = await session.execute(
-            select(Device.profile_id, func.array_agg(Device.id))
-            .where(Device.location_id == location.id, Device.profile_id.is_not(None))
-            .group_by(Device.profile_id)
-        )
+        parameters = {"location_id": location.id}
+        profiles = (await session.scalars(PROFILES_QUERY.where(*conditions), parameters)).unique()
+        rows = await session.execute(MEMBER_IDS_QUERY, parameters)
     device_ids = dict(rows.all())
     now = runtime.clock.now()
     return [
