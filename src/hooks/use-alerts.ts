@@ -1,6 +1,5 @@
 import {
   type InfiniteData,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQueryClient,
   type UseQueryResult,
@@ -27,19 +26,14 @@ import { flattenPages } from '@/lib/api/pagination';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
 
 import { useDashboard } from './use-dashboard';
+import { usePagedQuery } from './use-paged-query';
 
 /** Returns the alerts of one status that have been loaded so far, newest first. */
 export function useAlerts(status: AlertStatus): UseInfiniteQueryResult<AlertResponse[], ApiError> {
   const locationId = useLocationId();
-  return useInfiniteQuery({
-    ...PERSISTED_QUERY,
-    queryKey: getListAlertsQueryKey(locationId, { status }),
-    queryFn: ({ pageParam, signal }) =>
-      listAlerts(locationId, { status, cursor: pageParam }, { signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
-  });
+  return usePagedQuery(getListAlertsQueryKey(locationId, { status }), (cursor, signal) =>
+    listAlerts(locationId, { status, cursor }, { signal }),
+  );
 }
 
 /** Starts from the cached lists, so that the steps show at once and are readable offline. */

@@ -1,9 +1,8 @@
 """Reads alerts as one user sees them."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, case, exists, func, select
+from sqlalchemy import bindparam, case, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.alerts.catalog import RULES
@@ -23,6 +22,7 @@ from trellis.equipment.models import Equipment, NodeRole
 from trellis.gateway.capabilities import Capabilities
 from trellis.locations.access import Access
 from trellis.locations.models import Location
+from trellis.pauses.subjects import AnyRow
 from trellis.runtime import Runtime
 
 PAGE_SIZE = 30
@@ -103,5 +103,5 @@ def _build_parameters(access: Access) -> dict[str, UUID]:
     return {"location_id": access.location.id, "user_id": access.user_id}
 
 
-def _build_response(row: Row[Any]) -> AlertResponse:
+def _build_response(row: AnyRow) -> AlertResponse:
     return AlertResponse.model_validate(row._asdict() | vars(RULES[row.rule]))
