@@ -25,5 +25,6 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows', testMatch: '*.flow.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screenshots.ts' },
+    { name: 'timings', testDir: 'e2e/timings', testMatch: '*.timings.ts' },
   ],
 });

@@ -26,8 +26,8 @@ export interface HomeOptions {
   email?: string;
   name?: string;
   capabilitySet?: 'all_capabilities' | 'gateway_only' | 'retired_names';
-  /** `basic`: five clients. `demo`: the demo login's home. `large`: 600 clients on 8 nodes. */
-  preset?: 'empty' | 'basic' | 'demo' | 'large';
+  /** `basic`: five clients. `demo`: the demo login's home. `usual`: 60. `large`: 600. */
+  preset?: 'empty' | 'basic' | 'demo' | 'usual' | 'large';
 }
 
 export interface Mail {

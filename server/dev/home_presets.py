@@ -9,15 +9,17 @@ from dev.households import generate_clients, register_extenders
 from dev.simulator import SimulatedGateway
 from trellis.runtime import Runtime
 
-LARGE_CLIENT_COUNT = 600
-LARGE_EXTENDER_COUNT = 7
-
 
 class HomePreset(StrEnum):
     EMPTY = "empty"
     BASIC = "basic"
     DEMO = "demo"
+    USUAL = "usual"
     LARGE = "large"
+
+
+CLIENT_COUNTS = {HomePreset.USUAL: 60, HomePreset.LARGE: 600}
+EXTENDER_COUNTS = {HomePreset.USUAL: 2, HomePreset.LARGE: 7}
 
 
 async def create_preset_home(
@@ -30,9 +32,9 @@ async def create_preset_home(
             return await set_up_home(runtime, owner, gateway, name=name)
         case HomePreset.DEMO:
             return await create_demo_home(runtime, owner, gateway, name)
-        case HomePreset.LARGE:
-            extenders = await register_extenders(runtime, LARGE_EXTENDER_COUNT)
-            clients = generate_clients(LARGE_CLIENT_COUNT, extenders, seed=1)
+        case HomePreset.USUAL | HomePreset.LARGE:
+            extenders = await register_extenders(runtime, EXTENDER_COUNTS[preset])
+            clients = generate_clients(CLIENT_COUNTS[preset], extenders, seed=1)
             return await set_up_home(
                 runtime, owner, gateway, name=name, clients=clients, extenders=extenders
             )
