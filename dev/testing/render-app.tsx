@@ -16,11 +16,11 @@ import { FakeLabelScanner } from '../services/fake-label-scanner';
 import { FakeNetworkStatus } from '../services/fake-network-status';
 import { FakeNetworkTransport } from '../services/fake-network-transport';
 import { FakePushService } from '../services/fake-push-service';
+import { FakeShareSheet } from '../services/fake-share-sheet';
+import { FakeTimePicker } from '../services/fake-time-picker';
 
 // With an empty Jest cache, the first mount compiles most of React Native.
 const MOUNT_TIMEOUT_MS = 120_000;
-import { FakeShareSheet } from '../services/fake-share-sheet';
-import { FakeTimePicker } from '../services/fake-time-picker';
 
 function createFakes() {
   return {

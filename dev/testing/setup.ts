@@ -2,9 +2,12 @@ import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+// Registered before Testing Library loads. Its own cleanup first yields to the event loop, in which
+// running animations would render outside act().
+afterEach(() => cleanupAsync());
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 // Queries notify their components from a timer, which is outside a test's own act().
@@ -31,5 +34,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 62 }),
 }));
+
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./modal-mock'));
+
+// react-native-modal calls the deprecated InteractionManager, whose getter logs a warning.
+Object.defineProperty(jest.requireActual('react-native'), 'InteractionManager', {
+  get: () => jest.requireActual('react-native/Libraries/Interaction/InteractionManager').default,
+});
 
 beforeEach(() => AsyncStorage.clear());

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
 import { notify } from '@/lib/notify';
@@ -29,6 +30,19 @@ test('presents the next sheet only after the previous one has closed', async () 
   expect(screen.queryByText('Second')).not.toBeOnTheScreen();
   expect(await screen.findByText('Second')).toBeOnTheScreen();
   expect(screen.queryByText('First')).not.toBeOnTheScreen();
+});
+
+test('does not block later sheets with one that closed before it was presented', async () => {
+  function WithdrawnSheet() {
+    const [visibleName, setVisibleName] = useState('First');
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- closes in the commit that opens
+    useEffect(() => setVisibleName('Second'), []);
+    return <TwoSheets visibleName={visibleName} />;
+  }
+
+  render(<WithdrawnSheet />);
+
+  expect(await screen.findByText('Second')).toBeOnTheScreen();
 });
 
 test('keeps a toast visible after the sheet that showed it closes', async () => {

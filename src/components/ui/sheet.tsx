@@ -4,10 +4,11 @@ import {
   use,
   useEffect,
   useId,
+  useRef,
   useState,
   useSyncExternalStore,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -50,24 +51,32 @@ export function Sheet({
   const sheetId = useId();
   const queue = use(SheetQueueContext);
   const [childQueue] = useState(createSheetQueue);
+  const isPresentedRef = useRef(false);
   const isFirstInQueue = useSyncExternalStore(queue.subscribe, () => queue.getFirst() === sheetId);
 
   useEffect(() => {
     if (isVisible) queue.add(sheetId);
     // A presented sheet stays in the queue until its closing animation ends.
-    else if (!isFirstInQueue) queue.remove(sheetId);
+    else if (!isPresentedRef.current) queue.remove(sheetId);
   }, [isVisible, isFirstInQueue, queue, sheetId]);
   useEffect(() => () => queue.remove(sheetId), [queue, sheetId]);
+
+  function handleHidden(): void {
+    isPresentedRef.current = false;
+    queue.remove(sheetId);
+    onHidden?.();
+  }
 
   return (
     <Modal
       isVisible={isVisible && isFirstInQueue}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => {
-        queue.remove(sheetId);
-        onHidden?.();
+      onModalWillShow={() => {
+        isPresentedRef.current = true;
       }}
+      // On iOS, onModalHide fires while the modal's view controller is still presented.
+      {...(Platform.OS === 'ios' ? { onDismiss: handleHidden } : { onModalHide: handleHidden })}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={ANIMATION_MS}
