@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -17,9 +16,9 @@ import { QueryProvider } from '@/contexts/query-provider';
 import { ServicesContext } from '@/contexts/services-context';
 import { SessionProvider } from '@/contexts/session-context';
 import { fontAssets, useTheme } from '@/design-system';
+import { clearStoredQueries } from '@/lib/api/stored-queries';
 import { buildRenderReport } from '@/lib/diagnostics/build-report';
 import { sendReport } from '@/lib/diagnostics/send-report';
-import { QUERY_CACHE_KEY } from '@/lib/storage-keys';
 import { AppNavigator } from '@/navigation/app-navigator';
 import type { Services } from '@/services/services';
 
@@ -29,7 +28,7 @@ function handleRenderError(error: unknown, { transport }: Services): void {
   SplashScreen.hide();
   sendReport(transport, buildRenderReport(error));
   // If cached data caused the error, it would cause it again on every start.
-  void AsyncStorage.removeItem(QUERY_CACHE_KEY);
+  void clearStoredQueries();
 }
 
 /** The whole app. It expects a SafeAreaProvider above it. */

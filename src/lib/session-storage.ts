@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Keystore } from '@/services/keystore';
 
-import { DIAGNOSTICS_OPT_OUT_KEY, getLocationKeyPrefix, SESSION_KEY } from './storage-keys';
+import {
+  DIAGNOSTICS_OPT_OUT_KEY,
+  getLocationKeyPrefix,
+  HAS_SESSION_KEY,
+  SESSION_KEY,
+} from './storage-keys';
 
 export interface Session {
   token: string;
@@ -10,11 +15,20 @@ export interface Session {
 }
 
 export async function loadSession(keystore: Keystore): Promise<Session | null> {
-  return JSON.parse((await keystore.getItem(SESSION_KEY)) ?? 'null');
+  const session: Session | null = JSON.parse((await keystore.getItem(SESSION_KEY)) ?? 'null');
+  // The iOS keychain outlives an uninstall and AsyncStorage does not, so a reinstall signs out.
+  if (session && !(await AsyncStorage.getItem(HAS_SESSION_KEY))) {
+    await clearAccountData(keystore);
+    return null;
+  }
+  return session;
 }
 
-export function saveSession(keystore: Keystore, session: Session): Promise<void> {
-  return keystore.setItem(SESSION_KEY, JSON.stringify(session));
+export async function saveSession(keystore: Keystore, session: Session): Promise<void> {
+  await Promise.all([
+    AsyncStorage.setItem(HAS_SESSION_KEY, 'true'),
+    keystore.setItem(SESSION_KEY, JSON.stringify(session)),
+  ]);
 }
 
 /** Deletes everything that the app has stored on the phone, except the diagnostics opt-out. */
@@ -27,7 +41,11 @@ export function clearLocationData(keystore: Keystore, locationId: string): Promi
 }
 
 async function deleteStoredItems(keystore: Keystore, keyPrefix: string): Promise<void> {
-  await keystore.deleteItems(keyPrefix);
+  // A failure of one storage must not leave the other one's items behind.
+  await Promise.all([keystore.deleteItems(keyPrefix), deleteUnencryptedItems(keyPrefix)]);
+}
+
+async function deleteUnencryptedItems(keyPrefix: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(
     keys.filter((key) => key.startsWith(keyPrefix) && key !== DIAGNOSTICS_OPT_OUT_KEY),

@@ -1,5 +1,6 @@
 export const SESSION_KEY = 'session';
-export const QUERY_CACHE_KEY = 'query-cache';
+export const HAS_SESSION_KEY = 'has-session';
+export const QUERY_KEY_PREFIX = 'query.';
 export const PUSH_ENABLED_KEY = 'push-enabled';
 export const SHOWN_MESSAGES_KEY = 'shown-push-messages';
 export const LAST_LOCATION_KEY = 'last-location';

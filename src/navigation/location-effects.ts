@@ -1,8 +1,10 @@
+import { useOfflineCopies } from '@/hooks/use-offline-copies';
 import { useResumeWifiChange } from '@/hooks/use-wifi-change';
 import { useWifiKeystoreSync } from '@/hooks/use-wifi';
 
 /** Work that runs for as long as a location is open, whichever of its screens is shown. */
 export function LocationEffects(): null {
+  useOfflineCopies();
   useWifiKeystoreSync();
   useResumeWifiChange();
   return null;

@@ -1,14 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
 import {
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-  type PersistedClient,
-} from '@tanstack/react-query-persist-client';
+  dehydrate,
+  focusManager,
+  hydrate,
+  type Query,
+  type QueryCacheNotifyEvent,
+  type QueryClient,
+} from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
-import { QUERY_CACHE_KEY } from '../storage-keys';
+import { createQueryStore } from './stored-queries';
+
+export const SAVE_INTERVAL_MS = 2_000;
 
 /** Query options that keep the result readable offline. AsyncStorage is not encrypted. */
 export const PERSISTED_QUERY = { meta: { isPersisted: true } };
@@ -19,58 +21,60 @@ interface CachePersistence {
   stop(): void;
 }
 
-/** Restores the account's stored queries into `queryClient`, then stores every change. */
+/**
+ * Restores the account's stored queries into `queryClient`, then stores every change. TanStack's
+ * own persister rewrites the whole cache as one row, which Android cannot read above 2 MB.
+ */
 export function startCachePersistence(queryClient: QueryClient, email: string): CachePersistence {
-  let isStopped = false;
-  const persister = createAsyncStoragePersister({
-    key: QUERY_CACHE_KEY,
-    serialize: serializeClient,
-    storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
-      removeItem: (key) => AsyncStorage.removeItem(key),
-      // Writes are throttled, so one can come due after sign-out has emptied the storage.
-      setItem: (key, value) => (isStopped ? undefined : AsyncStorage.setItem(key, value)),
-    },
-  });
   // A cache of another account, or of a version with other response types, is discarded.
-  const options = { queryClient, persister, buster: `${Constants.expoConfig?.version}:${email}` };
+  const store = createQueryStore(`${Constants.expoConfig?.version}:${email}`);
+  let isStopped = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let subscriptions: (() => void)[] = [];
 
-  let unsubscribe: (() => void) | undefined;
+  function saveQueries(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    const { queries } = dehydrate(queryClient, {
+      shouldDehydrateQuery: isPersisted,
+      shouldDehydrateMutation: () => false,
+    });
+    store.save(queries).catch(ignoreStorageError);
+  }
+
+  function handleCacheEvent({ type, query }: QueryCacheNotifyEvent): void {
+    if (!isPersisted(query)) return;
+    // The data of a location that the user has lost must not outlast an app that is ended now.
+    if (type === 'removed') saveQueries();
+    else if (type === 'updated') timer ??= setTimeout(saveQueries, SAVE_INTERVAL_MS);
+  }
+
   async function restoreAndSubscribe(): Promise<void> {
-    // An unreadable cache is deleted by the library, and the app starts without it.
-    await Promise.allSettled([persistQueryClientRestore({ ...options, maxAge: Infinity })]);
-    if (!isStopped) {
-      unsubscribe = persistQueryClientSubscribe({
-        ...options,
-        dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
-      });
-    }
+    await store
+      .load()
+      .then((queries) => hydrate(queryClient, { queries }))
+      .catch(ignoreStorageError);
+    if (isStopped) return;
+    subscriptions = [
+      queryClient.getQueryCache().subscribe(handleCacheEvent),
+      // Timers do not run in the background, where the system may end the app.
+      focusManager.subscribe((isFocused) => isFocused || saveQueries()),
+    ];
   }
 
   return {
     restored: restoreAndSubscribe(),
     stop() {
       isStopped = true;
-      unsubscribe?.();
+      clearTimeout(timer);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
     },
   };
 }
 
-function shouldDehydrateQuery(query: Query): boolean {
+function isPersisted(query: Query): boolean {
   return query.meta?.isPersisted === true && query.state.data !== undefined;
 }
 
-/** Stores each query as its last good result, stale, even if a later refetch failed. */
-function serializeClient(client: PersistedClient): string {
-  const queries = client.clientState.queries.map((query) => ({
-    ...query,
-    state: {
-      ...query.state,
-      status: 'success',
-      error: null,
-      fetchFailureReason: null,
-      isInvalidated: true,
-    },
-  }));
-  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
-}
+/** The cache is only a copy, so the app works without it, as on a phone with a full disk. */
+function ignoreStorageError(): void {}

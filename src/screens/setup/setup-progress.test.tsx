@@ -2,19 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CommonActions } from '@react-navigation/native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { QUERY_CACHE_KEY } from '@/lib/storage-keys';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { renderApp } from '@dev/testing/render-app';
 import { fillField, pressButton, renderSetup } from '@dev/testing/render-setup';
+import { waitUntilStored } from '@dev/testing/stored-text';
 
 async function renderNewSetup() {
   const app = await renderApp();
   await pressButton('Set up my network');
   return app;
-}
-
-function waitUntilStored(text: string) {
-  return waitFor(async () => expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toContain(text));
 }
 
 describe('location name', () => {

@@ -8,7 +8,7 @@ import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { fillField, pressButton } from '@dev/testing/render-setup';
 import { renderWifi } from '@dev/testing/render-wifi';
-import { QUERY_CACHE_KEY } from '@/lib/storage-keys';
+import { waitUntilStored } from '@dev/testing/stored-text';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -118,9 +118,7 @@ describe('stored passwords', () => {
     // Writes are throttled, so wait for one that is certainly later than the change.
     api.state.locations[0].name = 'Renamed location';
     act(() => api.emitChange(locationId, ['location']));
-    await waitFor(async () =>
-      expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toContain('Renamed location'),
-    );
+    await waitUntilStored('Renamed location');
 
     const writes = JSON.stringify(jest.mocked(AsyncStorage.multiSet).mock.calls);
     expect(writes).toContain('Renamed location');
