@@ -6,8 +6,9 @@ import { LabelIllustration } from '@/components/illustrations/label-illustration
 import type { Progress } from '@/components/setup/step-progress';
 import { StepScreen } from '@/components/setup/step-screen';
 import { SubmitButton, type SubmitState } from '@/components/setup/submit-button';
-import { Button, Card, FactRow, FormTextField, ListGroup } from '@/components/ui';
+import { Button, Card, FactRow, FormTextField, ListGroup, Text } from '@/components/ui';
 import { useFormSubscription } from '@/hooks/use-form-subscription';
+import { useManagement } from '@/hooks/use-management';
 import type { NodeRole } from '@/lib/api/generated/models';
 import { claimSchema, type LabelDraft, type LabelValues } from '@/lib/label-schema';
 
@@ -34,6 +35,8 @@ export function LabelConfirmation({
   onConfirm,
   onReject,
 }: LabelConfirmationProps): ReactElement {
+  // A gateway is claimed for a location that has none yet, or whose own has failed.
+  const { isEnabled, disabledReason } = useManagement({ requiresGateway: role === 'extender' });
   const form = useForm({
     resolver: zodResolver(claimSchema),
     defaultValues: { mac: draft.mac, serial: draft.serial },
@@ -42,7 +45,7 @@ export function LabelConfirmation({
   const [isSerialRequested] = useState(() => !claimSchema.safeParse(draft).success);
 
   function submitForm(): void {
-    if (!claimState.isPending) void form.handleSubmit((values) => onConfirm(values))();
+    if (isEnabled && !claimState.isPending) void form.handleSubmit((values) => onConfirm(values))();
   }
 
   return (
@@ -54,7 +57,21 @@ export function LabelConfirmation({
           ? 'Check the MAC address against the label, then add the serial number.'
           : 'Check that both lines match the label.'
       }
-      footer={<SubmitButton label="Confirm" state={claimState} onPress={submitForm} />}
+      footer={
+        <>
+          {disabledReason && (
+            <Text variant="caption" color="textMuted" align="center">
+              {disabledReason}
+            </Text>
+          )}
+          <SubmitButton
+            label="Confirm"
+            state={claimState}
+            isDisabled={!isEnabled}
+            onPress={submitForm}
+          />
+        </>
+      }
     >
       <Card>
         <LabelIllustration

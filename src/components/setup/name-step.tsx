@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Chip, FormTextField, ListGroup, ListRow } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useFormSubscription } from '@/hooks/use-form-subscription';
+import { useManagement } from '@/hooks/use-management';
 import { nameSchema } from '@/lib/name-schema';
 import { getSetupProgress, SetupStep } from '@/lib/setup-steps';
 
@@ -29,12 +30,13 @@ export function NameStep({
   onChange,
   onSubmit,
 }: NameStepProps): ReactElement {
+  const { isEnabled } = useManagement({ requiresGateway: false });
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: initialName } });
   const currentName = useWatch({ control: form.control, name: 'name' });
   useFormSubscription(form, ({ name }) => onChange(name));
 
   function submitForm(): void {
-    if (!submitState.isPending) void form.handleSubmit(({ name }) => onSubmit(name))();
+    if (isEnabled && !submitState.isPending) void form.handleSubmit(({ name }) => onSubmit(name))();
   }
 
   return (

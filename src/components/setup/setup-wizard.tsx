@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { LabelCapture } from '@/components/label/label-capture';
 import { LabelConfirmation } from '@/components/label/label-confirmation';
+import { useManagement } from '@/hooks/use-management';
 import { type SetupChange, useSaveSetup } from '@/hooks/use-save-setup';
 import { useSetupDraft } from '@/hooks/use-setup-draft';
 import type { SetupResponse } from '@/lib/api/generated/models';
@@ -30,6 +31,7 @@ export function SetupWizard({ locationId, setup }: SetupWizardProps): ReactEleme
   const { draft, updateDraft } = useSetupDraft(locationId);
   const save = useSaveSetup(locationId);
   const backgroundSave = useSaveSetup(locationId);
+  const { isEnabled } = useManagement({ requiresGateway: false });
   const { gateway, wifiChange } = setup;
   const label = draft.label ?? {
     ...EMPTY_LABEL_DRAFT,
@@ -57,7 +59,8 @@ export function SetupWizard({ locationId, setup }: SetupWizardProps): ReactEleme
 
   function completeScan(): void {
     // The label is in the draft and the claim saves a later step, so a failure here loses nothing.
-    if (setup.step < SetupStep.confirm) backgroundSave.mutate({ step: SetupStep.confirm });
+    if (isEnabled && setup.step < SetupStep.confirm)
+      backgroundSave.mutate({ step: SetupStep.confirm });
     showStep(SetupStep.confirm);
   }
 

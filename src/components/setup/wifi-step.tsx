@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Banner, Halo, IconTile } from '@/components/ui';
 import { WifiFields } from '@/components/wifi/wifi-fields';
 import { useFormSubscription } from '@/hooks/use-form-subscription';
+import { useManagement } from '@/hooks/use-management';
 import type { WifiChangeFailure } from '@/lib/api/generated/models';
 import { getSetupProgress, SetupStep } from '@/lib/setup-steps';
 import { type WifiCredentials, wifiCredentialsSchema } from '@/lib/wifi-schema';
@@ -40,6 +41,7 @@ export function WifiStep({
   onSubmit,
   onTroubleshoot,
 }: WifiStepProps): ReactElement {
+  const { isEnabled } = useManagement({ requiresGateway: false });
   const form = useForm({
     resolver: zodResolver(wifiCredentialsSchema),
     defaultValues: initialValues,
@@ -47,7 +49,7 @@ export function WifiStep({
   useFormSubscription(form, onChange);
 
   function submitForm(): void {
-    if (isConnected && !submitState.isPending)
+    if (isEnabled && isConnected && !submitState.isPending)
       void form.handleSubmit((credentials) => onSubmit(credentials))();
   }
 

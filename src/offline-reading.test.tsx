@@ -1,0 +1,124 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createFullHome } from '@dev/testing/create-full-home';
+import { renderApp } from '@dev/testing/render-app';
+import { openScreen, SCREEN_NAMES, settleApp } from '@dev/testing/screen-crawler';
+import { pressButtons } from '@dev/testing/press-buttons';
+import { readStoredText } from '@dev/testing/stored-text';
+
+import { SAVE_INTERVAL_MS } from '@/lib/api/persistence';
+import { REQUEST_TIMEOUT_MS } from '@/lib/api/send-request';
+
+// These show a form or a live reading, and no cached data that would have an age.
+const UNCACHED_SCREENS = [
+  'AcceptInvite',
+  'AddExtender',
+  'ChangeWifi',
+  'DeleteAccount',
+  'EnterInvite',
+  'HomeLayout',
+  'ProfileEditor',
+  'ReplaceGateway',
+  'Setup',
+  'TimeZone',
+];
+
+function advanceTime(milliseconds) {
+  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+async function renderCachedHome() {
+  const { routeParams, ...home } = createFullHome();
+  const app = await renderApp(home);
+  await settleApp();
+  await advanceTime(SAVE_INTERVAL_MS);
+  return { ...app, ...home, open: (name) => openScreen(name, routeParams[name]?.[0]) };
+}
+
+async function restartOn(connection, { networkStatus, restart }) {
+  await advanceTime(SAVE_INTERVAL_MS);
+  act(() => networkStatus.setConnection(connection));
+  await restart();
+  await settleApp();
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(() => jest.useRealTimers());
+
+describe('after a cold start offline', () => {
+  test.each(SCREEN_NAMES)('%s says so, with the age of its data', async (name) => {
+    const app = await renderCachedHome();
+    await app.open(name);
+    await restartOn('offline', app);
+
+    await app.open(name);
+
+    const notice = UNCACHED_SCREENS.includes(name) ? /You’re offline/ : /offline. Last updated/;
+    expect(screen.getByText(notice)).toBeOnTheScreen();
+    expect(screen.queryByRole('progressbar', { name: 'Loading' })).toBeNull();
+  });
+
+  test.each([
+    ['Devices', 'Mia’s iPad'],
+    ['DeviceDetail', '3C:22:FB:10:7E:41'],
+    ['Topology', 'Upstairs'],
+    ['Equipment', 'Garage'],
+    ['Profiles', 'Kids'],
+    ['Profile', 'Bedtime'],
+    ['Wifi', 'Maple Wi-Fi'],
+    ['Notifications', 'Garage has a weak link'],
+    ['AlertDetail', 'Unplug Garage.'],
+    ['Admins', 'jo@example.com'],
+    ['SpeedHistory', /912/],
+    ['Outages', /1 hr 30 min/],
+  ])('%s is readable although it was never opened', async (name, text) => {
+    const app = await renderCachedHome();
+    await restartOn('offline', app);
+
+    await app.open(name);
+
+    expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+  });
+});
+
+test('a cold start on Wi-Fi without internet offers the checklist', async () => {
+  await restartOn('wifiWithoutInternet', await renderCachedHome());
+
+  await pressButtons(/What to check/);
+
+  expect(await screen.findByText(/coax cable is finger-tight/)).toBeOnTheScreen();
+});
+
+test('a request that times out offers Retry', async () => {
+  const { api, locationId } = createFullHome();
+  api.delay('GET /locations/:locationId/dashboard');
+  await renderApp({ api, locationId });
+  await advanceTime(REQUEST_TIMEOUT_MS);
+  api.restore('GET /locations/:locationId/dashboard');
+
+  await pressButtons('Retry');
+
+  expect(await screen.findByText('Internet is online')).toBeOnTheScreen();
+});
+
+test('a 401 for a change returns to Sign-in', async () => {
+  const { api, open } = await renderCachedHome();
+  api.refuse('POST /locations/:locationId/devices/:deviceId/pause', 401, { code: 'unauthorized' });
+  await open('DeviceDetail');
+
+  await pressButtons('Pause internet');
+
+  expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+});
+
+test('a location lost while the app was closed is deleted from the phone', async () => {
+  const app = await renderCachedHome();
+  expect(await readStoredText()).toContain(app.locationId);
+  app.api.state.locations = [];
+
+  await restartOn('wifi', app);
+
+  expect(await readStoredText()).not.toContain(app.locationId);
+  expect([...app.keystore.items.keys()]).toEqual(['session']);
+});
