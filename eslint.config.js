@@ -27,6 +27,20 @@ const developmentZone = {
   message: 'Production code imports nothing from dev/ or e2e/.',
 };
 
+// Jest and the browser have these, so no test would notice a Hermes version that does not.
+const unportableApis = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+].map((api) => ({ ...api, message: 'It is not available in every version of Hermes.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'server', 'android', 'ios', 'src/lib/api/generated']),
   expoConfig,
@@ -45,6 +59,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-restricted-properties': ['error', ...unportableApis],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, developmentZone] }],
     },
   },
