@@ -17,6 +17,8 @@ def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
             # The applications log their requests, and the API applies TRUSTED_PROXIES itself.
             access_log=False,
             proxy_headers=False,
+            # A phone's HTTP cache is an unencrypted file that outlasts a sign-out.
+            headers=[("Cache-Control", "no-store")],
             ws=FrameLimitedProtocol,
             ws_max_size=MAX_RECORD_BYTES,
             # Compression doubles a socket's memory, and hides the header in which Agents before

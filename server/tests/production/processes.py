@@ -16,7 +16,8 @@ from dev.api_client import ApiClient
 from dev.listeners import LOOPBACK_HOST, create_listener, get_port
 from dev.polling import wait_until
 
-COMMAND_PATH = Path(sys.executable).with_name("trellis")
+# After a first `poetry -C server install`, the script's shebang is a relative path.
+COMMAND = [sys.executable, Path(sys.executable).with_name("trellis")]
 STARTUP_TIMEOUT_SECONDS = 60
 STOP_TIMEOUT_SECONDS = 20
 
@@ -42,7 +43,7 @@ class Deployment:
 
     async def run_command(self, *arguments):
         """Return the command's standard output."""
-        command = [COMMAND_PATH, *arguments]
+        command = [*COMMAND, *arguments]
         return await asyncio.to_thread(
             subprocess.check_output, command, env=self.environment, text=True
         )
@@ -75,7 +76,7 @@ class Deployment:
 def run_process(deployment, name, arguments):
     environment = deployment.environment | {"METRICS_PORT": str(deployment.metrics_ports[name])}
     with (deployment.log_directory / f"{name}.log").open("w") as log_file:
-        command = [COMMAND_PATH, *arguments]
+        command = [*COMMAND, *arguments]
         process = subprocess.Popen(command, env=environment, stdout=log_file, stderr=log_file)
     try:
         yield

@@ -167,3 +167,7 @@ async def test_account_routes_reveal_no_location_of_another_account(create_fille
     ]
 
     assert [text for text in texts if home.location_id in text or home.name in text] == []
+
+
+async def test_response_with_personal_data_is_not_cacheable(user):
+    assert (await user.get("/account")).headers["Cache-Control"] == "no-store"

@@ -10,9 +10,8 @@ from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.templates import render_template
 from trellis.runtime import RuntimeDependency
 
-# The page's address holds the code, so it must stay out of caches, indexes and referrers.
+# The page's address holds the code, so it must stay out of indexes and referrers.
 HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
     "Referrer-Policy": "no-referrer",
     "X-Robots-Tag": "noindex",

@@ -67,7 +67,7 @@ async def send_download(token: str, request: Request) -> Response:
     return StreamingResponse(
         _generate_download(request.app.state.chunks, grant.max_bytes, meter),
         media_type="application/octet-stream",
-        headers={"Cache-Control": "no-store, no-transform"},
+        headers={"Cache-Control": "no-transform"},
     )
 
 

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Response, status
+from fastapi import APIRouter, Path, status
 
 from trellis.locations.access import LocationAccess
 from trellis.runtime import RuntimeDependency
@@ -17,12 +17,8 @@ router = APIRouter(prefix="/locations/{locationId}/wifi", tags=["wifi"])
 
 
 @router.get("")
-async def get_wifi(
-    response: Response, access: LocationAccess, runtime: RuntimeDependency
-) -> WifiResponse:
+async def get_wifi(access: LocationAccess, runtime: RuntimeDependency) -> WifiResponse:
     """Return the primary and the guest network, with their passwords."""
-    # A phone's HTTP cache is an unencrypted file.
-    response.headers["Cache-Control"] = "no-store"
     return await networks.get_wifi(runtime, access.location.id)
 
 
