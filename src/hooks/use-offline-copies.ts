@@ -9,6 +9,7 @@ import { useOutages, useOutageSummary } from './use-outages';
 import { useProfiles } from './use-profiles';
 import { useSpeedSettings } from './use-speed-settings';
 import { useSpeedTests } from './use-speed-tests';
+import { useTuningStatus } from './use-tuning';
 
 /** Keeps the current location's main lists cached, so that they open offline even if never visited. */
 export function useOfflineCopies(): void {
@@ -22,4 +23,5 @@ export function useOfflineCopies(): void {
   useProfiles();
   useSpeedSettings();
   useSpeedTests('internet');
+  useTuningStatus();
 }

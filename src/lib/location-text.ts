@@ -1,9 +1,8 @@
 import type { AdminRole, LocationResponse } from './api/generated/models';
 import { formatCount, joinDetails } from './format-quantity';
 import { formatMoment, formatTimeAgo } from './format-time';
+import { SETUP_STEP_COUNT } from './setup-steps';
 import { formatMbps } from './speed-text';
-
-const SETUP_STEP_COUNT = 8;
 
 export const ROLE_LABELS: Record<AdminRole, string> = { owner: 'Owner', admin: 'Admin' };
 
@@ -21,6 +20,7 @@ export function describeOutage({ offlineSince }: LocationResponse, now: number):
 function describeOnlineLocation(
   { latestSpeed, onlineDeviceCount }: LocationResponse,
   now: number,
+  isLive: boolean,
 ): string {
   if (latestSpeed) {
     return joinDetails(
@@ -28,13 +28,17 @@ function describeOnlineLocation(
       `Tested ${formatTimeAgo(latestSpeed.at, now)}`,
     );
   }
-  return `${onlineDeviceCount || 'Nothing'} connected right now`;
+  return `${onlineDeviceCount || 'Nothing'} connected ${isLive ? 'right now' : 'at the last update'}`;
 }
 
-export function describeLocationStatus(location: LocationResponse, now: number): string {
+export function describeLocationStatus(
+  location: LocationResponse,
+  now: number,
+  isLive: boolean,
+): string {
   switch (location.status) {
     case 'online':
-      return describeOnlineLocation(location, now);
+      return describeOnlineLocation(location, now, isLive);
     case 'offline':
       return describeOutage(location, now);
     case 'setup':

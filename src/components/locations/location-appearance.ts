@@ -8,6 +8,12 @@ const STATUSES: Record<LocationStatus, { statusLabel: string; tone: Tone }> = {
   setup: { statusLabel: 'Setup', tone: 'info' },
 };
 
+const STALE_STATUSES: typeof STATUSES = {
+  ...STATUSES,
+  online: { statusLabel: 'Was online', tone: 'textMuted' },
+  offline: { statusLabel: 'Was offline', tone: 'textMuted' },
+};
+
 const ICONS: Record<Dwelling, IconName> = {
   house: 'home-outline',
   townhouse: 'home-city-outline',
@@ -20,6 +26,13 @@ interface LocationAppearance {
   tone: Tone;
 }
 
-export function getLocationAppearance({ status, layout }: LocationResponse): LocationAppearance {
-  return { ...STATUSES[status], icon: ICONS[layout?.dwelling ?? 'house'] };
+/** `isLive` is false while `location` is a cached copy. */
+export function getLocationAppearance(
+  { status, layout }: LocationResponse,
+  isLive: boolean,
+): LocationAppearance {
+  return {
+    ...(isLive ? STATUSES : STALE_STATUSES)[status],
+    icon: ICONS[layout?.dwelling ?? 'house'],
+  };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, IconTile, Separator, Skeleton, StatusPill, Text } from '@/components/ui';
+import { useConnectionStatus } from '@/contexts/connection-context';
 import { radius, sizes, spacing } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
 import type { LocationResponse } from '@/lib/api/generated/models';
@@ -15,9 +16,10 @@ interface LocationCardProps {
 }
 
 export function LocationCard({ location, onPress }: LocationCardProps): ReactElement {
-  const { icon, statusLabel, tone } = getLocationAppearance(location);
+  const isLive = useConnectionStatus() === 'online';
+  const { icon, statusLabel, tone } = getLocationAppearance(location, isLive);
   const description = describeLocation(location);
-  const statusDescription = describeLocationStatus(location, useNow());
+  const statusDescription = describeLocationStatus(location, useNow(), isLive);
 
   return (
     <Card

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Icon, ListGroup, ListRow, PressableScale, Sheet, Text } from '@/components/ui';
+import { useConnectionStatus } from '@/contexts/connection-context';
 import { sizes, spacing } from '@/design-system';
 import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useLocations } from '@/hooks/use-locations';
@@ -18,6 +19,7 @@ export function LocationSwitcher(): ReactElement {
   const openLocation = useOpenLocation();
   const currentLocation = useCurrentLocation();
   const locations = useLocations().data?.filter(({ status }) => status !== 'setup') ?? [];
+  const isLive = useConnectionStatus() === 'online';
   const [isOpen, setIsOpen] = useState(false);
   // Navigating unmounts the sheet, so it waits until the sheet has closed.
   const pendingAction = useRef<() => void>(undefined);
@@ -55,7 +57,7 @@ export function LocationSwitcher(): ReactElement {
       >
         <ListGroup>
           {locations.map((location) => {
-            const { icon, statusLabel, tone } = getLocationAppearance(location);
+            const { icon, statusLabel, tone } = getLocationAppearance(location, isLive);
             const isCurrent = location.id === currentLocation?.id;
             return (
               <ListRow

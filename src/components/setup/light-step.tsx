@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GatewayIllustration } from '@/components/illustrations/gateway-illustration';
 import type { LightState } from '@/components/illustrations/hardware-colors';
 import { LightSwatch } from '@/components/illustrations/light-swatch';
-import { RadioOption } from '@/components/ui';
+import { Button, RadioOption } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { getSetupProgress, SetupStep } from '@/lib/setup-steps';
 
@@ -28,19 +28,20 @@ interface LightStepProps {
 export function LightStep({ submitState, onSuccess, onProblem }: LightStepProps): ReactElement {
   const [selectedLight, setSelectedLight] = useState<LightState | null>(null);
 
-  function submitLight(): void {
-    if (selectedLight === 'white') onSuccess();
-    else if (selectedLight) onProblem(selectedLight);
-  }
+  // The help for a problem saves nothing, so it opens without a connection too.
+  const footer =
+    selectedLight && selectedLight !== 'white' ? (
+      <Button label="Continue" onPress={() => onProblem(selectedLight)} />
+    ) : (
+      <SubmitButton state={submitState} isDisabled={!selectedLight} onPress={onSuccess} />
+    );
 
   return (
     <StepScreen
       progress={getSetupProgress(SetupStep.light)}
       title="What color is the light?"
       message="Look at the front of your gateway."
-      footer={
-        <SubmitButton state={submitState} isDisabled={!selectedLight} onPress={submitLight} />
-      }
+      footer={footer}
     >
       <GatewayIllustration light={selectedLight ?? 'off'} height={184} />
       <View role="radiogroup" aria-label="Light color" style={styles.options}>

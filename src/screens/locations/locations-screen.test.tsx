@@ -97,3 +97,13 @@ test('returns to the list and forgets a location that the user loses', async () 
   expect(await screen.findByRole('button', { name: 'Add location' })).toBeOnTheScreen();
   expect(await keystore.getItem(`location.${home.id}.wifi`)).toBeNull();
 });
+
+test('a cached status is not shown as current', async () => {
+  const { networkStatus } = await renderApp({ api: createApi() });
+  await screen.findByText('Online');
+
+  act(() => networkStatus.setConnection('wifiWithoutInternet'));
+
+  expect(screen.getByText('Was online')).toBeOnTheScreen();
+  expect(screen.queryByText(/right now/)).toBeNull();
+});

@@ -113,6 +113,15 @@ describe('power', () => {
 });
 
 describe('light', () => {
+  it('opens the help for a problem offline', async () => {
+    const { networkStatus } = await renderSetup(7);
+    act(() => networkStatus.setConnection('offline'));
+
+    await chooseLight(/Blinking amber/);
+
+    expect(await screen.findByText(/Tighten both ends/)).toBeOnTheScreen();
+  });
+
   it('advances on solid white', async () => {
     await renderSetup(7, { isConnected: true });
 
