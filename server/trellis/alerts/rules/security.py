@@ -37,7 +37,7 @@ def _describe_weak_encryption(networks: Sequence[WeakNetwork]) -> Finding:
             else f"The security of {names} is outdated, and someone nearby could break it."
         ),
         steps=(
-            "In this alert, choose “Secure my Wi-Fi”. Your network’s name stays the same.",
+            "Choose “Secure my Wi-Fi” in the app. Your network keeps its name.",
             "Devices disconnect briefly. If one asks for the password, find it in My Wi-Fi.",
             "Look through your devices for any that you don’t recognize.",
         ),
