@@ -74,6 +74,8 @@ def send_generated_requests(operation, mode, client, ids):
         send_case()
 
 
+# The server draws its jitter from `random` while Hypothesis generates a request.
+@pytest.mark.filterwarnings("ignore:Do not use the `random` module")
 @pytest.mark.parametrize("method", sorted({entry.method for entry in OPERATIONS}))
 async def test_generated_requests_get_documented_responses(create_filled_home, method):
     home, ids = await create_filled_home()

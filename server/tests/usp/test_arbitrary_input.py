@@ -1,6 +1,6 @@
 from contextlib import suppress
 
-from hypothesis import given
+from hypothesis import example, given
 from hypothesis import strategies as st
 
 from tests.usp.test_reference_records import RECORDS
@@ -20,6 +20,7 @@ def generate_corrupted_records(draw):
 
 
 @given(st.binary() | generate_corrupted_records())
+@example(RECORDS["get_max_depth_response"].replace(b"SSIDReference", b"\x80SIDReference"))
 def test_any_input_is_parsed_to_text_or_raises_a_usp_error(data):
     with suppress(MalformedRecordError, GatewayRefusedError):
         message = decode_record(data).message

@@ -2,11 +2,9 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import AwareDatetime
-
 from trellis.alerts.catalog import AlertCategory, AlertScreen, AlertSeverity
 from trellis.alerts.models import AlertResolution, AlertRule, AlertStatus
-from trellis.core.schemas import ApiModel
+from trellis.core.schemas import ApiModel, Timestamp
 
 
 class AlertResponse(ApiModel):
@@ -67,7 +65,7 @@ class AlertOverview(ApiModel):
 
 class ReadAllRequest(ApiModel):
     # The `createdAt` of the newest alert on the user's screen. Newer ones stay unread.
-    created_until: AwareDatetime
+    created_until: Timestamp
 
 
 class AlertCoverage(ApiModel):

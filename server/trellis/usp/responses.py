@@ -36,7 +36,8 @@ def decode_text(value: str | bytes) -> str:
 
 
 def decode_parameters(parameters: Mapping[str, str]) -> Parameters:
-    return {decode_text(name): decode_text(parameters[name]) for name in parameters}
+    # protobuf cannot look up a key that holds invalid UTF-8, and no TR-181 name does.
+    return {name: decode_text(parameters[name]) for name in parameters if isinstance(name, str)}
 
 
 def parse_body(body: Body, request_type: str) -> Response:

@@ -3,9 +3,9 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field
+from pydantic import AfterValidator, Field
 
-from trellis.core.schemas import ApiModel
+from trellis.core.schemas import ApiModel, Timestamp
 from trellis.wifi.models import WifiChangeFailure, WifiChangeStatus
 
 MAX_SSID_BYTES = 32
@@ -50,7 +50,7 @@ class GuestChangeCreate(ApiModel):
     is_enabled: bool | None = None
     ssid: Ssid | None = None
     regenerate_password: bool = False
-    ends_at: AwareDatetime | None = Field(default=None, description="Null removes the end time.")
+    ends_at: Timestamp | None = Field(default=None, description="Null removes the end time.")
 
 
 class GuestNetworkResponse(ApiModel):
