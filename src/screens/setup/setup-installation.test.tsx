@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSetupGateway } from '@dev/api/setup';
 import { fillField, pressButton, renderSetup } from '@dev/testing/render-setup';
