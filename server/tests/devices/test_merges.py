@@ -144,3 +144,13 @@ async def test_device_of_another_location_is_not_found(home, create_home, action
 async def test_dismissed_suggestion_does_not_return(home, change_address):
     await home.send("POST", f"{ROUTE}/dismiss", await change_address())
     assert await home.send("GET", ROUTE) == []
+
+
+async def test_merged_allowance_does_not_lift_another_profiles_pause(home, change_address):
+    pair = await change_address()
+    await home.send("POST", f"/devices/{pair['previousDeviceId']}/allowance", {"minutes": 60})
+    body = {"name": "Grounded", "deviceIds": [pair["deviceId"]]}
+    profile = await home.send("POST", "/profiles", body)
+    await home.send("POST", f"/profiles/{profile['id']}/pause", {})
+    await home.send("POST", f"{ROUTE}/accept", pair)
+    assert not home.gateway.has_internet_access(NEW_MAC)

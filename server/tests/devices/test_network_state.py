@@ -132,3 +132,15 @@ async def test_limit_drops_the_longest_offline_unedited_device(
     await network.report(LAPTOP)
     expected_macs = {PHONE.mac, TABLET.mac, LAPTOP.mac} - {dropped_host.mac}
     assert set(await network.get_devices()) == expected_macs
+
+
+async def test_known_extender_that_the_mesh_omits_is_not_listed_as_a_device(network):
+    await network.report()
+    await network.report(Host(UPSTAIRS.mac), extenders=())
+    assert await network.get_devices() == {}
+
+
+async def test_device_that_turns_out_to_be_an_extender_is_removed(network):
+    await network.report(Host(UPSTAIRS.mac), extenders=())
+    await network.report()
+    assert await network.get_devices() == {}

@@ -52,3 +52,26 @@ async def test_allowance_does_not_follow_a_device_into_another_profile(allowed_f
 async def test_other_length_is_refused(family):
     path = f"{family.home.path}{family.device_route}/allowance"
     assert (await family.home.client.post(path, json={"minutes": 20})).status_code == 422
+
+
+async def get_allowance_end(family):
+    return parse_time((await family.get_pause_state())["allowedUntil"])
+
+
+async def test_profile_allowance_does_not_shorten_a_devices_own(family):
+    await family.home.send("POST", f"{family.device_route}/allowance", {"minutes": 60})
+    await family.home.send("POST", f"{family.profile_route}/allowance", {"minutes": 15})
+    assert await get_allowance_end(family) == get_time(minutes=60)
+
+
+async def test_profile_allowance_replaces_the_profiles_earlier_one(allowed_family):
+    body = {"minutes": 15}
+    await allowed_family.home.send("POST", f"{allowed_family.profile_route}/allowance", body)
+    assert await get_allowance_end(allowed_family) == get_time(minutes=15)
+
+
+async def test_device_that_joins_a_profile_shares_its_allowance(allowed_family):
+    home, sibling = allowed_family.home, allowed_family.home.devices[1]
+    body = {"profileId": allowed_family.profile["id"]}
+    await home.send("PUT", f"/devices/{sibling['id']}/profile", body)
+    assert home.gateway.has_internet_access(sibling["mac"])

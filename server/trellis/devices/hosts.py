@@ -7,12 +7,13 @@ from uuid import UUID
 
 import aiooui
 import structlog
-from sqlalchemy import delete, func, insert, or_, select, update
+from sqlalchemy import ARRAY, Text, any_, bindparam, delete, func, insert, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.core.events import Topic
 from trellis.devices.identification import guess_device_name, guess_device_type, is_private_address
 from trellis.devices.models import Device
+from trellis.equipment.models import Node
 from trellis.gateway.state import Host
 from trellis.locations.gateway_writes import mark_unconfirmed
 from trellis.locations.models import GatewaySetting, Location, NewDevicePolicy
@@ -23,6 +24,22 @@ MAX_DEVICES_PER_LOCATION = 1000
 logger = structlog.get_logger()
 
 NodeIds = Mapping[str | None, UUID]
+
+# With an array, one prepared statement serves any number of hosts.
+IS_REPORTED = Device.mac == any_(bindparam("macs", type_=ARRAY(Text)))
+UPDATE_LOCATION_DEVICES = (
+    update(Device)
+    .where(Device.location_id == bindparam("target_id"))
+    .execution_options(dml_strategy="core_only")
+)
+MARK_SEEN = (
+    UPDATE_LOCATION_DEVICES.where(IS_REPORTED)
+    .values(last_seen=bindparam("now"), absent_since=None)
+    .returning(*Device.__table__.columns)
+)
+MARK_ABSENT = UPDATE_LOCATION_DEVICES.where(
+    Device.online, Device.absent_since.is_(None), ~IS_REPORTED
+).values(absent_since=bindparam("now"))
 
 
 async def store_hosts(
@@ -35,13 +52,8 @@ async def store_hosts(
     """Store `hosts` as seen at `now`, and return the stale topics. The caller locks `location`."""
     await aiooui.async_load()
     hosts_by_mac = {host.mac: host for host in hosts}
-    result = await session.execute(
-        update(Device)
-        .where(Device.location_id == location.id, Device.mac.in_(hosts_by_mac))
-        .values(last_seen=now, absent_since=None)
-        .returning(*Device.__table__.columns)
-        .execution_options(synchronize_session=False)
-    )
+    parameters = {"target_id": location.id, "macs": list(hosts_by_mac), "now": now}
+    result = await session.execute(MARK_SEEN, parameters)
 
     updates = []
     for device in result.mappings():
@@ -50,15 +62,24 @@ async def store_hosts(
             updates.append({"id": device["id"], **changes})
     if updates:
         await session.execute(update(Device), updates)
-    if hosts_by_mac:
-        await _insert_devices(session, location, node_ids, list(hosts_by_mac.values()), now)
+    new_hosts = await _exclude_nodes(session, location.id, list(hosts_by_mac.values()))
+    if new_hosts:
+        await _insert_devices(session, location, node_ids, new_hosts, now)
 
     changed_columns = {column for changes in updates for column in changes}
-    if hosts_by_mac or "online" in changed_columns:
+    if new_hosts or "online" in changed_columns:
         return {Topic.DEVICES, Topic.NODES, Topic.LOCATION, Topic.PROFILES}
     if "node_id" in changed_columns:
         return {Topic.DEVICES, Topic.NODES}
     return {Topic.DEVICES} if changed_columns else set()
+
+
+async def mark_absent_devices(
+    session: AsyncSession, location_id: UUID, hosts: Sequence[Host], now: datetime
+) -> None:
+    """Note the absence of the online devices that are not among `hosts`."""
+    parameters = {"target_id": location_id, "macs": [host.mac for host in hosts], "now": now}
+    await session.execute(MARK_ABSENT, parameters)
 
 
 def _build_update(device: Mapping[Any, Any], host: Host, node_ids: NodeIds) -> dict[str, Any]:
@@ -96,6 +117,14 @@ def _describe_identity(mac: str, host_name: str | None, vendor_class: str | None
         "name": guess_device_name(mac, host_name, vendor),
         "type": guess_device_type(host_name, vendor_class, vendor),
     }
+
+
+async def _exclude_nodes(session: AsyncSession, location_id: UUID, hosts: list[Host]) -> list[Host]:
+    """An extender is a host too, and the gateway can report that while it omits the mesh node."""
+    if not hosts:
+        return []
+    node_macs = set(await session.scalars(select(Node.mac).filter_by(location_id=location_id)))
+    return [host for host in hosts if host.mac not in node_macs]
 
 
 async def _insert_devices(

@@ -83,13 +83,15 @@ def _copy_identity(device: Device, previous: Device) -> None:
 
 def _copy_access(state: AccessState, device: Device, previous: Device) -> None:
     """Undo the new-device policy, but keep a profile or a longer pause that a user has given."""
+    has_chosen_profile = device.profile_id not in (None, state.location.new_device_profile_id)
+    profile_source = device if has_chosen_profile and not previous.profile_id else previous
+    pause_source = device if _is_paused_longer(device, previous) else previous
+
     device.is_awaiting_approval = previous.is_awaiting_approval
-    if previous.profile_id or device.profile_id == state.location.new_device_profile_id:
-        device.profile_id = previous.profile_id
-    if _is_paused_longer(device, previous):
-        return
-    device.paused, device.paused_until = previous.paused, previous.paused_until
-    device.allowed_until = previous.allowed_until
+    device.profile_id = profile_source.profile_id
+    device.paused, device.paused_until = pause_source.paused, pause_source.paused_until
+    # One address's allowance must not lift a pause that comes from the other.
+    device.allowed_until = pause_source.allowed_until if pause_source is profile_source else None
 
 
 def _is_paused_longer(device: Device, other: Device) -> bool:

@@ -24,13 +24,18 @@ def end_pause(subject: Device | Profile) -> None:
 
 
 def start_allowance(state: AccessState, subject: Device | Profile, minutes: int) -> None:
-    for item in _include_devices(state, subject):
-        item.allowed_until = add_whole_minutes(state.now, minutes)
+    allowed_until = add_whole_minutes(state.now, minutes)
+    for device in _get_members(state, subject):
+        # An allowance that a device was given by itself is extended, but never shortened.
+        own_end = device.allowed_until if device.allowed_until != subject.allowed_until else None
+        device.allowed_until = max(allowed_until, own_end or allowed_until)
+    subject.allowed_until = allowed_until
 
 
 def end_allowance(state: AccessState, subject: Device | Profile) -> None:
-    for item in _include_devices(state, subject):
-        item.allowed_until = None
+    subject.allowed_until = None
+    for device in _get_members(state, subject):
+        device.allowed_until = None
 
 
 def assign_profile(state: AccessState, device: Device, profile_id: UUID | None) -> None:
@@ -41,7 +46,5 @@ def assign_profile(state: AccessState, device: Device, profile_id: UUID | None) 
         device.allowed_until = profile.allowed_until if profile else None
 
 
-def _include_devices(state: AccessState, subject: Device | Profile) -> list[Device | Profile]:
-    if isinstance(subject, Profile):
-        return [subject, *state.get_profile_devices(subject.id)]
-    return [subject]
+def _get_members(state: AccessState, subject: Device | Profile) -> list[Device]:
+    return state.get_profile_devices(subject.id) if isinstance(subject, Profile) else []
