@@ -2,6 +2,7 @@ import { buildPauseState } from '@dev/api/devices';
 import { buildExtender } from '@dev/api/nodes';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
+import { waitUntilStored } from '@dev/testing/stored-text';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
@@ -95,4 +96,18 @@ test('says that the internet is offline when the location is', async () => {
   await renderApp({ api, locationId });
 
   expect(await screen.findByText('Internet is offline')).toBeOnTheScreen();
+});
+
+test('shows the cached dashboard before any network reply', async () => {
+  const { api, locationId, addDevice } = createHome();
+  addDevice();
+  const { restart } = await renderApp({ api, locationId });
+  await screen.findByText('1 device online');
+  await waitUntilStored('onlineDeviceCount');
+  const releases = [api.delay('GET /locations'), api.delay(DASHBOARD_ROUTE)];
+
+  await restart();
+
+  expect(screen.getByText('1 device online')).toBeOnTheScreen();
+  await act(async () => releases.forEach((release) => release()));
 });
