@@ -12,6 +12,8 @@ declare global {
         connection?: FakeConnection;
         ipAddress?: string;
         isCameraDenied?: boolean;
+        /** The system's font size setting in the browser; 2 is 200%. */
+        fontScale?: number;
       }
     | undefined;
 

@@ -7,6 +7,7 @@ import { saveSession } from '@/lib/session-storage';
 import type { Services } from '@/services/services';
 import { createHttpTransport } from '@/services/transport';
 
+import { emulateFontScale } from './preview-font-scale';
 import { PreviewInsets } from './preview-insets';
 import { FakeLabelScanner } from './services/fake-label-scanner';
 import { FakeNetworkStatus } from './services/fake-network-status';
@@ -40,6 +41,8 @@ const services: Services = {
   timePicker: new FakeTimePicker(),
   transport: new FakeNetworkTransport(createHttpTransport(apiUrl), networkStatus),
 };
+
+if (config.fontScale) emulateFontScale(config.fontScale);
 
 if (config.token) {
   // The address only tells one account's cache from another's, which the token does too.

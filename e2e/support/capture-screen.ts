@@ -7,14 +7,30 @@ import { SCREENSHOT_DIRECTORY } from './paths';
 
 // A spinner never settles, so the wait for a still picture is bounded.
 const MAX_ATTEMPT_COUNT = 8;
+const BACKGROUNDS = { dark: 'rgb(5, 11, 20)', light: 'rgb(242, 245, 249)' };
 
 /** Writes screenshots/<name>.dark.png and screenshots/<name>.light.png. */
 export async function captureScreen(page: Page, name: `${string}.${string}`): Promise<void> {
   await mkdir(SCREENSHOT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await switchColorScheme(page, colorScheme);
     const image = await takeSettledScreenshot(page);
     await writeFile(path.join(SCREENSHOT_DIRECTORY, `${name}.${colorScheme}.png`), image);
+  }
+}
+
+// react-native-web resubscribes to the media query on each render, and can miss its change event.
+async function switchColorScheme(page: Page, colorScheme: 'dark' | 'light'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(waitForRepaint);
+  const otherScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  const staleScreens = page.locator(`[style*="background-color: ${BACKGROUNDS[otherScheme]}"]`);
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
+    if ((await staleScreens.count()) === 0) return;
+    for (const scheme of [otherScheme, colorScheme] as const) {
+      await page.emulateMedia({ colorScheme: scheme });
+      await page.evaluate(waitForRepaint);
+    }
   }
 }
 

@@ -32,7 +32,7 @@ export const lightColors: Colors = {
 /** The colors that have a contrast ratio of at least 4.5 on their own tint. */
 export type Tone = 'primary' | 'info' | 'warning' | 'danger' | 'textMuted' | 'text';
 
-const TINT_ALPHA = 0.12;
+const TINT_ALPHA = 0.14;
 
 /** Appends `alpha` (0 to 1) to a six-digit hexadecimal `color`. */
 export function withAlpha(color: string, alpha: number): string {
@@ -44,7 +44,10 @@ export function withAlpha(color: string, alpha: number): string {
   );
 }
 
-/** Returns the background for pills, tiles and banners whose foreground is `color`. */
-export function getTint(color: string): string {
-  return withAlpha(color, TINT_ALPHA);
+/**
+ * Returns a translucent `tone`, by default the background of pills, tiles and banners.
+ * Both themes use the dark theme's hues, because the light theme's turn gray at a low `alpha`.
+ */
+export function getTint(tone: Tone, alpha = TINT_ALPHA): string {
+  return withAlpha(darkColors[tone === 'text' ? 'textMuted' : tone], alpha);
 }

@@ -1,5 +1,6 @@
 export * from './colors';
 export * from './fonts';
+export * from './large-text';
 export * from './radius';
 export * from './shadows';
 export * from './spacing';

@@ -8,6 +8,7 @@ import { NotificationsButton } from '@/components/alerts/notifications-button';
 import { LocationSwitcher } from '@/components/locations/location-switcher';
 import { AddProfileButton } from '@/components/profiles/add-profile-button';
 import { Icon, Text, type IconName } from '@/components/ui';
+import { haptics } from '@/lib/haptics';
 import { DashboardScreen } from '@/screens/dashboard/dashboard-screen';
 import { DevicesScreen } from '@/screens/devices/devices-screen';
 import { MoreScreen } from '@/screens/more/more-screen';
@@ -49,6 +50,7 @@ export const LocationTabs = createBottomTabNavigator({
   tabBar: (props) => (
     <BottomTabBar {...props} style={{ height: TAB_BAR_HEIGHT + props.insets.bottom }} />
   ),
+  screenListeners: { tabPress: () => haptics.select() },
   screenOptions: {
     header: ({ route, options }) => <AppHeader routeName={route.name} options={options} />,
     headerTransparent: true,

@@ -15,7 +15,6 @@ interface TopologyNodeProps {
 export function TopologyNode({ position, icon, tone, label }: TopologyNodeProps): ReactElement {
   const { colors } = useTheme();
   const { x, y } = position;
-  const color = colors[tone];
   const ringWidth = Math.round(position.radius / 4);
   const glowAlpha = tone === 'textMuted' ? 0 : 0.28;
 
@@ -30,8 +29,8 @@ export function TopologyNode({ position, icon, tone, label }: TopologyNodeProps)
             width: 2 * position.radius,
             height: 2 * position.radius,
             backgroundColor: colors.surface,
-            borderColor: color,
-            boxShadow: `0 0 0 ${ringWidth}px ${getTint(color)}, 0 0 ${position.radius}px ${withAlpha(color, glowAlpha)}`,
+            borderColor: colors[tone],
+            boxShadow: `0 0 0 ${ringWidth}px ${getTint(tone)}, 0 0 ${position.radius}px ${getTint(tone, glowAlpha)}`,
           },
         ]}
       >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, radius, sizes, type Tone, useTheme } from '@/design-system';
+import { getTint, radius, sizes, type Tone } from '@/design-system';
 
 import { Text } from './text';
 
@@ -15,7 +15,6 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, tone, size = sizes.tile }: AvatarProps): ReactElement {
-  const { colors } = useTheme();
   // Destructuring iterates by code point, which keeps a surrogate pair intact.
   const [initial = ''] = name.trim().toUpperCase();
   const color =
@@ -23,10 +22,7 @@ export function Avatar({ name, tone, size = sizes.tile }: AvatarProps): ReactEle
   return (
     <View
       aria-hidden
-      style={[
-        styles.avatar,
-        { width: size, height: size, backgroundColor: getTint(colors[color]) },
-      ]}
+      style={[styles.avatar, { width: size, height: size, backgroundColor: getTint(color) }]}
     >
       <Text
         variant="subheading"

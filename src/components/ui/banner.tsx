@@ -26,7 +26,9 @@ export function Banner({
   return (
     // The opaque base keeps the screen's gradient from changing the tint.
     <View style={[styles.banner, { backgroundColor: colors.surface }]}>
-      <View style={[styles.tint, { backgroundColor: getTint(colors[tone]) }]} />
+      <View
+        style={[styles.tint, { backgroundColor: getTint(tone), borderColor: getTint(tone, 0.28) }]}
+      />
       <Icon name={icon} size={20} color={tone} />
       <View style={styles.body}>
         <View accessible role="alert" style={styles.text}>
@@ -45,7 +47,7 @@ export function Banner({
         </View>
         {action && (
           <PressableScale onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="captionStrong" color={tone}>
+            <Text variant="captionStrong" color={tone} style={styles.actionLabel}>
               {action.label}
             </Text>
             <Icon name="chevron-right" size={18} color={tone} />
@@ -64,11 +66,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.control,
   },
-  tint: { position: 'absolute', inset: 0, borderRadius: radius.control },
+  tint: { position: 'absolute', inset: 0, borderRadius: radius.control, borderWidth: 1 },
   body: { flex: 1, justifyContent: 'center' },
   text: { gap: spacing.xxs },
   soleMessage: { fontFamily: fonts.medium },
+  actionLabel: { flexShrink: 1 },
   action: {
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,6 +15,8 @@ const VARIANT_COLORS = {
   dangerText: { background: null, foreground: 'danger' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
+const DISABLED_COLORS = { background: 'surfaceRaised', foreground: 'textMuted' } as const;
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -38,7 +40,10 @@ export function Button({
   accessibilityLabel,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANT_COLORS[variant];
+  const isInactive = isDisabled && !isLoading;
+  // A dimmed fill would leave the label unreadable, so a disabled filled button is neutral.
+  const isNeutral = isInactive && VARIANT_COLORS[variant].background !== null;
+  const { background, foreground } = isNeutral ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const isSmall = size === 'small';
 
   return (
@@ -46,12 +51,13 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      isDimmed={isDisabled && !isLoading}
+      isDimmed={isInactive && !isNeutral}
       onPress={() => onPress()}
       style={[
         styles.button,
         isSmall && styles.small,
         background && { backgroundColor: colors[background] },
+        variant === 'secondary' && !isInactive && { boxShadow: `inset 0 0 0 1px ${colors.border}` },
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
@@ -60,7 +66,7 @@ export function Button({
         variant={isSmall ? 'bodyStrong' : 'subheading'}
         color={foreground}
         align="center"
-        style={styles.label}
+        style={[styles.label, isNeutral && styles.disabledLabel]}
       >
         {label}
       </Text>
@@ -103,6 +109,7 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: sizes.touchTarget, borderRadius: radius.tile },
   label: { flexShrink: 1 },
+  disabledLabel: { opacity: 0.7 },
   cell: { flexGrow: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { type Tone, useTheme } from '@/design-system';
+import { getTint, type Tone, useTheme } from '@/design-system';
 
 const RINGS = [
   { radius: 49, strokeOpacity: 0.12 },
@@ -27,8 +27,7 @@ export function Halo({ children, size = 168, tone = 'primary' }: HaloProps): Rea
             <Circle
               key={ring.radius}
               r={ring.radius}
-              fill={colors[tone]}
-              fillOpacity={0.03}
+              fill={getTint(tone, 0.05)}
               stroke={colors[tone]}
               strokeOpacity={ring.strokeOpacity}
               strokeWidth={100 / size}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, radius, sizes, type Tone, useTheme } from '@/design-system';
+import { getTint, radius, sizes, type Tone } from '@/design-system';
 
 import { Icon, type IconName } from './icon';
 
@@ -18,13 +18,12 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, tone = 'primary', size = 'medium' }: IconTileProps): ReactElement {
-  const { colors } = useTheme();
   const { side, iconSize, borderRadius } = DIMENSIONS[size];
   return (
     <View
       style={[
         styles.tile,
-        { width: side, height: side, borderRadius, backgroundColor: getTint(colors[tone]) },
+        { width: side, height: side, borderRadius, backgroundColor: getTint(tone) },
       ]}
     >
       <Icon name={icon} size={iconSize} color={tone} />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, Pressable, StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, type Tone, useTheme } from '@/design-system';
+import { sizes, spacing, type Tone, useIsLargeText, useTheme } from '@/design-system';
 
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -83,35 +83,50 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const isChevronVisible =
     hasChevron ?? Boolean(bodyProps.onPress && !trailing && !control && !isDestructive);
+  // Large text needs the row's full width: the tile is omitted and wide accessories wrap.
+  const isLargeText = useIsLargeText();
+  const tile = icon && !isLargeText && (
+    <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />
+  );
   return (
-    <View style={styles.row}>
-      <View style={[styles.main, bodyProps.isDisabled && styles.disabled]}>
+    <View style={[styles.row, isLargeText && styles.wrapping]}>
+      <View
+        style={[styles.main, isLargeText && styles.wide, bodyProps.isDisabled && styles.disabled]}
+      >
         <RowBody {...bodyProps}>
-          {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
-          <View style={styles.text}>
-            <Text
-              variant="bodyStrong"
-              color={isDestructive ? 'danger' : 'text'}
-              numberOfLines={titleLineCount}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" color={subtitleTone} numberOfLines={subtitleLineCount}>
-                {subtitle}
+          {leading ?? tile}
+          <View style={[styles.content, isLargeText && styles.wrapping]}>
+            <View style={[styles.text, isLargeText && styles.wide]}>
+              <Text
+                variant="bodyStrong"
+                color={isDestructive ? 'danger' : 'text'}
+                numberOfLines={isLargeText ? undefined : titleLineCount}
+              >
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text
+                  variant="caption"
+                  color={subtitleTone}
+                  numberOfLines={isLargeText ? undefined : subtitleLineCount}
+                >
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {value ? (
+              <Text color="textMuted" numberOfLines={2} style={!isLargeText && styles.value}>
+                {value}
               </Text>
             ) : null}
+            {trailing}
           </View>
-          {value ? (
-            <Text color="textMuted" align="right" numberOfLines={2} style={styles.value}>
-              {value}
-            </Text>
-          ) : null}
-          {trailing}
           {isChevronVisible && <Icon name="chevron-right" size={20} color="textMuted" />}
         </RowBody>
       </View>
-      {control ? <View style={styles.control}>{control}</View> : null}
+      {control ? (
+        <View style={[styles.control, isLargeText && styles.wrappedControl]}>{control}</View>
+      ) : null}
     </View>
   );
 }
@@ -141,6 +156,9 @@ export function FactRow({ label, value, onPress, isDisabled }: FactRowProps): Re
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1 },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  wrapping: { flexWrap: 'wrap' },
+  wide: { minWidth: '72%' },
   disabled: { opacity: 0.45 },
   body: {
     minHeight: sizes.control,
@@ -151,8 +169,9 @@ const styles = StyleSheet.create({
     paddingVertical: (sizes.row - sizes.tile) / 2,
   },
   text: { flex: 1, minHeight: sizes.tile, justifyContent: 'center' },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
   control: { maxWidth: '65%', paddingRight: spacing.lg, paddingVertical: spacing.xs },
+  wrappedControl: { maxWidth: '100%', marginLeft: 'auto' },
   fact: {
     flex: 1,
     flexDirection: 'row',

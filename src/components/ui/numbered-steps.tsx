@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, radius, sizes, spacing, useTheme } from '@/design-system';
+import { getTint, radius, sizes, spacing } from '@/design-system';
 
 import { ListGroup } from './list-group';
 import { Text } from './text';
@@ -12,12 +12,11 @@ interface NumberedStepsProps {
 }
 
 export function NumberedSteps({ steps, title }: NumberedStepsProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <ListGroup title={title}>
       {steps.map((step, index) => (
         <View key={step} accessible aria-label={`Step ${index + 1}. ${step}`} style={styles.step}>
-          <View style={[styles.number, { backgroundColor: getTint(colors.primary) }]}>
+          <View style={[styles.number, { backgroundColor: getTint('primary') }]}>
             <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={1.4}>
               {index + 1}
             </Text>

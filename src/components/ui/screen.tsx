@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme, withAlpha } from '@/design-system';
+import { getTint, spacing, useIsLargeText, useTheme, withAlpha } from '@/design-system';
 
 import { useRefreshControl } from './use-refresh-control';
 
@@ -15,7 +15,7 @@ const FOCUSED_INPUT_CLEARANCE = 56;
 
 interface ScreenProps {
   children: ReactNode;
-  /** Pinned below the content and above the keyboard. */
+  /** Pinned below the content and above the keyboard. With large text, it scrolls with the content. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   /** Pass false when a child, such as a FlashList, scrolls by itself. */
@@ -40,6 +40,8 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
 
+  const isFooterInline = useIsLargeText() && isScrollable;
+  const isFooterPinned = Boolean(footer) && !isFooterInline;
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const contentStyle = [styles.content, isCentered && styles.centered];
 
@@ -52,31 +54,36 @@ export function Screen({
       ]}
     >
       <LinearGradient
-        colors={[withAlpha(colors.primary, 0.13), withAlpha(colors.primary, 0)]}
+        colors={[getTint('primary'), getTint('primary', 0)]}
         style={styles.gradient}
       />
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + FOCUSED_INPUT_CLEARANCE}
+          bottomOffset={(isFooterPinned ? footerHeight : 0) + FOCUSED_INPUT_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[
             contentStyle,
-            { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
+            { paddingBottom: spacing.xl + (isFooterPinned ? 0 : bottomInset) },
           ]}
         >
           {children}
+          {isFooterInline && footer ? <View style={styles.inlineFooter}>{footer}</View> : null}
         </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.fill, contentStyle, !footer && { paddingBottom: bottomInset }]}>
           {children}
         </View>
       )}
-      {footer ? (
+      {isFooterPinned ? (
         <KeyboardStickyView
           offset={{ opened: tabBarHeight ?? bottomInset }}
           style={{ backgroundColor: colors.background, paddingBottom: bottomInset }}
         >
+          <LinearGradient
+            colors={[withAlpha(colors.background, 0), colors.background]}
+            style={styles.footerFade}
+          />
           <View
             style={styles.footer}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -91,13 +98,22 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 240, pointerEvents: 'none' },
+  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 200, pointerEvents: 'none' },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   centered: { justifyContent: 'center' },
+  inlineFooter: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    left: 0,
+    right: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
 });

@@ -13,7 +13,7 @@ interface StatusPillProps {
 export function StatusPill({ label, tone }: StatusPillProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.pill, { backgroundColor: getTint(colors[tone]) }]}>
+    <View style={[styles.pill, { backgroundColor: getTint(tone) }]}>
       <View style={[styles.dot, { backgroundColor: colors[tone] }]} />
       <Text variant="micro" color={tone} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}

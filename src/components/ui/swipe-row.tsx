@@ -55,7 +55,7 @@ export function SwipeRow({ itemId, actions, children }: SwipeRowProps): ReactEle
                 rowRef.current?.close();
                 onPress();
               }}
-              style={[styles.action, { backgroundColor: getTint(colors[tone]) }]}
+              style={[styles.action, { backgroundColor: getTint(tone) }]}
             >
               <Icon name={icon} color={tone} />
               <Text variant="micro" color={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>

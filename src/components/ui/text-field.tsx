@@ -161,7 +161,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
+  field: { gap: 6, paddingTop: spacing.xs },
   caption: { paddingHorizontal: spacing.xs },
   box: {
     flexDirection: 'row',

@@ -14,6 +14,7 @@ const HEADING_VARIANTS: readonly TextVariant[] = ['display', 'title', 'heading']
 const MAX_FONT_MULTIPLIERS: Partial<Record<TextVariant, number>> = {
   display: 1.4,
   title: 1.5,
+  heading: 1.6,
   metric: 1.5,
 };
 

@@ -17,12 +17,18 @@ interface ToastCardProps {
 }
 
 function ToastCard({ icon, tone, text1: message, isVisible }: ToastCardProps): ReactElement | null {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   if (!message) return null;
   return (
     <View
       aria-hidden={!isVisible}
-      style={[styles.card, { backgroundColor: colors.surfaceRaised, borderColor: colors.border }]}
+      style={[
+        styles.card,
+        {
+          backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
+          borderColor: colors.border,
+        },
+      ]}
     >
       <Icon name={icon} color={tone} />
       <Text variant="bodyStrong" style={styles.message}>
@@ -41,7 +47,7 @@ const toastConfig: ToastConfig = {
 function ThemedToast({ onUnmount }: { onUnmount: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
   useEffect(() => onUnmount, [onUnmount]);
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.xxs} />;
 }
 
 /** Displays the messages of `notify`. Mount it once, as the last child of the app's root. */
@@ -57,7 +63,10 @@ export function SheetToastHost(): ReactElement {
 const styles = StyleSheet.create({
   card: {
     minHeight: sizes.control,
-    maxWidth: '90%',
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.md,
+    // The card covers the header, whose buttons must stay operable.
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
