@@ -23,7 +23,7 @@ from trellis.core.settings import Settings
 from trellis.jobs import QueueName
 from trellis.serving import create_server
 from trellis.speed_tests.transfer_app import create_transfer_app
-from trellis.worker import create_celery_app
+from trellis.worker import create_celery_app, run_worker
 
 
 @dataclass(frozen=True)
@@ -79,13 +79,6 @@ def run_api(settings: Settings, clock: AdjustableClock, listener: socket.socket)
 
 def run_transfer_app(settings: Settings, listener: socket.socket) -> None:
     create_server(create_transfer_app(settings), LOOPBACK_HOST, get_port(listener)).run([listener])
-
-
-def run_worker(settings: Settings, clock: AdjustableClock, queue: QueueName) -> None:
-    celery = create_celery_app(settings, clock)
-    # Mingling waits a second for other workers, and nothing here revokes tasks.
-    options = [f"--queues={queue}", f"--hostname={queue}@%h", "--without-mingle"]
-    celery.start(["--quiet", "worker", *options])
 
 
 def run_beat(settings: Settings, clock: AdjustableClock) -> None:

@@ -26,7 +26,7 @@ from trellis.schema_migrations import upgrade_database
 from trellis.serving import create_server
 from trellis.speed_tests.transfer_app import create_transfer_app
 from trellis.wifi.key_rotation import KeyRotationError, rotate_passwords
-from trellis.worker import create_celery_app
+from trellis.worker import create_celery_app, run_worker
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
@@ -80,12 +80,11 @@ def run_transfer_app(host: str = "127.0.0.1", port: int = 8001) -> None:
 
 
 @cli.command("worker")
-def run_worker(queue: QueueName = "default") -> None:
+def start_worker(queue: QueueName = "default") -> None:
     """Run the jobs of one queue."""
     settings = load_settings()
     start_telemetry(settings)
-    celery = create_celery_app(settings, SystemClock())
-    celery.start(["--quiet", "worker", f"--queues={queue}", f"--hostname={queue}@%h"])
+    run_worker(settings, SystemClock(), queue)
 
 
 @cli.command("beat")

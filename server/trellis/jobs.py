@@ -56,6 +56,9 @@ def create_celery(settings: Settings) -> Celery:
             "socket_timeout": 2,
             # A worker replaces a broker connection that has been silent for about this long.
             "health_check_interval": 5,
+            # Sweeps make up for lost jobs. With the emulation, kombu 5.7 ends a worker that loses
+            # its connection between receiving a job and acknowledging it.
+            "ack_emulation": False,
         },
         task_default_queue="default",
         task_ignore_result=True,

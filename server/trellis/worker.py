@@ -14,7 +14,7 @@ from celery import Celery, signals
 from trellis.core.clock import Clock
 from trellis.core.settings import Settings
 from trellis.job_registry import JOBS
-from trellis.jobs import Job, create_celery
+from trellis.jobs import Job, QueueName, create_celery
 from trellis.runtime import open_runtime
 
 CONCURRENT_JOB_COUNT = 50
@@ -58,7 +58,7 @@ def create_celery_app(settings: Settings, clock: Clock) -> Celery:
         beat_scheduler="celery.beat:Scheduler",
     )
     for job in JOBS.values():
-        task = celery.task(runner.create_task_function(job), name=job.name, shared=False)
+        task = celery.task(name=job.name, shared=False)(runner.create_task_function(job))
         if job.interval:
             # A periodic run that no worker took before the next one is due is dropped.
             seconds = job.interval.total_seconds()
@@ -66,3 +66,10 @@ def create_celery_app(settings: Settings, clock: Clock) -> Celery:
                 seconds, task.s(), name=job.name, queue=job.queue, expires=seconds
             )
     return celery
+
+
+def run_worker(settings: Settings, clock: Clock, queue: QueueName) -> None:
+    # Workers share nothing, so they need none of the connections on which they find each other.
+    options = ["--without-mingle", "--without-gossip", "--without-heartbeat"]
+    arguments = ["--quiet", "worker", f"--queues={queue}", f"--hostname={queue}@%h", *options]
+    create_celery_app(settings, clock).start(arguments)

@@ -1,3 +1,4 @@
+import asyncio
 from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
@@ -91,3 +92,19 @@ async def test_holder_of_an_expired_lease_cannot_commit(runtime, location_id, cl
             with pytest.raises(GatewayTimeoutError):
                 async with expired_lease.commit():
                     pass
+
+
+async def test_timeout_counts_from_the_arrival_of_the_request(home, override_settings):
+    override_settings(gateway_timeout_seconds=0.2)
+
+    async def send_body_late():
+        await asyncio.sleep(1)
+        yield b"{}"
+
+    response = await home.client.post(
+        f"{home.path}/devices/{home.devices[0]['id']}/pause",
+        content=send_body_late(),
+        headers={"Content-Type": "application/json"},
+    )
+
+    assert (response.status_code, home.gateway.writes) == (504, [])

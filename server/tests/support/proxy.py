@@ -1,4 +1,4 @@
-"""A loopback TCP proxy that cuts one server off from PostgreSQL or Redis."""
+"""A loopback TCP proxy that cuts one process off from PostgreSQL or Redis."""
 
 import asyncio
 from contextlib import asynccontextmanager, suppress
@@ -10,21 +10,37 @@ DEFAULT_PORTS = {"postgresql": 5432, "redis": 6379}
 
 
 class TcpProxy:
+    """Each kind of interruption applies to open and new connections until `allow_connections`."""
+
     def __init__(self, target_url):
         self.url = None
         self.refusal_count = 0
         self._target = urlsplit(target_url)
         self._writers = set()
+        self._silenced_writers = set()
         self._is_cut = False
+        self._is_silenced = False
+        self._forwarding = asyncio.Event()
+        self._forwarding.set()
 
     def cut_connections(self):
-        """Reset the open connections, and every new one until `allow_connections`."""
+        """Reset the connections, as a crashed server does."""
         self._is_cut = True
         for writer in self._writers:
             writer.transport.abort()
 
+    def stall_connections(self):
+        """Hold the connections' data back and deliver it late, as a network partition does."""
+        self._forwarding.clear()
+
+    def silence_connections(self):
+        """Leave the connections open but never forward on them again, as after a failover."""
+        self._is_silenced = True
+        self._silenced_writers |= self._writers
+
     def allow_connections(self):
-        self._is_cut = False
+        self._is_cut = self._is_silenced = False
+        self._forwarding.set()
 
     @asynccontextmanager
     async def serve(self):
@@ -35,6 +51,7 @@ class TcpProxy:
             try:
                 yield self
             finally:
+                self.allow_connections()
                 self.cut_connections()
 
     async def _forward_connection(self, client_reader, client_writer):
@@ -42,18 +59,23 @@ class TcpProxy:
         target_reader, target_writer = await asyncio.open_connection(self._target.hostname, port)
         writers = {client_writer, target_writer}
         self._writers |= writers
+        if self._is_silenced:
+            self._silenced_writers |= writers
         if self._is_cut:
             self.refusal_count += 1
             self.cut_connections()
         await asyncio.gather(
-            copy_stream(client_reader, target_writer), copy_stream(target_reader, client_writer)
+            self._copy_stream(client_reader, target_writer),
+            self._copy_stream(target_reader, client_writer),
         )
         self._writers -= writers
+        self._silenced_writers -= writers
 
-
-async def copy_stream(reader, writer):
-    with suppress(ConnectionError):
-        while data := await reader.read(65536):
-            writer.write(data)
-            await writer.drain()
-    writer.close()
+    async def _copy_stream(self, reader, writer):
+        with suppress(ConnectionError):
+            while data := await reader.read(65536):
+                await self._forwarding.wait()
+                if writer not in self._silenced_writers and not writer.is_closing():
+                    writer.write(data)
+                    await writer.drain()
+        writer.close()

@@ -3,7 +3,7 @@ from sqlalchemy import update
 
 from dev.polling import wait_until
 from dev.simulator import Fault, FaultKind
-from tests.sync.rows import load_equipment, reconnect_gateway
+from tests.sync.rows import load_equipment, reconnect_gateway, wait_for_equipment
 from trellis.equipment.models import Equipment
 
 MULTIPLIER_PATH = "Device.LocalAgent.Controller.*.MTP.*.WebSocket.SessionRetryIntervalMultiplier"
@@ -61,3 +61,25 @@ async def test_closes_a_connection_whose_token_was_reissued(
     await gateway.wait_until_connected()
     await update_equipment(runtime, token_hash="reissued")
     assert await wait_until(lambda: not gateway.is_connected)
+
+
+async def test_gateway_counts_as_connected_only_once_subscribed(runtime, create_gateway):
+    gateway = await create_gateway()
+    gateway.inject_fault(Fault(FaultKind.DELAY, writes_only=True, match="Subscription"))
+    gateway.power_on()
+    await wait_until(lambda: gateway.writes)
+
+    assert (await load_equipment(runtime, gateway)).connection_id is None
+    gateway.clear_faults()
+
+
+async def test_gateway_that_refuses_subscriptions_connects_and_is_asked_again(
+    runtime, create_gateway
+):
+    gateway = await create_gateway()
+    gateway.inject_fault(Fault(FaultKind.REFUSE, writes_only=True, match="Subscription"))
+    gateway.power_on()
+    await wait_for_equipment(runtime, gateway, lambda row: row.connection_id)
+    gateway.clear_faults()
+
+    assert await wait_until(lambda: gateway.get_values("Device.LocalAgent.Subscription.*.ID"))

@@ -48,3 +48,14 @@ async def test_refuses_a_client_without_the_usp_subprotocol(open_socket, unit, s
 async def test_new_connection_closes_the_older_one(connect_agent, agent, calling_server):
     await connect_agent(agent.unit, calling_server)
     assert await agent.wait_for_close() == 1000
+
+
+async def test_refuses_a_gateway_that_reconnects_too_often(
+    agent, open_socket, connect_agent, override_settings
+):
+    override_settings(gateway_connection_rate_limit="1/hour")
+    await open_socket(agent.unit.token, agent.endpoint_id)
+
+    with pytest.raises(InvalidStatus, match="403"):
+        await open_socket(agent.unit.token, agent.endpoint_id)
+    assert await connect_agent()

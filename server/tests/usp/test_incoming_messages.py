@@ -5,6 +5,7 @@ import pytest
 from websockets import ConnectionClosed
 
 from tests.usp.scripted_agent import TEST_PATH, TIMEOUT_SECONDS, build_notify_message
+from trellis.core.websocket_protocol import MAX_SMALL_FRAMES_PER_WINDOW
 from trellis.usp.connection import MAX_PENDING_REQUESTS
 from trellis.usp.errors import GatewayTimeoutError
 from trellis.usp.generated.usp_msg_pb2 import Notify
@@ -105,3 +106,15 @@ async def test_bounds_the_unanswered_requests_of_a_gateway(runtime, agent):
     for task in tasks:
         task.cancel()
     await asyncio.gather(*tasks, return_exceptions=True)
+
+
+@pytest.mark.parametrize("frame_type", ["ping", "pong", "fragment"])
+async def test_drops_a_flood_of_small_frames(agent, frame_type):
+    payloads = [str(index).encode() for index in range(2 * MAX_SMALL_FRAMES_PER_WINDOW)]
+    with suppress(ConnectionClosed):
+        if frame_type == "fragment":
+            await agent.websocket.send(payloads)
+        else:
+            for payload in payloads:
+                await getattr(agent.websocket, frame_type)(payload)
+    assert await agent.wait_for_close() == 1006

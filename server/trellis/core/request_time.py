@@ -8,6 +8,10 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 _arrival_time: ContextVar[float | None] = ContextVar("arrival_time", default=None)
 
 
+def is_in_request() -> bool:
+    return _arrival_time.get() is not None
+
+
 def get_request_age_seconds() -> float:
     """Return the time since the current request arrived, or 0 outside a request."""
     arrival_time = _arrival_time.get()

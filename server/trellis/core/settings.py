@@ -107,6 +107,8 @@ class Settings(RedisSettings):
     diagnostics_rate_limit_per_ip: RateLimit = "60/hour"
     # Uploads take no token, so only a total bounds the table.
     diagnostics_rate_limit_total: RateLimit = "2000/hour"
+    # Per gateway. With the back-off that the server sets, one reconnects at most 12 times a minute.
+    gateway_connection_rate_limit: RateLimit = "30/minute"
     claim_rate_limit: RateLimit = "10/10 minutes; 30/day"
     # Per location. An open placement meter takes 30 readings a minute.
     link_reading_rate_limit: RateLimit = "150/minute"

@@ -42,6 +42,12 @@ class FrameLimitedProtocol(WebSocketsSansIOProtocol):
         if event.fin or len(event.data) >= MIN_FRAGMENT_BYTES or self._admit_small_frame():
             super().handle_cont(event)
 
+    def keepalive_timeout(self) -> None:
+        super().keepalive_timeout()
+        # uvicorn's close first flushes the write buffer, which a peer that never reads prevents.
+        if self.transport.get_write_buffer_size():
+            self.transport.abort()
+
     def _admit_small_frame(self) -> bool:
         now = time.monotonic()
         if now >= self._window_end:

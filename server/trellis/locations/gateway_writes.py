@@ -19,7 +19,8 @@ from sqlalchemy import ColumnElement, Integer, String, bindparam, func, or_, sel
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from trellis.core.request_time import get_request_age_seconds
+from trellis.core.dependency_errors import DEPENDENCY_ERRORS
+from trellis.core.request_time import get_request_age_seconds, is_in_request
 from trellis.equipment.models import Equipment
 from trellis.gateway.capabilities import Capabilities
 from trellis.locations.models import GatewaySetting, Location
@@ -31,6 +32,7 @@ from trellis.usp.errors import GatewayOfflineError, GatewayTimeoutError
 LEASE_MARGIN = timedelta(seconds=5)
 MIN_LEASE_POLL_SECONDS = 0.02
 MAX_LEASE_POLL_SECONDS = 0.25
+RELEASE_RETRY_SECONDS = 1
 
 IS_GATEWAY_READY = Equipment.connection_id.is_not(None) & Equipment.capabilities.is_not(None)
 
@@ -162,7 +164,7 @@ async def hold_lease(
         raise
     finally:
         if not (lease.is_committed or is_write_in_transit):
-            await lease.abandon()
+            await _abandon_lease(lease, deadline)
 
 
 async def get_connected_gateway(session: AsyncSession, location_id: UUID) -> Equipment:
@@ -179,6 +181,20 @@ async def mark_unconfirmed(
 ) -> None:
     """Have `sync` write the stored `settings` to the gateway."""
     await session.execute(ADD_MARKS, {"target_id": location_id, "marks": list(settings)})
+
+
+async def _abandon_lease(lease: Lease, deadline: float) -> None:
+    """Retry while the database is down, so that a brief outage does not block writes until expiry.
+
+    An HTTP request fails at once instead. Its lease is short, and a phone is waiting.
+    """
+    while True:
+        try:
+            return await lease.abandon()
+        except DEPENDENCY_ERRORS:
+            if is_in_request() or time.monotonic() >= deadline:
+                raise
+        await asyncio.sleep(RELEASE_RETRY_SECONDS)
 
 
 async def _acquire_lease(

@@ -1,5 +1,6 @@
 """The WebSocket endpoint that gateways connect to."""
 
+import asyncio
 from contextlib import suppress
 from uuid import UUID
 
@@ -8,12 +9,16 @@ from sqlalchemy import select
 
 from trellis.core.dependency_errors import DEPENDENCY_ERRORS
 from trellis.core.encryption import hash_token
+from trellis.core.errors import ApiError
+from trellis.core.rate_limits import Quota
 from trellis.equipment.models import Equipment
 from trellis.runtime import Runtime, RuntimeDependency
 from trellis.sync.context import ConnectedGateway
 from trellis.sync.failures import log_failure
 from trellis.sync.lifecycle import SyncService
 from trellis.usp.handshake import get_claimed_endpoint_id, offers_usp_subprotocol
+
+RATE_LIMIT_DELAY_SECONDS = 1
 
 router = APIRouter()
 
@@ -41,14 +46,28 @@ async def _authenticate_and_serve(runtime: Runtime, websocket: WebSocket, token_
     if equipment_id is None:
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
         return
-    # A connection cannot be served without Redis, so that too is found out before `accept`.
-    await runtime.redis.ping()
+    # This uses Redis, so its outage too is found out before `accept`.
+    if not await _is_connection_allowed(runtime, equipment_id):
+        # The delay slows down firmware that retries without a back-off.
+        await asyncio.sleep(RATE_LIMIT_DELAY_SECONDS)
+        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+        return
 
     public_ip = websocket.client.host if websocket.client else None
     async with runtime.usp.accept_connection(websocket, endpoint_id) as connection:
         await service.serve_gateway(
             ConnectedGateway(connection, equipment_id, token_hash, public_ip, service.process_id)
         )
+
+
+async def _is_connection_allowed(runtime: Runtime, equipment_id: UUID) -> bool:
+    """Each connection costs a handshake, in a queue that all gateways of the process share."""
+    quota = Quota(runtime.settings.gateway_connection_rate_limit, f"gateway:{equipment_id}")
+    try:
+        await runtime.rate_limiter.count_attempt(quota)
+    except ApiError:
+        return False
+    return True
 
 
 async def _find_gateway_id(runtime: Runtime, endpoint_id: str, token_hash: str) -> UUID | None:

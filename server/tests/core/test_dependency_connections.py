@@ -1,0 +1,114 @@
+"""Pooled and subscribed connections after an outage."""
+
+import asyncio
+from contextlib import AsyncExitStack, suppress
+
+import pytest
+from redis import RedisError
+from sqlalchemy import select
+
+from dev.polling import wait_until
+from tests.support.proxy import TcpProxy
+from trellis.core import pubsub
+from trellis.core.database import Database
+from trellis.runtime import open_runtime
+
+CONNECTION_COUNT = 3
+
+
+@pytest.fixture
+async def database_proxy(settings, exit_stack):
+    return await exit_stack.enter_async_context(TcpProxy(settings.database_url).serve())
+
+
+@pytest.fixture
+async def redis_proxy(settings, exit_stack):
+    return await exit_stack.enter_async_context(TcpProxy(settings.redis_url).serve())
+
+
+@pytest.fixture
+async def database(settings, database_proxy, exit_stack):
+    values = {"database_url": database_proxy.url, "database_timeout_seconds": 1}
+    database = Database(settings.model_copy(update=values))
+    exit_stack.push_async_callback(database.close)
+    return database
+
+
+@pytest.fixture
+async def pooled_connections(database):
+    async with AsyncExitStack() as stack:
+        connections = []
+        for _ in range(CONNECTION_COUNT):
+            connection = await stack.enter_async_context(database.engine.connect())
+            connections.append((await connection.get_raw_connection()).driver_connection)
+    return connections
+
+
+@pytest.fixture
+def open_proxied_runtime(settings, clock, redis_proxy, exit_stack):
+    proxied_settings = settings.model_copy(update={"redis_url": redis_proxy.url})
+    return lambda: exit_stack.enter_async_context(open_runtime(proxied_settings, clock))
+
+
+async def select_one(database):
+    async with database.read() as session:
+        return await session.scalar(select(1))
+
+
+async def test_first_query_after_a_reset_succeeds(database, database_proxy, pooled_connections):
+    database_proxy.cut_connections()
+    await wait_until(lambda: all(item.is_closed() for item in pooled_connections))
+    database_proxy.allow_connections()
+
+    assert await select_one(database) == 1
+
+
+@pytest.mark.usefixtures("pooled_connections")
+async def test_one_timeout_replaces_every_silent_connection(database, database_proxy):
+    database_proxy.silence_connections()
+    database_proxy.allow_connections()
+    with pytest.raises(TimeoutError):
+        await select_one(database)
+
+    assert [await select_one(database) for _ in range(CONNECTION_COUNT)] == [1] * CONNECTION_COUNT
+
+
+async def test_silent_subscriber_is_replaced(
+    runtime, redis_proxy, open_proxied_runtime, monkeypatch
+):
+    monkeypatch.setattr(pubsub, "IDLE_TIMEOUT_SECONDS", 0.3)
+    subscriber, payloads = (await open_proxied_runtime()).pubsub, []
+
+    async def is_delivered():
+        await runtime.pubsub.publish("channel", b"payload")
+        return bool(payloads)
+
+    async with subscriber.subscribe("channel", payloads.append):
+        redis_proxy.silence_connections()
+        redis_proxy.allow_connections()
+        assert await wait_until(is_delivered)
+
+
+async def test_idle_subscriber_stays_connected(open_proxied_runtime, monkeypatch):
+    monkeypatch.setattr(pubsub, "IDLE_TIMEOUT_SECONDS", 0.5)
+    subscriber, is_disconnected = (await open_proxied_runtime()).pubsub, asyncio.Event()
+    subscriber.on_disconnect(is_disconnected.set)
+
+    with pytest.raises(TimeoutError):
+        await asyncio.wait_for(is_disconnected.wait(), 3 * pubsub.IDLE_TIMEOUT_SECONDS)
+
+
+async def test_process_that_starts_without_redis_routes_requests_later(
+    gateway, redis_proxy, open_proxied_runtime, monkeypatch
+):
+    monkeypatch.setattr(pubsub, "SUBSCRIBE_TIMEOUT_SECONDS", 0.05)
+    redis_proxy.cut_connections()
+    router = (await open_proxied_runtime()).usp
+    redis_proxy.allow_connections()
+
+    async def is_answered():
+        with suppress(RedisError):
+            client = router.create_client(gateway.config.endpoint_id, 20)
+            return await client.get(["Device.DeviceInfo.SerialNumber"])
+
+    assert await wait_until(is_answered)
