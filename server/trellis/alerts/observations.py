@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.alerts.findings import Finding
@@ -18,6 +18,12 @@ from trellis.equipment.models import Node, NodeRole
 from trellis.equipment.signal_quality import WEAK_DEVICE_SIGNAL_DBM
 from trellis.locations.models import Location
 from trellis.speed_tests.models import SpeedTest, SpeedTestKind, SpeedTestStatus
+
+WEAK_DEVICES_QUERY = select(Device).where(
+    Device.location_id == bindparam("location_id"),
+    Device.type.in_(signals.STATIONARY_TYPES),
+    or_(Device.signal_dbm < WEAK_DEVICE_SIGNAL_DBM, Device.id.in_(bindparam("alerted_ids"))),
+)
 
 
 def get_gateway_node_id(nodes: Sequence[Node]) -> UUID | None:
@@ -36,13 +42,8 @@ async def detect_signal_problems(
     alerted_ids = [
         alert.device_id for alert in alerts if alert.rule is AlertRule.DEVICE_WEAK_SIGNAL
     ]
-    devices = await session.scalars(
-        select(Device).where(
-            Device.location_id == location_id,
-            Device.type.in_(signals.STATIONARY_TYPES),
-            or_(Device.signal_dbm < WEAK_DEVICE_SIGNAL_DBM, Device.id.in_(alerted_ids)),
-        )
-    )
+    parameters = {"location_id": location_id, "alerted_ids": alerted_ids}
+    devices = await session.scalars(WEAK_DEVICES_QUERY, parameters)
     return [
         *signals.find_extender_problems(nodes, alerted_subjects, now),
         *signals.find_weak_devices(devices.all(), alerted_subjects, now),

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,6 +16,10 @@ from trellis.devices.history_models import get_sample_time
 from trellis.equipment.models import Node
 from trellis.equipment.nodes import load_nodes
 from trellis.runtime import Runtime
+
+CONDITIONS_QUERY = select(AlertCondition).where(
+    AlertCondition.location_id == bindparam("location_id"), AlertCondition.rule.in_(SIGNAL_RULES)
+)
 
 _insert_sample = insert(LinkSample)
 REPLACE_SAMPLE = _insert_sample.on_conflict_do_update(
@@ -30,12 +34,7 @@ async def review_reading(runtime: Runtime, location_id: UUID) -> None:
     async with runtime.database.read() as session:
         nodes = await load_nodes(session, location_id)
         await _store_link_samples(session, nodes, now)
-        result = await session.scalars(
-            select(AlertCondition).where(
-                AlertCondition.location_id == location_id, AlertCondition.rule.in_(SIGNAL_RULES)
-            )
-        )
-        conditions = result.all()
+        conditions = (await session.scalars(CONDITIONS_QUERY, {"location_id": location_id})).all()
         findings = await detect_signal_problems(session, location_id, nodes, conditions, now)
         if {item.subject for item in findings} != {item.subject for item in conditions} or any(
             condition.alert is None for condition in conditions

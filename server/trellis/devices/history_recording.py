@@ -37,12 +37,13 @@ SELECT_DUE_DEVICES = (
     )
 )
 
-_insert_reading = insert(LatestReading).execution_options(render_nulls=True)
+# "raw" skips the ORM's handling of each row, which every poll would pay for.
+_insert_reading = insert(LatestReading).execution_options(dml_strategy="raw")
 REPLACE_READING = _insert_reading.on_conflict_do_update(
     index_elements=[LatestReading.device_id], set_=dict(_insert_reading.excluded)
 )
 
-_insert_usage = insert(DailyUsage)
+_insert_usage = insert(DailyUsage).execution_options(dml_strategy="raw")
 ADD_USAGE = _insert_usage.on_conflict_do_update(
     index_elements=[DailyUsage.device_id, DailyUsage.day],
     set_={
@@ -51,7 +52,7 @@ ADD_USAGE = _insert_usage.on_conflict_do_update(
     },
 )
 
-INSERT_SAMPLE = insert(SignalSample).on_conflict_do_nothing()
+INSERT_SAMPLE = insert(SignalSample).execution_options(dml_strategy="raw").on_conflict_do_nothing()
 
 
 async def record_history(

@@ -22,6 +22,7 @@ from trellis.runtime import Runtime
 
 MAX_NODES_PER_LOCATION = 16
 
+NODES_QUERY = select(Node).where(Node.location_id == bindparam("location_id"))
 NODE_LIST_QUERY = (
     select(
         *Node.__table__.columns,
@@ -69,7 +70,7 @@ async def get_node(session: AsyncSession, location_id: UUID, node_id: UUID) -> N
 
 
 async def load_nodes(session: AsyncSession, location_id: UUID) -> list[Node]:
-    return list(await session.scalars(select(Node).where(Node.location_id == location_id)))
+    return list(await session.scalars(NODES_QUERY, {"location_id": location_id}))
 
 
 async def rename_node(runtime: Runtime, access: Access, node_id: UUID, name: str) -> None:

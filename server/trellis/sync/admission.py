@@ -10,7 +10,7 @@ class AdmissionLimiter:
     cannot block the queue for the length of their timeouts.
     """
 
-    def __init__(self, slot_count: int, max_hold_seconds: float = 1) -> None:
+    def __init__(self, slot_count: int, max_hold_seconds: float = 5) -> None:
         self._semaphore = asyncio.Semaphore(slot_count)
         self._max_hold_seconds = max_hold_seconds
 

@@ -23,7 +23,8 @@ async def record_connection(context: SyncContext) -> None:
     runtime, gateway = context.runtime, context.gateway
     if gateway.connection.is_closed:
         return
-    async with runtime.database.transaction() as session:
+    # A single statement is atomic on the autocommit session, which saves two round trips.
+    async with runtime.database.read() as session:
         location_id = await session.scalar(
             update(Equipment)
             .where(Equipment.id == gateway.equipment_id)

@@ -2,10 +2,9 @@
 
 from collections.abc import Awaitable, Callable, Iterable
 from dataclasses import dataclass
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, text, union
+from sqlalchemy import and_, bindparam, select, text, union
 
 from trellis.equipment.models import Equipment
 from trellis.equipment.release import complete_release
@@ -40,6 +39,16 @@ RESTORERS = {
     GatewaySetting.CHANNELS: Restorer(restore_channels, written_paths.is_channel_path),
 }
 
+# While the lease is held, the markers may belong to a write that is still in progress.
+NEEDS_RESTORE = and_(
+    # A literal, so that the planner can use the partial index.
+    Location.unconfirmed_settings != text("'{}'"),
+    is_lease_free(bindparam("now")),
+)
+UNCONFIRMED_SETTINGS_QUERY = select(Location.unconfirmed_settings).where(
+    Location.id == bindparam("location_id"), NEEDS_RESTORE
+)
+
 
 def find_written_settings(paths: Iterable[str]) -> set[GatewaySetting]:
     return {
@@ -54,11 +63,11 @@ async def list_gateways_to_restore(runtime: Runtime, process_id: UUID) -> list[U
     """Return the IDs of the process's gateways that have unconfirmed settings or a release."""
     gateways = select(Equipment.id).where(Equipment.process_id == process_id)
     query = union(
-        gateways.join(Location).where(_needs_restore(runtime.clock.now())),
+        gateways.join(Location).where(NEEDS_RESTORE),
         gateways.where(Equipment.is_release_pending),
     )
     async with runtime.database.read() as session:
-        return list(await session.scalars(query))
+        return list(await session.scalars(query, {"now": runtime.clock.now()}))
 
 
 async def restore_unconfirmed_settings(context: SyncContext) -> None:
@@ -69,13 +78,15 @@ async def restore_unconfirmed_settings(context: SyncContext) -> None:
     if location_id is None:
         return
     refusals = []
+    unconfirmed_settings = await _load_unconfirmed_settings(runtime, location_id)
     for setting, restorer in RESTORERS.items():
-        # Checked each time, because restoring one setting can confirm another.
-        if await _is_unconfirmed(runtime, location_id, setting):
+        if setting in unconfirmed_settings:
             try:
                 await restorer.restore(runtime, location_id)
             except GatewayRefusedError as error:
                 refusals.append(error)
+            # Restoring one setting can confirm another.
+            unconfirmed_settings = await _load_unconfirmed_settings(runtime, location_id)
     if refusals:
         raise refusals[0]
 
@@ -97,18 +108,7 @@ async def mark_gateway_settings(
             await mark_unconfirmed(session, location_id, *settings)
 
 
-def _needs_restore(now: datetime) -> ColumnElement[bool]:
-    """While the lease is held, the markers may belong to a write that is still in progress."""
-    return and_(
-        # A literal, so that the planner can use the partial index.
-        Location.unconfirmed_settings != text("'{}'"),
-        is_lease_free(now),
-    )
-
-
-async def _is_unconfirmed(runtime: Runtime, location_id: UUID, setting: GatewaySetting) -> bool:
-    query = select(Location.unconfirmed_settings).where(
-        Location.id == location_id, _needs_restore(runtime.clock.now())
-    )
-    async with runtime.database.read() as session:
-        return setting in (await session.scalar(query) or ())
+async def _load_unconfirmed_settings(runtime: Runtime, location_id: UUID) -> list[str]:
+    parameters = {"location_id": location_id, "now": runtime.clock.now()}
+    async with runtime.database.read_columns() as connection:
+        return await connection.scalar(UNCONFIRMED_SETTINGS_QUERY, parameters) or []
