@@ -39,6 +39,8 @@ class ConnectedGateway:
     # From the uptime that the gateway reported when it connected.
     booted_at: datetime | None = None
     is_subscribed: bool = False
+    # A reading during setup stores no devices.
+    was_last_read_in_setup: bool = False
     # Work noted by the receive loop for the steps.
     host_notifications: set[Notification] = field(default_factory=set)
     late_written_settings: set[GatewaySetting] = field(default_factory=set)
@@ -103,6 +105,6 @@ _CONTEXT_QUERY = (
 
 
 async def load_context(runtime: Runtime, gateway: ConnectedGateway) -> SyncContext:
-    async with runtime.database.read() as session:
-        result = await session.execute(_CONTEXT_QUERY, {"equipment_id": gateway.equipment_id})
+    async with runtime.database.read_columns() as connection:
+        result = await connection.execute(_CONTEXT_QUERY, {"equipment_id": gateway.equipment_id})
     return SyncContext(runtime, gateway, **result.mappings().one())

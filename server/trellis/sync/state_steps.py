@@ -12,7 +12,7 @@ from trellis.gateway.network import read_network_state, read_notified_host
 from trellis.gateway.notifications import Notification
 from trellis.gateway.state import NetworkState
 from trellis.locations.gateway_writes import mark_unconfirmed
-from trellis.locations.models import GatewaySetting, Location
+from trellis.locations.models import GatewaySetting, Location, LocationStatus
 from trellis.sync.alert_steps import review_signals
 from trellis.sync.context import READ_BURST, ConnectedGateway, SyncContext
 from trellis.sync.tuning_watch import detect_unrestored_extenders, update_tuning_watch
@@ -86,6 +86,14 @@ async def refresh_state(context: SyncContext) -> None:
         state = await read_network_state(context.create_client(), context.capabilities)
     for handler in STATE_HANDLERS:
         await handler(context, context.location_id, state)
+    context.gateway.was_last_read_in_setup = context.location_status is LocationStatus.SETUP
+
+
+async def refresh_state_after_setup(context: SyncContext) -> None:
+    """The restore has also cleared the marks of a setup that ended after the last reading."""
+    is_in_setup = context.location_status is LocationStatus.SETUP
+    if context.gateway.was_last_read_in_setup and not is_in_setup:
+        await refresh_state(context)
 
 
 async def refresh_notified_hosts(context: SyncContext) -> None:

@@ -15,7 +15,11 @@ from trellis.sync.connect_steps import (
 from trellis.sync.context import Step
 from trellis.sync.presence import record_connection
 from trellis.sync.restore_steps import mark_late_writes, restore_unconfirmed_settings
-from trellis.sync.state_steps import refresh_notified_hosts, refresh_state
+from trellis.sync.state_steps import (
+    refresh_notified_hosts,
+    refresh_state,
+    refresh_state_after_setup,
+)
 
 # These succeed in order, once per connection, before any other step runs.
 HANDSHAKE_STEPS: tuple[Step, ...] = (
@@ -34,6 +38,7 @@ STEP_ORDER: tuple[Step, ...] = (
     refresh_notified_hosts,
     refresh_state,
     restore_unconfirmed_settings,
+    refresh_state_after_setup,
     check_security,
 )
 
@@ -41,6 +46,7 @@ ON_CONNECT: tuple[Step, ...] = (
     configure_reconnect_backoff,
     refresh_state,
     restore_unconfirmed_settings,
+    refresh_state_after_setup,
 )
 ON_SUBSCRIPTIONS_REFUSED: tuple[Step, ...] = (create_subscriptions,)
 ON_POLL: tuple[Step, ...] = (verify_connection, refresh_state, check_security)
@@ -48,4 +54,9 @@ ON_NOTIFY: tuple[Step, ...] = (refresh_state,)
 ON_HOST_NOTIFY: tuple[Step, ...] = (refresh_notified_hosts,)
 ON_LATE_WRITE: tuple[Step, ...] = (mark_late_writes, restore_unconfirmed_settings)
 # A claim and the end of setup leave unconfirmed settings too, and need the state read.
-ON_UNCONFIRMED: tuple[Step, ...] = (verify_connection, refresh_state, restore_unconfirmed_settings)
+ON_UNCONFIRMED: tuple[Step, ...] = (
+    verify_connection,
+    refresh_state,
+    restore_unconfirmed_settings,
+    refresh_state_after_setup,
+)
