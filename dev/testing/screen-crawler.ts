@@ -33,20 +33,25 @@ export async function settleApp(): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
 }
 
-/** Mounts the screen anew, as the only one of the stack. */
+/** Mounts the screen anew, above a Locations screen that stays mounted. */
 export async function openScreen(name: string, params?: object): Promise<void> {
   const route = TAB_NAMES.includes(name)
     ? { name: 'Tabs', state: { routes: [{ name }] } }
     : { name, params };
-  act(() => navigationRef.resetRoot({ routes: [route] }));
+  act(() => navigationRef.resetRoot({ routes: [{ name: 'Locations', key: 'base' }, route] }));
   await settleApp();
 }
 
 /**
  * Fills every field of a screen and operates every enabled control, including those that another
  * control reveals. A control that leads to another screen is pressed, but not followed.
+ * `onReveal` is called for the initial set of controls, and whenever a control changes that set.
  */
-export async function operateAllControls(name: string, params?: object): Promise<void> {
+export async function operateAllControls(
+  name: string,
+  params?: object,
+  onReveal?: () => void,
+): Promise<void> {
   const visitedLabels = new Set<string>();
 
   async function replayPath(path: string[]): Promise<void> {
@@ -56,6 +61,7 @@ export async function operateAllControls(name: string, params?: object): Promise
   }
 
   async function explorePath(path: string[]): Promise<void> {
+    onReveal?.();
     const labels = [...findControls().keys()];
     const newLabels = labels.filter((label) => !visitedLabels.has(label));
     newLabels.forEach((label) => visitedLabels.add(label));
@@ -120,7 +126,7 @@ async function fillFields(): Promise<void> {
   }
 }
 
-function getLabel({ props, children }: Element): string {
+export function getLabel({ props, children }: Element): string {
   return (
     props['aria-label'] ??
     props.accessibilityLabel ??

@@ -31,9 +31,7 @@ test('check 6: a Mon–Fri 21:00–07:00 schedule pauses the device on Tuesday a
   await expect(page.getByText('Mon–Fri · 9:00 PM – 7:00 AM')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await openTab(page, 'Devices');
-  await expect(getDeviceRow(page, 'iPad')).toHaveAccessibleName(
-    /Paused by Bedtime until tomorrow 7:00 AM/,
-  );
+  await expect(getDeviceRow(page, 'iPad')).toHaveAccessibleName(/Paused by Bedtime until 7:00 AM/);
   expect(await control.hasInternetAccess(home.gateway, findDevice(home, 'iPad').mac)).toBe(false);
 });
 

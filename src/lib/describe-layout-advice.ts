@@ -6,7 +6,10 @@ interface AdviceText {
   message: string;
 }
 
-function describePlacement({ extenderCount, placements }: LayoutAdvice, floors: number): string {
+export function describePlacement(
+  { extenderCount, placements }: LayoutAdvice,
+  floors: number,
+): string {
   if (extenderCount === 0) return 'Put it near the middle, out in the open.';
 
   const subject = extenderCount === 1 ? 'the extender' : 'the extenders';

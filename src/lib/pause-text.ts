@@ -1,7 +1,10 @@
 import type { DeviceResponse, PauseState, ProfileResponse } from './api/generated/models';
 import { formatCount } from './format-quantity';
-import { formatMoment } from './format-time';
+import { formatMoment, formatTime } from './format-time';
 import type { PauseChange, PauseSubject } from './pause-actions';
+
+// Within this interval, a time without its day is unambiguous: "until 7:00 AM" at bedtime.
+const TIME_ONLY_INTERVAL_MS = 12 * 3_600_000;
 
 export interface PauseTextContext {
   profileName?: string | null;
@@ -16,6 +19,8 @@ export function formatBoundary(
   { now, utcOffsetMinutes }: PauseTextContext,
 ): string {
   const boundaryOffset = boundaryUtcOffsetMinutes ?? utcOffsetMinutes;
+  if (Date.parse(boundary) - now < TIME_ONLY_INTERVAL_MS)
+    return formatTime(boundary, boundaryOffset);
   if (boundaryOffset === undefined) return formatMoment(boundary, now);
   // The shift keeps `now` on its own calendar day when it is read with the boundary's offset.
   const shiftMinutes = (utcOffsetMinutes ?? boundaryOffset) - boundaryOffset;

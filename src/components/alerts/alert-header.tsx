@@ -15,8 +15,6 @@ export function AlertHeader({ alert }: { alert: AlertResponse }): ReactElement {
   const location = useCurrentLocation();
   const now = useNow();
   const severity = SEVERITIES[alert.severity];
-  const formatInstant = (instant: string): string =>
-    formatDayAndTime(instant, now, location?.utcOffsetMinutes);
 
   return (
     <>
@@ -25,7 +23,7 @@ export function AlertHeader({ alert }: { alert: AlertResponse }): ReactElement {
           tone="primary"
           icon="check-circle-outline"
           title={alert.resolution === 'marked' ? 'Marked resolved' : 'Resolved'}
-          message={`${formatInstant(alert.resolvedAt)}. ${
+          message={`${formatDayAndTime(alert.resolvedAt, now)}. ${
             alert.resolution === 'marked'
               ? 'It returns only if the cause goes away and happens again.'
               : 'There’s nothing more to do.'
@@ -39,12 +37,10 @@ export function AlertHeader({ alert }: { alert: AlertResponse }): ReactElement {
             tone={alert.resolvedAt ? 'textMuted' : severity.tone}
           />
         </View>
-        <Text variant="title" maxFontSizeMultiplier={1.5}>
-          {alert.title}
-        </Text>
+        <Text variant="title">{alert.title}</Text>
         <Text color="textMuted">{alert.summary}</Text>
         <Text variant="caption" color="textMuted">
-          {joinDetails(location?.name, formatInstant(alert.startedAt))}
+          {joinDetails(location?.name, formatDayAndTime(alert.startedAt, now))}
         </Text>
       </View>
     </>

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { PagedList } from '@/components/history/paged-list';
 import { EmptyState } from '@/components/ui';
 import { useAlerts } from '@/hooks/use-alerts';
-import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useNow } from '@/hooks/use-now';
 import type { AlertStatus } from '@/lib/api/generated/models';
 import { formatDay, formatTime } from '@/lib/format-time';
@@ -26,16 +25,13 @@ const EMPTY_STATES = {
 
 export function AlertList({ status }: { status: AlertStatus }): ReactElement {
   const query = useAlerts(status);
-  const utcOffsetMinutes = useCurrentLocation()?.utcOffsetMinutes;
   const now = useNow();
 
   return (
     <PagedList
       query={query}
-      getHeading={(alert) => formatDay(alert.createdAt, now, utcOffsetMinutes)}
-      renderRow={(alert) => (
-        <AlertRow alert={alert} detail={formatTime(alert.createdAt, utcOffsetMinutes)} />
-      )}
+      getHeading={(alert) => formatDay(alert.createdAt, now)}
+      renderRow={(alert) => <AlertRow alert={alert} detail={formatTime(alert.createdAt)} />}
       nextPageLabel="Show older alerts"
       emptyState={<EmptyState {...EMPTY_STATES[status]} />}
       footer={status === 'open' && query.data && <AlertSettings />}

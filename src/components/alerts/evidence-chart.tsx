@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { BarChart, Card, LineChart } from '@/components/ui';
 import type { Tone } from '@/design-system';
-import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useNow } from '@/hooks/use-now';
 import type { AlertEvidence } from '@/lib/api/generated/models';
 import { formatCount, formatDbm, formatNumber, formatSigned } from '@/lib/format-quantity';
-import { formatDayAndTime, formatMoment, formatShortDate, formatTime } from '@/lib/format-time';
+import { formatDayAndTime, formatShortDate, formatTime } from '@/lib/format-time';
 
 const SIGNAL_RANGE_DBM = [-90, -40] as const;
 
@@ -27,13 +26,12 @@ interface EvidenceChartProps {
 
 export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElement {
   const now = useNow();
-  const utcOffsetMinutes = useCurrentLocation()?.utcOffsetMinutes;
   const { kind, threshold } = evidence;
   const values = evidence.points.flatMap((point) => point.value ?? []);
   const commonProps = {
     tone,
     points: evidence.points.map(({ at, value }) => ({ time: Date.parse(at), value })),
-    formatTime: (time: number) => formatDayAndTime(time, now, utcOffsetMinutes),
+    formatTime: (time: number) => formatDayAndTime(time, now),
   };
   const createReference = (describe: (value: number) => string) =>
     threshold === null ? undefined : { value: threshold, label: describe(threshold) };
@@ -48,7 +46,7 @@ export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElem
           reference={createReference((value) => `Weak below ${formatDbm(value)}`)}
           formatValue={formatDbm}
           formatAxisValue={formatSigned}
-          formatAxisTime={(time) => formatMoment(time, now, utcOffsetMinutes)}
+          formatAxisTime={(time) => formatTime(time)}
         />
       )}
       {kind === 'download_mbps' && (
@@ -58,7 +56,7 @@ export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElem
           reference={createReference((value) => `Slow below ${formatMbps(value)}`)}
           formatValue={formatMbps}
           formatAxisValue={formatNumber}
-          formatAxisTime={(time) => formatShortDate(time, utcOffsetMinutes)}
+          formatAxisTime={(time) => formatShortDate(time)}
         />
       )}
       {kind === 'disconnection_count' && (
@@ -70,7 +68,7 @@ export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElem
           )}.`}
           formatValue={(count) => formatCount(count, 'drop')}
           formatAxisValue={(count) => (Number.isInteger(count) ? String(count) : '')}
-          formatAxisTime={(time) => formatTime(time, utcOffsetMinutes)}
+          formatAxisTime={(time) => formatTime(time)}
         />
       )}
     </Card>

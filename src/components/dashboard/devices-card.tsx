@@ -16,11 +16,7 @@ export function DevicesCard({ dashboard }: { dashboard: DashboardResponse }): Re
         title={
           hasDevices ? `See ${formatCount(dashboard.deviceCount, 'device')}` : 'No devices yet'
         }
-        subtitle={
-          hasDevices
-            ? 'Check a connection or pause one'
-            : 'Join your Wi-Fi and they’ll show up here'
-        }
+        subtitle={hasDevices ? 'Check a connection or pause one' : 'They appear when they join'}
         onPress={() => navigation.navigate('Tabs', { screen: 'Devices' })}
       />
     </ListGroup>

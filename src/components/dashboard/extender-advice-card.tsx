@@ -11,7 +11,8 @@ import {
   useDismissExtenderAdvice,
 } from '@/lib/api/generated/endpoints/nodes';
 import type { DashboardResponse, ExtenderAdvice } from '@/lib/api/generated/models';
-import { describeLayoutAdvice } from '@/lib/describe-layout-advice';
+import { describePlacement } from '@/lib/describe-layout-advice';
+import { formatCount } from '@/lib/format-quantity';
 import { isAwaitingJoin } from '@/lib/node-text';
 import { notify } from '@/lib/notify';
 
@@ -46,19 +47,21 @@ export function ExtenderAdviceCard({
   ) {
     return null;
   }
-  const { title, message } = describeLayoutAdvice(advice.layoutAdvice, location.layout.floors);
+  const extenders = formatCount(advice.layoutAdvice.extenderCount, 'extender');
+  const placement = describePlacement(advice.layoutAdvice, location.layout.floors);
   const claimedNode = nodes.find(isAwaitingJoin);
 
   return (
     <Card>
       <CardHeader
         title="Add your extender"
-        subtitle={`${title} should cover your home. ${message}`}
+        subtitle={`We estimate that your home needs ${extenders}. ${placement}`}
         trailing={<IconTile icon="access-point-plus" tone="primary" />}
       />
       <ButtonRow>
         <Button
           label={claimedNode ? 'Finish adding' : 'Add extender'}
+          variant="secondary"
           size="small"
           isDisabled={!isEnabled}
           onPress={() =>
@@ -70,7 +73,7 @@ export function ExtenderAdviceCard({
         <Button
           label="Dismiss"
           accessibilityLabel="Dismiss extender advice"
-          variant="secondary"
+          variant="text"
           size="small"
           isLoading={dismissal.isPending}
           isDisabled={!isEnabled}

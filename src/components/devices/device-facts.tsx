@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { FactRow, ListGroup } from '@/components/ui';
-import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import type { DeviceResponse } from '@/lib/api/generated/models';
@@ -11,7 +10,6 @@ import { PrivateAddressRow } from './private-address-row';
 
 export function DeviceFacts({ device }: { device: DeviceResponse }): ReactElement {
   const now = useNow();
-  const utcOffsetMinutes = useCurrentLocation()?.utcOffsetMinutes;
   // While the phone or the gateway is offline, `device.online` may be out of date.
   const isSeenNow = useManagement().isEnabled && device.online;
   return (
@@ -21,12 +19,9 @@ export function DeviceFacts({ device }: { device: DeviceResponse }): ReactElemen
       {device.isPrivateAddress && <PrivateAddressRow />}
       <FactRow
         label="Last seen"
-        value={isSeenNow ? 'Now' : formatDayAndTime(device.lastSeen, now, utcOffsetMinutes)}
+        value={isSeenNow ? 'Now' : formatDayAndTime(device.lastSeen, now)}
       />
-      <FactRow
-        label="First joined"
-        value={formatDayAndTime(device.firstSeen, now, utcOffsetMinutes)}
-      />
+      <FactRow label="First joined" value={formatDayAndTime(device.firstSeen, now)} />
     </ListGroup>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { LineChart } from '@/components/ui';
-import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useNow } from '@/hooks/use-now';
 import type { SignalPoint } from '@/lib/api/generated/models';
 import { formatDbm, formatSigned } from '@/lib/format-quantity';
@@ -26,11 +25,10 @@ function summarizeSignal(signal: readonly SignalPoint[]): string {
 
 export function SignalChart({ signal, tone }: SignalChartProps): ReactElement {
   const now = useNow();
-  const utcOffsetMinutes = useCurrentLocation()?.utcOffsetMinutes;
   const points = signal.map(({ at, signalDbm }) => ({ time: Date.parse(at), value: signalDbm }));
 
   function formatAxisTime(time: number): string {
-    return time === points[0]?.time ? '24 hr ago' : formatTime(time, utcOffsetMinutes);
+    return time === points[0]?.time ? '24 hr ago' : formatTime(time);
   }
 
   return (
@@ -41,7 +39,7 @@ export function SignalChart({ signal, tone }: SignalChartProps): ReactElement {
       valueRange={SIGNAL_RANGE_DBM}
       formatValue={formatDbm}
       formatAxisValue={formatSigned}
-      formatTime={(time) => formatDayAndTime(time, now, utcOffsetMinutes)}
+      formatTime={(time) => formatDayAndTime(time, now)}
       formatAxisTime={formatAxisTime}
     />
   );

@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 
 import { ExtenderShape } from '@/components/illustrations/extender-shape';
 import { Illustration } from '@/components/illustrations/illustration';
-import { Card, StatusPill, Text } from '@/components/ui';
+import { Card, StatusPill, Text, useAnnouncement } from '@/components/ui';
 import { spacing, useTheme } from '@/design-system';
 import type { NodeResponse } from '@/lib/api/generated/models';
 import { formatDbm, joinDetails } from '@/lib/format-quantity';
@@ -45,6 +45,7 @@ export function PlacementMeter({ node, parentName, isLive }: PlacementMeterProps
 
   // The user is looking at the extender, not at the phone.
   useEffect(() => haptics.impact(), [filledCount]);
+  useAnnouncement(describeNodeLink(node));
 
   return (
     <Card style={styles.card}>
@@ -66,7 +67,7 @@ export function PlacementMeter({ node, parentName, isLive }: PlacementMeterProps
         ))}
         <ExtenderShape x={0} y={-40} scale={0.72} light="white" />
       </Illustration>
-      <View aria-live="polite" style={styles.reading}>
+      <View style={styles.reading}>
         <Text variant="title" color={tone} align="center">
           {describeNodeLink(node)}
         </Text>

@@ -5,7 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
-import { ListItemFrame, SectionHeader, SkeletonList, useRefreshControl } from '@/components/ui';
+import {
+  ListItemFrame,
+  SectionHeader,
+  SkeletonList,
+  useListContentStyle,
+  useRefreshControl,
+} from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useRefreshLocation } from '@/hooks/use-refresh-location';
 
@@ -33,6 +39,7 @@ export function PagedList<Item extends { id: string }>({
   footer,
 }: PagedListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(useRefreshLocation());
+  const contentStyle = useListContentStyle();
   const items = query.data ?? [];
   const headings = items.map(getHeading);
   const rows = items.map((item, index) => ({
@@ -75,6 +82,7 @@ export function PagedList<Item extends { id: string }>({
       // A new item has to appear at the top, not above it.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
+      contentContainerStyle={contentStyle}
       showsVerticalScrollIndicator={false}
     />
   );
@@ -83,5 +91,5 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
   heading: { paddingVertical: spacing.sm },
-  footer: { gap: spacing.md, paddingVertical: spacing.xl },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
 });

@@ -9,7 +9,7 @@ import { formatDayAndTime, formatDuration } from '@/lib/format-time';
 const APPEARANCES: Record<OutageCause | 'ongoing', { title: string; icon: IconName; tone: Tone }> =
   {
     provider: { title: 'Internet provider', icon: 'web-off', tone: 'danger' },
-    power: { title: 'Power cut', icon: 'power-plug-off-outline', tone: 'warning' },
+    power: { title: 'Power outage', icon: 'power-plug-off-outline', tone: 'warning' },
     restart: { title: 'Restart from the app', icon: 'restart', tone: 'info' },
     unknown: { title: 'Cause unknown', icon: 'help', tone: 'textMuted' },
     ongoing: { title: 'Still offline', icon: 'alert-outline', tone: 'danger' },

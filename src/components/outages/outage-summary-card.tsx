@@ -18,7 +18,7 @@ export function OutageSummaryCard({ isOngoing }: { isOngoing: boolean }): ReactE
         <Card>
           <CardHeader title="Last 30 days" />
           {summary.outageCount === 0 ? (
-            <Text color="textMuted">No power cuts or provider outages.</Text>
+            <Text color="textMuted">No power or provider outages.</Text>
           ) : (
             <>
               <MetricRow>

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Line, Path, Text as SvgText } from 'react-native-svg';
 
-import { Text } from '@/components/ui';
+import { Text, useAnnouncement } from '@/components/ui';
 import { fonts, spacing, type Tone, typography, useTheme } from '@/design-system';
 import { formatGaugeTick, getGaugeFraction } from '@/lib/speed-gauge-scale';
 import { formatMbps, formatReading } from '@/lib/speed-text';
@@ -62,6 +62,7 @@ export function SpeedGauge({
 }: SpeedGaugeProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  useAnnouncement(isRunning ? status : null);
   const targetFraction = getGaugeFraction(speedMbps ?? 0, ticks);
   const fraction = useDerivedValue(() =>
     withTiming(targetFraction, { duration: EASING_DURATION_MS, easing: Easing.out(Easing.cubic) }),
@@ -122,7 +123,6 @@ export function SpeedGauge({
         variant="captionStrong"
         color={isRunning ? tone : 'textMuted'}
         align="center"
-        aria-live="polite"
         style={fontScale <= 1 && styles.insetStatus}
       >
         {status}

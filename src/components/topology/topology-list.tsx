@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describeLink } from '@/components/devices/device-appearance';
-import { Button, ListItemFrame, useRefreshControl } from '@/components/ui';
+import { Button, ListItemFrame, useListContentStyle, useRefreshControl } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useRefreshLocation } from '@/hooks/use-refresh-location';
 import { useThisPhoneId } from '@/hooks/use-this-phone';
@@ -35,7 +34,7 @@ interface TopologyListProps {
 export function TopologyList({ nodes, devices, isLive, header }: TopologyListProps): ReactElement {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const bottomInset = useSafeAreaInsets().bottom;
+  const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(useRefreshLocation());
   const thisPhoneId = useThisPhoneId();
   const [expandedNodeIds, setExpandedNodeIds] = useState<string[]>([]);
@@ -122,9 +121,7 @@ export function TopologyList({ nodes, devices, isLive, header }: TopologyListPro
       ListHeaderComponent={header}
       refreshControl={refreshControl}
       showsVerticalScrollIndicator={false}
-      // The cards scroll behind the home indicator, and end above it.
-      style={{ marginBottom: -bottomInset }}
-      contentContainerStyle={{ paddingBottom: spacing.xl + bottomInset }}
+      contentContainerStyle={contentStyle}
     />
   );
 }

@@ -6,6 +6,7 @@ import { fonts, getTint, radius, sizes, spacing, type Tone, useTheme } from '@/d
 import { Icon, type IconName } from './icon';
 import { PressableScale } from './pressable-scale';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   tone: Tone;
@@ -23,6 +24,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'danger' || tone === 'warning' ? (title ?? message) : null);
   return (
     // The opaque base keeps the screen's gradient from changing the tint.
     <View style={[styles.banner, { backgroundColor: colors.surface }]}>

@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from './button';
 import { Halo } from './halo';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface EmptyStateProps {
   title: string;
@@ -62,6 +63,7 @@ export function ErrorState({
   onRetry,
   isRetrying,
 }: ErrorStateProps): ReactElement {
+  useAnnouncement(`${title}. ${message}`);
   return (
     <EmptyState
       icon="cloud-alert-outline"
@@ -89,5 +91,5 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: spacing.sm },
   message: { maxWidth: 310 },
-  action: { minWidth: 180, marginTop: spacing.md },
+  action: { minWidth: 180, maxWidth: '100%', marginTop: spacing.md },
 });

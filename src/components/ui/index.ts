@@ -39,4 +39,6 @@ export * from './text';
 export * from './text-field';
 export * from './text-prompt-sheet';
 export * from './toast-host';
+export * from './use-announcement';
+export * from './use-bottom-inset';
 export * from './use-refresh-control';

@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/design-system';
 
 import { Icon } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface InlineErrorProps {
   message: string | null | undefined;
@@ -12,9 +13,7 @@ interface InlineErrorProps {
 }
 
 export function InlineError({ message, tone = 'danger' }: InlineErrorProps): ReactElement | null {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

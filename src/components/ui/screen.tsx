@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getTint, spacing, useIsLargeText, useTheme, withAlpha } from '@/design-system';
 
+import { useBottomInset } from './use-bottom-inset';
 import { useRefreshControl } from './use-refresh-control';
 
 // Space kept below a focused input, so that its error message is visible too.
@@ -18,7 +19,7 @@ interface ScreenProps {
   /** Pinned below the content and above the keyboard. With large text, it scrolls with the content. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
-  /** Pass false when a child, such as a FlashList, scrolls by itself. */
+  /** Pass false when a child list scrolls by itself. Without a footer, it needs `useListContentStyle`. */
   isScrollable?: boolean;
   isCentered?: boolean;
   testID?: string;
@@ -37,12 +38,12 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const tabBarHeight = use(BottomTabBarHeightContext);
+  const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const isFooterInline = useIsLargeText() && isScrollable;
   const isFooterPinned = Boolean(footer) && !isFooterInline;
-  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const contentStyle = [styles.content, isCentered && styles.centered];
 
   return (
@@ -71,9 +72,7 @@ export function Screen({
           {isFooterInline && footer ? <View style={styles.inlineFooter}>{footer}</View> : null}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.fill, contentStyle, !footer && { paddingBottom: bottomInset }]}>
-          {children}
-        </View>
+        <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
       {isFooterPinned ? (
         <KeyboardStickyView

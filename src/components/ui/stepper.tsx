@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/design-system';
 
@@ -24,18 +24,22 @@ export function Stepper({
   onChange,
   isDisabled,
 }: StepperProps): ReactElement {
+  function changeValue(nextValue: number): void {
+    AccessibilityInfo.announceForAccessibility(`${label}, ${nextValue}`);
+    onChange(nextValue);
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="minus"
         label={`Decrease ${label}`}
         isDisabled={isDisabled || value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       <Text
         variant="heading"
         role="status"
-        aria-live="polite"
         aria-label={`${label}, ${value}`}
         align="center"
         style={styles.value}
@@ -46,7 +50,7 @@ export function Stepper({
         icon="plus"
         label={`Increase ${label}`}
         isDisabled={isDisabled || value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -39,7 +39,7 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
     'As the owner, you can’t leave. Transfer ownership first, or delete the location.',
   invite_wrong_account: 'This invite was sent to a different e-mail address.',
   invite_not_found: 'We couldn’t find that invite. Check the code against your invite e-mail.',
-  invite_accepted: 'This invite has already been accepted.',
+  invite_accepted: 'An invite works only once. If you accepted it, the location is in your list.',
   invite_expired: 'Invites work for 7 days. Ask the person who invited you to send a new one.',
   invite_revoked: 'This invite was canceled. Ask an admin of the location to send a new one.',
 

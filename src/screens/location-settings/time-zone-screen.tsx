@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
@@ -14,9 +14,10 @@ import {
   Screen,
   SearchField,
   SkeletonList,
+  useListContentStyle,
 } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
-import { spacing, useTheme } from '@/design-system';
+import { useTheme } from '@/design-system';
 import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
@@ -36,6 +37,7 @@ export function TimeZoneScreen(): ReactElement {
   const { isEnabled } = useManagement();
   const storeLocation = useStoreLocation();
   const query = useListTimeZones<TimeZoneResponse[]>();
+  const contentStyle = useListContentStyle();
   const [search, setSearch] = useState('');
   const update = useSetTimeZone({
     mutation: {
@@ -85,7 +87,7 @@ export function TimeZoneScreen(): ReactElement {
             }
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={contentStyle}
           />
         )}
       </QueryContent>
@@ -125,5 +127,3 @@ function TimeZoneRow({ zone, isCurrent, isSaving, ...rowProps }: TimeZoneRowProp
     />
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl } });

@@ -14,6 +14,7 @@ import {
   Screen,
   SectionHeader,
   SkeletonList,
+  useListContentStyle,
   useRefreshControl,
 } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
@@ -32,6 +33,7 @@ export function SpeedHistoryScreen({
   const locationId = useLocationId();
   const query = useSpeedTests(kind);
   const refreshControl = useRefreshControl(useRefreshLocation());
+  const contentStyle = useListContentStyle();
   const now = useNow();
   const tests = query.data?.filter(hasEnded) ?? [];
 
@@ -69,6 +71,7 @@ export function SpeedHistoryScreen({
             ListHeaderComponent={header}
             ListFooterComponent={footer}
             refreshControl={refreshControl}
+            contentContainerStyle={contentStyle}
             showsVerticalScrollIndicator={false}
           />
         )}

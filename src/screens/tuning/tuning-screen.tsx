@@ -13,6 +13,7 @@ import {
   SectionHeader,
   SkeletonCard,
   SkeletonList,
+  useListContentStyle,
   useRefreshControl,
 } from '@/components/ui';
 import { spacing } from '@/design-system';
@@ -41,6 +42,7 @@ interface TuningContentProps {
 function TuningContent({ status, updatedAt }: TuningContentProps): ReactElement {
   const query = useTuningChanges();
   const refreshControl = useRefreshControl(useRefreshLocation());
+  const contentStyle = useListContentStyle();
   const now = useNow();
   const changes = query.data ?? [];
 
@@ -69,6 +71,7 @@ function TuningContent({ status, updatedAt }: TuningContentProps): ReactElement 
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       refreshControl={refreshControl}
+      contentContainerStyle={contentStyle}
       showsVerticalScrollIndicator={false}
     />
   );
