@@ -1,11 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 
-import { test as base, type Page } from '@playwright/test';
+import { expect, test as base, type Page } from '@playwright/test';
 
 import { captureScreen } from './capture-screen';
 import { type Account, ControlApi, type Home } from './control-api';
 import { JsonClient } from './json-client';
 import { type Stack, startStack } from './stack';
+import { findSmallTargets } from './touch-targets';
 
 interface OpenOptions extends Omit<NonNullable<typeof trellisDevConfig>, 'apiUrl' | 'token'> {
   /** The phone to open the app on. The default is the test's `page`. */
@@ -30,7 +31,7 @@ interface TestFixtures {
   openHome: (home: Home, options?: OpenOptions) => Promise<void>;
   /** Another phone, with its own storage. */
   secondPage: Page;
-  /** Writes `page` in both themes. The name is `<screen>.<state>`. */
+  /** Writes `page` in both themes and checks its touch targets. The name is `<screen>.<state>`. */
   capture: (name: `${string}.${string}`) => Promise<void>;
 }
 
@@ -95,7 +96,11 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
     await context.close();
   },
 
-  capture: ({ page }, provide) => provide((name) => captureScreen(page, name)),
+  capture: ({ page }, provide) =>
+    provide(async (name) => {
+      await captureScreen(page, name);
+      expect.soft(await findSmallTargets(page), `Touch targets of ${name}`).toEqual([]);
+    }),
 });
 
 export { expect } from '@playwright/test';

@@ -48,8 +48,8 @@ export function OutagesScreen(): ReactElement {
         footer={
           latestOutage && (
             <Text variant="caption" color="textMuted" align="center">
-              The cause is worked out when the gateway reconnects. Unplugging it looks like a power
-              cut, and a loose cable like a provider outage. Restarts from the app aren’t in the
+              The cause is determined when the gateway reconnects. Unplugging it looks like a power
+              outage, and a loose cable like a provider outage. Restarts from the app aren’t in the
               totals. Outages are kept for a year.
             </Text>
           )
