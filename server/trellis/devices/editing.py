@@ -6,6 +6,7 @@ from trellis.activity.models import ActivityAction
 from trellis.alerts.checks import request_check
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
+from trellis.devices.errors import DeviceNotFoundError
 from trellis.devices.models import Device
 from trellis.devices.schemas import DeviceResponse, DeviceUpdate
 from trellis.devices.service import REMOVAL_PERIOD, get_device, is_removable
@@ -24,7 +25,7 @@ async def update_device(
         await request_check(session, location.id, runtime.clock.now())
         stored = await session.get(Device, device_id)
         if stored is None or stored.location_id != location.id:
-            raise ApiError(ErrorCode.DEVICE_NOT_FOUND, f"The location has no device {device_id}")
+            raise DeviceNotFoundError(device_id)
         activity = access.activity
         if changes.name is not None:
             activity.record_rename(

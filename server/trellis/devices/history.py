@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from trellis.core.errors import ApiError, ErrorCode
+from trellis.devices.errors import DeviceNotFoundError
 from trellis.devices.history_models import (
     SIGNAL_RETENTION,
     SIGNAL_SAMPLE_INTERVAL,
@@ -30,7 +30,7 @@ async def get_device_history(
     async with runtime.database.read() as session:
         device_query = select(Device.id).filter_by(id=device_id, location_id=location.id)
         if await session.scalar(device_query) is None:
-            raise ApiError(ErrorCode.DEVICE_NOT_FOUND, f"The location has no device {device_id}")
+            raise DeviceNotFoundError(device_id)
         return DeviceHistory(
             signal=await _load_signal(session, device_id, now),
             usage=await _load_usage(session, device_id, today),

@@ -9,6 +9,7 @@ from trellis.activity.models import ActivityAction
 from trellis.alerts.checks import request_check
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
+from trellis.devices.errors import DeviceNotFoundError
 from trellis.devices.history_models import DailyUsage, SignalSample
 from trellis.devices.history_recording import ADD_USAGE, INSERT_SAMPLE
 from trellis.devices.merge_suggestions import find_merge_suggestions
@@ -59,9 +60,7 @@ async def dismiss_merge_suggestion(runtime: Runtime, access: Access, pair: Merge
         )
         names = dict(rows.all())
         if missing_ids := device_ids - names.keys():
-            raise ApiError(
-                ErrorCode.DEVICE_NOT_FOUND, f"The location has no device {missing_ids.pop()}"
-            )
+            raise DeviceNotFoundError(missing_ids.pop())
         await session.execute(
             insert(MergeDismissal)
             .values(device_id=pair.device_id, previous_device_id=pair.previous_device_id)

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from trellis.core.errors import ApiError, ErrorCode
+from trellis.devices.errors import DeviceNotFoundError
 from trellis.devices.models import Device
 from trellis.devices.rows import DEVICE_LIST_QUERY, DEVICE_QUERY, DeviceRow
 from trellis.devices.schemas import DeviceResponse
@@ -28,7 +28,7 @@ async def get_device(runtime: Runtime, location: Location, device_id: UUID) -> D
     async with runtime.database.read() as session:
         row = (await session.execute(DEVICE_QUERY, parameters)).one_or_none()
         if row is None:
-            raise ApiError(ErrorCode.DEVICE_NOT_FOUND, f"The location has no device {device_id}")
+            raise DeviceNotFoundError(device_id)
         profiles = await load_profile_summaries(session, location.id)
     evaluator = PauseEvaluator(profiles, location.time_zone, runtime.clock.now())
     return build_device_response(DeviceRow._make(row), location, evaluator)

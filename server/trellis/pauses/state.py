@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from trellis.activity.models import ActivityEntry
-from trellis.core.errors import ApiError, ErrorCode
+from trellis.devices.errors import DeviceNotFoundError
 from trellis.devices.models import Device
 from trellis.locations.models import Location
 from trellis.pauses.policy import find_next_boundary
@@ -20,6 +20,7 @@ from trellis.pauses.subjects import (
     ProfileSummary,
     build_profile_rules,
 )
+from trellis.profiles.errors import ProfileNotFoundError
 from trellis.profiles.models import Profile
 
 DEVICES_QUERY = select(Device).where(
@@ -53,12 +54,12 @@ class AccessState:
 
     def get_device(self, device_id: UUID) -> Device:
         if device_id not in self.devices:
-            raise ApiError(ErrorCode.DEVICE_NOT_FOUND, f"The location has no device {device_id}")
+            raise DeviceNotFoundError(device_id)
         return self.devices[device_id]
 
     def get_profile(self, profile_id: UUID) -> Profile:
         if profile_id not in self.profiles:
-            raise ApiError(ErrorCode.PROFILE_NOT_FOUND, f"The location has no profile {profile_id}")
+            raise ProfileNotFoundError(profile_id)
         return self.profiles[profile_id]
 
     def get_profile_devices(self, profile_id: UUID) -> list[Device]:

@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 from trellis.locations.models import Location
 from trellis.pauses.rules import compute_pause_state
+from trellis.pauses.state import AccessState
 from trellis.pauses.subjects import build_profile_rules
 from trellis.profiles.models import PauseSchedule, Profile
 from trellis.profiles.schedule import merge_windows, split_at_midnight
@@ -30,6 +31,12 @@ def build_profile_response(
             for day, start, end in split_at_midnight(merge_windows(rules.windows))
         ],
     )
+
+
+def build_changed_profile_response(state: AccessState, profile_id: UUID) -> ProfileResponse:
+    device_ids = [device.id for device in state.get_profile_devices(profile_id)]
+    profile = state.get_profile(profile_id)
+    return build_profile_response(profile, device_ids, state.location, state.now)
 
 
 def _build_schedule_response(schedule: PauseSchedule) -> ScheduleResponse:

@@ -4,8 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Path, status
 
 from trellis.locations.access import LocationAccess
+from trellis.pauses import profiles as profile_pauses
 from trellis.pauses.schemas import AllowanceRequest, PauseRequest
-from trellis.profiles import schedule_service, service
+from trellis.profiles import new_device_policy, schedule_service, service
 from trellis.profiles.schemas import (
     NewDeviceSettings,
     ProfileCreate,
@@ -64,7 +65,7 @@ async def pause_profile(
     profile_id: ProfileId, body: PauseRequest, access: LocationAccess, runtime: RuntimeDependency
 ) -> ProfileResponse:
     """Pause the profile, and cancel its own and its devices' allowances."""
-    return await service.pause_profile(runtime, access, profile_id, body.duration)
+    return await profile_pauses.pause_profile(runtime, access, profile_id, body.duration)
 
 
 @router.post("/profiles/{profileId}/resume")
@@ -72,7 +73,7 @@ async def resume_profile(
     profile_id: ProfileId, access: LocationAccess, runtime: RuntimeDependency
 ) -> ProfileResponse:
     """Clear the profile's manual pause. Its schedules still apply."""
-    return await service.resume_profile(runtime, access, profile_id)
+    return await profile_pauses.resume_profile(runtime, access, profile_id)
 
 
 @router.post("/profiles/{profileId}/allowance")
@@ -83,14 +84,14 @@ async def start_profile_allowance(
     runtime: RuntimeDependency,
 ) -> ProfileResponse:
     """Lift every pause of the profile's devices for some minutes."""
-    return await service.start_profile_allowance(runtime, access, profile_id, body.minutes)
+    return await profile_pauses.start_profile_allowance(runtime, access, profile_id, body.minutes)
 
 
 @router.delete("/profiles/{profileId}/allowance")
 async def end_profile_allowance(
     profile_id: ProfileId, access: LocationAccess, runtime: RuntimeDependency
 ) -> ProfileResponse:
-    return await service.end_profile_allowance(runtime, access, profile_id)
+    return await profile_pauses.end_profile_allowance(runtime, access, profile_id)
 
 
 @router.post("/profiles/{profileId}/schedules", status_code=status.HTTP_201_CREATED)
@@ -134,5 +135,5 @@ async def set_new_device_policy(
     body: NewDeviceSettings, access: LocationAccess, runtime: RuntimeDependency
 ) -> NewDeviceSettings:
     """Set what happens to devices that join from now on."""
-    await service.set_new_device_policy(runtime, access, body)
+    await new_device_policy.set_new_device_policy(runtime, access, body)
     return body

@@ -6,8 +6,9 @@ from trellis.core.errors import ApiError, ErrorCode
 from trellis.locations.access import Access
 from trellis.pauses.enforcement import change_access
 from trellis.profiles.models import PauseSchedule, Profile
+from trellis.profiles.responses import build_changed_profile_response
 from trellis.profiles.schemas import ProfileResponse, ScheduleCreate, ScheduleUpdate
-from trellis.profiles.service import build_response, require_unused_id
+from trellis.profiles.service import require_unused_id
 from trellis.runtime import Runtime
 
 MAX_SCHEDULES_PER_PROFILE = 10
@@ -31,7 +32,7 @@ async def create_schedule(
                 state, ActivityAction.SCHEDULE_CREATED, profile.name, request.name
             )
         _copy_fields(request, _get_schedule(profile, schedule_id))
-    return build_response(state, profile_id)
+    return build_changed_profile_response(state, profile_id)
 
 
 async def update_schedule(
@@ -44,7 +45,7 @@ async def update_schedule(
             state, _classify_update(schedule, request), profile.name, request.name
         )
         _copy_fields(request, schedule)
-    return build_response(state, profile_id)
+    return build_changed_profile_response(state, profile_id)
 
 
 async def delete_schedule(
@@ -55,7 +56,7 @@ async def delete_schedule(
         schedule = _get_schedule(profile, schedule_id)
         profile.schedules.remove(schedule)
         access.activity.record(state, ActivityAction.SCHEDULE_DELETED, profile.name, schedule.name)
-    return build_response(state, profile_id)
+    return build_changed_profile_response(state, profile_id)
 
 
 def _get_schedule(profile: Profile, schedule_id: UUID) -> PauseSchedule:
