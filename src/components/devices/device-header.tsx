@@ -10,7 +10,8 @@ import { useThisPhoneId } from '@/hooks/use-this-phone';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { describePause } from '@/lib/pause-text';
 
-import { DEVICE_STATUSES, DEVICE_TYPES, getDeviceStatus } from './device-appearance';
+import { DEVICE_STATUSES, getDeviceStatus } from './device-appearance';
+import { getDeviceIcon } from './device-icon';
 
 export function DeviceHeader({ device }: { device: DeviceResponse }): ReactElement {
   const now = useNow();
@@ -25,7 +26,7 @@ export function DeviceHeader({ device }: { device: DeviceResponse }): ReactEleme
 
   return (
     <View style={styles.header}>
-      <IconTile icon={DEVICE_TYPES[device.type].icon} tone={tone} size="large" />
+      <IconTile icon={getDeviceIcon(device)} tone={tone} size="large" />
       <Text variant="title" align="center" style={styles.name}>
         {device.name}
       </Text>

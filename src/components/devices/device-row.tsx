@@ -5,7 +5,8 @@ import { Icon, ListRow, StatusPill, type SwipeAction, SwipeRow } from '@/compone
 import { useTheme } from '@/design-system';
 import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
 
-import { DEVICE_STATUSES, DEVICE_TYPES } from './device-appearance';
+import { DEVICE_STATUSES } from './device-appearance';
+import { getDeviceIcon } from './device-icon';
 import type { DeviceSummary } from './device-summary';
 import { LinkIndicator } from './link-indicator';
 import type { DeviceAction } from './use-device-actions';
@@ -30,7 +31,7 @@ export const DeviceRow = memo(function DeviceRow(props: DeviceRowProps): ReactEl
     <SwipeRow itemId={deviceId} actions={actions}>
       {(isRevealed) => (
         <ListRow
-          icon={DEVICE_TYPES[type].icon}
+          icon={getDeviceIcon({ type, name })}
           tone={tone}
           title={name}
           subtitle={details}

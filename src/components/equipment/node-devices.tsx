@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { describeLink, DEVICE_TYPES } from '@/components/devices/device-appearance';
+import { describeLink } from '@/components/devices/device-appearance';
+import { getDeviceIcon } from '@/components/devices/device-icon';
 import { LinkIndicator } from '@/components/devices/link-indicator';
 import { QueryContent } from '@/components/status/query-content';
 import { Button, ListGroup, ListRow, SkeletonList } from '@/components/ui';
@@ -45,7 +46,7 @@ function ConnectedDevices({ devices }: { devices: DeviceResponse[] }): ReactElem
       {devices.slice(0, rowCount).map((device) => (
         <ListRow
           key={device.id}
-          icon={DEVICE_TYPES[device.type].icon}
+          icon={getDeviceIcon(device)}
           tone={device.pauseState.isPaused ? 'info' : 'primary'}
           title={device.name}
           subtitle={joinDetails(

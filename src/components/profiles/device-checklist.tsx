@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { DEVICE_TYPES } from '@/components/devices/device-appearance';
+import { getDeviceIcon } from '@/components/devices/device-icon';
 import {
   EmptyState,
   Icon,
@@ -104,9 +105,8 @@ function DeviceOption({
   onChange,
 }: DeviceOptionProps): ReactElement {
   const { colors } = useTheme();
-  const { label, icon } = DEVICE_TYPES[device.type];
   const details = joinDetails(
-    isThisPhone ? 'This phone' : label,
+    isThisPhone ? 'This phone' : DEVICE_TYPES[device.type].label,
     otherProfileName && `${isSelected ? 'Moves from' : 'In'} ${otherProfileName}`,
     !device.online && 'Offline',
   );
@@ -123,7 +123,7 @@ function DeviceOption({
       }}
       style={({ pressed }) => [styles.option, pressed && { backgroundColor: colors.surfaceRaised }]}
     >
-      <IconTile icon={icon} tone={isSelected ? 'primary' : 'textMuted'} />
+      <IconTile icon={getDeviceIcon(device)} tone={isSelected ? 'primary' : 'textMuted'} />
       <View style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {device.name}

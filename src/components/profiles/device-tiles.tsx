@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DEVICE_TYPES } from '@/components/devices/device-appearance';
+import { getDeviceIcon } from '@/components/devices/device-icon';
 import { IconTile, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import type { DeviceResponse } from '@/lib/api/generated/models';
@@ -17,7 +17,7 @@ export function DeviceTiles({ devices }: { devices: readonly DeviceResponse[] })
         <IconTile
           key={device.id}
           size="small"
-          icon={DEVICE_TYPES[device.type].icon}
+          icon={getDeviceIcon(device)}
           tone={device.pauseState.isPaused ? 'info' : 'text'}
         />
       ))}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { DEVICE_TYPES } from '@/components/devices/device-appearance';
+import { getDeviceIcon } from '@/components/devices/device-icon';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useDevices } from '@/hooks/use-devices';
 import { useManagement } from '@/hooks/use-management';
@@ -30,7 +31,7 @@ export function ProfileDevices({ profile }: { profile: ProfileResponse }): React
       {devices.slice(0, MAX_ROW_COUNT).map(({ id, name, type, pauseState }) => (
         <ListRow
           key={id}
-          icon={DEVICE_TYPES[type].icon}
+          icon={getDeviceIcon({ type, name })}
           tone={pauseState.isPaused ? 'info' : 'text'}
           title={name}
           subtitle={joinDetails(

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DEVICE_TYPES } from '@/components/devices/device-appearance';
+import { getDeviceIcon } from '@/components/devices/device-icon';
 import { IconTile, PressableScale, SignalBars, Text } from '@/components/ui';
 import { fonts, spacing } from '@/design-system';
 import type { DeviceType, SignalQuality } from '@/lib/api/generated/models';
@@ -41,7 +42,7 @@ export const DeviceTile = memo(function DeviceTile({
 
   return (
     <PressableScale aria-label={label} onPress={() => onOpen(deviceId)} style={styles.tile}>
-      <IconTile icon={DEVICE_TYPES[type].icon} tone={isPaused ? 'info' : linkTone} />
+      <IconTile icon={getDeviceIcon({ type, name })} tone={isPaused ? 'info' : linkTone} />
       <Text variant="micro" align="center" numberOfLines={2} style={styles.name}>
         {name}
       </Text>
