@@ -1,4 +1,5 @@
 import type { DeviceResponse } from './api/generated/models';
+import { isAwaitingDecision } from './pause-actions';
 
 export const DEVICE_FILTERS = {
   all: () => true,
@@ -52,7 +53,7 @@ export function prioritizeDevices(
 ): DeviceResponse[] {
   const getRank = (device: DeviceResponse): number => {
     if (device.id === thisPhoneId) return 0;
-    return device.pauseState.reason === 'approval' ? 1 : 2;
+    return isAwaitingDecision(device) ? 1 : 2;
   };
   return [...devices].sort((first, second) => getRank(first) - getRank(second));
 }

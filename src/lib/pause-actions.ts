@@ -68,6 +68,11 @@ export function isPauseDeferred({ allowedUntil, nextPauseAt }: PauseState): bool
   return allowedUntil !== null && allowedUntil === nextPauseAt;
 }
 
+/** True until the user approves a new device, or rejects it with "Not mine", which pauses it. */
+export function isAwaitingDecision({ pauseState, paused }: DeviceResponse): boolean {
+  return pauseState.reason === 'approval' && !paused;
+}
+
 /** Returns the one-tap action that fits the subject's state. */
 export function getQuickAction({ kind, hasOwnPause, pauseState }: PauseSubject): PauseAction {
   const isDevice = kind === 'device';

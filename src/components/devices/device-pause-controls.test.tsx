@@ -53,7 +53,7 @@ test('approves a waiting device', async () => {
 
   await pressButton('Approve');
 
-  expect(await screen.findByText('Mia’s iPad can use the internet')).toBeOnTheScreen();
+  expect(await screen.findByText('Child’s iPad can use the internet')).toBeOnTheScreen();
 });
 
 test('“Not mine” pauses the device and offers to change the Wi-Fi password', async () => {
@@ -101,5 +101,11 @@ test('assigns a profile', async () => {
 
   fireEvent.press(await screen.findByRole('radio', { name: /Kids/ }));
 
-  expect(await screen.findByText('Mia’s iPad is now in Kids')).toBeOnTheScreen();
+  expect(await screen.findByText('Child’s iPad is now in Kids')).toBeOnTheScreen();
+});
+
+test('stops asking for approval of a device that “Not mine” has paused', async () => {
+  await openDevice({ ...AWAITING_APPROVAL, paused: true });
+
+  expect(screen.queryByText(/need approval here/)).toBeNull();
 });

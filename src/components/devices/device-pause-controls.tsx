@@ -5,13 +5,13 @@ import { NotMineButton } from '@/components/pauses/not-mine-button';
 import { PauseButtons } from '@/components/pauses/pause-buttons';
 import { Banner } from '@/components/ui';
 import type { DeviceResponse } from '@/lib/api/generated/models';
-import { toDeviceSubject } from '@/lib/pause-actions';
+import { isAwaitingDecision, toDeviceSubject } from '@/lib/pause-actions';
 
 export function DevicePauseControls({ device }: { device: DeviceResponse }): ReactElement {
   const isAwaitingApproval = device.pauseState.reason === 'approval';
   return (
     <>
-      {isAwaitingApproval && (
+      {isAwaitingDecision(device) && (
         <Banner
           tone="warning"
           icon="shield-alert-outline"

@@ -1,10 +1,20 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { Button, ButtonRow, Card, CardHeader, ConfirmSheet, IconTile, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  CardHeader,
+  ConfirmSheet,
+  IconTile,
+  Text,
+} from '@/components/ui';
 import type { MergePair } from '@/hooks/use-device-merges';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
+import { useThisPhoneId } from '@/hooks/use-this-phone';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useDismissMergeSuggestion, useMergeDevices } from '@/lib/api/generated/endpoints/devices';
 import type { DeviceResponse } from '@/lib/api/generated/models';
@@ -21,6 +31,7 @@ export function MergeCard({ device, previousDevice }: MergePair): ReactElement {
   const queryClient = useQueryClient();
   const now = useNow();
   const { isEnabled } = useManagement();
+  const pausesThisPhone = useThisPhoneId() === device.id && previousDevice.pauseState.isPaused;
   const [isConfirming, setIsConfirming] = useState(false);
 
   // The mutations stay pending until the refetch has removed this card.
@@ -88,7 +99,15 @@ export function MergeCard({ device, previousDevice }: MergePair): ReactElement {
         error={merge.error && getErrorMessage(merge.error)}
         onConfirm={() => merge.mutate(variables)}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        {pausesThisPhone && (
+          <Banner
+            tone="warning"
+            icon="cellphone-off"
+            message={`${previousDevice.name} is paused, so merging pauses the phone you’re holding. You’ll need mobile data or another phone to resume it.`}
+          />
+        )}
+      </ConfirmSheet>
     </Card>
   );
 }

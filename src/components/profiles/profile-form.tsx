@@ -35,7 +35,9 @@ export function ProfileForm({ profile, devices, initialDeviceId }: ProfileFormPr
   const [isWarningVisible, setIsWarningVisible] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(profileSchema),
-    defaultValues: { name: profile?.name ?? '' },
+    // An untouched name follows another admin's rename, so that saving does not revert it.
+    values: { name: profile?.name ?? '' },
+    resetOptions: { keepDirtyValues: true },
   });
   // Only the user's own choices are kept, so that saving preserves another admin's changes.
   const [choices, setChoices] = useState<Record<string, boolean>>(
@@ -46,7 +48,8 @@ export function ProfileForm({ profile, devices, initialDeviceId }: ProfileFormPr
   const listedIds = new Set([...memberIds, ...devices.map(({ id }) => id)]);
   const selectedIds = [...listedIds].filter((id) => choices[id] ?? memberIds.has(id));
   const addedIds = selectedIds.filter((id) => !memberIds.has(id));
-  const isDirty = formState.isDirty || addedIds.length > 0 || selectedIds.length !== memberIds.size;
+  const isRenamed = formState.dirtyFields.name === true;
+  const isDirty = isRenamed || addedIds.length > 0 || selectedIds.length !== memberIds.size;
   const pausesThisPhone = profile?.pauseState.isPaused && addedIds.some((id) => id === thisPhoneId);
 
   // Leaving waits for a render, in which the guard below is already off.

@@ -7,6 +7,7 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { DiscardGuard } from '@/components/status/discard-guard';
 import { Banner, Button, ConfirmSheet, Screen, Text } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
+import { useNewDevicePolicy } from '@/hooks/use-new-device-policy';
 import { useThisPhoneId } from '@/hooks/use-this-phone';
 import { useSendWifiChange } from '@/hooks/use-wifi-change';
 import { getErrorMessage } from '@/lib/api/error-messages';
@@ -27,6 +28,7 @@ export function ChangeWifiForm({ wifi, draft }: ChangeWifiFormProps): ReactEleme
   const mutation = useSendWifiChange();
   const [isConfirming, setIsConfirming] = useState(false);
   const isThisPhoneConnected = useThisPhoneId() !== null;
+  const needsApproval = useNewDevicePolicy().data?.policy === 'approve';
 
   const previous = { ssid: wifi.ssid, password: wifi.password };
   // A guest network without a password has never been set up, so its name is only a suggestion.
@@ -80,6 +82,13 @@ export function ChangeWifiForm({ wifi, draft }: ChangeWifiFormProps): ReactEleme
             tone="info"
             icon="cellphone-link"
             message="After a name change, phones and tablets may return as new devices, without their profiles and pauses. We’ll list them for you to merge."
+          />
+        )}
+        {isRename(change) && needsApproval && (
+          <Banner
+            tone="warning"
+            icon="cellphone-off"
+            message="New devices are paused until you approve them, and your own phone may be one. You’ll need mobile data to approve it."
           />
         )}
       </ConfirmSheet>

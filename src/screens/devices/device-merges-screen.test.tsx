@@ -1,3 +1,4 @@
+import { buildPauseState } from '@dev/api/devices';
 import { createHome } from '@dev/testing/create-home';
 import { openDeviceDetail } from '@dev/testing/open-device';
 import { renderApp } from '@dev/testing/render-app';
@@ -8,10 +9,11 @@ const MERGE_ROUTE = 'POST /locations/:locationId/devices/merge-suggestions/accep
 function createHomeWithSuggestion() {
   const home = createHome();
   const previousDevice = home.addDevice({
-    name: 'Leo’s phone',
+    name: 'Teen’s phone',
     online: false,
     profileName: 'Kids',
     paused: true,
+    pauseState: buildPauseState({ isPaused: true, reason: 'device' }),
   });
   const device = home.addDevice({
     name: 'Pixel 9',
@@ -27,7 +29,7 @@ async function openMerges() {
   const app = await renderApp({ api, locationId });
   app.navigate('Tabs', { screen: 'Devices' });
   fireEvent.press(await screen.findByRole('button', { name: 'Review and merge' }));
-  await screen.findByText('Is this Leo’s phone?');
+  await screen.findByText('Is this Teen’s phone?');
   return app;
 }
 
@@ -45,6 +47,16 @@ test('names what a merge keeps before it sends one', async () => {
     await screen.findByText(/keeps its name, its Kids profile, its pause and its history/),
   ).toBeOnTheScreen();
   expect(api.getRequests(MERGE_ROUTE)).toEqual([]);
+});
+
+test('warns when a merge would pause this phone', async () => {
+  const home = createHomeWithSuggestion();
+  home.api.state.thisPhoneId = home.device.id;
+  await openDeviceDetail(home, home.device);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Merge' }));
+
+  expect(await screen.findByText(/merging pauses the phone you’re holding/)).toBeOnTheScreen();
 });
 
 test('removes a suggestion once it is merged', async () => {
@@ -79,7 +91,7 @@ test('shows the previous name on Device detail after a merge there', async () =>
 
   await confirmMerge();
 
-  expect(await screen.findByRole('heading', { name: 'Leo’s phone' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Teen’s phone' })).toBeOnTheScreen();
 });
 
 test('explains a private address', async () => {

@@ -24,13 +24,13 @@ test('creates a profile with its devices and opens it', async () => {
   const home = createProfileHome();
   const laptop = home.addDevice({ name: 'Laptop' });
   await openNewProfile(home);
-  fireEvent.changeText(screen.getByLabelText('Name'), ' Leo ');
+  fireEvent.changeText(screen.getByLabelText('Name'), ' Teens ');
   toggleDevice(/^Laptop/);
 
   await pressButton('Create profile');
 
   await screen.findByText('This week');
-  expect(home.api.state.profiles[1]).toMatchObject({ name: 'Leo', deviceIds: [laptop.id] });
+  expect(home.api.state.profiles[1]).toMatchObject({ name: 'Teens', deviceIds: [laptop.id] });
 });
 
 test('requires a name', async () => {
@@ -44,7 +44,7 @@ test('requires a name', async () => {
 test('says when a device moves from another profile', async () => {
   await openNewProfile();
 
-  toggleDevice(/^Mia’s iPad/);
+  toggleDevice(/^Child’s iPad/);
 
   expect(screen.getByText('Tablet · Moves from Kids')).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ test('keeps a selected device that the search hides', async () => {
 test('keeps a device that another admin adds during a rename', async () => {
   const home = createProfileHome();
   await openEditor(home);
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Mia');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Family');
   const laptop = home.addDevice({ name: 'Laptop' });
   home.profile.deviceIds = [home.deviceId, laptop.id];
   act(() => home.api.emitChange(home.locationId, ['profiles']));
@@ -74,6 +74,33 @@ test('keeps a device that another admin adds during a rename', async () => {
 
   await screen.findByText('Profile saved');
   expect(home.profile.deviceIds).toEqual([home.deviceId, laptop.id]);
+});
+
+test('keeps the name that another admin sets during a change of devices', async () => {
+  const home = createProfileHome();
+  home.addDevice({ name: 'Laptop' });
+  await openEditor(home);
+  toggleDevice(/^Laptop/);
+  home.profile.name = 'Teens';
+  act(() => home.api.emitChange(home.locationId, ['profiles']));
+  await screen.findByDisplayValue('Teens');
+
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(home.profile.name).toBe('Teens');
+});
+
+test('keeps a typed name when another admin renames the profile', async () => {
+  const home = createProfileHome();
+  await openEditor(home);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Family');
+
+  Object.assign(home.profile, { name: 'Teens', deviceIds: [] });
+  act(() => home.api.emitChange(home.locationId, ['profiles']));
+
+  await screen.findByText('Devices · 0 selected');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Family');
 });
 
 test('asks before it adds this phone to a paused profile', async () => {
@@ -91,7 +118,7 @@ test('asks before it adds this phone to a paused profile', async () => {
 
 test('asks before it discards a typed name', async () => {
   await openNewProfile();
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Leo');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Teens');
 
   await pressButton('Back');
 

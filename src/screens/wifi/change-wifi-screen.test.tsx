@@ -32,6 +32,14 @@ describe('the form', () => {
     expect(await screen.findByText(/may return as new devices/)).toBeOnTheScreen();
   });
 
+  it('warns that a rename can leave this phone waiting for approval', async () => {
+    const { api, locationId } = await renderWifi();
+    api.state.newDeviceSettings = { policy: 'approve', profileId: null };
+    act(() => api.emitChange(locationId, ['new-device-policy']));
+    await submitField('Wi-Fi name', 'Oak');
+    expect(await screen.findByText(/need mobile data to approve it/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['Wi-Fi name', `${'🏠'.repeat(8)}a`, /too long/],
     ['Wi-Fi name', 'Maple Guest', /guest network has this name/],
