@@ -60,7 +60,7 @@ describe('after a cold start offline', () => {
   });
 
   test.each([
-    ['Devices', 'Mia’s iPad'],
+    ['Devices', 'Child’s iPad'],
     ['DeviceDetail', '3C:22:FB:10:7E:41'],
     ['Topology', 'Upstairs'],
     ['Equipment', 'Garage'],

@@ -30,7 +30,7 @@ export function buildDevice(overrides: Partial<DeviceResponse> = {}): DeviceResp
     locationId: createId(),
     mac: '3C:22:FB:10:7E:41',
     isPrivateAddress: false,
-    name: 'Mia’s iPad',
+    name: 'Child’s iPad',
     type: 'tablet',
     online: true,
     firstSeen: '2027-01-04T09:00:00Z',

@@ -8,7 +8,7 @@ import { renderApp, type RenderedApp } from './render-app';
 
 type ProfileHome = ReturnType<typeof createHome> & { profile: ProfileResponse; deviceId: string };
 
-/** Returns a home with the profile "Kids", which holds the device "Mia’s iPad". */
+/** Returns a home with the profile "Kids", which holds the device "Child’s iPad". */
 export function createProfileHome(overrides: Partial<ProfileResponse> = {}): ProfileHome {
   const home = createHome();
   const profile = buildProfile({ locationId: home.locationId, ...overrides });
@@ -21,7 +21,7 @@ export function createProfileHome(overrides: Partial<ProfileResponse> = {}): Pro
 export async function openProfile({ api, locationId, profile }: ProfileHome): Promise<RenderedApp> {
   const app = await renderApp({ api, locationId });
   app.navigate('Profile', { profileId: profile.id });
-  await screen.findByText('Mia’s iPad');
+  await screen.findByText('Child’s iPad');
   return app;
 }
 

@@ -24,7 +24,7 @@ test('profile list', async ({ page, demoHome, openHome, capture }) => {
   await page.getByRole('button', { name: 'End extra time, Kids' }).click({ trial: true });
   await capture('profiles.allowed');
 
-  await page.getByRole('button', { name: 'Pause now, Sam' }).click();
+  await page.getByRole('button', { name: 'Pause now, Parents' }).click();
   await page.getByRole('button', { name: 'Pause anyway' }).click({ trial: true });
   await capture('profiles.this-phone');
 
@@ -84,7 +84,7 @@ test('profile editor', async ({ page, demoHome, openHome, capture }) => {
   await page.getByText('Enter a name.').waitFor();
   await capture('profile-editor.invalid');
 
-  await page.getByLabel('Name', { exact: true }).fill('Mia');
+  await page.getByLabel('Name', { exact: true }).fill('Family');
   await page.getByRole('searchbox', { name: 'Search devices' }).fill('ipad');
   await page.getByRole('checkbox', { name: /^Kids iPad,/ }).click();
   await capture('profile-editor.moving');

@@ -106,7 +106,7 @@ async def add_previous_address(home: Home) -> None:
                 mac="E6:3B:52:C7:90:1F",
                 host_name=device.host_name,
                 is_private_address=True,
-                name="Leo’s phone",
+                name="Teen’s phone",
                 is_name_edited=True,
                 type=device.type,
                 online=False,

@@ -1,24 +1,12 @@
 from datetime import timedelta
-from uuid import UUID
 
 from sqlalchemy import update
 
 from dev.homes import Home
-from dev.households import describe_extenders
 from dev.polling import wait_until
 from trellis.equipment.models import Equipment
 
 OUTAGE_DURATION = timedelta(hours=3)
-
-
-async def claim_extenders(home: Home) -> None:
-    macs = [extender.mac.upper() for extender in describe_extenders(home.gateway)]
-    async with home.runtime.database.transaction() as session:
-        await session.execute(
-            update(Equipment)
-            .where(Equipment.mac.in_(macs))
-            .values(location_id=UUID(home.location_id), claimed_at=home.runtime.clock.now())
-        )
 
 
 async def unplug_gateway(home: Home) -> None:

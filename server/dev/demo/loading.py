@@ -33,7 +33,6 @@ WIZARD_LABEL = Label(mac="A4:11:62:0B:3C:9D", serial="TG2419000731", role=NodeRo
 
 # They run in this order, after setup.
 DEMO_STEPS: Sequence[Callable[[Home], Awaitable[None]]] = (
-    equipment.claim_extenders,
     nodes.claim_and_name_nodes,
     devices.disconnect_absent_devices,
     profiles.create_profiles,

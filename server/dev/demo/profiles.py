@@ -9,8 +9,8 @@ DINNER = {**LIGHTS_OUT, "name": "Dinner", "start": "18:00", "end": "19:00", "ena
 # Name, host names and schedules.
 PROFILES: list[tuple[str, list[str], list[JsonObject]]] = [
     ("Kids", ["Kids-iPad", "Fire-Tablet", "Nintendo-Switch"], [BEDTIME, HOMEWORK]),
-    ("Leo", ["Galaxy-S24", "School-Chromebook", "Xbox-Series-S"], [LIGHTS_OUT, DINNER]),
-    ("Sam", ["iPhone", "MacBook-Air", "Work-ThinkPad"], []),
+    ("Teens", ["Galaxy-S24", "School-Chromebook", "Xbox-Series-S"], [LIGHTS_OUT, DINNER]),
+    ("Parents", ["iPhone", "MacBook-Air", "Work-ThinkPad"], []),
 ]
 
 

@@ -13,8 +13,8 @@ from trellis.gateway.state import Host, NetworkState
 
 @for_each_capability_set
 async def test_wireless_client_is_listed_with_its_link(home):
-    device = await home.add_client(host_name="Mias-iPad", signal_dbm=-60)
-    assert (device["name"], device["type"], device["online"]) == ("Mias iPad", "tablet", True)
+    device = await home.add_client(host_name="Kids-iPad", signal_dbm=-60)
+    assert (device["name"], device["type"], device["online"]) == ("Kids iPad", "tablet", True)
     assert (device["band"], device["signalDbm"], device["signalQuality"]) == ("5", -60, "good")
 
 
@@ -53,6 +53,10 @@ async def test_only_devices_that_join_after_the_first_day_are_new(home, clock):
     clock.advance(timedelta(hours=25))
     new_device = await home.add_client()
     assert [item["id"] for item in await home.get_devices() if item["isNew"]] == [new_device["id"]]
+
+
+async def test_device_that_joins_on_the_first_day_is_not_new(home):
+    assert not (await home.add_client())["isNew"]
 
 
 async def test_list_takes_at_most_four_statements(home, count_statements):

@@ -16,9 +16,9 @@ def get_path(home, device):
 
 async def test_name_and_type_change_separately(home):
     route = f"/devices/{home.devices[0]['id']}"
-    await home.send("PATCH", route, {"name": "  Mia’s <b>tablet</b> "})
+    await home.send("PATCH", route, {"name": "  Child’s <b>tablet</b> "})
     device = await home.send("PATCH", route, {"type": "console"})
-    assert (device["name"], device["type"]) == ("Mia’s <b>tablet</b>", "console")
+    assert (device["name"], device["type"]) == ("Child’s <b>tablet</b>", "console")
 
 
 async def test_new_host_name_changes_only_what_the_user_did_not_set(home):

@@ -8,7 +8,7 @@ MAC = "24:0A:C4:12:4F:2A"
 @pytest.mark.parametrize(
     ("host_name", "expected_type"),
     [
-        ("Sams-iPhone", "phone"),
+        ("Work-iPhone", "phone"),
         ("Galaxy-S24", "phone"),
         ("Galaxy-Tab-A8", "tablet"),
         ("Kitchen-iPad", "tablet"),
@@ -19,7 +19,7 @@ MAC = "24:0A:C4:12:4F:2A"
         ("PS5-8F47D9", "console"),
         ("ESP32_CAM", "iot"),
         ("Galaxy-Watch6", "iot"),
-        ("Camilla-iPhone", "phone"),
+        ("Campus-iPhone", "phone"),
         ("Cam-iPhone", "phone"),
         ("Office-Printer", "other"),
     ],

@@ -2,23 +2,22 @@ from datetime import timedelta
 from uuid import UUID
 
 import pytest
-from sqlalchemy import update
 
 from dev.simulator import Fault, FaultKind
 from tests.support.devices import take_device_offline
 from tests.support.responses import get_error
 from trellis.devices.history_models import DailyUsage
-from trellis.locations.models import Location, NewDevicePolicy
 
 OLD_MAC = "DA:00:00:00:00:01"
 NEW_MAC = "E6:00:00:00:00:02"
 ROUTE = "/devices/merge-suggestions"
+POLICY_ROUTE = "/new-device-policy"
 
 
 @pytest.fixture
 async def old_device(home):
     device = await home.add_client(OLD_MAC, host_name="Pixel-9")
-    await home.send("PATCH", f"/devices/{device['id']}", {"name": "Leo’s phone"})
+    await home.send("PATCH", f"/devices/{device['id']}", {"name": "Teen’s phone"})
     return device
 
 
@@ -42,6 +41,17 @@ async def test_private_address_with_a_known_host_name_is_suggested_but_not_merge
 
 async def test_other_host_name_is_not_suggested(home, change_address):
     await change_address("Pixel-8")
+    assert await home.send("GET", ROUTE) == []
+
+
+async def test_device_that_is_still_online_is_not_suggested(home, old_device):
+    await home.add_client(NEW_MAC, host_name="Pixel-9")
+    assert await home.send("GET", ROUTE) == []
+
+
+async def test_suggestion_ends_a_week_after_the_new_address_left(home, clock, change_address):
+    await change_address()
+    await take_device_offline(home, clock, await home.get_device(NEW_MAC), timedelta(days=8))
     assert await home.send("GET", ROUTE) == []
 
 
@@ -73,7 +83,7 @@ async def test_merge_leaves_one_device_with_the_name_and_profile(home, old_devic
     device = await home.send("POST", f"{ROUTE}/accept", await change_address())
     assert (device["mac"], device["name"], device["profileId"]) == (
         NEW_MAC,
-        "Leo’s phone",
+        "Teen’s phone",
         profile["id"],
     )
     assert OLD_MAC not in [item["mac"] for item in await home.get_devices()]
@@ -92,9 +102,44 @@ async def test_merge_keeps_a_pause_of_the_new_address(home, change_address):
     assert not home.gateway.has_internet_access(NEW_MAC)
 
 
-async def test_merge_ends_the_wait_for_approval(home, runtime, change_address):
-    async with runtime.database.transaction() as session:
-        await session.execute(update(Location).values(new_device_policy=NewDevicePolicy.APPROVE))
+@pytest.mark.parametrize(
+    ("previous_duration", "duration"),
+    [
+        ("thirty_minutes", "until_resumed"),
+        ("until_resumed", "thirty_minutes"),
+        ("thirty_minutes", "one_hour"),
+        ("one_hour", "thirty_minutes"),
+    ],
+)
+async def test_merge_keeps_the_longer_pause(
+    home, clock, change_address, previous_duration, duration
+):
+    pair = await change_address()
+    for key, value in (("previousDeviceId", previous_duration), ("deviceId", duration)):
+        await home.send("POST", f"/devices/{pair[key]}/pause", {"duration": value})
+    await home.send("POST", f"{ROUTE}/accept", pair)
+    clock.advance(timedelta(minutes=45))
+    assert not home.gateway.has_internet_access(NEW_MAC)
+
+
+async def test_merge_undoes_the_profile_of_the_new_device_policy(home, change_address):
+    profile = await home.send("POST", "/profiles", {"name": "Guests"})
+    await home.send("PUT", POLICY_ROUTE, {"policy": "assign", "profileId": profile["id"]})
+    device = await home.send("POST", f"{ROUTE}/accept", await change_address())
+    assert device["profileId"] is None
+
+
+async def test_merge_does_not_approve_a_device_that_was_never_approved(home, clock):
+    await home.send("PUT", POLICY_ROUTE, {"policy": "approve"})
+    await take_device_offline(home, clock, await home.add_client(OLD_MAC, host_name="Pixel-9"))
+    await home.add_client(NEW_MAC, host_name="Pixel-9")
+    [pair] = await home.send("GET", ROUTE)
+    await home.send("POST", f"{ROUTE}/accept", pair)
+    assert not home.gateway.has_internet_access(NEW_MAC)
+
+
+async def test_merge_ends_the_wait_for_approval(home, change_address):
+    await home.send("PUT", POLICY_ROUTE, {"policy": "approve"})
     pair = await change_address()
     assert (await home.get_device(NEW_MAC))["pauseState"]["reason"] == "approval"
     await home.send("POST", f"{ROUTE}/accept", pair)

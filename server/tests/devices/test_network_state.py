@@ -14,6 +14,7 @@ from trellis.devices.network_state import store_network_state
 from trellis.devices.tasks import mark_absent_devices_offline
 from trellis.gateway.state import Band, Extender, Host, LinkType, NetworkState
 from trellis.locations.models import Location, LocationStatus
+from trellis.profiles.models import Profile
 
 UPSTAIRS = Extender("00:00:5E:00:53:0A", link_type=LinkType.WIFI, signal_dbm=-60)
 GARAGE = Extender("00:00:5E:00:53:0B", parent_mac=UPSTAIRS.mac, signal_dbm=-73)
@@ -32,6 +33,13 @@ class Network:
     async def edit_device(self, host, **values):
         async with self._runtime.database.transaction() as session:
             await session.execute(update(Device).where(Device.mac == host.mac).values(**values))
+
+    async def add_profile(self):
+        now = self._runtime.clock.now()
+        profile = Profile(location_id=self._location_id, name="Kids", created_at=now)
+        async with self._runtime.database.transaction() as session:
+            session.add(profile)
+        return profile.id
 
     async def get_devices(self):
         return await self._get_by_mac("devices")
@@ -94,10 +102,10 @@ async def test_late_host_name_improves_the_guess(network):
 
 async def test_guess_never_overwrites_the_users_choice(network):
     await network.report(PHONE)
-    await network.edit_device(PHONE, name="Sam", is_name_edited=True, is_type_edited=True)
+    await network.edit_device(PHONE, name="Spare", is_name_edited=True, is_type_edited=True)
     await network.report(replace(PHONE, host_name="iPad"))
     device = (await network.get_devices())[PHONE.mac]
-    assert (device["name"], device["type"]) == ("Sam", "phone")
+    assert (device["name"], device["type"]) == ("Spare", "phone")
 
 
 async def test_nodes_have_parents_link_quality_and_device_counts(network):
@@ -120,20 +128,6 @@ async def test_extender_is_not_listed_as_a_device(network):
     assert await network.get_devices() == {}
 
 
-@pytest.mark.parametrize(("is_edited", "dropped_host"), [(False, PHONE), (True, TABLET)])
-async def test_limit_drops_the_longest_offline_unedited_device(
-    network, advance_seconds, monkeypatch, is_edited, dropped_host
-):
-    monkeypatch.setattr(hosts, "MAX_DEVICES_PER_LOCATION", 2)
-    for reported_hosts in ([PHONE], [TABLET], []):
-        await network.report(*reported_hosts)
-        await advance_seconds(60)
-    await network.edit_device(PHONE, is_name_edited=is_edited)
-    await network.report(LAPTOP)
-    expected_macs = {PHONE.mac, TABLET.mac, LAPTOP.mac} - {dropped_host.mac}
-    assert set(await network.get_devices()) == expected_macs
-
-
 async def test_known_extender_that_the_mesh_omits_is_not_listed_as_a_device(network):
     await network.report()
     await network.report(Host(UPSTAIRS.mac), extenders=())
@@ -144,3 +138,28 @@ async def test_device_that_turns_out_to_be_an_extender_is_removed(network):
     await network.report(Host(UPSTAIRS.mac), extenders=())
     await network.report()
     assert await network.get_devices() == {}
+
+
+class TestDeviceLimit:
+    @pytest.fixture(autouse=True)
+    async def reach_limit(self, network, advance_seconds, monkeypatch):
+        """PHONE has been offline for longer than TABLET."""
+        monkeypatch.setattr(hosts, "MAX_DEVICES_PER_LOCATION", 2)
+        for reported_hosts in ([PHONE], [TABLET], []):
+            await network.report(*reported_hosts)
+            await advance_seconds(60)
+
+    async def test_longest_offline_device_is_dropped(self, network):
+        await network.report(LAPTOP)
+        assert set(await network.get_devices()) == {TABLET.mac, LAPTOP.mac}
+
+    @pytest.mark.parametrize("column", ["is_name_edited", "is_type_edited", "paused"])
+    async def test_edited_device_is_kept(self, network, column):
+        await network.edit_device(PHONE, **{column: True})
+        await network.report(LAPTOP)
+        assert set(await network.get_devices()) == {PHONE.mac, LAPTOP.mac}
+
+    async def test_device_in_a_profile_is_kept(self, network):
+        await network.edit_device(PHONE, profile_id=await network.add_profile())
+        await network.report(LAPTOP)
+        assert set(await network.get_devices()) == {PHONE.mac, LAPTOP.mac}

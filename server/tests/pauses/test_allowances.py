@@ -75,3 +75,10 @@ async def test_device_that_joins_a_profile_shares_its_allowance(allowed_family):
     body = {"profileId": allowed_family.profile["id"]}
     await home.send("PUT", f"/devices/{sibling['id']}/profile", body)
     assert home.gateway.has_internet_access(sibling["mac"])
+
+
+async def test_deleting_a_profile_ends_its_allowance(family):
+    await family.home.send("POST", f"{family.device_route}/pause", {})
+    await family.home.send("POST", f"{family.profile_route}/allowance", {"minutes": 30})
+    await family.home.send("DELETE", family.profile_route)
+    assert not family.has_access

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from dev.polling import wait_until
-from dev.simulator import CapabilitySet
+from dev.simulator import CapabilitySet, Fault, FaultKind
 from tests.support.homes import for_each_capability_set
 from tests.support.profiles import CHICAGO, get_time
 from tests.sync.rows import (
@@ -89,6 +89,23 @@ async def test_server_switches_a_gateway_whose_clock_is_unsynchronized(runtime, 
     assert family.has_access
     await family.run_beat_at(get_time(hours=1))
     assert not family.has_access
+
+
+async def test_gateway_with_a_fixed_utc_offset_gets_no_schedules(family):
+    gateway = family.home.gateway
+    gateway.inject_fault(Fault(FaultKind.REFUSE, writes_only=True, match="M3.2.0"))
+    await family.home.send("PUT", "/time-zone", {"timeZone": "America/Denver"})
+    await family.add_schedule()
+    assert gateway.get_values("Device.Schedules.Schedule.") == {}
+
+
+async def test_gateway_with_an_unconfirmed_time_zone_gets_no_schedules(family):
+    home = family.home
+    home.gateway.set_value("Device.Time.LocalTimeZone", "UTC0")
+    home.gateway.inject_fault(Fault(FaultKind.REFUSE, writes_only=True, match="LocalTimeZone"))
+    await home.client.put(f"{home.path}/time-zone", json={"timeZone": "Asia/Tokyo"})
+    await family.add_schedule()
+    assert home.gateway.get_values("Device.Schedules.Schedule.") == {}
 
 
 async def test_server_switches_on_a_daylight_saving_day(family):

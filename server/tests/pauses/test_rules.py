@@ -3,7 +3,7 @@ from datetime import UTC, datetime, time, timedelta
 import pytest
 
 from tests.support.profiles import CHICAGO, get_time
-from trellis.pauses.policy import find_next_boundary
+from trellis.pauses.policy import build_scheduled_rule, find_next_boundary
 from trellis.pauses.rules import (
     FOREVER,
     NamedWindow,
@@ -39,6 +39,11 @@ def test_reason_is_the_first_that_applies(causes, expected_reason):
 def test_scheduled_pause_has_a_name_and_an_end():
     state = compute_state(NIGHT, schedules=BEDTIME)
     assert (state.schedule_name, state.resumes_at) == ("Bedtime", MORNING)
+
+
+def test_scheduled_pause_is_named_after_the_active_schedule():
+    homework = NamedWindow("Homework", PauseWindow(frozenset({2}), time(16), time(18)))
+    assert compute_state(NIGHT, schedules=(homework, *BEDTIME)).schedule_name == "Bedtime"
 
 
 def test_boundary_has_the_utc_offset_after_a_daylight_saving_change():
@@ -80,6 +85,26 @@ def test_next_pause_is_the_next_schedule_start():
 def test_morning_is_the_next_six_oclock_at_the_location(now, expected_end):
     end = compute_pause_end(PauseDuration.UNTIL_MORNING, CHICAGO, datetime.fromisoformat(now))
     assert end == datetime.fromisoformat(expected_end)
+
+
+@pytest.mark.parametrize(
+    ("duration", "minutes"), [(PauseDuration.THIRTY_MINUTES, 30), (PauseDuration.ONE_HOUR, 60)]
+)
+def test_timed_pause_lasts_its_duration(duration, minutes):
+    assert compute_pause_end(duration, CHICAGO, EVENING) == get_time(minutes=minutes)
+
+
+@pytest.mark.parametrize(("start_second", "end_minute"), [(29, 30), (30, 31)])
+def test_timed_pause_ends_on_the_nearest_minute(start_second, end_minute):
+    now = EVENING + timedelta(seconds=start_second)
+    end = compute_pause_end(PauseDuration.THIRTY_MINUTES, CHICAGO, now)
+    assert end == get_time(minutes=end_minute)
+
+
+def test_timed_pause_is_backdated_for_a_slow_gateway_clock():
+    rule = build_scheduled_rule(PauseRules(device_until=NIGHT), CHICAGO, EVENING)
+    tuesday = sorted((w.start_minute, w.end_minute) for w in rule.allowed_windows if w.day == 2)
+    assert tuesday == [(0, 19 * 60 + 55), (22 * 60, 24 * 60)]
 
 
 def test_pause_without_an_end_has_no_boundary():

@@ -37,6 +37,13 @@ async def test_new_device_is_paused_until_approved(home):
     assert home.gateway.has_internet_access(device["mac"])
 
 
+async def test_resuming_a_device_does_not_approve_it(home):
+    await home.send("PUT", POLICY_ROUTE, {"policy": "approve"})
+    device = await home.add_client()
+    await home.send("POST", f"/devices/{device['id']}/resume")
+    assert not home.gateway.has_internet_access(device["mac"])
+
+
 async def test_policy_leaves_known_devices_alone(home):
     await home.send("PUT", POLICY_ROUTE, {"policy": "approve"})
     await home.add_client()
@@ -44,11 +51,11 @@ async def test_policy_leaves_known_devices_alone(home):
 
 
 async def test_paused_device_cannot_escape_with_a_new_private_address(home):
-    device = await home.add_client("DA:00:00:00:00:01", host_name="Mias-iPad")
+    device = await home.add_client("DA:00:00:00:00:01", host_name="Kids-iPad")
     await home.send("POST", f"/devices/{device['id']}/pause", {})
     await home.send("PUT", POLICY_ROUTE, {"policy": "approve"})
     home.gateway.home.disconnect_client(device["mac"])
-    returned_device = await home.add_client("E6:00:00:00:00:02", host_name="Mias-iPad")
+    returned_device = await home.add_client("E6:00:00:00:00:02", host_name="Kids-iPad")
     await wait_until_blocked(home, returned_device)
     assert returned_device["pauseState"]["reason"] == "approval"
 
@@ -59,6 +66,13 @@ async def test_new_device_joins_the_chosen_profile_and_its_pause(assigning_famil
     device = await home.add_client()
     await wait_until_blocked(home, device)
     assert device["profileName"] == "Kids"
+
+
+async def test_new_device_shares_the_chosen_profiles_allowance(assigning_family):
+    home, route = assigning_family.home, assigning_family.profile_route
+    await home.send("POST", f"{route}/pause", {})
+    await home.send("POST", f"{route}/allowance", {"minutes": 30})
+    assert not (await home.add_client())["pauseState"]["isPaused"]
 
 
 async def test_deleting_the_chosen_profile_resets_the_policy(assigning_family):

@@ -9,7 +9,7 @@ from tests.support.responses import count_statuses, get_error
 
 
 def request_profile(home, **fields):
-    return home.client.post(f"{home.path}/profiles", json={"name": "Leo", **fields})
+    return home.client.post(f"{home.path}/profiles", json={"name": "Teens", **fields})
 
 
 async def test_device_shows_its_profile(family):
@@ -23,16 +23,16 @@ async def test_list_and_detail_equal_the_created_profile(family):
 
 
 async def test_rename_keeps_the_devices(family):
-    await family.home.send("PATCH", family.profile_route, {"name": "Mia"})
+    await family.home.send("PATCH", family.profile_route, {"name": "Family"})
     profile = await family.home.send("GET", family.profile_route)
-    assert (profile["name"], profile["deviceIds"]) == ("Mia", [family.device["id"]])
+    assert (profile["name"], profile["deviceIds"]) == ("Family", [family.device["id"]])
 
 
 async def test_device_belongs_to_one_profile(family):
     await request_profile(family.home, deviceIds=[family.device["id"]])
     profiles = await family.home.send("GET", "/profiles")
     device_ids = {profile["name"]: profile["deviceIds"] for profile in profiles}
-    assert device_ids == {"Kids": [], "Leo": [family.device["id"]]}
+    assert device_ids == {"Kids": [], "Teens": [family.device["id"]]}
 
 
 @for_each_capability_set

@@ -112,11 +112,11 @@ test('"Not mine" still offers a password change after the pause has resolved the
 test('an address change offers the merge', async () => {
   const home = createHome();
   const deviceId = home.addDevice().id;
-  const previousDeviceId = home.addDevice({ name: 'Leo’s phone', online: false }).id;
+  const previousDeviceId = home.addDevice({ name: 'Teen’s phone', online: false }).id;
   home.api.state.mergeSuggestions = [{ deviceId, previousDeviceId }];
   await openAlert({ rule: 'address_change', deviceId }, home);
 
-  expect(await screen.findByText('Is this Leo’s phone?')).toBeOnTheScreen();
+  expect(await screen.findByText('Is this Teen’s phone?')).toBeOnTheScreen();
 });
 
 test('offline, a listed alert is readable and its actions are disabled', async () => {

@@ -16,7 +16,7 @@ function createHomeWithDevices() {
   const home = createHome();
   return {
     ...home,
-    tablet: home.addDevice({ name: 'Mia’s iPad', profileName: 'Kids' }),
+    tablet: home.addDevice({ name: 'Child’s iPad', profileName: 'Kids' }),
     console: home.addDevice({ name: 'Switch', type: 'console', paused: true, pauseState: PAUSED }),
     printer: home.addDevice({ name: 'Printer', type: 'other', online: false }),
   };
@@ -37,12 +37,12 @@ test('names the type, profile and status of a device in its row', async () => {
   await openDevices(createHomeWithDevices());
 
   expect(
-    screen.getByRole('button', { name: 'Mia’s iPad, Online, Tablet · Kids, Good signal' }),
+    screen.getByRole('button', { name: 'Child’s iPad, Online, Tablet · Kids, Good signal' }),
   ).toBeOnTheScreen();
 });
 
 test.each([
-  ['Online 2', ['Mia’s iPad', 'Switch']],
+  ['Online 2', ['Child’s iPad', 'Switch']],
   ['Offline 1', ['Printer']],
   ['Paused 1', ['Switch']],
 ])('the filter %s shows only its devices', async (filterName, expectedNames) => {
@@ -50,7 +50,7 @@ test.each([
 
   fireEvent.press(screen.getByRole('radio', { name: filterName }));
 
-  const rows = await screen.findAllByText(/^(Mia’s iPad|Switch|Printer)$/);
+  const rows = await screen.findAllByText(/^(Child’s iPad|Switch|Printer)$/);
   expect(rows.map((row) => row.props.children)).toEqual(expectedNames);
 });
 
@@ -85,7 +85,7 @@ test('shows a pause by another admin without a refresh', async () => {
   home.tablet.pauseState = PAUSED;
   act(() => home.api.emitChange(home.locationId, ['devices']));
 
-  expect(await screen.findByRole('button', { name: /^Mia’s iPad, Paused/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Child’s iPad, Paused/ })).toBeOnTheScreen();
 });
 
 test('re-renders one row when one device changes', async () => {
@@ -98,7 +98,7 @@ test('re-renders one row when one device changes', async () => {
   act(() => home.api.emitChange(home.locationId, ['devices']));
   await screen.findByRole('button', { name: /Weak signal/ });
 
-  expect(jest.mocked(ListRow).mock.calls.map(([props]) => props.title)).toEqual(['Mia’s iPad']);
+  expect(jest.mocked(ListRow).mock.calls.map(([props]) => props.title)).toEqual(['Child’s iPad']);
 });
 
 test('mounts only the rows near the viewport of 600 devices', async () => {
@@ -130,11 +130,11 @@ test('names this phone', async () => {
 test('offers the swipe action that pauses to screen readers', async () => {
   await openDevices(createHomeWithDevices());
 
-  fireEvent(screen.getByRole('button', { name: /^Mia’s iPad/ }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('button', { name: /^Child’s iPad/ }), 'accessibilityAction', {
     nativeEvent: { actionName: 'Pause' },
   });
 
-  expect(await screen.findByRole('button', { name: /^Mia’s iPad, Paused/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Child’s iPad, Paused/ })).toBeOnTheScreen();
 });
 
 test('offers no swipe actions while the phone is offline', async () => {
@@ -142,6 +142,6 @@ test('offers no swipe actions while the phone is offline', async () => {
 
   act(() => networkStatus.setConnection('offline'));
 
-  const row = await screen.findByRole('button', { name: /^Mia’s iPad, Was online/ });
+  const row = await screen.findByRole('button', { name: /^Child’s iPad, Was online/ });
   expect(row).toHaveProp('accessibilityActions', []);
 });

@@ -32,7 +32,7 @@ test('shows the type, band and signal of a paused device', async () => {
   const { map } = await openTopology(home);
 
   expect(
-    map.getByRole('button', { name: 'Mia’s iPad, Tablet, 5 GHz, Good signal, Paused' }),
+    map.getByRole('button', { name: 'Child’s iPad, Tablet, 5 GHz, Good signal, Paused' }),
   ).toBeOnTheScreen();
 });
 
