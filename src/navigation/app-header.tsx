@@ -8,8 +8,8 @@ import { sizes, spacing } from '@/design-system';
 
 const BAR_HEIGHT = 56;
 const SIDE_WIDTH = spacing.xl + sizes.touchTarget;
-// The bar has a fixed height, which a larger title would overflow.
-const MAX_TITLE_SCALE = 1.4;
+// At a larger scale, a title is truncated on a 320-point screen.
+const MAX_TITLE_SCALE = 1.2;
 
 interface AppHeaderProps {
   routeName: string;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MESH_STATUSES } from '@/components/topology/node-appearance';
 import { Card, Icon, StatusPill, Text } from '@/components/ui';
-import { spacing } from '@/design-system';
+import { spacing, useIsLargeText } from '@/design-system';
 import { useMeshStatus } from '@/hooks/use-mesh-status';
 import type { DashboardResponse } from '@/lib/api/generated/models';
 import { formatCount, joinDetails } from '@/lib/format-quantity';
@@ -13,6 +13,7 @@ import { MiniTopology } from './mini-topology';
 
 export function NetworkCard({ dashboard }: { dashboard: DashboardResponse }): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const status = useMeshStatus(dashboard.location);
   const { label, tone } = MESH_STATUSES[status];
   const isOffline = dashboard.location.status === 'offline';
@@ -27,8 +28,8 @@ export function NetworkCard({ dashboard }: { dashboard: DashboardResponse }): Re
 
   return (
     <Card onPress={() => navigation.navigate('Topology')} style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
+        <View style={!isLargeText && styles.titles}>
           <Text variant="heading">{title}</Text>
           <Text variant="caption" color="textMuted">
             {counts}
@@ -38,10 +39,10 @@ export function NetworkCard({ dashboard }: { dashboard: DashboardResponse }): Re
       </View>
       <MiniTopology nodes={dashboard.nodes} status={status} />
       <View style={styles.link}>
-        <Text variant="captionStrong" color="textMuted">
+        <Text variant="captionStrong" color="primary">
           Network map
         </Text>
-        <Icon name="chevron-right" size={18} color="textMuted" />
+        <Icon name="chevron-right" size={18} color="primary" />
       </View>
     </Card>
   );
@@ -50,6 +51,7 @@ export function NetworkCard({ dashboard }: { dashboard: DashboardResponse }): Re
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedHeader: { alignItems: 'flex-start', gap: spacing.sm },
   titles: { flex: 1 },
   link: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui';
+import { ShareWifiButton } from '@/components/wifi/share-wifi-button';
 import type { DeviceFilter } from '@/lib/device-filters';
 
 const EMPTY_FILTERS = {
@@ -43,10 +44,13 @@ export function NoDevices({ searchText, filter, onShowAll }: NoDevicesProps): Re
   }
   if (filter !== 'all') return <EmptyState {...EMPTY_FILTERS[filter]} action={action} />;
   return (
-    <EmptyState
-      icon="devices"
-      title="No devices yet"
-      message="Join your Wi-Fi from a phone, TV or laptop and it will show up here."
-    />
+    <>
+      <EmptyState
+        icon="devices"
+        title="No devices yet"
+        message="Join your Wi-Fi from a phone, TV or laptop and it will show up here."
+      />
+      <ShareWifiButton />
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, IconTile, Separator, Skeleton, StatusPill, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
-import { radius, sizes, spacing } from '@/design-system';
+import { radius, sizes, spacing, useIsLargeText } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { describeLocation, describeLocationStatus } from '@/lib/location-text';
@@ -16,6 +16,7 @@ interface LocationCardProps {
 }
 
 export function LocationCard({ location, onPress }: LocationCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const isLive = useConnectionStatus() === 'online';
   const { icon, statusLabel, tone } = getLocationAppearance(location, isLive);
   const description = describeLocation(location);
@@ -26,9 +27,9 @@ export function LocationCard({ location, onPress }: LocationCardProps): ReactEle
       accessibilityLabel={[location.name, statusLabel, description, statusDescription].join(', ')}
       onPress={onPress}
     >
-      <View style={styles.row}>
-        <IconTile icon={icon} tone={tone} />
-        <View style={styles.text}>
+      <View style={isLargeText ? styles.column : styles.row}>
+        {!isLargeText && <IconTile icon={icon} tone={tone} />}
+        <View style={!isLargeText && styles.text}>
           <Text variant="subheading" numberOfLines={2}>
             {location.name}
           </Text>
@@ -69,6 +70,7 @@ export function LocationCardSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { alignItems: 'flex-start', gap: spacing.sm },
   text: { flex: 1 },
   skeletonLines: { gap: spacing.sm },
 });

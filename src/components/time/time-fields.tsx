@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { PressableScale, Text } from '@/components/ui';
 import { useServices } from '@/contexts/services-context';
-import { radius, spacing, useTheme } from '@/design-system';
+import { radius, spacing, useIsLargeText, useTheme } from '@/design-system';
 import { formatWallTime } from '@/lib/format-time';
 
 interface TimeField {
@@ -57,6 +57,7 @@ interface TimeButtonProps {
 
 function TimeButton({ field, isActive, onPress }: TimeButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const caption = field.note ? `${field.label}, ${field.note}` : field.label;
   const time = formatWallTime(field.value);
   const [digits, dayPeriod] = time.split(' ');
@@ -68,6 +69,7 @@ function TimeButton({ field, isActive, onPress }: TimeButtonProps): ReactElement
       onPress={onPress}
       style={[
         styles.button,
+        isLargeText && styles.fullWidth,
         {
           backgroundColor: colors.background,
           borderColor: isActive ? colors.primary : colors.border,
@@ -92,7 +94,7 @@ function TimeButton({ field, isActive, onPress }: TimeButtonProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   button: {
     flex: 1,
     paddingHorizontal: spacing.lg,
@@ -100,5 +102,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
+  fullWidth: { minWidth: '100%' },
   time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 });

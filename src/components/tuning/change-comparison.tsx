@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar, Text } from '@/components/ui';
-import { spacing, type Tone } from '@/design-system';
+import { spacing, type Tone, useIsLargeText } from '@/design-system';
 import type { SignalQuality, TuningChangeResponse } from '@/lib/api/generated/models';
 import { formatDbm } from '@/lib/format-quantity';
 import { formatChangeValue, getMeasureName, TUNING_OUTCOMES } from '@/lib/tuning-text';
@@ -12,9 +12,10 @@ const FULL_BAR_DBM = -40;
 
 /** The values before and after a change, side by side. */
 export function ChangeComparison({ change }: { change: TuningChangeResponse }): ReactElement {
+  const isLargeText = useIsLargeText();
   const measureName = getMeasureName(change.kind);
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       <Reading
         label={`${measureName} before`}
         value={change.valueBefore}
@@ -39,8 +40,9 @@ interface ReadingProps {
 }
 
 function Reading({ label, value, quality, tone }: ReadingProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.reading}>
+    <View style={[styles.reading, !isLargeText && styles.cell]}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
@@ -66,6 +68,8 @@ function getFraction(value: number, quality: SignalQuality | null): number {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg },
+  column: { gap: spacing.md },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  reading: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  cell: { flex: 1 },
+  reading: { justifyContent: 'flex-end', gap: spacing.xs },
 });

@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',
+    paddingVertical: spacing.md,
     marginBottom: -spacing.md,
   },
 });

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { type ColorName, radius, sizes, spacing, useTheme } from '@/design-system';
+import { type ColorName, radius, sizes, spacing, useIsLargeText, useTheme } from '@/design-system';
 
 import { Icon, type IconName } from './icon';
 import { PressableScale } from './pressable-scale';
@@ -44,6 +44,7 @@ export function Button({
   // A dimmed fill would leave the label unreadable, so a disabled filled button is neutral.
   const isNeutral = isInactive && VARIANT_COLORS[variant].background !== null;
   const { background, foreground } = isNeutral ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const isLargeText = useIsLargeText();
   const isSmall = size === 'small';
 
   return (
@@ -61,7 +62,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />}
+      {!isLoading && !isLargeText && icon && (
+        <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />
+      )}
       <Text
         variant={isSmall ? 'bodyStrong' : 'subheading'}
         color={foreground}

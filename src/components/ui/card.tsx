@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { radius, spacing, type Tone, useTheme } from '@/design-system';
+import { radius, spacing, type Tone, useIsLargeText, useTheme } from '@/design-system';
 
 import { PressableScale } from './pressable-scale';
 import { Text } from './text';
@@ -54,9 +54,10 @@ interface CardHeaderProps {
 }
 
 export function CardHeader({ title, subtitle, trailing }: CardHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
-      <View style={styles.headerText}>
+      <View style={[styles.headerText, isLargeText && styles.wideHeaderText]}>
         <Text variant="bodyStrong" role="heading">
           {title}
         </Text>
@@ -73,6 +74,8 @@ export function CardHeader({ title, subtitle, trailing }: CardHeaderProps): Reac
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.card, borderWidth: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   headerText: { flex: 1 },
+  // Wraps a wide `trailing` onto its own line.
+  wideHeaderText: { minWidth: '70%' },
 });

@@ -91,12 +91,16 @@ export function ListRow({
   return (
     <View style={[styles.row, isLargeText && styles.wrapping]}>
       <View
-        style={[styles.main, isLargeText && styles.wide, bodyProps.isDisabled && styles.disabled]}
+        style={[
+          styles.main,
+          isLargeText && styles.wideMain,
+          bodyProps.isDisabled && styles.disabled,
+        ]}
       >
         <RowBody {...bodyProps}>
           {leading ?? tile}
           <View style={[styles.content, isLargeText && styles.wrapping]}>
-            <View style={[styles.text, isLargeText && styles.wide]}>
+            <View style={[styles.text, isLargeText && styles.wideText]}>
               <Text
                 variant="bodyStrong"
                 color={isDestructive ? 'danger' : 'text'}
@@ -158,7 +162,8 @@ const styles = StyleSheet.create({
   main: { flex: 1 },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
   wrapping: { flexWrap: 'wrap' },
-  wide: { minWidth: '72%' },
+  wideMain: { minWidth: '78%' },
+  wideText: { minWidth: '72%' },
   disabled: { opacity: 0.45 },
   body: {
     minHeight: sizes.control,
@@ -171,7 +176,12 @@ const styles = StyleSheet.create({
   text: { flex: 1, minHeight: sizes.tile, justifyContent: 'center' },
   value: { maxWidth: '45%', textAlign: 'right' },
   control: { maxWidth: '65%', paddingRight: spacing.lg, paddingVertical: spacing.xs },
-  wrappedControl: { maxWidth: '100%', marginLeft: 'auto' },
+  wrappedControl: {
+    maxWidth: '100%',
+    paddingLeft: spacing.lg,
+    paddingTop: 0,
+    paddingBottom: spacing.sm,
+  },
   fact: {
     flex: 1,
     flexDirection: 'row',
@@ -179,5 +189,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  factValue: { flexShrink: 1 },
+  factValue: { maxWidth: '100%' },
 });

@@ -41,7 +41,7 @@ export function MetricRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  metric: { flexGrow: 1 },
-  reading: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  metric: { flexGrow: 1, maxWidth: '100%' },
+  reading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: 3 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, sizes, spacing, useTheme } from '@/design-system';
+import { radius, sizes, spacing, useIsLargeText, useTheme } from '@/design-system';
 import { haptics } from '@/lib/haptics';
 
 import { Icon } from './icon';
@@ -64,13 +64,16 @@ function OptionCard({
   );
 }
 
-export function RadioOption(props: RadioOptionProps): ReactElement {
+export function RadioOption({ leading, ...props }: RadioOptionProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const indicator = props.isSelected ? (
     <Icon name="check-circle" size={24} color="primary" />
   ) : (
     <Icon name="circle-outline" size={24} color="textMuted" />
   );
-  return <OptionCard role="radio" trailing={indicator} {...props} />;
+  return (
+    <OptionCard role="radio" leading={!isLargeText && leading} trailing={indicator} {...props} />
+  );
 }
 
 interface CheckboxProps {

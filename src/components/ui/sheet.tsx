@@ -8,13 +8,13 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, spacing, useTheme } from '@/design-system';
+import { radius, spacing, useIsLargeText, useTheme } from '@/design-system';
 
 import { IconButton } from './icon-button';
 import { createSheetQueue, SheetQueueContext } from './sheet-queue';
@@ -30,7 +30,7 @@ interface SheetProps {
   /** Called once the sheet has left the screen, when another native view can be presented. */
   onHidden?: () => void;
   title?: string;
-  /** Pinned below the scrolling content. */
+  /** Pinned below the scrolling content. With large text, it scrolls with the content. */
   footer?: ReactNode;
   /** Mounted on each opening. A sheet that opens above this one must be among them. */
   children: ReactNode;
@@ -48,6 +48,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
+  const isLargeText = useIsLargeText();
   const sheetId = useId();
   const queue = use(SheetQueueContext);
   const [childQueue] = useState(createSheetQueue);
@@ -70,7 +71,10 @@ export function Sheet({
   return (
     <Modal
       isVisible={isVisible && isFirstInQueue}
-      onBackdropPress={onClose}
+      // The default backdrop is an unlabeled element that takes a screen reader's first focus.
+      customBackdrop={
+        <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.backdrop} />
+      }
       onBackButtonPress={onClose}
       onModalWillShow={() => {
         isPresentedRef.current = true;
@@ -115,8 +119,9 @@ export function Sheet({
               contentContainerStyle={[styles.content, !title && styles.untitledContent]}
             >
               {children}
+              {footer && isLargeText ? <View style={styles.inlineFooter}>{footer}</View> : null}
             </ScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer && !isLargeText ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </KeyboardAvoidingView>
       </SheetQueueContext>
@@ -127,6 +132,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   header: {
@@ -140,5 +146,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
   untitledContent: { paddingTop: spacing.xl + spacing.xs },
+  inlineFooter: { gap: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
 });

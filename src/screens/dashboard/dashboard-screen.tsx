@@ -7,9 +7,10 @@ import { SpeedCard, TestSpeedButton } from '@/components/dashboard/speed-card';
 import { UpdatesCard } from '@/components/dashboard/updates-card';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
-import { ButtonRow, Screen, SkeletonCard, SkeletonList } from '@/components/ui';
+import { ButtonRow, Screen, Skeleton, SkeletonCard, SkeletonList } from '@/components/ui';
 import { ShareWifiButton } from '@/components/wifi/share-wifi-button';
 import { WifiChangeBanner } from '@/components/wifi/wifi-change-banner';
+import { radius, sizes } from '@/design-system';
 import { useDashboard } from '@/hooks/use-dashboard';
 import { useRefreshLocation } from '@/hooks/use-refresh-location';
 
@@ -45,6 +46,7 @@ function DashboardSkeleton(): ReactElement {
     <>
       <SkeletonCard height={160} />
       <SkeletonCard height={80} />
+      <Skeleton height={sizes.control} radius={radius.control} />
       <SkeletonList rowCount={2} />
     </>
   );
