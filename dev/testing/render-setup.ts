@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { SetupStep } from '@/lib/setup-steps';
@@ -37,7 +37,9 @@ export async function renderSetup(
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  // A press can start a service call, such as the camera's permission, that resolves at once.
+  await act(async () => fireEvent.press(button));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -102,7 +102,7 @@ test('a cached status is not shown as current', async () => {
   const { networkStatus } = await renderApp({ api: createApi() });
   await screen.findByText('Online');
 
-  act(() => networkStatus.setConnection('wifiWithoutInternet'));
+  await act(async () => networkStatus.setConnection('wifiWithoutInternet'));
 
   expect(screen.getByText('Was online')).toBeOnTheScreen();
   expect(screen.queryByText(/right now/)).toBeNull();
