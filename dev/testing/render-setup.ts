@@ -33,6 +33,8 @@ export async function renderSetup(
   const app = await renderApp({ api, labelScanner });
   app.navigate('Setup', { locationId: location.id });
   await screen.findByRole('progressbar', { name: 'Setup progress' });
+  // Lets the scan step's permission request resolve.
+  await act(async () => undefined);
   return { ...app, location };
 }
 

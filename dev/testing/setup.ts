@@ -12,6 +12,10 @@ setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 // Queries notify their components from a timer, which is outside a test's own act().
 notifyManager.setNotifyFunction((notify) => act(notify));
+// So do React Native's animations, from a frame callback.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((time) => act(() => void callback(time)));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
