@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getButton } from '../support/buttons';
 import { findDevice } from '../support/control-api';
 import { expect, test } from '../support/fixtures';
 import { BEDTIME, createProfile, TUESDAY_NIGHT } from '../support/profiles';
@@ -14,10 +15,6 @@ async function tapFromColdStart(page: Page, targets: Locator[]): Promise<number>
     await target.tap();
   }
   return targets.length;
-}
-
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('pausing a child’s devices takes at most 3 taps', async ({

@@ -16,4 +16,7 @@ export const typography = {
   metric: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 32, fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>;
 
+/** At a larger font scale, a header's title is truncated on a 320-point screen. */
+export const MAX_HEADER_FONT_SCALE = 1.2;
+
 export type TextVariant = keyof typeof typography;

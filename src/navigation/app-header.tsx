@@ -4,12 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Text } from '@/components/ui';
-import { sizes, spacing } from '@/design-system';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/design-system';
 
 const BAR_HEIGHT = 56;
 const SIDE_WIDTH = spacing.xl + sizes.touchTarget;
-// At a larger scale, a title is truncated on a 320-point screen.
-const MAX_TITLE_SCALE = 1.2;
 
 interface AppHeaderProps {
   routeName: string;
@@ -33,7 +31,7 @@ export function AppHeader({ routeName, options, onBack }: AppHeaderProps): React
         role="heading"
         variant={isLarge ? 'title' : 'subheading'}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       >
         {children}
       </Text>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Icon, ListGroup, ListRow, PressableScale, Sheet, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
-import { sizes, spacing } from '@/design-system';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/design-system';
 import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useLocations } from '@/hooks/use-locations';
 import { useOpenLocation } from '@/hooks/use-open-location';
@@ -37,7 +37,12 @@ export function LocationSwitcher(): ReactElement {
         onPress={() => setIsOpen(true)}
         style={styles.title}
       >
-        <Text variant="title" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.name}
+        >
           {title}
         </Text>
         <Icon name="chevron-down" size={24} color="textMuted" />

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -8,6 +9,8 @@ import { forgetToast, restoreToast } from '@/lib/notify';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+
+const ANIMATION_MS = 200;
 
 interface ToastCardProps {
   icon: IconName;
@@ -46,8 +49,15 @@ const toastConfig: ToastConfig = {
 
 function ThemedToast({ onUnmount }: { onUnmount: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : ANIMATION_MS;
   useEffect(() => onUnmount, [onUnmount]);
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.xxs} />;
+  return (
+    <Toast
+      config={toastConfig}
+      animationConfig={{ type: 'timing', duration }}
+      topOffset={insets.top + spacing.xxs}
+    />
+  );
 }
 
 /** Displays the messages of `notify`. Mount it once, as the last child of the app's root. */
