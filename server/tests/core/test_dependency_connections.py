@@ -7,11 +7,15 @@ import pytest
 from redis import RedisError
 from sqlalchemy import select
 
+from dev.api_client import ApiClient
+from dev.embedded_server import serve_app
+from dev.listeners import create_listener, get_loopback_url
 from dev.polling import wait_until
 from tests.support.proxy import TcpProxy
 from trellis.core import pubsub
 from trellis.core.database import Database
 from trellis.runtime import open_runtime
+from trellis.speed_tests.transfer_app import create_transfer_app
 
 CONNECTION_COUNT = 3
 
@@ -112,3 +116,12 @@ async def test_process_that_starts_without_redis_routes_requests_later(
             return await client.get(["Device.DeviceInfo.SerialNumber"])
 
     assert await wait_until(is_answered)
+
+
+async def test_transfer_app_answers_503_without_redis(settings, redis_proxy):
+    app = create_transfer_app(settings.model_copy(update={"redis_url": redis_proxy.url}))
+    listener = create_listener()
+    redis_proxy.cut_connections()
+
+    async with serve_app(app, listener), ApiClient(get_loopback_url(listener)) as client:
+        assert (await client.get("/health")).status_code == 503

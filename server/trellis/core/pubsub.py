@@ -16,6 +16,8 @@ SUBSCRIBE_TIMEOUT_SECONDS = 2
 IDLE_TIMEOUT_SECONDS = 3
 
 MessageHandler = Callable[[bytes], None]
+# What a command raises when it and the reader both reopen a connection that has just been lost.
+ConcurrentReconnectError = RuntimeError
 
 logger = structlog.get_logger()
 
@@ -87,13 +89,13 @@ class PubSub:
                 await self._is_connected.wait()
                 await self._subscriber.subscribe(key)
                 await subscription.confirmed.wait()
-        except TimeoutError as error:
+        except (TimeoutError, ConcurrentReconnectError) as error:
             raise RedisError(f"Redis did not confirm the subscription to {key}") from error
 
     async def _unsubscribe(self, key: str) -> None:
         # A lost connection has dropped the subscription already.
         if self._is_connected.is_set():
-            with suppress(RedisError):
+            with suppress(RedisError, ConcurrentReconnectError):
                 await self._subscriber.unsubscribe(key)
 
     async def _read_forever(self) -> None:

@@ -12,7 +12,8 @@ from itertools import cycle
 from typing import Annotated
 
 from fastapi import APIRouter, FastAPI, Header, HTTPException, Request, Response, status
-from fastapi.responses import StreamingResponse
+from fastapi.responses import JSONResponse, StreamingResponse
+from redis import RedisError
 from starlette.requests import ClientDisconnect
 
 from trellis.core.request_telemetry import RequestTelemetryMiddleware
@@ -127,6 +128,14 @@ def _create_refusal(status_code: int, message: str) -> HTTPException:
     return HTTPException(status_code, message, headers={"Connection": "close"})
 
 
+async def _handle_redis_error(_request: Request, _error: Exception) -> Response:
+    return JSONResponse(
+        {"detail": "Redis is unavailable"},
+        status.HTTP_503_SERVICE_UNAVAILABLE,
+        headers={"Connection": "close"},
+    )
+
+
 def create_transfer_app(settings: RedisSettings) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
@@ -137,5 +146,6 @@ def create_transfer_app(settings: RedisSettings) -> FastAPI:
 
     app = FastAPI(lifespan=run_lifespan, openapi_url=None)
     app.add_middleware(RequestTelemetryMiddleware)
+    app.add_exception_handler(RedisError, _handle_redis_error)
     app.include_router(router)
     return app
