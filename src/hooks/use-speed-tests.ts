@@ -8,6 +8,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+import { useConnectionStatus } from '@/contexts/connection-context';
 import { useLocationId } from '@/contexts/current-location-context';
 import { useServices } from '@/contexts/services-context';
 import type { ApiError } from '@/lib/api/api-error';
@@ -22,9 +23,11 @@ import type { SpeedTestKind, SpeedTestPage, SpeedTestResponse } from '@/lib/api/
 import { invalidateTopics } from '@/lib/api/invalidation';
 import { haptics } from '@/lib/haptics';
 
+import { useNow } from './use-now';
 import { usePagedQuery } from './use-paged-query';
 
 const POLL_INTERVAL_MS = 500;
+const TEST_TIMEOUT_MS = 60_000;
 
 /** Returns the tests of one kind that have been loaded so far, newest first. */
 export function useSpeedTests(
@@ -42,7 +45,13 @@ export function useRunningSpeedTest(
 ): SpeedTestResponse | undefined {
   const locationId = useLocationId();
   const queryClient = useQueryClient();
-  const runningTest = tests.find(({ status }) => status === 'running');
+  const isOnline = useConnectionStatus() === 'online';
+  const now = useNow();
+  // Offline, the cached list can hold a test that has long ended.
+  const runningTest = tests.find(
+    ({ status, at }) =>
+      status === 'running' && (isOnline || now - Date.parse(at) < TEST_TIMEOUT_MS),
+  );
   const testId = runningTest?.id ?? '';
 
   const { data } = useQuery({

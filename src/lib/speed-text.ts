@@ -1,5 +1,3 @@
-import { differenceInHours } from 'date-fns/differenceInHours';
-
 import type {
   SpeedSummary,
   SpeedTestFailure,
@@ -40,12 +38,6 @@ const SLOWEST_USE = 'Enough for messages and e-mail, but video will struggle.';
 const MIN_CALL_UPLOAD_MBPS = 3;
 const MAX_INTERACTIVE_LATENCY_MS = 100;
 
-// Protocol overhead alone keeps a healthy line a little under its plan.
-const MIN_PLAN_FRACTION = 0.8;
-const MIN_WIFI_FRACTION = 0.9;
-// Covers the gap between two nightly tests.
-const MAX_COMPARABLE_HOURS = 36;
-
 export function isResult(test: SpeedTestResponse): test is SpeedResult {
   return test.status === 'done';
 }
@@ -73,52 +65,4 @@ export function describeUses({ downMbps, upMbps, latencyMs }: SpeedSummary): str
   if (latencyMs > MAX_INTERACTIVE_LATENCY_MS) return `${uses} Calls and games may lag.`;
   if (upMbps < MIN_CALL_UPLOAD_MBPS) return `${uses} The slow upload may blur video calls.`;
   return uses;
-}
-
-export interface Diagnosis {
-  limit: 'provider' | 'wifi' | 'none' | 'unknown';
-  title: string;
-  message: string;
-}
-
-/** Says what limits the speed, from the shown `result` and the latest one of the other kind. */
-export function diagnoseSpeed(
-  result: SpeedResult,
-  otherResult: SpeedResult | undefined,
-  planSpeedMbps: number | null,
-): Diagnosis {
-  const isComparable =
-    otherResult && Math.abs(differenceInHours(result.at, otherResult.at)) < MAX_COMPARABLE_HOURS;
-  const results = isComparable ? [result, otherResult] : [result];
-  const internetMbps = results.find(({ kind }) => kind === 'internet')?.downMbps;
-  const wifiMbps = results.find(({ kind }) => kind === 'wifi')?.downMbps;
-
-  if (internetMbps && wifiMbps && wifiMbps < MIN_WIFI_FRACTION * internetMbps) {
-    return {
-      limit: 'wifi',
-      title: 'Your Wi-Fi is the limit',
-      message: `${formatMbps(internetMbps)} reaches your home, but the last in-home test got ${formatMbps(wifiMbps)}. Move closer to the gateway, or add an extender near that spot.`,
-    };
-  }
-  if (internetMbps && planSpeedMbps && internetMbps < MIN_PLAN_FRACTION * planSpeedMbps) {
-    return {
-      limit: 'provider',
-      title: 'Your provider is the limit',
-      message: `Only ${formatMbps(internetMbps)} of your ${formatMbps(planSpeedMbps)} plan reaches the gateway. If that lasts, contact your provider.`,
-    };
-  }
-  if (internetMbps && wifiMbps) {
-    return {
-      limit: 'none',
-      title: 'Your Wi-Fi keeps up',
-      message: `It carries the ${formatMbps(internetMbps)} that your provider delivers, so only a faster internet plan would raise your speed.`,
-    };
-  }
-  return {
-    limit: 'unknown',
-    title: 'Provider or Wi-Fi?',
-    message: internetMbps
-      ? 'This is the speed that reaches your gateway. Run the in-home test where it feels slow to see how much reaches this phone.'
-      : 'This is the speed inside your home. Run the internet test to compare it with what your provider delivers.',
-  };
 }

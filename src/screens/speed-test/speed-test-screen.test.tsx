@@ -54,6 +54,33 @@ test('a second request shows that a test is already running, and follows it', as
   expect(await screen.findByText('Testing upload…')).toBeOnTheScreen();
 });
 
+test('a test whose response was lost is not reported as not started', async () => {
+  const { api } = await openSpeedTest();
+  const test = buildSpeedTest({ status: 'running', phase: 'upload' });
+  api.override(START_ROUTE, ({ state, params }) => {
+    state.speedTests = [Object.assign(test, { locationId: params.locationId })];
+    throw new TypeError('Network request failed');
+  });
+  await pressButton('Start test');
+  await screen.findByText('Testing upload…');
+
+  test.status = 'done';
+
+  await screen.findByText(/Plenty for a full house/);
+  expect(screen.queryByText('The test didn’t start')).toBeNull();
+});
+
+test('a test that was left running long ago does not hide the result offline', async () => {
+  const { networkStatus } = await openSpeedTest([
+    { status: 'running', at: '2020-01-01T00:00:00Z' },
+    { downMbps: 912 },
+  ]);
+
+  act(() => networkStatus.setConnection('offline'));
+
+  expect(await screen.findByLabelText('Speed gauge, 912 Mbps')).toBeOnTheScreen();
+});
+
 test('a running test of the other kind disables the button', async () => {
   await openSpeedTest([{ kind: 'wifi', status: 'running' }]);
 

@@ -33,6 +33,8 @@ export function SpeedTestScreen(): ReactElement {
   const settings = useSpeedSettings().data;
   const runningTest = useRunningSpeedTest([...tests, ...otherTests]);
   const start = useStartSpeedTest();
+  // The newest test at the time of the last start request.
+  const [precedingTestId, setPrecedingTestId] = useState<string>();
   const { isEnabled } = useManagement();
   const refreshLocation = useRefreshLocation();
 
@@ -44,12 +46,18 @@ export function SpeedTestScreen(): ReactElement {
     setKind(nextKind);
   }
 
+  function startTest(): void {
+    setPrecedingTestId(tests[0]?.id);
+    start.mutate(kind);
+  }
+
   function renderNotice(): ReactElement | undefined {
     if (runningTest && !isRunning) {
       return <AlreadyRunningBanner onShow={() => selectKind(otherKind)} />;
     }
-    // A refusal because of a running test is obsolete once that test has ended.
-    const isObsolete = start.error?.code === 'speed_test_running' && !runningTest;
+    // A conflict ends with the running test. A request without a response may have started one.
+    const isObsolete =
+      start.error?.code === 'speed_test_running' ? !runningTest : tests[0]?.id !== precedingTestId;
     if (start.error && !isObsolete) return <StartErrorBanner error={start.error} />;
     return tests[0] && <FailureBanner test={tests[0]} />;
   }
@@ -72,7 +80,7 @@ export function SpeedTestScreen(): ReactElement {
               icon="speedometer"
               isLoading={start.isPending}
               isDisabled={!isEnabled || runningTest !== undefined}
-              onPress={() => start.mutate(kind)}
+              onPress={startTest}
             />
             {latestResult && !isRunning && (
               <DiagnosisCard result={latestResult} otherResult={otherTests.find(isResult)} />
