@@ -5,6 +5,7 @@ import { ApiError } from '@/lib/api/api-error';
 import {
   getGetWifiChangeQueryKey,
   getGetWifiQueryKey,
+  getWifi,
   getWifiChange,
 } from '@/lib/api/generated/endpoints/wifi';
 import type { ChangeOutcome, SentChange } from '@/lib/wifi-change';
@@ -30,9 +31,12 @@ export function useChangeOutcome(change: SentChange | null | undefined): ChangeO
 
   async function readOutcome(sentChange: SentChange): Promise<ChangeOutcome> {
     const outcome = await fetchOutcome(locationId, sentChange);
-    // Awaited, so that no screen reports an outcome beside the details from before it.
+    // An outcome is reported only with the details that follow from it, never beside older ones.
     if (outcome !== 'pending') {
-      await queryClient.refetchQueries({ queryKey: getGetWifiQueryKey(locationId) });
+      const wifi = await getWifi(locationId);
+      const queryKey = getGetWifiQueryKey(locationId);
+      await queryClient.cancelQueries({ queryKey, exact: true });
+      queryClient.setQueryData(queryKey, wifi);
     }
     return outcome;
   }

@@ -31,3 +31,11 @@ export function isFailure(outcome: ChangeOutcome | undefined): outcome is Change
 export function isRename({ next, previous }: Pick<StoredWifiChange, 'next' | 'previous'>): boolean {
   return next.ssid !== previous.ssid;
 }
+
+/** Returns the fields that the user edited, so that a retry does not write stale values back. */
+export function getEditedFields({ next, previous }: StoredWifiChange): Partial<WifiCredentials> {
+  return {
+    ...(next.ssid !== previous.ssid && { ssid: next.ssid }),
+    ...(next.password !== previous.password && { password: next.password }),
+  };
+}

@@ -29,8 +29,9 @@ export function ChangeResult({
   onLeave,
 }: ChangeResultProps): ReactElement {
   const navigation = useNavigation();
-  const { data: currentCredentials = change.previous } = useWifi();
   const isApplied = outcome === 'applied';
+  // Another admin may have changed the details again before the user sees this result.
+  const { data: credentials } = useWifi();
   useEffect(() => navigation.addListener('beforeRemove', onLeave), [navigation, onLeave]);
 
   const footer = (
@@ -57,11 +58,13 @@ export function ChangeResult({
           message={`${CHANGE_FAILURE_MESSAGES[outcome]} Keep using these details. If they don’t work, we’ll restore them as soon as the gateway responds.`}
         />
       )}
-      <CredentialsCard
-        credentials={isApplied ? change.next : currentCredentials}
-        caption={isApplied ? 'Your new details' : 'Your current details'}
-        isInitiallyRevealed
-      />
+      {credentials && (
+        <CredentialsCard
+          credentials={credentials}
+          caption={isApplied ? 'Your new details' : 'Your current details'}
+          isInitiallyRevealed
+        />
+      )}
       {isApplied && isRename(change) && (
         <>
           <MergesBanner />

@@ -20,7 +20,7 @@ import { WifiFields } from './wifi-fields';
 interface ChangeWifiFormProps {
   wifi: WifiResponse;
   /** The input of a failed change that the user is retrying. */
-  draft?: WifiCredentials;
+  draft?: Partial<WifiCredentials>;
 }
 
 export function ChangeWifiForm({ wifi, draft }: ChangeWifiFormProps): ReactElement {
@@ -39,7 +39,9 @@ export function ChangeWifiForm({ wifi, draft }: ChangeWifiFormProps): ReactEleme
         ssid: ssidSchema.refine((ssid) => ssid !== guestSsid, 'Your guest network has this name.'),
       }),
     ),
-    defaultValues: draft ?? previous,
+    // An unedited field follows the server. Otherwise, a rename would restore an old password.
+    values: { ...previous, ...draft },
+    resetOptions: { keepDirtyValues: true },
   });
   const [ssid, password] = useWatch({ control: form.control, name: ['ssid', 'password'] });
   const change = { next: { ssid, password }, previous };

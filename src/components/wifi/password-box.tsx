@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
@@ -20,6 +21,13 @@ export function PasswordBox({
 }: PasswordBoxProps): ReactElement {
   const { colors } = useTheme();
   const [isRevealed, setIsRevealed] = useState(isInitiallyRevealed);
+  const navigation = useNavigation();
+
+  // A tab stays mounted, and would show the password to whoever opens it next.
+  useEffect(
+    () => navigation.addListener('blur', () => setIsRevealed(isInitiallyRevealed)),
+    [navigation, isInitiallyRevealed],
+  );
 
   return (
     <View style={[styles.box, { backgroundColor: colors.background, borderColor: colors.border }]}>

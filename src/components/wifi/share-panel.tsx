@@ -77,7 +77,7 @@ function GuestNetworkOff(): ReactElement {
       action={{
         label: isSaving ? 'Turning on…' : 'Turn on guest network',
         isDisabled: !isEnabled || isSaving,
-        onPress: () => sendChange({ isEnabled: true }),
+        onPress: () => sendChange({ isEnabled: true, endsAt: null }),
       }}
     />
   );

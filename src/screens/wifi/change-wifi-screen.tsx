@@ -8,6 +8,7 @@ import { ChangeWifiForm } from '@/components/wifi/change-wifi-form';
 import { useChangeOutcome } from '@/hooks/use-change-outcome';
 import { useWifi } from '@/hooks/use-wifi';
 import { useStoredWifiChange } from '@/hooks/use-wifi-change';
+import { getEditedFields } from '@/lib/wifi-change';
 import type { WifiCredentials } from '@/lib/wifi-schema';
 
 /** Shows the form, or else the last change until the user has seen its outcome. */
@@ -15,7 +16,7 @@ export function ChangeWifiScreen(): ReactElement {
   const query = useWifi();
   const { change, clearChange } = useStoredWifiChange();
   const outcome = useChangeOutcome(change) ?? 'pending';
-  const [draft, setDraft] = useState<WifiCredentials>();
+  const [draft, setDraft] = useState<Partial<WifiCredentials>>();
 
   if (change && outcome === 'pending') {
     return <ChangePending change={change} />;
@@ -26,7 +27,7 @@ export function ChangeWifiScreen(): ReactElement {
         change={change}
         outcome={outcome}
         onRetry={() => {
-          setDraft(change.next);
+          setDraft(getEditedFields(change));
           clearChange();
         }}
         onLeave={clearChange}

@@ -7,7 +7,7 @@ import { buildGuestNetwork } from '@dev/api/wifi';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { fillField, pressButton } from '@dev/testing/render-setup';
-import { renderWifi } from '@dev/testing/render-wifi';
+import { openWifiTab, renderWifi } from '@dev/testing/render-wifi';
 import { waitUntilStored } from '@dev/testing/stored-text';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -27,6 +27,14 @@ describe('My Wi-Fi', () => {
     expect(screen.queryByText('garden-gate-42')).toBeNull();
     await pressButton('Show password');
     expect(screen.getByText('garden-gate-42')).toBeOnTheScreen();
+  });
+
+  it('masks the password again after a visit to another tab', async () => {
+    await renderWifi();
+    await pressButton('Show password');
+    fireEvent.press(screen.getByLabelText('More'));
+    await openWifiTab();
+    expect(screen.queryByText('garden-gate-42')).toBeNull();
   });
 
   it('copies the password', async () => {
@@ -78,6 +86,18 @@ describe('sharing', () => {
     await pressButton('Share');
     fireEvent.press(await screen.findByRole('tab', { name: 'Guest network' }));
     expect(screen.getByText('The guest network is off')).toBeOnTheScreen();
+  });
+
+  it('drops a passed end time when it turns the guest network on', async () => {
+    const { api } = await renderWifi({
+      guest: buildGuestNetwork({ isEnabled: true, endsAt: '2020-01-01T00:00:00Z' }),
+    });
+    await pressButton('Share');
+    fireEvent.press(await screen.findByRole('tab', { name: 'Guest network' }));
+    await pressButton('Turn on guest network');
+    await waitFor(() => expect(api.state.wifiChange).toBeTruthy());
+    const [request] = api.getRequests('POST /locations/:locationId/wifi/guest-changes');
+    expect(request.body).toEqual({ isEnabled: true, endsAt: null });
   });
 
   it('works after an offline restart, without My Wi-Fi ever being opened', async () => {
