@@ -5,6 +5,7 @@ import { pressButton, waitForButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
 import { addAdmin, openAdmins, sendInvite } from '../support/invites';
+import { setConnection } from '../support/phone';
 
 const LONG_NAME = 'The Wolfeschlegelsteinhausen lake cabin';
 const LONG_EMAIL = 'hubert.wolfeschlegelsteinhausen@a-long-company-name.example.com';
@@ -16,7 +17,7 @@ async function closeSheet(page: Page, buttonName: string): Promise<void> {
 }
 
 async function setOffline(page: Page): Promise<void> {
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await page.getByRole('alert').filter({ hasText: 'You’re offline.' }).waitFor();
 }
 
@@ -68,8 +69,8 @@ test('admins', async ({ page, demoHome, openHome, capture }) => {
 });
 
 test('admins before the list arrives', async ({ page, home, openHome, capture }) => {
-  await openHome(home);
   await page.route('**/admins', () => undefined);
+  await openHome(home);
   await openAdmins(page);
   await capture('admins.loading');
 

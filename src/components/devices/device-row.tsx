@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { Icon, ListRow, StatusPill, type SwipeAction, SwipeRow } from '@/components/ui';
 import { useTheme } from '@/design-system';
@@ -10,9 +10,6 @@ import { getDeviceIcon } from './device-icon';
 import type { DeviceSummary } from './device-summary';
 import { LinkIndicator } from './link-indicator';
 import type { DeviceAction } from './use-device-actions';
-
-// On a narrower screen, a pill leaves too little width for the reason of a pause.
-const MIN_WIDTH_FOR_PAUSE_PILL = 370;
 
 interface DeviceRowProps extends DeviceSummary {
   isManageable: boolean;
@@ -74,10 +71,9 @@ function buildSwipeActions({
 
 function RowStatus({ isPending, status, isWired, signalQuality }: DeviceRowProps): ReactElement {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
   if (isPending) return <ActivityIndicator color={colors.primary} />;
   if (status === 'online') return <LinkIndicator isWired={isWired} quality={signalQuality} />;
-  if (status === 'paused' && width / fontScale < MIN_WIDTH_FOR_PAUSE_PILL)
-    return <Icon name="pause-circle" color="info" />;
+  // The subtitle states the pause, and a pill would make it wrap.
+  if (status === 'paused') return <Icon name="pause-circle" color="info" />;
   return <StatusPill {...DEVICE_STATUSES[status]} />;
 }

@@ -62,25 +62,28 @@ export function SpeedTestScreen(): ReactElement {
     return tests[0] && <FailureBanner test={tests[0]} />;
   }
 
+  const startButton = (
+    <Button
+      label={isRunning ? 'Testing…' : 'Start test'}
+      icon="speedometer"
+      isLoading={start.isPending}
+      isDisabled={!isEnabled || runningTest !== undefined}
+      onPress={startTest}
+    />
+  );
+
   return (
-    <Screen testID="speed-test" onRefresh={refreshLocation}>
+    <Screen testID="speed-test" footer={query.data && startButton} onRefresh={refreshLocation}>
       <ConnectionBanner updatedAt={query.dataUpdatedAt} />
       <SegmentedControl label="Test" options={KIND_OPTIONS} value={kind} onChange={selectKind} />
       <QueryContent query={query} skeleton={<SpeedReadoutSkeleton />}>
         {() => (
           <>
+            {renderNotice()}
             <SpeedReadout
               kind={kind}
               runningTest={isRunning ? runningTest : undefined}
               latestResult={latestResult}
-            />
-            {renderNotice()}
-            <Button
-              label={isRunning ? 'Testing…' : 'Start test'}
-              icon="speedometer"
-              isLoading={start.isPending}
-              isDisabled={!isEnabled || runningTest !== undefined}
-              onPress={startTest}
             />
             {latestResult && !isRunning && (
               <DiagnosisCard result={latestResult} otherResult={otherTests.find(isResult)} />
