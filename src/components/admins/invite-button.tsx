@@ -10,6 +10,7 @@ import type { AdminList } from '@/lib/api/generated/models';
 import { inviteeEmailSchema } from '@/lib/contact-schemas';
 import { notify } from '@/lib/notify';
 import { INVALID_EMAIL_MESSAGE } from '@/lib/sign-in-schemas';
+import { upsertById } from '@/lib/upsert-by-id';
 
 interface InviteButtonProps {
   locationId: string;
@@ -25,9 +26,7 @@ export function InviteButton({ locationId, list }: InviteButtonProps): ReactElem
     mutation: {
       onSuccess(invite) {
         // The live event can have delivered the invite before this response.
-        updateAdminList(({ invites }) => ({
-          invites: [...invites.filter(({ id }) => id !== invite.id), invite],
-        }));
+        updateAdminList(({ invites }) => ({ invites: upsertById(invites, invite) }));
         setIsPrompting(false);
         notify.success(`Invite sent to ${invite.email}`);
       },

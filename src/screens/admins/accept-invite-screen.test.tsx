@@ -61,13 +61,15 @@ test('forgets the link once it has been shown', async () => {
   expect(keystore.items.has(PENDING_INVITE_KEY)).toBe(false);
 });
 
-test('keeps the link through a switch to the invited account', async () => {
-  const { api } = await renderApp(createInvitedHome());
+test('keeps the link through a switch to the invited account and a restart', async () => {
+  const { api, restart } = await renderApp(createInvitedHome());
   api.refuse(PREVIEW_ROUTE, 403, { code: 'invite_wrong_account' });
   openLink(LINK);
 
   await pressButtons('Sign out and switch');
+  await screen.findByLabelText('E-mail');
   api.restore(PREVIEW_ROUTE);
+  await restart();
   await signIn();
 
   expect(await screen.findByText(PREVIEW_TITLE)).toBeOnTheScreen();

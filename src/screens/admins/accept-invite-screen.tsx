@@ -14,6 +14,7 @@ import { useAcceptInvite, usePreviewInvite } from '@/lib/api/generated/endpoints
 import { getListLocationsQueryKey } from '@/lib/api/generated/endpoints/locations';
 import type { InvitePreview, LocationResponse } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
+import { upsertById } from '@/lib/upsert-by-id';
 
 export function AcceptInviteScreen({ route }: StaticScreenProps<{ code: string }>): ReactElement {
   // Another link can replace the code while the screen is open.
@@ -30,10 +31,9 @@ function InviteDecision({ code }: { code: string }): ReactElement {
     mutation: {
       onSuccess(location) {
         const queryKey = getListLocationsQueryKey();
-        queryClient.setQueryData<LocationResponse[]>(queryKey, (locations = []) => [
-          ...locations.filter(({ id }) => id !== location.id),
-          location,
-        ]);
+        queryClient.setQueryData<LocationResponse[]>(queryKey, (locations = []) =>
+          upsertById(locations, location),
+        );
         void queryClient.invalidateQueries({ queryKey });
         if (location.status === 'setup') navigation.reset({ routes: [{ name: 'Locations' }] });
         else openLocation(location.id);
