@@ -7,6 +7,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 
 import { useConnectionStatus } from '@/contexts/connection-context';
 import { useLocationId } from '@/contexts/current-location-context';
@@ -22,6 +23,7 @@ import {
 import type { SpeedTestKind, SpeedTestPage, SpeedTestResponse } from '@/lib/api/generated/models';
 import { invalidateTopics } from '@/lib/api/invalidation';
 import { haptics } from '@/lib/haptics';
+import { describeReadings, isResult } from '@/lib/speed-text';
 
 import { useNow } from './use-now';
 import { usePagedQuery } from './use-paged-query';
@@ -60,6 +62,7 @@ export function useRunningSpeedTest(
       const test = await getSpeedTest(locationId, testId, { signal });
       if (test.status !== 'running') {
         haptics[test.status === 'done' ? 'success' : 'error']();
+        if (isResult(test)) AccessibilityInfo.announceForAccessibility(describeReadings(test));
         storeTest(queryClient, test);
       }
       return test;
