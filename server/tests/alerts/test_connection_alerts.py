@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import func, select, update
 
 from tests.support.alerts import AlertDriver
+from tests.support.equipment import build_label
 from tests.support.server import run_api_server
 from tests.sync.rows import wait_for_equipment, wait_for_location
 from trellis.alerts.evaluation import evaluate_location
@@ -153,3 +154,38 @@ async def test_disconnections_during_the_servers_downtime_do_not_count(runtime, 
     await driver.advance()
     await driver.flap(1, interval_seconds=150)
     assert await driver.list_alerts() == []
+
+
+async def test_outage_after_a_marked_flap_alert_is_announced(driver, mailbox):
+    await driver.flap(5)
+    await driver.mark_resolved()
+    await driver.power_off()
+    await driver.advance(minutes=2)
+    assert await driver.list_rules() == ["gateway_offline"]
+    assert mailbox.messages[0].subject == "Maple Street: Your gateway is offline"
+
+
+async def test_marked_flap_alert_stays_resolved_through_further_flaps(driver):
+    await driver.flap(5)
+    await driver.mark_resolved()
+    await driver.flap(2)
+    assert await driver.list_alerts() == []
+
+
+async def test_outage_that_recurs_at_once_is_unread_again_without_a_mail(offline_driver, mailbox):
+    alert = await offline_driver.get_detail()
+    await offline_driver.home.send("POST", f"/alerts/{alert['id']}/read")
+    await offline_driver.power_on()
+    await offline_driver.power_off()
+    await offline_driver.advance(minutes=2)
+    [reopened] = await offline_driver.list_alerts()
+    assert (reopened["id"], reopened["isRead"], len(mailbox.messages)) == (alert["id"], False, 1)
+
+
+async def test_connected_replacement_resolves_the_offline_alert(
+    runtime, offline_driver, home, gateway
+):
+    await home.send("PUT", "/gateway", build_label(gateway.config))
+    await wait_for_location(runtime, home, lambda row: row.status == "online")
+    await offline_driver.advance()
+    assert await offline_driver.list_alerts() == []

@@ -111,3 +111,28 @@ async def test_gateway_that_hides_port_origins_gets_no_port_alert(create_home, s
     await driver.enable_setting(InsecureSetting.UPNP_PORT)
     assert "upnp_port" in (await home.send("GET", "/alerts/coverage"))["unsupportedRules"]
     assert await driver.list_alerts() == []
+
+
+async def test_fix_is_applied_after_another_admin_marked_the_alert_resolved(home, driver):
+    await driver.enable_setting(InsecureSetting.WPS_PIN)
+    alert = await driver.mark_resolved()
+    await home.send("POST", f"/alerts/{alert['id']}/fix")
+    assert not home.gateway.has_insecure_setting(InsecureSetting.WPS_PIN)
+
+
+async def test_encryption_alert_resolves_at_the_first_poll_after_a_correction(home, driver):
+    await driver.enable_setting(InsecureSetting.OPEN_NETWORK)
+    for path in home.gateway.get_values("Device.WiFi.AccessPoint.*.Security.ModeEnabled"):
+        home.gateway.set_value(path, "WPA2-Personal")
+    await driver.run_step(check_security)
+    assert await driver.list_rules("resolved") == ["weak_encryption"]
+
+
+async def test_accepted_port_does_not_hide_the_port_of_another_device(home, driver):
+    await driver.enable_setting(InsecureSetting.UPNP_PORT)
+    await driver.mark_resolved()
+    home.gateway.enable_insecure_setting(InsecureSetting.UPNP_PORT)
+    *_, path = home.gateway.get_values("Device.NAT.PortMapping.*.InternalClient")
+    home.gateway.set_value(path, "192.168.1.99")
+    await home.send("POST", "/alerts/security-check")
+    assert await driver.list_rules() == ["upnp_port"]

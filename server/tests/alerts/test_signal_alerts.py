@@ -177,3 +177,35 @@ async def test_renaming_a_device_updates_its_open_alert(weak_tv, home, driver):
     await home.send("PATCH", f"/devices/{weak_tv['id']}", {"name": "Den TV"})
     await driver.advance()
     assert (await driver.get_detail())["title"] == "Den TV has a weak signal"
+
+
+async def test_extender_that_returned_since_the_last_poll_opens_no_alert(home, driver, mailbox):
+    home.gateway.home.unplug_extender(EXTENDER_MAC)
+    await driver.poll()
+    # Without subscriptions the return is unreported, as on firmware that keeps the node's row.
+    for path in home.gateway.get_values("Device.LocalAgent.Subscription.*.Enable"):
+        home.gateway.set_value(path, "false")
+    home.gateway.home.plug_in_extender(EXTENDER_MAC)
+    await driver.advance(minutes=2)
+    assert (await driver.list_alerts(), mailbox.messages) == ([], [])
+
+
+async def test_link_that_hovers_at_the_threshold_is_announced_once(
+    weak_link, home, driver, set_link_signal
+):
+    [alert] = await driver.list_alerts()
+    await home.send("POST", f"/alerts/{alert['id']}/read")
+    await set_link_signal(-72)
+    await set_link_signal(-73)
+    await driver.advance(minutes=10)
+    [reopened] = await driver.list_alerts()
+    assert reopened == alert | {"isRead": True}
+
+
+async def test_tv_that_hovers_at_the_threshold_keeps_one_alert(weak_tv, home, driver):
+    for signal_dbm in (-75, -76):
+        home.gateway.home.set_client_signal(weak_tv["mac"], signal_dbm)
+        await driver.poll()
+    await driver.advance(minutes=30)
+    assert await driver.list_rules() == ["device_weak_signal"]
+    assert await driver.list_rules("resolved") == []

@@ -1,6 +1,8 @@
 """Evaluates the rules that need only the database."""
 
+import asyncio
 from collections.abc import Sequence
+from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
@@ -11,22 +13,27 @@ from trellis.alerts import observations
 from trellis.alerts.checks import claim_due_checks
 from trellis.alerts.disconnections import load_disconnections
 from trellis.alerts.lifecycle import AlertEditor, edit_alerts
-from trellis.alerts.models import AlertRule
+from trellis.alerts.models import AlertCondition, AlertRule
 from trellis.alerts.rules.connection import CONNECTION_RULES, find_connection_problems
 from trellis.alerts.rules.devices import DEVICE_RULES
-from trellis.alerts.rules.signals import SIGNAL_RULES
+from trellis.alerts.rules.signals import OFFLINE_DELAY, SIGNAL_RULES
 from trellis.alerts.rules.speed import find_slow_internet
 from trellis.core.dependency_errors import DEPENDENCY_ERRORS
+from trellis.core.errors import ApiError
 from trellis.devices.merge_suggestions import MAX_OVERLAP
+from trellis.equipment.extenders import refresh_extenders
 from trellis.equipment.models import Equipment, Node
 from trellis.equipment.nodes import load_nodes
 from trellis.locations.gateway_writes import IS_GATEWAY_READY
 from trellis.runtime import Runtime
+from trellis.usp.errors import GatewayError
 
 # A device's previous address can count as online for this long after the new one joins.
 ADDRESS_CHANGE_PERIOD = MAX_OVERLAP + timedelta(minutes=5)
 ADDRESS_CHANGE_CHECK_INTERVAL = timedelta(minutes=1)
 DEVICE_CHECK_INTERVAL = timedelta(hours=1)
+# Short, because the rest of the batch waits for this reading.
+EXTENDER_READING_TIMEOUT_SECONDS = 2
 
 logger = structlog.get_logger()
 
@@ -48,6 +55,7 @@ async def evaluate_due_locations(runtime: Runtime) -> None:
 
 
 async def evaluate_location(runtime: Runtime, location_id: UUID) -> None:
+    await _confirm_offline_extenders(runtime, location_id)
     async with edit_alerts(runtime, location_id) as editor:
         if editor is None:
             return
@@ -57,6 +65,23 @@ async def evaluate_location(runtime: Runtime, location_id: UUID) -> None:
         await _evaluate_signals(editor, nodes)
         await _evaluate_speed(editor)
         await _evaluate_devices(editor)
+
+
+async def _confirm_offline_extenders(runtime: Runtime, location_id: UUID) -> None:
+    """Read the mesh before an alert opens: an extender may have returned since the last poll."""
+    is_about_to_open = exists().where(
+        AlertCondition.location_id == location_id,
+        AlertCondition.rule == AlertRule.EXTENDER_OFFLINE,
+        AlertCondition.alert_id.is_(None),
+        AlertCondition.started_at <= runtime.clock.now() - OFFLINE_DELAY,
+    )
+    async with runtime.database.read() as session:
+        if not await session.scalar(select(is_about_to_open)):
+            return
+    # Without an answer, the stored reading decides.
+    with suppress(ApiError, GatewayError, TimeoutError):
+        async with asyncio.timeout(EXTENDER_READING_TIMEOUT_SECONDS):
+            await refresh_extenders(runtime, location_id)
 
 
 async def _evaluate_connection(editor: AlertEditor, nodes: Sequence[Node]) -> None:

@@ -28,3 +28,5 @@ class Finding:
     expires_at: datetime | None = None
     # A cause that recurs this soon after clearing continues its alert, without another mail.
     recurrence_window: timedelta | None = None
+    # Whether such a recurrence makes the alert new and unread again.
+    is_recurrence_announced: bool = True

@@ -69,7 +69,7 @@ class AlertEditor:
         condition.rule = finding.rule
         if finding.expires_at:
             self.schedule_check(finding.expires_at)
-        if condition.alert:
+        if condition.alert and not _is_new_problem(condition.alert, finding):
             await self._update_alert(condition.alert, finding)
             return
         condition.started_at = finding.started_at or condition.started_at
@@ -91,7 +91,9 @@ class AlertEditor:
     async def _open_alert(self, finding: Finding, started_at: datetime) -> Alert:
         if alert := await self._find_recently_cleared_alert(finding):
             _copy_finding(alert, finding)
-            await self._reopen_alert(alert)
+            _reopen_alert(alert)
+            if finding.is_recurrence_announced:
+                await self._announce_again(alert)
             return alert
         alert = Alert(
             id=uuid4(),
@@ -112,10 +114,10 @@ class AlertEditor:
         _copy_finding(alert, finding)
         self.has_changes |= self.session.is_modified(alert)
         if is_escalated:
-            await self._reopen_alert(alert)
+            _reopen_alert(alert)
+            await self._announce_again(alert)
 
-    async def _reopen_alert(self, alert: Alert) -> None:
-        alert.status, alert.resolution, alert.resolved_at = AlertStatus.OPEN, None, None
+    async def _announce_again(self, alert: Alert) -> None:
         alert.created_at = self.now
         await self.session.execute(delete(AlertRead).where(AlertRead.alert_id == alert.id))
 
@@ -152,6 +154,19 @@ async def edit_alerts(runtime: Runtime, location_id: UUID) -> AsyncIterator[Aler
         yield editor
     if editor.has_changes:
         await runtime.events.publish(location_id, Topic.ALERTS)
+
+
+def _is_new_problem(alert: Alert, finding: Finding) -> bool:
+    """Marking repeated drops resolved must not silence the outage that follows them."""
+    return (
+        alert.resolution is AlertResolution.MARKED
+        and finding.rule is not alert.rule
+        and RULES[finding.rule].severity is RULES[alert.rule].severity
+    )
+
+
+def _reopen_alert(alert: Alert) -> None:
+    alert.status, alert.resolution, alert.resolved_at = AlertStatus.OPEN, None, None
 
 
 def _copy_finding(alert: Alert, finding: Finding) -> None:

@@ -3,12 +3,12 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, or_, select
 
 from trellis.activity.models import ActivityAction
 from trellis.alerts.catalog import RULES
 from trellis.alerts.lifecycle import edit_alerts
-from trellis.alerts.models import Alert, AlertRule, AlertStatus
+from trellis.alerts.models import Alert, AlertResolution, AlertRule, AlertStatus
 from trellis.alerts.observations import get_gateway_node_id
 from trellis.alerts.rules.security import find_insecure_settings
 from trellis.core.errors import ApiError, ErrorCode
@@ -38,12 +38,21 @@ SECURITY_RULES = frozenset(
 async def check_security_if_due(
     runtime: Runtime, location_id: UUID, client: UspClient, capabilities: Capabilities
 ) -> None:
-    async with runtime.database.read() as session:
-        checked_at = await session.scalar(
-            select(Location.security_checked_at).where(Location.id == location_id)
-        )
     interval = timedelta(seconds=runtime.settings.security_check_interval_seconds)
-    if checked_at is None or runtime.clock.now() - checked_at >= interval:
+    # A Wi-Fi change also corrects the encryption, so that critical alert is checked at each poll.
+    has_encryption_alert = exists().where(
+        Alert.location_id == location_id,
+        Alert.rule == AlertRule.WEAK_ENCRYPTION,
+        Alert.status == AlertStatus.OPEN,
+    )
+    is_due = or_(
+        Location.security_checked_at.is_(None),
+        Location.security_checked_at <= runtime.clock.now() - interval,
+        has_encryption_alert,
+    )
+    async with runtime.database.read() as session:
+        due_id = await session.scalar(select(Location.id).where(Location.id == location_id, is_due))
+    if due_id:
         await _check_security(runtime, location_id, client, capabilities)
 
 
@@ -62,8 +71,8 @@ async def fix_alert(runtime: Runtime, access: Access, alert: Alert) -> None:
     """Change the setting, and succeed only if a new reading shows that the cause is gone."""
     if alert.rule not in SECURITY_RULES:
         raise ApiError(ErrorCode.ALERT_NOT_FIXABLE, f"Rule {alert.rule} has no fix")
-    # Another admin may have been quicker.
-    if alert.status is AlertStatus.RESOLVED:
+    # Another admin may have been quicker. An alert that was only marked resolved still needs it.
+    if alert.resolution is AlertResolution.CLEARED:
         return
     location_id = access.location.id
     async with hold_lease(runtime, location_id) as lease:

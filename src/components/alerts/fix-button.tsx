@@ -20,7 +20,7 @@ export const FIXES: Partial<Record<AlertRule, Fix>> = {
     label: 'Secure my Wi-Fi',
     successMessage: 'Your Wi-Fi is secure again',
     warning:
-      'Every device, including this phone, disconnects for a moment. Some may ask for your Wi-Fi password again.',
+      'Every device, including this phone, disconnects for a moment. Some may ask for your Wi-Fi password, and very old ones may not be able to rejoin.',
   },
   wps_pin: { label: 'Turn off PIN pairing', successMessage: 'PIN pairing is off' },
   remote_administration: {

@@ -19,8 +19,11 @@ def find_insecure_settings(
         findings.append(_describe_wps_pin())
     if state.is_remote_administration_enabled:
         findings.append(_describe_remote_administration(gateway_node_id))
-    if state.upnp_ports:
-        findings.append(_describe_open_ports(state.upnp_ports, online_devices))
+    # One finding per host, so that accepting a console's ports hides no other device's.
+    for address in dict.fromkeys(port.host_address for port in state.upnp_ports):
+        ports = [port for port in state.upnp_ports if port.host_address == address]
+        device = next((item for item in online_devices if address and item.ip == address), None)
+        findings.append(_describe_open_ports(ports, device))
     return findings
 
 
@@ -72,11 +75,9 @@ def _describe_remote_administration(gateway_node_id: UUID | None) -> Finding:
     )
 
 
-def _describe_open_ports(ports: Sequence[OpenPort], online_devices: Sequence[Device]) -> Finding:
-    addresses = {port.host_address for port in ports}
-    devices = [device for device in online_devices if device.ip and device.ip in addresses]
-    device = devices[0] if len(devices) == len(addresses) == 1 else None
-    opener = device.name if device else "A device" if len(addresses) == 1 else "Several devices"
+def _describe_open_ports(ports: Sequence[OpenPort], device: Device | None) -> Finding:
+    """`ports` lead to one host. `device` is that host, if it is online."""
+    opener = device.name if device else "A device"
     numbers = {port.external_port for port in ports}
     if len(numbers) > 1:
         opened_ports = f"{len(numbers)} ports"
@@ -84,7 +85,7 @@ def _describe_open_ports(ports: Sequence[OpenPort], online_devices: Sequence[Dev
         opened_ports = f"port {ports[0].external_port}" if ports[0].external_port else "a port"
     return Finding(
         rule=AlertRule.UPNP_PORT,
-        subject="upnp",
+        subject=f"upnp:{ports[0].host_address}",
         title=f"{opener} can be reached from outside",
         summary=(
             f"{opener} opened {opened_ports} to the internet without asking. "

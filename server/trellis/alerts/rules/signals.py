@@ -18,6 +18,9 @@ WEAK_LINK_DELAY = timedelta(minutes=10)
 WEAK_DEVICE_DELAY = timedelta(minutes=30)
 # A TV that is switched off has not moved. Without this, it would get a new alert every evening.
 STANDBY_PERIOD = timedelta(days=3)
+# A signal near its threshold crosses it many times a day, which must not give an alert each time.
+WEAK_SIGNAL_RECURRENCE_WINDOW = timedelta(days=1)
+EXTENDER_RECURRENCE_WINDOW = timedelta(minutes=10)
 STATIONARY_TYPES = (DeviceType.TV, DeviceType.CONSOLE, DeviceType.DESKTOP, DeviceType.IOT)
 
 
@@ -77,7 +80,7 @@ def _describe_offline_extender(node: Node, parent_name: str) -> Finding:
         is_mailed=True,
         started_at=node.offline_since,
         delay=OFFLINE_DELAY,
-        recurrence_window=timedelta(minutes=10),
+        recurrence_window=EXTENDER_RECURRENCE_WINDOW,
     )
 
 
@@ -95,6 +98,8 @@ def _describe_weak_link(node: Node, parent_name: str) -> Finding:
         node_id=node.id,
         threshold=WEAK_LINK_SIGNAL_DBM,
         delay=WEAK_LINK_DELAY,
+        recurrence_window=WEAK_SIGNAL_RECURRENCE_WINDOW,
+        is_recurrence_announced=False,
     )
 
 
@@ -112,4 +117,6 @@ def _describe_weak_device(device: Device) -> Finding:
         device_id=device.id,
         threshold=WEAK_DEVICE_SIGNAL_DBM,
         delay=WEAK_DEVICE_DELAY,
+        recurrence_window=WEAK_SIGNAL_RECURRENCE_WINDOW,
+        is_recurrence_announced=False,
     )
