@@ -4,7 +4,8 @@ from uuid import UUID
 import pytest
 
 from dev.demo.speed_tests import add_speed_history
-from trellis.alerts.interference import CongestedRadio, report_interference
+from trellis.alerts.interference import report_interference
+from trellis.alerts.rules.interference import CongestedRadio
 from trellis.alerts.rules.speed import DownloadResult, find_slow_internet
 from trellis.gateway.state import Band
 

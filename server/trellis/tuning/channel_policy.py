@@ -1,14 +1,15 @@
 """When radios are scanned and moved, as pure functions. A history is ordered oldest first."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from trellis.gateway.channel_scan import ChannelScan
 from trellis.gateway.radios import Radio
+from trellis.gateway.state import Band
 from trellis.tuning.channel_choice import choose_channels
 from trellis.tuning.models import TuningChange, TuningKind, TuningOutcome
-from trellis.tuning.monitor import CONGESTED_AIRTIME, SEVERE_AIRTIME
+from trellis.tuning.monitor import CONGESTED_AIRTIME, RECOVERED_AIRTIME, SEVERE_AIRTIME
 from trellis.tuning.outcomes import (
     MIN_CHANGE_INTERVAL,
     SETTLING_TIME,
@@ -112,8 +113,13 @@ def get_next_review_time(
     return min(times, default=None)
 
 
-def list_unfixed_radios(radios: Sequence[Radio], history: History, now: datetime) -> list[Radio]:
-    """Return the severely congested radios, except those that only wait for their next move."""
+def list_unfixed_radios(
+    radios: Sequence[Radio], reported_bands: Collection[Band], history: History, now: datetime
+) -> list[Radio]:
+    """Return the severely congested radios, except those that only wait for their next move.
+
+    A radio in `reported_bands` stays listed until it has recovered, so its alert does not flap.
+    """
 
     def is_waiting(radio: Radio) -> bool:
         return any(
@@ -123,11 +129,13 @@ def list_unfixed_radios(radios: Sequence[Radio], history: History, now: datetime
             for change in list_radio_changes(radio, history)
         )
 
-    return [
-        radio
-        for radio in radios
-        if (radio.foreign_airtime or 0) >= SEVERE_AIRTIME and not is_waiting(radio)
-    ]
+    def is_unfixed(radio: Radio) -> bool:
+        airtime = radio.foreign_airtime or 0
+        if radio.band in reported_bands:
+            return airtime >= RECOVERED_AIRTIME
+        return airtime >= SEVERE_AIRTIME and not is_waiting(radio)
+
+    return [radio for radio in radios if is_unfixed(radio)]
 
 
 def is_congested(radio: Radio) -> bool:

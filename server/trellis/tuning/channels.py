@@ -7,7 +7,8 @@ from functools import partial
 import structlog
 from sqlalchemy import select
 
-from trellis.alerts.interference import CongestedRadio, report_interference
+from trellis.alerts.interference import load_reported_bands, report_interference
+from trellis.alerts.rules.interference import CongestedRadio
 from trellis.equipment.models import Node
 from trellis.gateway.channel_scan import ChannelScan, scan_channels
 from trellis.gateway.channels import change_channel
@@ -60,10 +61,11 @@ async def report_unfixed_radios(context: ReviewContext, radios: Sequence[Radio])
     async with runtime.database.read() as session:
         query = select(Node.id, Node.name).where(Node.location_id == context.location_id)
         names = {node.id: node.name for node in await session.execute(query)}
+    reported_bands = await load_reported_bands(runtime, context.location_id)
     congested_radios = [
         CongestedRadio(radio.band, name, radio.foreign_airtime or 0)
         for radio in channel_policy.list_unfixed_radios(
-            radios, context.history, runtime.clock.now()
+            radios, reported_bands, context.history, runtime.clock.now()
         )
         if (name := names.get(context.node_ids.get(radio.extender_mac)))
     ]

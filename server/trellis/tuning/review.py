@@ -6,6 +6,7 @@ from uuid import UUID
 import structlog
 from sqlalchemy import select
 
+from trellis.alerts.interference import load_reported_bands
 from trellis.gateway.radios import read_radios
 from trellis.locations.models import Location
 from trellis.runtime import Runtime
@@ -41,9 +42,11 @@ async def review_location(runtime: Runtime, location_id: UUID, claim_id: UUID) -
         logger.warning("Tuning review failed", location_id=str(location_id), error=repr(error))
         if any(change.outcome is TuningOutcome.CHECKING for change in history):
             return runtime.clock.now() + RETRY_DELAY
-        # A new connection starts a new monitor, which reports any congestion again.
+        # A new connection's monitor reports any congestion again, but not that it has ended.
         is_offline = isinstance(error, GatewayOfflineError)
-        return None if is_offline else runtime.clock.now() + RESCAN_INTERVAL
+        if is_offline and not await load_reported_bands(runtime, location_id):
+            return None
+        return runtime.clock.now() + RESCAN_INTERVAL
 
 
 async def _run_review(context: ReviewContext) -> datetime | None:

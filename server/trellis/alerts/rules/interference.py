@@ -25,10 +25,14 @@ def find_interference(radios: Sequence[CongestedRadio]) -> list[Finding]:
     return [_describe_interference(radio) for radio in worst_radios.values()]
 
 
+def build_subject(band: Band) -> str:
+    return f"interference:{band}"
+
+
 def _describe_interference(radio: CongestedRadio) -> Finding:
     return Finding(
         rule=AlertRule.INTERFERENCE,
-        subject=f"interference:{radio.band}",
+        subject=build_subject(radio.band),
         title=f"Wi-Fi is crowded on {radio.band} GHz",
         summary=(
             f"Other networks keep the air around {radio.node_name} busy "
