@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { type Tone, useTheme } from '@/design-system';
+import type { Tone } from '@/design-system';
 
 import { ExtenderShape } from './extender-shape';
 import type { LightState } from './hardware-colors';
@@ -18,10 +18,9 @@ export function ExtenderIllustration({
   tone,
   height,
 }: ExtenderIllustrationProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <Illustration description="An extender" viewBox="-118 -118 236 236" height={height}>
-      <SignalRings x={0} y={0} radii={[92, 116]} color={colors[tone]} />
+      <SignalRings x={0} y={0} radii={[92, 116]} tone={tone} />
       <ExtenderShape x={0} y={0} light={light} />
     </Illustration>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useTheme } from '@/design-system';
+import type { Tone } from '@/design-system';
 
 import { GatewayShape } from './gateway-shape';
 import type { LightState } from './hardware-colors';
@@ -17,19 +17,19 @@ const DESCRIPTIONS: Record<LightState, string> = {
 // Below this height the outer ring is dropped, so that the gateway stays large enough to read.
 const COMPACT_HEIGHT = 260;
 
+const RING_TONES: Record<LightState, Tone> = {
+  white: 'primary',
+  amber: 'warning',
+  red: 'danger',
+  off: 'primary',
+};
+
 interface GatewayIllustrationProps {
   light: LightState;
   height: number;
 }
 
 export function GatewayIllustration({ light, height }: GatewayIllustrationProps): ReactElement {
-  const { colors } = useTheme();
-  const ringColors = {
-    white: colors.primary,
-    amber: colors.warning,
-    red: colors.danger,
-    off: colors.primary,
-  };
   const isCompact = height < COMPACT_HEIGHT;
 
   return (
@@ -42,7 +42,7 @@ export function GatewayIllustration({ light, height }: GatewayIllustrationProps)
         x={0}
         y={0}
         radii={isCompact ? [92, 116] : [104, 136, 168]}
-        color={ringColors[light]}
+        tone={RING_TONES[light]}
       />
       <GatewayShape x={0} y={0} light={light} />
     </Illustration>

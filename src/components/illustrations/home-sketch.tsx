@@ -109,14 +109,14 @@ export function HomeSketch({
         const x = (placement.x - 0.5) * width;
         const y = GROUND_Y - (placement.floor - 0.5) * floorHeight;
         const isGateway = placement.role === 'gateway';
-        const color = isGateway ? colors.primary : colors.info;
+        const tone = isGateway ? 'primary' : 'info';
         return (
           <G key={`${placement.floor}-${placement.x}`}>
-            <SignalRings x={x} y={y} radii={[14, 25]} color={color} />
+            <SignalRings x={x} y={y} radii={[14, 25]} tone={tone} />
             {isGateway ? (
-              <Rect x={x - 5.5} y={y - 9} width={11} height={18} rx={4} fill={color} />
+              <Rect x={x - 5.5} y={y - 9} width={11} height={18} rx={4} fill={colors[tone]} />
             ) : (
-              <Circle cx={x} cy={y} r={6} fill={color} />
+              <Circle cx={x} cy={y} r={6} fill={colors[tone]} />
             )}
           </G>
         );

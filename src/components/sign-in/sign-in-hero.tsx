@@ -4,7 +4,7 @@ import Svg, { Circle, G, Line } from 'react-native-svg';
 
 import { SignalRings } from '@/components/illustrations/signal-rings';
 import { Icon, Logo, type IconName } from '@/components/ui';
-import { spacing, useTheme, type Tone } from '@/design-system';
+import { getTint, spacing, useTheme, type Tone } from '@/design-system';
 
 const FORM_HEIGHT = 520;
 const MESSAGE_HEIGHT = 90;
@@ -38,7 +38,7 @@ export function SignInHero({ isCompact }: { isCompact: boolean }): ReactElement 
         height={size}
         viewBox={`${-VIEW_SIZE / 2} ${-VIEW_SIZE / 2} ${VIEW_SIZE} ${VIEW_SIZE}`}
       >
-        <SignalRings x={0} y={0} radii={RING_RADII} color={colors.primary} />
+        <SignalRings x={0} y={0} radii={RING_RADII} tone="primary" />
         {DEVICES.map(({ icon, tone, x, y }) => (
           <G key={icon}>
             <Line
@@ -49,7 +49,7 @@ export function SignInHero({ isCompact }: { isCompact: boolean }): ReactElement 
               strokeDasharray="1 6"
               strokeLinecap="round"
             />
-            <Circle cx={x} cy={y} r={27} fill={colors[tone]} fillOpacity={0.12} />
+            <Circle cx={x} cy={y} r={27} fill={getTint(tone)} />
             <Circle
               cx={x}
               cy={y}
