@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.alerts.catalog import RULES
 from trellis.alerts.evidence import load_evidence
-from trellis.alerts.models import Alert, AlertRead, AlertRule, AlertStatus
+from trellis.alerts.models import Alert, AlertRead, AlertStatus
 from trellis.alerts.schemas import (
     AlertCoverage,
     AlertDetail,
@@ -18,8 +18,7 @@ from trellis.alerts.schemas import (
 from trellis.core.database import Executor
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.pagination import select_page, split_page
-from trellis.equipment.models import Equipment, NodeRole
-from trellis.gateway.capabilities import Capabilities
+from trellis.equipment.capabilities import load_capabilities
 from trellis.locations.access import Access
 from trellis.locations.models import Location
 from trellis.pauses.subjects import AnyRow
@@ -86,14 +85,10 @@ async def get_alert_detail(runtime: Runtime, access: Access, alert_id: UUID) -> 
 
 async def get_coverage(runtime: Runtime, location: Location) -> AlertCoverage:
     async with runtime.database.read() as session:
-        stored_capabilities = await session.scalar(
-            select(Equipment.capabilities).filter_by(location_id=location.id, role=NodeRole.GATEWAY)
-        )
-    unsupported_rules: list[AlertRule] = []
-    # A replacement gateway has no capabilities before its first connection.
-    if stored_capabilities is not None:
-        capabilities = Capabilities.model_validate(stored_capabilities)
-        unsupported_rules = [rule for rule in RULES if not RULES[rule].is_supported(capabilities)]
+        capabilities = await load_capabilities(session, location.id)
+    unsupported_rules = [
+        rule for rule in RULES if capabilities and not RULES[rule].is_supported(capabilities)
+    ]
     return AlertCoverage(
         unsupported_rules=unsupported_rules, security_checked_at=location.security_checked_at
     )

@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.activity.models import ActivityAction
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.events import Topic
 from trellis.core.rate_limits import Quota
+from trellis.equipment.capabilities import load_capabilities
 from trellis.equipment.claims import (
     claim_equipment,
     count_claim_attempt,
@@ -24,7 +24,6 @@ from trellis.equipment.nodes import (
     store_extenders,
 )
 from trellis.equipment.schemas import ClaimRequest, ExtenderAdvice
-from trellis.gateway.capabilities import Capabilities
 from trellis.gateway.extenders import read_extenders
 from trellis.locations.access import Access
 from trellis.locations.gateway_writes import get_connected_gateway
@@ -133,13 +132,9 @@ async def dismiss_extender_advice(runtime: Runtime, location_id: UUID) -> None:
 
 
 async def _has_mesh(session: AsyncSession, location_id: UUID) -> bool:
-    capabilities = await session.scalar(
-        select(Equipment.capabilities).where(
-            Equipment.location_id == location_id, Equipment.role == NodeRole.GATEWAY
-        )
-    )
+    capabilities = await load_capabilities(session, location_id)
     # A gateway that has not connected yet is not known to lack the mesh.
-    return capabilities is None or Capabilities.model_validate(capabilities).has_mesh
+    return capabilities is None or capabilities.has_mesh
 
 
 async def _require_mesh(session: AsyncSession, location_id: UUID) -> None:
