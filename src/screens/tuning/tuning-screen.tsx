@@ -70,6 +70,8 @@ function TuningContent({ status, updatedAt }: TuningContentProps): ReactElement 
       ItemSeparatorComponent={CardGap}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      // A new change has to appear at the top, not above it.
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
       showsVerticalScrollIndicator={false}
