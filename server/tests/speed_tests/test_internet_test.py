@@ -1,6 +1,7 @@
 import asyncio
 from uuid import UUID
 
+import httpx
 import pytest
 from pydantic import HttpUrl
 from redis import RedisError
@@ -25,6 +26,15 @@ def count_commands(home, name):
 
 async def get_latest_speed(home):
     return (await home.send("GET", "/dashboard"))["location"]["latestSpeed"]
+
+
+async def disconnect_gateway(home):
+    home.gateway.power_off()
+
+    async def is_disconnected():
+        return not (await home.send("GET", "/setup"))["gateway"]["isConnected"]
+
+    await wait_until(is_disconnected)
 
 
 @for_each_capability_set
@@ -124,12 +134,7 @@ async def test_failed_transfer_fails_the_test_and_keeps_the_last_result(
 
 
 async def test_disconnected_gateway_starts_no_test(home):
-    home.gateway.power_off()
-
-    async def is_disconnected():
-        return not (await home.send("GET", "/setup"))["gateway"]["isConnected"]
-
-    await wait_until(is_disconnected)
+    await disconnect_gateway(home)
     assert get_error(await post_test(home)) == (409, "gateway_offline")
 
 
@@ -154,3 +159,30 @@ async def test_gateway_without_diagnostics_starts_no_test(home, runtime):
         gateway = await get_connected_gateway(session, UUID(home.location_id))
         gateway.capabilities = {**gateway.capabilities, "has_upload_test": False}
     assert get_error(await post_test(home)) == (409, "speed_test_unsupported")
+
+
+async def test_line_that_outruns_the_size_cap_gets_a_result(home, override_settings):
+    # The same proportions as 6.4 Gbps against the default cap and duration.
+    override_settings(speed_test_max_bytes=2_500_000, speed_test_duration_seconds=4)
+    behavior = home.gateway.behavior
+    behavior.max_test_seconds, behavior.download_mbps, behavior.upload_mbps = None, 8, 8
+    assert (await run_speed_test(home))["status"] == "done"
+
+
+async def test_gateway_that_disconnects_before_the_job_fails_the_test(home, jobs):
+    jobs.is_paused = True
+    test = await start_speed_test(home)
+    await disconnect_gateway(home)
+    await jobs.run(run_internet_test, test_id=test["id"])
+    assert (await get_speed_test(home, test))["failure"] == "gateway_offline"
+
+
+async def test_failed_test_revokes_its_unused_urls(home, jobs):
+    home.gateway.inject_fault(Fault(FaultKind.REFUSE, match="DownloadDiagnostics"))
+    await start_speed_test(home)
+    await jobs.wait_until_idle()
+    [url] = [
+        write.values["DownloadURL"] for write in home.gateway.writes if "Download" in write.path
+    ]
+    async with httpx.AsyncClient(trust_env=False) as client, client.stream("GET", url) as response:
+        assert response.status_code == 410

@@ -32,6 +32,9 @@ FAILURES_BY_ERROR_TYPE = {
     HostNotAssociatedError: SpeedTestFailure.PHONE_DISCONNECTED,
 }
 
+# An upload can be faster than the download that was measured on the same line.
+UPLOAD_RATE_MARGIN = 2
+
 logger = structlog.get_logger()
 
 
@@ -109,8 +112,10 @@ async def measure_internet(measurement: Measurement) -> None:
     )
     await measurement.store_values(down_mbps=download.rate_mbps, phase=SpeedTestPhase.UPLOAD)
 
+    max_bytes = settings.speed_test_max_bytes
+    upload_seconds = min(duration_seconds, _compute_max_upload_seconds(max_bytes, download))
     upload = await diagnostics.measure_upload(
-        client, upload_url, settings.speed_test_max_bytes, duration_seconds=duration_seconds
+        client, upload_url, max_bytes, duration_seconds=upload_seconds
     )
     await measurement.store_values(up_mbps=upload.rate_mbps, status=SpeedTestStatus.DONE)
 
@@ -137,6 +142,12 @@ async def measure_wifi(measurement: Measurement, mac: str, lan_address: str) -> 
         is_estimate=download.is_estimate or upload.is_estimate,
         status=SpeedTestStatus.DONE,
     )
+
+
+def _compute_max_upload_seconds(max_bytes: int, download: diagnostics.Transfer) -> int:
+    """A timed upload ignores `max_bytes`, and the transfer app fails one that exceeds it."""
+    bytes_per_second = download.byte_count / download.duration.total_seconds()
+    return max(1, int(max_bytes / (UPLOAD_RATE_MARGIN * bytes_per_second)))
 
 
 async def _prepare_measurement(runtime: Runtime, test: SpeedTest) -> Measurement:
