@@ -5,6 +5,7 @@ from fastapi.responses import HTMLResponse
 
 from trellis.admins.acceptance import build_preview, find_open_invite
 from trellis.admins.codes import format_code
+from trellis.admins.invites import INVITE_LIFETIME
 from trellis.core.client_address import ClientNetwork
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.templates import render_template
@@ -20,7 +21,8 @@ HEADERS = {
 REFUSAL_TEXTS = {
     ErrorCode.INVITE_EXPIRED: (
         "Invite expired",
-        "Invites work for 7 days. Ask the person who invited you to send a new one.",
+        f"Invites work for {INVITE_LIFETIME.days} days. "
+        "Ask the person who invited you to send a new one.",
     ),
     ErrorCode.INVITE_REVOKED: (
         "Invite withdrawn",
