@@ -7,10 +7,11 @@ class AdmissionLimiter:
     """Bounds concurrency, first in, first out.
 
     A holder loses its slot after `max_hold_seconds` but continues, so that unresponsive gateways
-    cannot block the queue for the length of their timeouts.
+    cannot block the queue for several timeouts. A shorter limit would admit work faster than an
+    overloaded process finishes it.
     """
 
-    def __init__(self, slot_count: int, max_hold_seconds: float = 5) -> None:
+    def __init__(self, slot_count: int, max_hold_seconds: float = 10) -> None:
         self._semaphore = asyncio.Semaphore(slot_count)
         self._max_hold_seconds = max_hold_seconds
 

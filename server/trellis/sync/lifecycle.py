@@ -26,10 +26,10 @@ from trellis.sync.restore_steps import (
 from trellis.sync.session import GatewaySession
 
 # These bound how long phones queue for the database pool during a reconnect storm.
-AUTHENTICATION_CONCURRENCY = 3
+AUTHENTICATION_CONCURRENCY = 16
 # Most of a slot's time is spent waiting for the gateway: 12 slots poll 2,000 gateways in time if
 # each answers within 0.7 s. Handshakes get more, because they end a gateway's grace period.
-HANDSHAKE_CONCURRENCY = 24
+HANDSHAKE_CONCURRENCY = 16
 BACKGROUND_CONCURRENCY = 12
 # Keeps a sweep far shorter than the heartbeat timeout when a whole region disconnects.
 MAX_DISCONNECTIONS_PER_SWEEP = 500

@@ -5,6 +5,7 @@ import random
 from collections.abc import Iterable
 from contextlib import nullcontext, suppress
 
+from trellis.core.dependency_errors import DEPENDENCY_ERRORS
 from trellis.gateway.notifications import NotificationKind, parse_notification
 from trellis.locations.models import GatewaySetting
 from trellis.runtime import Runtime
@@ -144,6 +145,9 @@ class GatewaySession:
             except Exception as error:
                 endpoint_id = self.gateway.connection.endpoint_id
                 log_failure("Sync step failed", error, step=step.__name__, endpoint_id=endpoint_id)
+                # When the database or Redis fails, all gateways do, so their retries have to queue.
+                if isinstance(error, DEPENDENCY_ERRORS):
+                    self._is_background = True
                 self._failure_counts[step] = self._failure_counts.get(step, 0) + 1
                 return False
             finally:
