@@ -80,6 +80,8 @@ async def rename_node(runtime: Runtime, access: Access, node_id: UUID, name: str
         node = await get_node(session, location.id, node_id)
         access.activity.record_rename(session, ActivityAction.NODE_RENAMED, node.name, name)
         node.name = name
+        # Open alerts hold the name in their text.
+        location.next_alert_check_at = runtime.clock.now()
     await runtime.events.publish(location.id, Topic.NODES)
 
 
