@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createFullHome } from '@dev/testing/create-full-home';
 import { renderApp } from '@dev/testing/render-app';
 import { openScreen, SCREEN_NAMES, settleApp } from '@dev/testing/screen-crawler';
-import { pressButtons } from '@dev/testing/press-buttons';
 import { readStoredText } from '@dev/testing/stored-text';
+import { pressButtons } from '@dev/testing/user-actions';
 
 import { SAVE_INTERVAL_MS } from '@/lib/api/persistence';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/send-request';

@@ -1,8 +1,8 @@
 import { buildPauseState } from '@dev/api/devices';
 import { buildProfile } from '@dev/api/profiles';
 import { createHome } from '@dev/testing/create-home';
-import { pressButton } from '@dev/testing/open-profile';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { DeviceResponse } from '@/lib/api/generated/models';

@@ -3,8 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { buildAdmin, buildInvite } from '@dev/api/admins';
 import { createHome } from '@dev/testing/create-home';
-import { findButton, pressButtons } from '@dev/testing/press-buttons';
 import { renderApp } from '@dev/testing/render-app';
+import { findButton, pressButtons } from '@dev/testing/user-actions';
 
 const INVITE_ROUTE = 'POST /locations/:locationId/invites';
 

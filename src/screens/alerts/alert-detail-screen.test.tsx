@@ -2,7 +2,7 @@ import { buildAlert } from '@dev/api/alerts';
 import { createId } from '@dev/api/ids';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
-import { pressButton } from '@dev/testing/render-setup';
+import { pressButton } from '@dev/testing/user-actions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { AlertDetail } from '@/lib/api/generated/models';

@@ -4,7 +4,7 @@ import { buildLocation } from '@dev/api/locations';
 import { FakePushService } from '@dev/services/fake-push-service';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
-import { pressButton } from '@dev/testing/render-setup';
+import { pressButton } from '@dev/testing/user-actions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pollPushMessages } from '@/lib/push/background-poll';

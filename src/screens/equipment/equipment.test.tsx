@@ -1,7 +1,7 @@
 import { buildExtender } from '@dev/api/nodes';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
-import { pressButton } from '@dev/testing/render-setup';
+import { pressButton } from '@dev/testing/user-actions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { LocationResponse, NodeResponse } from '@/lib/api/generated/models';

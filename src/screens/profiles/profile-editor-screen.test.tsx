@@ -1,6 +1,7 @@
 import { buildPauseState } from '@dev/api/devices';
-import { createProfileHome, openProfile, pressButton } from '@dev/testing/open-profile';
+import { createProfileHome, openProfile } from '@dev/testing/open-profile';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 async function openNewProfile(home = createProfileHome()) {

@@ -4,8 +4,8 @@ import { loadIsDiagnosticsEnabled } from '@/lib/diagnostics/preference';
 import { buildAdmin } from '@dev/api/admins';
 import { FakeApi } from '@dev/api/fake-api';
 import { createHome } from '@dev/testing/create-home';
-import { findButton, pressButtons } from '@dev/testing/press-buttons';
 import { renderApp } from '@dev/testing/render-app';
+import { findButton, pressButtons } from '@dev/testing/user-actions';
 
 const UPLOAD_ROUTE = 'POST /diagnostics';
 

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSetupGateway } from '@dev/api/setup';
-import { fillField, pressButton, renderSetup } from '@dev/testing/render-setup';
+import { renderSetup } from '@dev/testing/render-setup';
 import { selectOption } from '@dev/testing/select-option';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 async function chooseLight(name: RegExp) {
   fireEvent.press(screen.getByRole('radio', { name }));

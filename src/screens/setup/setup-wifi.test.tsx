@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, renderSetup } from '@dev/testing/render-setup';
+import { renderSetup } from '@dev/testing/render-setup';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 const WIFI_ROUTE = 'POST /locations/:locationId/setup/wifi';
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildTuningChange, buildTuningStatus } from '@dev/api/tuning';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
-import { pressButton } from '@dev/testing/render-setup';
+import { pressButton } from '@dev/testing/user-actions';
 import type { TuningChangeResponse, TuningStatus } from '@/lib/api/generated/models';
 
 interface HomeOptions {

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildGuestNetwork } from '@dev/api/wifi';
-import { fillField, pressButton } from '@dev/testing/render-setup';
 import { APPLIED, finishWifiChange, REFUSED, renderWifi } from '@dev/testing/render-wifi';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 async function renderGuestNetwork(overrides = {}) {
   const app = await renderWifi({ guest: buildGuestNetwork({ isEnabled: true, ...overrides }) });
