@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ProfileResponse } from '@/lib/api/generated/models';
 
@@ -23,8 +23,4 @@ export async function openProfile({ api, locationId, profile }: ProfileHome): Pr
   app.navigate('Profile', { profileId: profile.id });
   await screen.findByText('Child’s iPad');
   return app;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }

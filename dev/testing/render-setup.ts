@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { SetupStep } from '@/lib/setup-steps';
@@ -36,14 +36,4 @@ export async function renderSetup(
   // Lets the scan step's permission request resolve.
   await act(async () => undefined);
   return { ...app, location };
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  // A press can start a service call, such as the camera's permission, that resolves at once.
-  await act(async () => fireEvent.press(button));
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }

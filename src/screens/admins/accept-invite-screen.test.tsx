@@ -4,8 +4,8 @@ import { PENDING_INVITE_KEY } from '@/lib/storage-keys';
 import { buildLocation } from '@dev/api/locations';
 import { createHome } from '@dev/testing/create-home';
 import { openLink, setLaunchLink } from '@dev/testing/open-link';
-import { pressButtons } from '@dev/testing/press-buttons';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButtons } from '@dev/testing/user-actions';
 
 const LINK = 'trellis://invite/7KQ2-M9XA-41TB';
 const PREVIEW_ROUTE = 'GET /invites/:code';

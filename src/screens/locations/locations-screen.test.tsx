@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeApi } from '@dev/api/fake-api';
 import { buildLocation } from '@dev/api/locations';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const home = buildLocation({ name: 'Maple Street' });
 const cabin = buildLocation({
@@ -18,10 +19,6 @@ function createApi() {
   const api = new FakeApi();
   api.state.locations = [home, cabin, studio];
   return api;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function findHomeTitle(name: string) {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, renderSetup } from '@dev/testing/render-setup';
+import { renderSetup } from '@dev/testing/render-setup';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 const CLAIM_ROUTE = 'PUT /locations/:locationId/setup/claim';
 const MAC = 'A4:11:62:0B:3C:9D';

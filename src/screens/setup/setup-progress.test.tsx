@@ -4,8 +4,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/navigation-ref';
 import { renderApp } from '@dev/testing/render-app';
-import { fillField, pressButton, renderSetup } from '@dev/testing/render-setup';
+import { renderSetup } from '@dev/testing/render-setup';
 import { waitUntilStored } from '@dev/testing/stored-text';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 async function renderNewSetup() {
   const app = await renderApp();

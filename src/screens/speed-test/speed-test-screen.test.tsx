@@ -1,7 +1,7 @@
 import { buildSpeedTest } from '@dev/api/speed-tests';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
-import { fillField, pressButton } from '@dev/testing/render-setup';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { LocationResponse, SpeedTestResponse } from '@/lib/api/generated/models';

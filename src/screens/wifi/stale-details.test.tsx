@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@dev/testing/render-setup';
 import { APPLIED, finishWifiChange, REFUSED, renderWifi } from '@dev/testing/render-wifi';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 const CHANGE_ROUTE = 'POST /locations/:locationId/wifi/changes';
 const WIFI_ROUTE = 'GET /locations/:locationId/wifi';

@@ -6,9 +6,9 @@ import QRCode from 'react-native-qrcode-svg';
 import { buildGuestNetwork } from '@dev/api/wifi';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
-import { fillField, pressButton } from '@dev/testing/render-setup';
 import { openWifiTab, renderWifi } from '@dev/testing/render-wifi';
 import { waitUntilStored } from '@dev/testing/stored-text';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
