@@ -14,11 +14,13 @@ from dev.households import BASIC_CLIENTS, ClientSpec, ExtenderSpec, add_client, 
 from dev.polling import wait_until
 from dev.simulator import SimulatedGateway
 from trellis.locations.models import AdminMembership, AdminRole, Location
+from trellis.locations.setup import SetupStep
 from trellis.runtime import Runtime
 
 LAYOUT = {"dwelling": "house", "shape": "rectangle", "floors": 2, "size": 2400, "unit": "sqft"}
 DEFAULT_HOME_NAME = "Maple Street"
-LAST_SETUP_STEPS = (6, 7, 8)
+# The wizard reports reaching these steps; no other request implies them.
+LAST_SETUP_STEPS = (SetupStep.POWER, SetupStep.LED, SetupStep.WIFI)
 
 JsonObject = dict[str, Any]
 

@@ -16,11 +16,10 @@ from dev.households import (
 from trellis.devices.models import Device
 from trellis.equipment.models import Equipment, NodeRole
 from trellis.locations.models import Location
-
-POWER_STEP = 6
+from trellis.locations.setup import SetupStep
 
 SELECT_INSTALLABLE_EQUIPMENT = (
-    select(Equipment).join(Location).where(Location.setup_step >= POWER_STEP)
+    select(Equipment).join(Location).where(Location.setup_step >= SetupStep.POWER)
 )
 
 

@@ -69,11 +69,6 @@ class Home:
         self._get_extender(mac).is_plugged_in = True
         self._update_reachability()
 
-    def set_node_malformed(self, mac: str, is_malformed: bool = True) -> None:
-        """Make the node report an ID that is no MAC and a link signal that is no number."""
-        self.get_node(mac).is_malformed = is_malformed
-        self._device.report_change()
-
     def add_client(
         self,
         mac: str,

@@ -58,7 +58,6 @@ class MeshNode:
     # Set while the node or one of its ancestors is unplugged.
     offline_since: datetime | None = None
     keeps_row_when_offline: bool = False
-    is_malformed: bool = False
 
     @property
     def is_online(self) -> bool:

@@ -1,11 +1,13 @@
-import asyncio
 from contextlib import suppress
 from datetime import timedelta
+from itertools import chain, repeat
+from types import SimpleNamespace
 from uuid import UUID
 
 import pytest
 from redis import RedisError
 
+from trellis.core import request_time
 from trellis.locations.gateway_writes import hold_lease, mark_unconfirmed
 from trellis.locations.models import GatewaySetting, Location
 from trellis.sync import restore_steps
@@ -94,17 +96,11 @@ async def test_holder_of_an_expired_lease_cannot_commit(runtime, location_id, cl
                     pass
 
 
-async def test_timeout_counts_from_the_arrival_of_the_request(home, override_settings):
-    override_settings(gateway_timeout_seconds=0.2)
+async def test_timeout_counts_from_the_arrival_of_the_request(home, settings, monkeypatch):
+    # The first reading is the request's arrival, and every later one is past its timeout.
+    readings = chain([0], repeat(settings.gateway_timeout_seconds + 1))
+    monkeypatch.setattr(request_time, "time", SimpleNamespace(monotonic=lambda: next(readings)))
 
-    async def send_body_late():
-        await asyncio.sleep(1)
-        yield b"{}"
-
-    response = await home.client.post(
-        f"{home.path}/devices/{home.devices[0]['id']}/pause",
-        content=send_body_late(),
-        headers={"Content-Type": "application/json"},
-    )
+    response = await home.client.post(f"{home.path}/devices/{home.devices[0]['id']}/pause", json={})
 
     assert (response.status_code, home.gateway.writes) == (504, [])

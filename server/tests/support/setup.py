@@ -1,7 +1,7 @@
 """Locations whose setup is unfinished."""
 
 from dev.api_client import check_response
-from dev.homes import LAYOUT
+from dev.homes import LAST_SETUP_STEPS, LAYOUT
 
 
 async def start_setup(user, name="Studio"):
@@ -18,7 +18,7 @@ async def reach_wifi_step(user, label):
     setup_path = await start_setup(user)
     check_response(await send_claim(user, setup_path, label))
     check_response(await user.put(f"{setup_path}/layout", json=LAYOUT))
-    for step in (6, 7, 8):
+    for step in LAST_SETUP_STEPS:
         check_response(await user.put(f"{setup_path}/step", json={"step": step}))
     return setup_path
 

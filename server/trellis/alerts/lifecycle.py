@@ -22,6 +22,7 @@ from trellis.alerts.models import (
 )
 from trellis.core.events import Topic
 from trellis.locations.models import Location, LocationStatus
+from trellis.locations.service import lock_location_if_present
 from trellis.runtime import Runtime
 
 
@@ -141,7 +142,7 @@ class AlertEditor:
 async def edit_alerts(runtime: Runtime, location_id: UUID) -> AsyncIterator[AlertEditor | None]:
     """Yield None for a location that is in setup or was deleted."""
     async with runtime.database.transaction() as session:
-        location = await session.get(Location, location_id, with_for_update={"key_share": True})
+        location = await lock_location_if_present(session, location_id)
         if location is None or location.status is LocationStatus.SETUP:
             yield None
             return

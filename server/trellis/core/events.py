@@ -15,7 +15,6 @@ class Topic(StrEnum):
     """The path segment after `/locations/{locationId}/` whose responses are stale."""
 
     LOCATION = "location"
-    DASHBOARD = "dashboard"
     SETUP = "setup"
     NODES = "nodes"
     DEVICES = "devices"

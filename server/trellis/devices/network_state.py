@@ -14,6 +14,7 @@ from trellis.equipment.nodes import store_nodes
 from trellis.gateway.state import Host, NetworkState
 from trellis.locations.gateway_writes import mark_unconfirmed
 from trellis.locations.models import GatewaySetting, Location, LocationStatus
+from trellis.locations.service import lock_location_if_present
 from trellis.runtime import Runtime
 
 
@@ -21,7 +22,7 @@ async def store_network_state(runtime: Runtime, location_id: UUID, state: Networ
     now = runtime.clock.now()
     topics: set[Topic] = set()
     async with runtime.database.transaction() as session:
-        location = await session.get(Location, location_id, with_for_update={"key_share": True})
+        location = await lock_location_if_present(session, location_id)
         if location is None:
             return
         node_ids, have_nodes_changed = await store_nodes(session, location_id, state, now)

@@ -143,7 +143,7 @@ async def _write_with_child_schedules(
         if not _has_rule_parameters(row, policy[mac])
     }
     if new_macs := [mac for mac in policy if mac not in rows]:
-        additions = [(_RULES, _build_childless_row(mac, policy[mac])) for mac in new_macs]
+        additions = [(_RULES, _build_initial_parameters(mac, policy[mac])) for mac in new_macs]
         for mac, path in zip(new_macs, await client.add(additions), strict=True):
             rows[mac] = model.get_object(path)
             if policy[mac].allowed_windows:
@@ -168,7 +168,8 @@ async def _write_with_child_schedules(
     return obsolete_paths
 
 
-def _build_childless_row(mac: str, rule: AccessRule) -> dict[str, str]:
+def _build_initial_parameters(mac: str, rule: AccessRule) -> dict[str, str]:
+    """A row with allowed windows stays disabled until the Set that enables its schedules."""
     parameters = _build_key_parameters(mac) | _build_rule_parameters(rule)
     return parameters | {"Enable": "false" if rule.allowed_windows else "true"}
 

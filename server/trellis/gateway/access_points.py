@@ -46,7 +46,7 @@ def parse_access_points(model: DataModel) -> list[AccessPoint]:
                 ssid_row=ssid_row,
                 ssid=parse_ssid(ssid_row.get_raw("SSID")),
                 band=parse_band_name(radio.get_raw("OperatingFrequencyBand")),
-                is_enabled=False not in (row.get_boolean("Enable"), ssid_row.get_boolean("Enable")),
+                is_enabled=all(item.get_boolean("Enable") is not False for item in (row, ssid_row)),
                 is_isolated=bool(row.get_boolean("IsolationEnable")),
             )
         )

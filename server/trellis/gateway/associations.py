@@ -7,6 +7,7 @@ from trellis.gateway.access_points import ACCESS_POINT_PATHS, ACCESS_POINTS, par
 from trellis.gateway.bands import parse_mesh_radio_band
 from trellis.gateway.capabilities import Capabilities
 from trellis.gateway.data_model import (
+    MESH_BSSES,
     MESH_NODES,
     MESH_RADIOS,
     DataModel,
@@ -57,8 +58,8 @@ def _list_mesh_paths(capabilities: Capabilities, mac: str | None) -> list[str]:
         *MESH_NODE_PATHS,
         f"{MESH_RADIOS}*.CurrentOperatingClassProfile.*.Class",
         f"{MESH_RADIOS}*.BackhaulSta.MACAddress",
-        f"{MESH_RADIOS}*.BSS.*.",
-        *select_rows_by_mac(f"{MESH_RADIOS}*.BSS.*.STA.", "MACAddress", mac),
+        f"{MESH_BSSES}*.",
+        *select_rows_by_mac(f"{MESH_BSSES}*.STA.", "MACAddress", mac),
     ]
     if capabilities.has_multi_link:
         for row in select_rows_by_mac(f"{MESH_NODES}*.APMLD.*.STAMLD.", "MLDMACAddress", mac):

@@ -5,12 +5,11 @@ from datetime import UTC, datetime
 
 from trellis.gateway.bands import get_class_band
 from trellis.gateway.commands import run_mesh_command
-from trellis.gateway.data_model import MESH_RADIOS, DataModel, DataObject, read_data_model
+from trellis.gateway.data_model import MESH_BSSES, DataModel, DataObject, read_data_model
 from trellis.gateway.radios import Radio
 from trellis.gateway.values import parse_airtime
 from trellis.usp.client import UspClient
 
-_BSSES = f"{MESH_RADIOS}*.BSS."
 _CLASS_SCANS = "ScanResult.*.OpClassScan."
 _UNKNOWN_TIME = datetime.min.replace(tzinfo=UTC)
 
@@ -33,14 +32,14 @@ async def scan_channels(client: UspClient, radio: Radio) -> list[ChannelScan]:
         class_scans,
         f"{class_scans}ChannelScan.*.",
         f"{class_scans}ChannelScan.*.NeighborBSS.*.",
-        f"{_BSSES}*.BSSID",
+        f"{MESH_BSSES}*.BSSID",
     ]
     return parse_channel_scans(await read_data_model(client, paths), radio)
 
 
 def parse_channel_scans(model: DataModel, radio: Radio) -> list[ChannelScan]:
     """Return the newest result for each usable channel. A radio also keeps earlier scans."""
-    own_bssids = {bss.get_mac("BSSID") for bss in model.get_rows(_BSSES)}
+    own_bssids = {bss.get_mac("BSSID") for bss in model.get_rows(MESH_BSSES)}
     rows = [
         row
         for class_scan in model.get_rows(radio.handle.path + _CLASS_SCANS)

@@ -12,6 +12,7 @@ from trellis.usp.client import UspClient
 DATA_ELEMENTS_NETWORK = "Device.WiFi.DataElements.Network."
 MESH_NODES = f"{DATA_ELEMENTS_NETWORK}Device."
 MESH_RADIOS = f"{MESH_NODES}*.Radio."
+MESH_BSSES = f"{MESH_RADIOS}*.BSS."
 
 _INSTANCE_NUMBER = re.compile(r"(?<=\.)[0-9]{1,10}(?=\.)")
 _MAX_PATH_LENGTH = 256

@@ -9,11 +9,9 @@ from trellis.gateway.access_points import (
     parse_access_points,
 )
 from trellis.gateway.capabilities import Capabilities
-from trellis.gateway.data_model import MESH_RADIOS, DataModel, read_data_model
+from trellis.gateway.data_model import MESH_BSSES, DataModel, read_data_model
 from trellis.gateway.mesh_ssids import MESH_SSIDS, MeshSsid, parse_mesh_ssids
 from trellis.usp.client import UspClient
-
-_BSSES = f"{MESH_RADIOS}*.BSS."
 
 
 @dataclass(frozen=True, slots=True)
@@ -28,7 +26,7 @@ class WifiNetworks:
 async def read_wifi_networks(client: UspClient, capabilities: Capabilities) -> WifiNetworks:
     paths = [*ACCESS_POINT_PATHS, *SECURITY_PATHS]
     if capabilities.has_mesh:
-        paths += [f"{MESH_SSIDS}*.", f"{_BSSES}*."]
+        paths += [f"{MESH_SSIDS}*.", f"{MESH_BSSES}*."]
     model = await read_data_model(client, paths)
     mesh_ssids = parse_mesh_ssids(model)
     return WifiNetworks(
@@ -39,7 +37,7 @@ async def read_wifi_networks(client: UspClient, capabilities: Capabilities) -> W
 
 
 def _find_backhaul_ssids(model: DataModel, mesh_ssids: list[MeshSsid]) -> set[str]:
-    bsses = model.get_rows(_BSSES)
+    bsses = model.get_rows(MESH_BSSES)
     backhaul = {bss.get_raw("SSID") for bss in bsses if bss.get_boolean("BackhaulUse")}
     fronthaul = {bss.get_raw("SSID") for bss in bsses if bss.get_boolean("FronthaulUse")}
     for network in mesh_ssids:

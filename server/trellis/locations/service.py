@@ -109,9 +109,14 @@ async def require_location_capacity(
         )
 
 
-async def lock_location(session: AsyncSession, location_id: UUID) -> Location:
+async def lock_location_if_present(session: AsyncSession, location_id: UUID) -> Location | None:
     """Serialize a transaction with the location's others. Lock this row before any other."""
-    location = await session.get(Location, location_id, with_for_update={"key_share": True})
+    # FOR NO KEY UPDATE, which does not block the insertion of rows that refer to the location.
+    return await session.get(Location, location_id, with_for_update={"key_share": True})
+
+
+async def lock_location(session: AsyncSession, location_id: UUID) -> Location:
+    location = await lock_location_if_present(session, location_id)
     if location is None:
         raise create_not_found_error(location_id)
     return location

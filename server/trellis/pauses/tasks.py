@@ -9,6 +9,7 @@ from trellis.core.events import Topic
 from trellis.jobs import define_job
 from trellis.locations.gateway_writes import mark_unconfirmed
 from trellis.locations.models import GatewaySetting, Location
+from trellis.locations.service import lock_location_if_present
 from trellis.pauses.enforcement import restore_access
 from trellis.pauses.state import load_access_state
 from trellis.runtime import Runtime
@@ -58,7 +59,7 @@ async def _enforce_boundary(runtime: Runtime, location_id: UUID) -> None:
 async def _defer_boundary(runtime: Runtime, location_id: UUID) -> None:
     """Leave the write to `sync`, and keep the app's pause states current meanwhile."""
     async with runtime.database.transaction() as session:
-        location = await session.get(Location, location_id, with_for_update={"key_share": True})
+        location = await lock_location_if_present(session, location_id)
         if location is None:
             return
         state = await load_access_state(session, location, runtime.clock.now())

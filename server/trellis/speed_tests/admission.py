@@ -14,7 +14,7 @@ from trellis.gateway.capabilities import Capabilities
 from trellis.locations.access import Access
 from trellis.locations.gateway_writes import get_connected_gateway
 from trellis.locations.models import Location, LocationStatus
-from trellis.locations.service import lock_location
+from trellis.locations.service import lock_location, lock_location_if_present
 from trellis.runtime import Runtime
 from trellis.speed_tests import lifecycle
 from trellis.speed_tests.models import SpeedTest, SpeedTestKind
@@ -121,7 +121,7 @@ def _choose_preempted_test(
 
 
 async def _postpone_nightly_test(session: AsyncSession, test: SpeedTest) -> None:
-    location = await session.get(Location, test.location_id, with_for_update={"key_share": True})
+    location = await lock_location_if_present(session, test.location_id)
     deleted_id = await session.scalar(
         delete(SpeedTest)
         .where(SpeedTest.id == test.id, lifecycle.IS_RUNNING)

@@ -12,7 +12,7 @@ from trellis.gateway.capabilities import Capabilities
 from trellis.gateway.errors import HostNotAssociatedError
 from trellis.gateway.link_diagnostics import LinkDirection
 from trellis.locations.gateway_writes import get_connected_gateway
-from trellis.locations.models import Location
+from trellis.locations.service import lock_location_if_present
 from trellis.runtime import Runtime
 from trellis.speed_tests import lifecycle
 from trellis.speed_tests.models import (
@@ -51,9 +51,7 @@ class Measurement:
 
     async def store_values(self, **values: object) -> None:
         async with self.runtime.database.transaction() as session:
-            location = await session.get(
-                Location, self.test.location_id, with_for_update={"key_share": True}
-            )
+            location = await lock_location_if_present(session, self.test.location_id)
             now = self.runtime.clock.now()
             test = await lifecycle.update_running_test(session, self.test.id, now, **values)
             if location is None or test is None:

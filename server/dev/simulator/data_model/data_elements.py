@@ -36,8 +36,6 @@ def _select_by_link(node: MeshNode, *, no_link: object, wired: object, wireless:
 
 
 def _get_link_signal(_: Device, node: MeshNode) -> object:
-    if node.is_malformed:
-        return "n/a"
     rcpi = convert_to_rcpi(node.signal_dbm)
     return rcpi if node.parent_mac and not node.is_wired else NO_MEASUREMENT_RCPI
 
@@ -80,7 +78,7 @@ BACKHAUL = ObjectType(
 
 NODE = Table(
     {
-        "ID": String(lambda _, node: "unknown" if node.is_malformed else node.mac),
+        "ID": String(lambda _, node: node.mac),
         "Manufacturer": String(return_constant(MANUFACTURER)),
         "ManufacturerModel": String(
             lambda _, node: EXTENDER_MODEL if node.parent_mac else GATEWAY_MODEL
