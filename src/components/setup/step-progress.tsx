@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, useTheme } from '@/design-system';
+import { getTint, radius, spacing, useTheme } from '@/design-system';
 
 export interface Progress {
   /** Counts from 1. */
@@ -26,7 +26,7 @@ export function StepProgress({ step, stepCount }: Progress): ReactElement {
           key={index}
           style={[
             styles.segment,
-            { backgroundColor: index < step ? colors.primary : colors.border },
+            { backgroundColor: index < step ? colors.primary : getTint('textMuted', 0.35) },
           ]}
         />
       ))}

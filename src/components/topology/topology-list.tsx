@@ -73,7 +73,7 @@ export function TopologyList({ nodes, devices, isLive, header }: TopologyListPro
                   name={device.id === thisPhoneId ? 'This phone' : device.name}
                   type={device.type}
                   link={describeLink(device)}
-                  signalQuality={device.signalQuality}
+                  signalQuality={isLive ? device.signalQuality : null}
                   isPaused={device.pauseState.isPaused}
                   onOpen={openDevice}
                 />
