@@ -29,3 +29,12 @@ async def test_null_clears_a_field_and_an_omitted_one_is_kept(user):
 )
 async def test_invalid_contact_info_is_refused(user, body):
     assert (await user.patch("/account", json=body)).status_code == 422
+
+
+async def test_new_name_notifies_the_other_admins(home, add_admin, listen_to_events):
+    admin = await add_admin(home)
+    events = await listen_to_events(home.client)
+
+    await admin.patch("/account", json={"displayName": "Jo"})
+
+    assert (await events.wait_for_topic("admins"))["locationId"] == home.location_id

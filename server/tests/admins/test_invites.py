@@ -7,6 +7,8 @@ from sqlalchemy import func, select
 from tests.support.equipment import take_home_offline
 from tests.support.invites import get_roles, list_invited_emails, request_invite
 from tests.support.responses import count_statuses, get_error
+from tests.support.setup import start_setup
+from trellis.admins.invites import RESERVATION_LIFETIME
 from trellis.admins.models import Invite
 from trellis.admins.tasks import delete_old_invites
 
@@ -205,3 +207,20 @@ async def test_cleanup_deletes_only_invites_older_than_90_days(home, runtime, cl
 
     async with runtime.database.read() as session:
         assert await session.scalar(select(func.array_agg(Invite.email))) == ["max@example.com"]
+
+
+async def test_location_in_setup_refuses_an_invite(user):
+    path = (await start_setup(user)).replace("/setup", "/invites")
+
+    assert get_error(await user.post(path, json={"email": EMAIL})) == (409, "setup_step_skipped")
+
+
+async def test_delivery_that_outlasts_its_reservation_fails(home, clock, held_delivery):
+    started, release = held_delivery
+    request = asyncio.create_task(request_invite(home, EMAIL))
+    await started.wait()
+
+    clock.advance(RESERVATION_LIFETIME)
+    release.set()
+
+    assert ((await request).json()["code"], await list_invited_emails(home)) == ("mail_failed", [])

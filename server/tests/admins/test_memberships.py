@@ -116,3 +116,13 @@ async def test_ways_out_work_while_the_location_is_offline(home, admin, change, 
     await take_home_offline(home, server, clock)
 
     assert (await change(home, home.client, admin)).status_code == 204
+
+
+async def test_removal_keeps_the_invites_to_another_location(
+    home, admin, user, create_home, send_invite
+):
+    code = await send_invite(await create_home(owner=admin), user.email)
+
+    await remove_admin(home, home.client, admin)
+
+    assert (await user.get(f"/invites/{code}")).status_code == 200

@@ -8,10 +8,11 @@ import pytest
 from sqlalchemy import select
 
 from dev.speed_tests import start_speed_test
-from trellis.speed_tests.lifecycle import TEST_TIMEOUT
+from trellis.speed_tests.lifecycle import TEST_TIMEOUT, create_transfer_store
 from trellis.speed_tests.models import SpeedTest
-from trellis.speed_tests.nightly import compute_next_start, is_night
+from trellis.speed_tests.nightly import admit_due_tests, compute_next_start, is_night
 from trellis.speed_tests.tasks import expire_speed_tests, start_nightly_tests
+from trellis.speed_tests.transfers import Grant, TransferDirection
 
 ZONE = ZoneInfo("America/New_York")
 LOCATION_IDS = [UUID(int=random.Random(seed).getrandbits(128)) for seed in range(400)]
@@ -138,3 +139,14 @@ async def test_running_nightly_test_is_not_listed(home, jobs, enter_night, list_
     await jobs.run(start_nightly_tests)
     assert await list_nightly_statuses() == ["running"]
     assert (await home.send("GET", "/speed-tests?kind=internet"))["items"] == []
+
+
+async def test_preemption_revokes_its_urls(home, jobs, runtime, enter_night):
+    await enter_night()
+    jobs.is_paused = True
+    [test] = await admit_due_tests(runtime)
+    store = create_transfer_store(runtime)
+    grant = Grant(test_id=test.id, direction=TransferDirection.DOWNLOAD, max_bytes=1)
+    token = await store.issue_token(grant, TEST_TIMEOUT)
+    await start_speed_test(home)
+    assert await store.redeem_token(token, grant.direction) is None

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from dev.polling import wait_until
-from dev.simulator import Fault, FaultKind
+from dev.simulator import CapabilitySet, Fault, FaultKind
 from tests.support.homes import for_each_capability_set
 from tests.support.responses import get_error
 from tests.support.wifi import (
@@ -15,6 +15,7 @@ from tests.support.wifi import (
 )
 from tests.sync.rows import reconnect_gateway
 from trellis.equipment.models import Equipment
+from trellis.wifi.changes import CHANGE_TIMEOUT
 from trellis.wifi.tasks import end_guest_networks
 
 
@@ -106,6 +107,23 @@ async def test_gateway_without_support_has_no_guest_network(runtime, home):
     assert get_error(response) == (409, "guest_network_unsupported")
 
 
+async def test_turning_off_spares_a_primary_network_with_the_name_of_a_failed_change(
+    create_home, jobs, clock
+):
+    # This firmware gives its networks no type, so only the name tells them apart.
+    home = await create_home(capability_set=CapabilitySet.RETIRED_NAMES)
+    await change_guest_network(home, isEnabled=True, ssid="Visitors")
+    jobs.is_paused = True
+    await send_guest_change(home, ssid="Friends")
+    clock.advance(CHANGE_TIMEOUT)
+    jobs.is_paused = False
+    await run_change(home, "changes", ssid="Friends", password=home.password)
+
+    await change_guest_network(home, isEnabled=False)
+
+    assert "Friends" in [network.ssid for network in home.gateway.get_networks()]
+
+
 async def test_refused_change_changes_nothing(home, guest):
     home.gateway.behavior.failing_ssid_step = "Add"
     assert (await run_change(home, "guest-changes", ssid="Friends"))["status"] == "failed"
@@ -140,6 +158,11 @@ async def test_setting_an_end_time_disconnects_no_guest(home, guest, end_time):
 async def test_rename_keeps_the_end_time(home, end_time):
     guest = await change_guest_network(home, isEnabled=True, endsAt=end_time)
     assert (await change_guest_network(home, ssid="Friends"))["endsAt"] == guest["endsAt"]
+
+
+async def test_turning_off_clears_the_end_time(home, end_time):
+    await change_guest_network(home, isEnabled=True, endsAt=end_time)
+    assert (await change_guest_network(home, isEnabled=False))["endsAt"] is None
 
 
 async def test_end_time_can_be_removed(home, end_time):

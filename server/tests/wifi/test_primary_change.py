@@ -1,6 +1,8 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
+from sqlalchemy import select
 
 from dev.polling import wait_until
 from dev.simulator import Fault, FaultKind
@@ -8,6 +10,9 @@ from tests.support.homes import for_each_capability_set
 from tests.support.responses import get_error
 from tests.support.setup import start_setup
 from tests.support.wifi import run_change
+from trellis.locations.gateway_writes import mark_unconfirmed
+from trellis.locations.models import GatewaySetting
+from trellis.wifi.models import WifiChange
 from trellis.wifi.tasks import delete_old_wifi_changes
 
 CREDENTIALS = {"ssid": "Home;Net", "password": "maple1234"}
@@ -105,3 +110,35 @@ async def test_finished_change_is_kept_for_30_days(home, clock, jobs, age_days, 
     await jobs.run(delete_old_wifi_changes)
     response = await home.client.get(f"{home.path}/wifi/changes/{change['id']}")
     assert response.status_code == expected_status
+
+
+async def test_change_of_another_location_is_not_found(home, create_home):
+    change = await run_change(home, "changes", **CREDENTIALS)
+    other_home = await create_home()
+    response = await other_home.client.get(f"{other_home.path}/wifi/changes/{change['id']}")
+    assert get_error(response) == (404, "wifi_change_not_found")
+
+
+async def test_id_of_a_different_change_is_refused(home):
+    change = await run_change(home, "changes", **CREDENTIALS)
+    body = CREDENTIALS | {"id": change["id"], "ssid": "Oak"}
+    response = await home.client.post(f"{home.path}/wifi/changes", json=body)
+    assert get_error(response) == (409, "id_conflict")
+
+
+@pytest.mark.parametrize("failing_step", [None, "Add"])
+async def test_finished_change_keeps_no_password(home, runtime, failing_step):
+    home.gateway.behavior.failing_ssid_step = failing_step
+    await run_change(home, "changes", **CREDENTIALS)
+    async with runtime.database.read() as session:
+        assert set(await session.scalars(select(WifiChange.encrypted_password))) == {None}
+
+
+async def test_old_change_is_kept_while_a_restore_needs_its_name(home, runtime, clock, jobs):
+    change = await run_change(home, "changes", **CREDENTIALS)
+    home.gateway.power_off()
+    async with runtime.database.transaction() as session:
+        await mark_unconfirmed(session, UUID(home.location_id), GatewaySetting.WIFI)
+    clock.advance(timedelta(days=31))
+    await jobs.run(delete_old_wifi_changes)
+    assert (await home.client.get(f"{home.path}/wifi/changes/{change['id']}")).status_code == 200
