@@ -57,3 +57,13 @@ async def test_mail_links_to_a_page_that_opens_the_alert(
     [alert] = await driver.list_alerts()
     page = await client.get(re.search(r"/alert/\S+", mailbox.messages[0].text)[0])
     assert f"trellis://alert/{home.location_id}/{alert['id']}" in page.text
+
+
+async def test_mail_is_abandoned_after_the_last_attempt(monkeypatch, driver, raise_alert, mailbox):
+    monkeypatch.setattr("trellis.alerts.mail.MAX_ATTEMPT_COUNT", 2)
+    mailbox.is_refusing = True
+    await raise_alert()
+    await driver.advance(minutes=1)
+    mailbox.is_refusing = False
+    await driver.advance(minutes=10)
+    assert mailbox.messages == []

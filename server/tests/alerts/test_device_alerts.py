@@ -1,8 +1,10 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 
 from tests.support.devices import take_device_offline
+from trellis.alerts.evaluation import evaluate_location
 from trellis.alerts.mail import MAX_DEVICE_MAILS_PER_HOUR
 
 OLD_MAC = "DA:00:00:00:00:01"
@@ -143,3 +145,39 @@ async def test_merge_resolves_the_alert_and_pauses_the_new_address(address_chang
         ["address_change"],
     )
     assert not home.gateway.has_internet_access(NEW_MAC)
+
+
+async def test_profile_member_under_a_new_address_opens_the_address_alert(
+    home, clock, driver, join
+):
+    device = await join(OLD_MAC)
+    await home.send("POST", "/profiles", {"name": "Kids", "deviceIds": [device["id"]]})
+    await take_device_offline(home, clock, device, timedelta(days=2))
+    await join(NEW_MAC)
+    assert await driver.list_rules() == ["address_change"]
+
+
+async def test_read_alert_is_unread_again_once_it_shows_an_address_change(
+    home, clock, driver, paused_phone, join
+):
+    await join(NEW_MAC)
+    await home.send("POST", f"/alerts/{(await driver.get_detail())['id']}/read")
+    await take_device_offline(home, clock, paused_phone, timedelta(minutes=1))
+    await driver.advance()
+    assert not (await driver.get_detail())["isRead"]
+
+
+async def test_renaming_a_new_device_resolves_its_alert(second_day, home, driver, join):
+    device = await join()
+    await home.send("PATCH", f"/devices/{device['id']}", {"name": "Work phone"})
+    await driver.advance()
+    assert await driver.list_rules("resolved") == ["new_device"]
+
+
+async def test_alert_outlasts_a_week_while_the_device_awaits_approval(
+    second_day, approval_policy, runtime, home, driver, join
+):
+    await join()
+    await driver.advance(days=8)
+    await evaluate_location(runtime, UUID(home.location_id))
+    assert await driver.list_rules() == ["new_device"]

@@ -53,3 +53,9 @@ async def test_sign_out_deletes_the_registration(runtime, phone):
     (await phone.post("/auth/sign-out")).raise_for_status()
     async with runtime.database.read() as session:
         assert await session.scalar(select(PushRegistration)) is None
+
+
+async def test_resolved_alert_is_no_message(phone, driver):
+    await driver.enable_setting(InsecureSetting.WEP)
+    await driver.mark_resolved()
+    assert await list_titles(phone) == []

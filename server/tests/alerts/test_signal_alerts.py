@@ -209,3 +209,21 @@ async def test_tv_that_hovers_at_the_threshold_keeps_one_alert(weak_tv, home, dr
     await driver.advance(minutes=30)
     assert await driver.list_rules() == ["device_weak_signal"]
     assert await driver.list_rules("resolved") == []
+
+
+async def test_extender_that_fails_again_at_once_sends_no_second_mail(
+    offline_extender, home, driver, mailbox
+):
+    home.gateway.home.plug_in_extender(EXTENDER_MAC)
+    await driver.poll()
+    home.gateway.home.unplug_extender(EXTENDER_MAC)
+    await driver.poll()
+    await driver.advance(minutes=2)
+    assert (await driver.list_rules(), len(mailbox.messages)) == (["extender_offline"], 1)
+
+
+async def test_renaming_an_extender_updates_its_open_alert(weak_link, home, driver):
+    [alert] = await driver.list_alerts()
+    await home.send("PATCH", f"/nodes/{alert['nodeId']}", {"name": "Attic"})
+    await driver.advance()
+    assert (await driver.get_detail())["title"] == "Attic has a weak link"

@@ -5,7 +5,13 @@ import pytest
 from tests.support.tuning import NOW, build_change, build_radio, build_scans
 from trellis.gateway.state import Band
 from trellis.tuning.channel_choice import choose_channels
-from trellis.tuning.channel_policy import get_next_review_time, plan_moves, select_radios_to_scan
+from trellis.tuning.channel_policy import (
+    get_next_review_time,
+    judge_channel_change,
+    list_unfixed_radios,
+    plan_moves,
+    select_radios_to_scan,
+)
 from trellis.tuning.models import TuningKind, TuningOutcome
 
 
@@ -88,3 +94,22 @@ def test_held_radio_is_reviewed_when_its_hold_ends():
 
 def test_quiet_mesh_needs_no_further_review():
     assert get_next_review_time([build_radio(foreign_airtime=0.1)], [build_change(7)], NOW) is None
+
+
+@pytest.mark.parametrize(("minutes_ago", "is_unfixed"), [(9, False), (10, True)])
+def test_radio_that_waits_for_its_next_move_is_not_unfixed(minutes_ago, is_unfixed):
+    history = [build_change(minutes_ago)]
+
+    assert bool(list_unfixed_radios([build_radio()], [], history, NOW)) is is_unfixed
+
+
+@pytest.mark.parametrize(
+    ("foreign_airtime", "expected"),
+    [(0.36, "improved"), (0.37, "unchanged"), (0.43, "unchanged"), (0.44, "worse")],
+)
+def test_outcome_needs_a_difference_of_four_points(foreign_airtime, expected):
+    change = build_change(1, value_before=40)
+
+    outcome, _ = judge_channel_change(change, [build_radio(foreign_airtime=foreign_airtime)])
+
+    assert outcome == expected

@@ -8,6 +8,7 @@ from tests.gateway.results import EXTENDER_MAC
 from tests.support.tuning import TunedHome
 from trellis.speed_tests.lifecycle import build_test
 from trellis.speed_tests.models import SpeedTestKind
+from trellis.tuning.tasks import run_tuning_review
 
 SELECTION = "ChannelSelectionRequest"
 
@@ -144,3 +145,13 @@ async def test_review_of_a_dead_worker_runs_again(tuned, jobs):
     await tuned.run_due_reviews(minutes=4)
 
     assert tuned.get_radio().channel != 6
+
+
+async def test_reviews_beyond_the_concurrency_limit_wait(tuned, mesh, jobs, override_settings):
+    override_settings(max_concurrent_tuning_reviews=1)
+    jobs.is_paused = True
+
+    await tuned.run_review()
+    await mesh.run_review()
+
+    assert [name for name, _ in jobs.enqueued].count(run_tuning_review.name) == 1
