@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 import { addMinutes } from 'date-fns';
 
+import type { NodeResponse } from '@/lib/api/generated/models';
+
 import { enableInsecureSetting, openAlert, openNotifications } from '../support/alerts';
 import type { ControlApi } from '../support/control-api';
 import { expect, test } from '../support/fixtures';
-import { takeHomeOffline } from '../support/homes';
+import { reconnectGateway, takeHomeOffline } from '../support/homes';
 
 const LONG_NAME = 'Grandma’s extremely old living room TV 4';
 
@@ -91,6 +93,43 @@ test('an offline gateway', async ({ page, control, home, openHome, capture }) =>
   await capture('notifications.location-offline');
   await openAlert(page, 'Your gateway is offline');
   await capture('alert.gateway-offline');
+});
+
+test('a gateway that keeps disconnecting', async ({ page, control, home, openHome, capture }) => {
+  for (const minutes of [1, 0, 2, 0, 0, 1, 1]) {
+    await advanceClock(control, minutes);
+    await reconnectGateway(control, home);
+  }
+  await openHome(home);
+  await openNotifications(page);
+  await openAlert(page, 'Your internet keeps dropping');
+  await page.getByText('The connection dropped 7 times.').waitFor();
+  await capture('alert.repeated-drops');
+});
+
+test('extender alerts', async ({ page, control, demoHome, createApiClient, openHome, capture }) => {
+  const api = createApiClient(demoHome);
+  const nodesPath = `/locations/${demoHome.locationId}/nodes`;
+  const extender = (await api.get<NodeResponse[]>(nodesPath)).at(-1)!;
+  const extenderPath = `/gateways/${demoHome.gateway.mac}/extenders/${extender.mac}`;
+  await control.patch(extenderPath, { signalDbm: -79 });
+  // A connection has the gateway read at once, instead of at its next poll.
+  await reconnectGateway(control, demoHome);
+  await openHome(demoHome);
+  await openNotifications(page);
+  await advanceClock(control, 11);
+  await openAlert(page, /has a weak link/);
+  await page.getByText(/at the last reading/).waitFor();
+  await capture('alert.weak-link');
+  await goBack(page);
+
+  await control.patch(extenderPath, { isPowered: false });
+  await expect
+    .poll(async () => (await api.get<NodeResponse[]>(nodesPath)).at(-1))
+    .toMatchObject({ online: false });
+  await advanceClock(control, 2);
+  await openAlert(page, `${extender.name} is offline`);
+  await capture('alert.extender-offline');
 });
 
 test('a fix that fails', async ({ page, control, home, openHome, capture }) => {
