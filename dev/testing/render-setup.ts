@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { SetupStep } from '@/lib/setup-steps';
