@@ -1,5 +1,6 @@
 import type { DeviceResponse } from './api/generated/models';
 import { isAwaitingDecision } from './pause-actions';
+import { normalizeSearchText } from './search-text';
 
 export const DEVICE_FILTERS = {
   all: () => true,
@@ -12,14 +13,6 @@ export type DeviceFilter = keyof typeof DEVICE_FILTERS;
 
 const MAC_FRAGMENT_PATTERN = /^[0-9a-f]{2}[0-9a-f:.\s-]{2,}$/;
 
-/** Lowercases `text` and removes accents and apostrophes, which phones type in several forms. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'‘’]/g, '')
-    .toLowerCase();
-}
-
 function keepHexDigits(text: string): string {
   return text.toLowerCase().replace(/[^0-9a-f]/g, '');
 }
@@ -29,7 +22,7 @@ export function searchDevices(
   devices: readonly DeviceResponse[],
   query: string,
 ): readonly DeviceResponse[] {
-  const text = normalizeText(query).trim();
+  const text = normalizeSearchText(query).trim();
   if (text === '') return devices;
 
   const words = text.split(/\s+/);
@@ -37,7 +30,7 @@ export function searchDevices(
   const macFragment = MAC_FRAGMENT_PATTERN.test(text) && !isIpFragment ? keepHexDigits(text) : null;
 
   return devices.filter((device) => {
-    const names = normalizeText(`${device.name} ${device.profileName ?? ''}`);
+    const names = normalizeSearchText(`${device.name} ${device.profileName ?? ''}`);
     return (
       words.every((word) => names.includes(word)) ||
       device.ip?.includes(text) ||

@@ -1,5 +1,6 @@
 import type { TimeZoneResponse } from './api/generated/models';
 import { joinDetails } from './format-quantity';
+import { normalizeSearchText } from './search-text';
 
 /** Returns "New York" for "America/New_York". */
 export function getTimeZoneCity(name: string): string {
@@ -14,13 +15,8 @@ export function formatUtcOffset(offsetMinutes: number): string {
   return `GMT${offsetMinutes < 0 ? '−' : '+'}${hours}${minutes ? `:${minutes}` : ''}`;
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\p{M}.'’]/gu, '')
-    .replace(/[_/]/g, ' ')
-    .replaceAll('−', '-')
-    .toLowerCase();
+function normalizeZoneText(text: string): string {
+  return normalizeSearchText(text).replaceAll('.', '').replace(/[_/]/g, ' ').replaceAll('−', '-');
 }
 
 /** Returns the zones that match every word of `search`, with `firstName` first and then by city. */
@@ -30,7 +26,7 @@ export function searchTimeZones(
   firstName: string,
 ): TimeZoneResponse[] {
   // People type "Pacific Time" for the region that is named "Pacific".
-  const words = normalizeText(search)
+  const words = normalizeZoneText(search)
     .split(/\s+/)
     .filter((word) => word !== '' && word !== 'time');
 
@@ -42,7 +38,7 @@ export function searchTimeZones(
 
   return zones
     .filter(({ name, country, region, utcOffsetMinutes }) => {
-      const text = normalizeText(
+      const text = normalizeZoneText(
         joinDetails(name, country, region, formatUtcOffset(utcOffsetMinutes)),
       );
       return words.every((word) => text.includes(word));

@@ -1,7 +1,7 @@
 import type { DeviceResponse } from './api/generated/models';
 import type { TreeEntry } from './node-tree';
 
-export const COLLAPSED_DEVICE_COUNT = 12;
+const COLLAPSED_DEVICE_COUNT = 12;
 
 interface NodeItem {
   key: string;

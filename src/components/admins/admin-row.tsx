@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Avatar, Icon, ListRow, StatusPill } from '@/components/ui';
 import { getAdminName } from '@/lib/admin-text';
 import type { Admin } from '@/lib/api/generated/models';
+import { ROLE_LABELS } from '@/lib/location-text';
 
 interface AdminRowProps {
   admin: Admin;
@@ -20,11 +21,11 @@ export function AdminRow({ admin, onPress }: AdminRowProps): ReactElement {
       title={title}
       subtitle={title === admin.email ? undefined : admin.email}
       subtitleLineCount={1}
-      accessibilityLabel={`${title}, ${isOwner ? 'Owner' : 'Admin'}`}
+      accessibilityLabel={`${title}, ${ROLE_LABELS[admin.role]}`}
       leading={<Avatar name={name} tone={admin.isCurrentUser ? 'primary' : undefined} />}
       trailing={
         isOwner ? (
-          <StatusPill label="Owner" tone="primary" />
+          <StatusPill label={ROLE_LABELS.owner} tone="primary" />
         ) : (
           <Icon name="dots-horizontal" color="textMuted" />
         )

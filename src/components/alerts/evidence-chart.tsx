@@ -6,12 +6,9 @@ import { useNow } from '@/hooks/use-now';
 import type { AlertEvidence } from '@/lib/api/generated/models';
 import { formatCount, formatDbm, formatNumber, formatSigned } from '@/lib/format-quantity';
 import { formatDayAndTime, formatShortDate, formatTime } from '@/lib/format-time';
+import { formatMbps } from '@/lib/speed-text';
 
 const SIGNAL_RANGE_DBM = [-90, -40] as const;
-
-function formatMbps(rate: number): string {
-  return `${formatNumber(rate)} Mbps`;
-}
 
 function summarizeSignal(levels: readonly number[], threshold: number | null): string {
   const latest = levels.at(-1) ?? 0;

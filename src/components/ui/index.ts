@@ -1,4 +1,3 @@
-export * from './action-sheet';
 export * from './avatar';
 export * from './banner';
 export * from './bar-chart';
