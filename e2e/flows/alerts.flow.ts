@@ -1,5 +1,3 @@
-import { addMinutes } from 'date-fns';
-
 import { enableInsecureSetting, openAlert, openNotifications } from '../support/alerts';
 import { expect, test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
@@ -36,8 +34,7 @@ test('an outage is mailed, and its alert resolves when the gateway returns', asy
 }) => {
   await openHome(home);
   await takeHomeOffline(control, home);
-  const { timestamp } = await control.get<{ timestamp: string }>('/clock');
-  await control.setClock(addMinutes(timestamp, 2).toISOString());
+  await control.advanceClock({ minutes: 2 });
 
   await openNotifications(page);
   await openAlert(page, 'Your gateway is offline');

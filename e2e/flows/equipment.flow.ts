@@ -1,7 +1,9 @@
+import { pressButton } from '../support/buttons';
 import { findDevice } from '../support/control-api';
-import { clickButton, openMoreRow, scanLabel } from '../support/equipment';
 import { expect, test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
+import { openMoreRow } from '../support/navigation';
+import { scanLabel } from '../support/phone';
 
 test('adds an extender and follows its link on the meter', async ({
   page,
@@ -13,15 +15,15 @@ test('adds an extender and follows its link on the meter', async ({
   const meter = page.getByTestId('extender-placement');
   await openHome(home);
 
-  await clickButton(page, 'Add extender');
+  await pressButton(page, 'Add extender');
   await scanLabel(page, extender);
-  await clickButton(page, 'Confirm');
+  await pressButton(page, 'Confirm');
   await expect(meter.getByText('Excellent link')).toBeVisible();
   await control.patch(`/gateways/${home.gateway.mac}/extenders/${extender.mac}`, {
     signalDbm: -80,
   });
   await expect(meter.getByText('Weak link')).toBeVisible();
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Done');
 
   await expect(page.getByTestId('dashboard')).toBeVisible();
   await expect(page.getByText('Add your extender')).toBeHidden();
@@ -41,14 +43,14 @@ test('replaces a dead gateway and keeps a pause', async ({
   await openHome(home);
 
   await openMoreRow(page, 'Equipment');
-  await clickButton(page, /^Gateway, Offline/);
-  await clickButton(page, /^Replace gateway/);
-  await clickButton(page, 'Scan the new gateway');
+  await pressButton(page, /^Gateway, Offline/);
+  await pressButton(page, /^Replace gateway/);
+  await pressButton(page, 'Scan the new gateway');
   await scanLabel(page, newGateway);
-  await clickButton(page, 'Confirm');
-  await clickButton(page, 'Switch gateway');
-  await clickButton(page, 'The cable is connected');
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Confirm');
+  await pressButton(page, 'Switch gateway');
+  await pressButton(page, 'The cable is connected');
+  await pressButton(page, 'Done');
 
   await expect(page.getByText(newGateway.serial)).toBeVisible();
   expect(await control.hasInternetAccess(newGateway, device.mac)).toBe(false);
@@ -64,8 +66,8 @@ test('closes a deleted location on a second phone', async ({
   await openHome(home, { page: secondPage });
 
   await openMoreRow(page, 'Location settings');
-  await clickButton(page, /^Delete location/);
-  await clickButton(page, 'Delete for everyone');
+  await pressButton(page, /^Delete location/);
+  await pressButton(page, 'Delete for everyone');
 
   await expect(page.getByText('No network yet')).toBeVisible();
   await expect(secondPage.getByText('No network yet')).toBeVisible();

@@ -3,6 +3,7 @@ import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
 import { expect, test } from '../support/fixtures';
+import { setConnection } from '../support/phone';
 import { confirmWifiChange, openGuestNetwork, submitWifiChange } from '../support/wifi';
 
 async function decodeScreenshot(page: Page): Promise<string | undefined> {
@@ -55,7 +56,7 @@ test('a change outlives the connection and a restart', async ({
   await confirmWifiChange(page);
   await expect(page.getByText('Changing your Wi-Fi')).toBeVisible();
 
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await expect(page.getByText('Rejoin your Wi-Fi')).toBeVisible();
   await control.delete(faultsPath);
   await page.reload();

@@ -1,12 +1,5 @@
-import type { Page } from '@playwright/test';
-
-import type { FakeConnection } from '@dev/services/fake-network-status';
-
 import { test } from '../support/fixtures';
-
-function setConnection(page: Page, connection: FakeConnection): Promise<void> {
-  return page.evaluate((value) => trellisFakes.networkStatus.setConnection(value), connection);
-}
+import { setConnection } from '../support/phone';
 
 test('sign-in', async ({ page, openApp, control, capture }) => {
   await openApp();

@@ -1,23 +1,14 @@
-import type { Page } from '@playwright/test';
 import { addMinutes } from 'date-fns';
 
 import type { NodeResponse } from '@/lib/api/generated/models';
 
 import { enableInsecureSetting, openAlert, openNotifications } from '../support/alerts';
-import type { ControlApi } from '../support/control-api';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { reconnectGateway, takeHomeOffline } from '../support/homes';
+import { setConnection } from '../support/phone';
 
 const LONG_NAME = 'Grandma’s extremely old living room TV 4';
-
-async function goBack(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Back' }).click();
-}
-
-async function advanceClock(control: ControlApi, minutes: number): Promise<void> {
-  const { timestamp } = await control.get<{ timestamp: string }>('/clock');
-  await control.setClock(addMinutes(timestamp, minutes).toISOString());
-}
 
 test('alerts of a lived-in home', async ({ page, control, demoHome, openHome, capture }) => {
   await enableInsecureSetting(control, demoHome, 'wpa1');
@@ -32,12 +23,12 @@ test('alerts of a lived-in home', async ({ page, control, demoHome, openHome, ca
   await openAlert(page, /has a weak signal/);
   await page.getByText(/at the last reading/).waitFor();
   await capture('alert.weak-device');
-  await goBack(page);
+  await pressButton(page, 'Back');
 
   await openAlert(page, /joined your network|new address/);
   await page.getByRole('button', { name: 'Merge', exact: true }).waitFor();
   await capture('alert.returning-device');
-  await goBack(page);
+  await pressButton(page, 'Back');
 
   await openAlert(page, 'Wi-Fi uses old security');
   await capture('alert.fix');
@@ -47,7 +38,7 @@ test('alerts of a lived-in home', async ({ page, control, demoHome, openHome, ca
   await page.getByRole('button', { name: 'Secure now' }).click();
   await page.getByText('There’s nothing more to do.').waitFor();
   await capture('alert.resolved');
-  await goBack(page);
+  await pressButton(page, 'Back');
 
   await page.getByRole('tab', { name: 'Resolved' }).click();
   await page.getByText('Your gateway is offline').waitFor();
@@ -80,14 +71,14 @@ test('a new device with a long name', async ({ page, control, home, openHome, ca
 
   await page.setViewportSize({ width: 320, height: 568 });
   await capture('alert.narrow');
-  await goBack(page);
+  await pressButton(page, 'Back');
   await capture('notifications.narrow');
 });
 
 test('an offline gateway', async ({ page, control, home, openHome, capture }) => {
   await openHome(home);
   await takeHomeOffline(control, home);
-  await advanceClock(control, 2);
+  await control.advanceClock({ minutes: 2 });
   await openNotifications(page);
   await page.getByTestId('notifications').getByText('Your gateway is offline').waitFor();
   await capture('notifications.location-offline');
@@ -97,7 +88,7 @@ test('an offline gateway', async ({ page, control, home, openHome, capture }) =>
 
 test('a gateway that keeps disconnecting', async ({ page, control, home, openHome, capture }) => {
   for (const minutes of [1, 0, 2, 0, 0, 1, 1]) {
-    await advanceClock(control, minutes);
+    await control.advanceClock({ minutes: minutes });
     await reconnectGateway(control, home);
   }
   await openHome(home);
@@ -117,17 +108,17 @@ test('extender alerts', async ({ page, control, demoHome, createApiClient, openH
   await reconnectGateway(control, demoHome);
   await openHome(demoHome);
   await openNotifications(page);
-  await advanceClock(control, 11);
+  await control.advanceClock({ minutes: 11 });
   await openAlert(page, /has a weak link/);
   await page.getByText(/at the last reading/).waitFor();
   await capture('alert.weak-link');
-  await goBack(page);
+  await pressButton(page, 'Back');
 
   await control.patch(extenderPath, { isPowered: false });
   await expect
     .poll(async () => (await api.get<NodeResponse[]>(nodesPath)).at(-1))
     .toMatchObject({ online: false });
-  await advanceClock(control, 2);
+  await control.advanceClock({ minutes: 2 });
   await openAlert(page, `${extender.name} is offline`);
   await capture('alert.extender-offline');
 });
@@ -144,7 +135,7 @@ test('a fix that fails', async ({ page, control, home, openHome, capture }) => {
   await expect(page.getByRole('button', { name: 'Close ports' })).toBeEnabled();
   await capture('alert.fix-error');
 
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await capture('alert.phone-offline');
 });
 

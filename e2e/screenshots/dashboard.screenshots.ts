@@ -1,5 +1,6 @@
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
+import { setConnection } from '../support/phone';
 
 test('dashboard of a lived-in home', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
@@ -10,7 +11,7 @@ test('dashboard of a lived-in home', async ({ page, demoHome, openHome, capture 
   await capture('dashboard.narrow');
   await page.setViewportSize({ width: 390, height: 844 });
 
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await page.getByText('Internet was online').waitFor();
   await capture('dashboard.phone-offline');
 });

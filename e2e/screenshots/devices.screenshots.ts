@@ -3,10 +3,11 @@ import type { Page } from '@playwright/test';
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
 import { getDeviceRow, openTab, swipeLeft } from '../support/navigation';
+import { setConnection } from '../support/phone';
 
 const LONG_NAME = 'Grandmother’s reading tablet in the den!';
 
-async function findDevice(page: Page, name: string): Promise<void> {
+async function openDeviceBySearch(page: Page, name: string): Promise<void> {
   await openTab(page, 'Devices');
   await page.getByRole('searchbox').fill(name);
   await getDeviceRow(page, name).first().click();
@@ -27,7 +28,7 @@ test('device list', async ({ page, demoHome, openHome, capture }) => {
   await capture('devices.paused');
 
   await page.getByRole('radio', { name: /^Offline/ }).click();
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await capture('devices.phone-offline');
 
   await page.getByRole('searchbox').fill('toaster');
@@ -60,34 +61,34 @@ test('devices of an offline location', async ({ page, control, home, openHome, c
   await getDeviceRow(page, 'iPad').waitFor();
   await capture('devices.location-offline');
 
-  await findDevice(page, 'iPad');
+  await openDeviceBySearch(page, 'iPad');
   await capture('device-detail.location-offline');
 });
 
 test('detail of a wireless device', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
-  await findDevice(page, 'MacBook Air');
+  await openDeviceBySearch(page, 'MacBook Air');
   await page.getByText(/^Last 24 hours/).waitFor();
   await capture('device-detail.online');
 
   await page.getByRole('img', { name: /downloaded/ }).tap();
   await capture('device-detail.data-use');
 
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await page.getByRole('heading', { name: 'MacBook Air' }).scrollIntoViewIfNeeded();
   await capture('device-detail.phone-offline');
 });
 
 test('detail of a paused device', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
-  await findDevice(page, 'PlayStation 5');
+  await openDeviceBySearch(page, 'PlayStation 5');
   await capture('device-detail.paused');
 });
 
 test('a long name on a narrow phone', async ({ page, demoHome, openHome, capture }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await openHome(demoHome);
-  await findDevice(page, 'Backyard Camera');
+  await openDeviceBySearch(page, 'Backyard Camera');
   await page.getByRole('button', { name: 'Rename device' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
   await capture('device-detail.rename');
@@ -104,7 +105,7 @@ test('a long name on a narrow phone', async ({ page, demoHome, openHome, capture
 
 test('removal of a device', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
-  await findDevice(page, 'Galaxy Tab A8');
+  await openDeviceBySearch(page, 'Galaxy Tab A8');
   await page.getByRole('button', { name: 'Remove device' }).waitFor();
   await capture('device-detail.offline');
 
@@ -115,7 +116,7 @@ test('removal of a device', async ({ page, demoHome, openHome, capture }) => {
 
 test('a private address', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
-  await findDevice(page, 'Pixel 9');
+  await openDeviceBySearch(page, 'Pixel 9');
   await page.getByRole('button', { name: 'Keep separate' }).waitFor();
   await capture('device-detail.merge-offer');
 

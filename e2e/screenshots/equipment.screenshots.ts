@@ -1,6 +1,8 @@
-import { clickButton, openMoreRow, scanLabel } from '../support/equipment';
+import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
+import { openMoreRow } from '../support/navigation';
+import { scanLabel, setConnection } from '../support/phone';
 
 const LONG_NAME = 'Behind the bookshelf in the reading room';
 
@@ -10,23 +12,23 @@ test('equipment', async ({ page, demoHome, openHome, capture }) => {
   await page.getByText('Extenders · 2').waitFor();
   await capture('equipment.default');
 
-  await clickButton(page, /^Upstairs, \w+ link/);
+  await pressButton(page, /^Upstairs, \w+ link/);
   await page.getByText(/^Connected devices/).waitFor();
   await capture('node-detail.extender');
-  await clickButton(page, 'How to restart it');
+  await pressButton(page, /^How to restart it/);
   await capture('node-detail.restart-steps');
-  await clickButton(page, 'Got it');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Got it');
+  await pressButton(page, 'Back');
 
-  await clickButton(page, /^Living room, Online/);
+  await pressButton(page, /^Living room, Online/);
   await page.getByText(/^Connected devices/).waitFor();
   await capture('node-detail.gateway');
-  await clickButton(page, /^Restart gateway/);
+  await pressButton(page, /^Restart gateway/);
   await capture('node-detail.restart');
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
 
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await page
     .getByTestId('equipment')
     .getByText(/^You’re offline/)
@@ -44,10 +46,10 @@ test('adding an extender', async ({ page, control, home, openHome, capture }) =>
   await openMoreRow(page, 'Equipment');
   await capture('equipment.no-extenders');
 
-  await clickButton(page, 'Add an extender');
+  await pressButton(page, 'Add an extender');
   await scanLabel(page, extender);
   await capture('add-extender.confirm');
-  await clickButton(page, 'Confirm');
+  await pressButton(page, 'Confirm');
   await meter.getByText('Excellent link').waitFor();
   await control.patch(extenderPath, { signalDbm: -61 });
   await meter.getByText('Good link').waitFor();
@@ -63,9 +65,9 @@ test('adding an extender', async ({ page, control, home, openHome, capture }) =>
   await capture('extender-placement.error');
   await page.unrouteAll();
 
-  await clickButton(page, /^Name,/);
+  await pressButton(page, /^Name,/);
   await page.getByRole('textbox').fill(LONG_NAME);
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await page.getByRole('textbox').waitFor({ state: 'hidden' });
   await control.patch(extenderPath, { isPowered: false });
   await meter.getByText('Looking for your extender').waitFor();
@@ -75,12 +77,12 @@ test('adding an extender', async ({ page, control, home, openHome, capture }) =>
     .waitFor({ state: 'attached' });
   await capture('extender-placement.waiting');
 
-  await clickButton(page, 'Finish later');
+  await pressButton(page, 'Finish later');
   await page.setViewportSize({ width: 320, height: 568 });
   await capture('equipment.narrow');
-  await clickButton(page, `${LONG_NAME}, Offline`);
+  await pressButton(page, new RegExp(`^${LONG_NAME}, Offline`));
   await capture('node-detail.offline-narrow');
-  await clickButton(page, 'Remove extender');
+  await pressButton(page, /^Remove extender/);
   await capture('node-detail.remove-narrow');
 });
 
@@ -96,19 +98,19 @@ test('replacing the gateway', async ({ page, control, home, openHome, capture })
   await takeHomeOffline(control, home);
   await openHome(home);
   await openMoreRow(page, 'Equipment');
-  await clickButton(page, /^Gateway, Offline/);
+  await pressButton(page, /^Gateway, Offline/);
   await capture('node-detail.location-offline');
 
-  await clickButton(page, /^Replace gateway/);
+  await pressButton(page, /^Replace gateway/);
   await capture('replace-gateway.intro');
-  await clickButton(page, 'Scan the new gateway');
+  await pressButton(page, 'Scan the new gateway');
   await scanLabel(page, newGateway);
-  await clickButton(page, 'Confirm');
+  await pressButton(page, 'Confirm');
   await capture('replace-gateway.confirm');
-  await clickButton(page, 'Switch gateway');
+  await pressButton(page, 'Switch gateway');
   await page.getByText('Move the coax cable').waitFor();
   await capture('replace-gateway.coax');
-  await clickButton(page, 'The cable is connected');
+  await pressButton(page, 'The cable is connected');
   await capture('replace-gateway.power');
   await control.setPower(newGateway, true);
   await page.getByText('Your gateway is ready').waitFor();

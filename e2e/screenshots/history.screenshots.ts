@@ -1,6 +1,7 @@
-import { openMoreRow } from '../support/equipment';
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
+import { openMoreRow } from '../support/navigation';
+import { setConnection } from '../support/phone';
 
 const SCREENS = [
   { name: 'activity', title: 'Activity', emptyText: 'No recent changes' },
@@ -24,7 +25,7 @@ for (const { name, title, emptyText } of SCREENS) {
     await capture(`${name}.narrow`);
     await page.setViewportSize({ width: 390, height: 844 });
 
-    await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+    await setConnection(page, 'offline');
     await page.getByTestId(name).getByText('Last updated').waitFor();
     await capture(`${name}.phone-offline`);
   });

@@ -1,7 +1,7 @@
-import { clickButton, openMoreRow } from '../support/equipment';
+import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
-import { openTab } from '../support/navigation';
+import { openMoreRow, openTab } from '../support/navigation';
 
 test('location settings', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
@@ -11,24 +11,24 @@ test('location settings', async ({ page, demoHome, openHome, capture }) => {
   await page.getByText('Allow it').waitFor();
   await capture('location-settings.default');
 
-  await clickButton(page, /^Home layout/);
+  await pressButton(page, /^Home layout/);
   await page.getByText(/This is an estimate/).waitFor();
   await capture('home-layout.default');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 
-  await clickButton(page, /^Time zone/);
+  await pressButton(page, /^Time zone/);
   await page.getByText('Abidjan').waitFor();
   await capture('time-zone.default');
   await page.getByRole('searchbox').fill('central united states');
   await capture('time-zone.search');
   await page.getByRole('searchbox').fill('Springfield');
   await capture('time-zone.no-matches');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 
   await page.getByRole('radio', { name: /^Add it to/ }).click();
   await capture('location-settings.profile');
-  await clickButton(page, 'Close');
-  await clickButton(page, /^Delete location/);
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Delete location/);
   await capture('location-settings.delete');
 });
 
@@ -62,7 +62,7 @@ test('location settings while loading and after a failure', async ({
   await openHome(home);
   await openMoreRow(page, 'Location settings');
   await capture('location-settings.loading');
-  await clickButton(page, /^Time zone/);
+  await pressButton(page, /^Time zone/);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('time-zone.error');
 });

@@ -1,6 +1,7 @@
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
 import { openDevice, openTab } from '../support/navigation';
+import { setConnection } from '../support/phone';
 import { BEDTIME, createProfile, openProfile, pickTime, TUESDAY_NIGHT } from '../support/profiles';
 
 const LONG_NAME = 'Grandchildren staying over the holidays!';
@@ -30,7 +31,7 @@ test('profile list', async ({ page, demoHome, openHome, capture }) => {
 
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await capture('profiles.phone-offline');
 });
 

@@ -1,18 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/buttons';
 import type { Label } from '../support/control-api';
 import { test } from '../support/fixtures';
 import type { JsonClient } from '../support/json-client';
+import { scanPayload } from '../support/phone';
 
 const LAYOUT = { dwelling: 'house', shape: 'rectangle', floors: 2, size: 2400, unit: 'sqft' };
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function scanPayload(page: Page, payload: string): Promise<void> {
-  return page.evaluate((value) => trellisFakes.labelScanner.scan(value), payload);
-}
 
 /** Creates "Maple Street" with `gateway` claimed, and saves every step before `step`. */
 async function createSetup(

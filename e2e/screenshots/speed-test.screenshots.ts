@@ -2,6 +2,7 @@ import { addSeconds } from 'date-fns';
 
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
+import { setConnection } from '../support/phone';
 import { openSpeedTest, setLine, startSpeedTest } from '../support/speed-tests';
 
 const HISTORY_PATTERN = /\/speed-tests\?/;
@@ -70,12 +71,12 @@ test('in-home test on an older gateway', async ({ page, control, openHome, captu
   await page.getByText('Join the Wi-Fi').waitFor();
   await capture('speed-test.not-on-wifi');
 
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('wifi'));
+  await setConnection(page, 'wifi');
   await startSpeedTest(page);
   await page.getByText('Estimate', { exact: true }).waitFor();
   await capture('speed-test.estimate');
 
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await page.getByRole('button', { name: 'Start test', disabled: true }).waitFor();
   await capture('speed-test.phone-offline');
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
+import { setConnection } from '../support/phone';
 
 async function openTopology(page: Page): Promise<void> {
   await page.getByRole('button', { name: /Network map/ }).click();
@@ -24,7 +25,7 @@ test('map of a lived-in home', async ({ page, demoHome, openHome, capture }) => 
   await capture('topology.narrow');
   await page.setViewportSize({ width: 390, height: 844 });
 
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await capture('topology.phone-offline');
 });
 

@@ -1,5 +1,6 @@
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
+import { setConnection } from '../support/phone';
 import { openTuning } from '../support/tuning';
 
 const LONG_NAME = 'Grandma’s extraordinarily large tablet 2';
@@ -17,7 +18,7 @@ test('tuning with changes', async ({ page, demoHome, openHome, capture }) => {
   await page.getByText('Automatic tuning is off').waitFor();
   await capture('tuning.off');
 
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await capture('tuning.phone-offline');
 });
 

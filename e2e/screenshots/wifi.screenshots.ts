@@ -1,6 +1,7 @@
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
 import { openTab } from '../support/navigation';
+import { setConnection } from '../support/phone';
 import { confirmWifiChange, openGuestNetwork, submitWifiChange } from '../support/wifi';
 
 test('My Wi-Fi and sharing', async ({ page, demoHome, openHome, capture }) => {
@@ -14,7 +15,7 @@ test('My Wi-Fi and sharing', async ({ page, demoHome, openHome, capture }) => {
   await page.getByRole('tab', { name: 'Guest network' }).click();
   await capture('share-wifi.guest');
 
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await page.getByText('Saved on this phone').waitFor();
   await capture('share-wifi.phone-offline');
   await page.getByRole('button', { name: 'Close' }).click();
@@ -64,11 +65,11 @@ test('a Wi-Fi change', async ({ page, control, demoHome, openHome, capture }) =>
   await confirmWifiChange(page);
   await page.getByText('Changing your Wi-Fi').waitFor();
   await capture('change-wifi.pending');
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('offline'));
+  await setConnection(page, 'offline');
   await capture('change-wifi.disconnected');
 
   await control.delete(faultsPath);
-  await page.evaluate(() => trellisFakes.networkStatus.setConnection('wifi'));
+  await setConnection(page, 'wifi');
   await page.getByRole('button', { name: 'Review and merge' }).waitFor();
   await capture('change-wifi.applied');
 });

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { add, type Duration } from 'date-fns';
 
 import { JsonClient } from './json-client';
 
@@ -61,6 +62,11 @@ export class ControlApi extends JsonClient {
 
   async setClock(timestamp: string): Promise<void> {
     await this.put('/clock', { timestamp });
+  }
+
+  async advanceClock(duration: Duration): Promise<void> {
+    const { timestamp } = await this.get<{ timestamp: string }>('/clock');
+    await this.setClock(add(timestamp, duration).toISOString());
   }
 
   getGateway(gateway: Label): Promise<GatewayState> {

@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { addSeconds } from 'date-fns';
 
 import type { ControlApi, Home } from './control-api';
 import { JsonClient } from './json-client';
@@ -25,7 +24,6 @@ export async function takeHomeOffline(control: ControlApi, home: Home): Promise<
   const api = new JsonClient(home.apiUrl, home.token);
   const path = `/locations/${home.locationId}`;
   await switchGateway(control, home, false);
-  const { timestamp } = await control.get<{ timestamp: string }>('/clock');
-  await control.setClock(addSeconds(timestamp, OFFLINE_DELAY_SECONDS).toISOString());
+  await control.advanceClock({ seconds: OFFLINE_DELAY_SECONDS });
   await expect.poll(() => api.get(path), { intervals: [100] }).toMatchObject({ status: 'offline' });
 }

@@ -1,11 +1,18 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { pressButton } from './buttons';
+
 export function getDeviceRow(page: Page, deviceName: string): Locator {
   return page.getByRole('button', { name: `${deviceName},` });
 }
 
 export async function openTab(page: Page, tabName: string): Promise<void> {
   await page.getByRole('tab', { name: tabName }).click();
+}
+
+export async function openMoreRow(page: Page, title: string): Promise<void> {
+  await openTab(page, 'More');
+  await pressButton(page, new RegExp(`^${title}`));
 }
 
 /** Opens Device detail from any tab. */
