@@ -109,6 +109,15 @@ test.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
+test('offers no transfer to an admin who is not the owner', async () => {
+  await openAdmins({ role: 'admin' });
+
+  await pressButtons('Sam (you), Admin');
+
+  await findButton('Leave this location');
+  expect(screen.queryByText('Make owner')).toBeNull();
+});
+
 test('an offline location allows only the ways out', async () => {
   await openAdmins({ status: 'offline', offlineSince: '2027-01-05T07:40:00Z' });
 

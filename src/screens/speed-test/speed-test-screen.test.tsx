@@ -43,6 +43,15 @@ test('explains a failure and allows another test', async () => {
   expect(screen.getByRole('button', { name: 'Start test' })).toBeEnabled();
 });
 
+test.each([
+  ['a nightly test', { isNightly: true }],
+  ['an old test', { at: '2020-01-01T00:00:00Z' }],
+])('shows no notice for the failure of %s', async (_name, overrides) => {
+  await openSpeedTest([{ status: 'failed', failure: 'timeout', ...overrides }]);
+
+  expect(screen.queryByText('The test didn’t finish')).toBeNull();
+});
+
 test('a second request shows that a test is already running, and follows it', async () => {
   const { api } = await openSpeedTest();
   api.state.speedTests = [buildSpeedTest({ status: 'running', phase: 'upload' })];

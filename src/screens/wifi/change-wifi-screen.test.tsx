@@ -26,6 +26,20 @@ describe('the form', () => {
     expect(api.getRequests(CHANGE_ROUTE)).toEqual([]);
   });
 
+  it('cannot save unchanged details, which would disconnect everyone for nothing', async () => {
+    await renderWifi();
+    await pressButton(/Change password/);
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('leaves no refused password in the keystore', async () => {
+    const { api, keystore } = await renderWifi();
+    api.refuse(CHANGE_ROUTE, 409, { code: 'gateway_offline' });
+    await sendChange();
+    await screen.findByText(/gateway is offline/);
+    expect([...keystore.items.values()].join()).not.toContain('new-secret-77');
+  });
+
   it('warns that a rename can make phones return as new devices', async () => {
     await renderWifi();
     await submitField('Wi-Fi name', 'Oak');
@@ -111,5 +125,26 @@ describe('a sent change', () => {
     const storedText = [...keystore.items.values()].join();
     expect(storedText).toContain('new-secret-77');
     expect(storedText).not.toContain('garden-gate-42');
+  });
+});
+
+describe('a pending change that the user has left', () => {
+  async function leavePendingChange() {
+    await renderWifi();
+    await sendChange();
+    await screen.findByText('Changing your Wi-Fi');
+    await pressButton('Back');
+  }
+
+  it('reopens from My Wi-Fi', async () => {
+    await leavePendingChange();
+    await pressButton('Show details');
+    expect(await screen.findByText('new-secret-77')).toBeOnTheScreen();
+  });
+
+  it('puts a warning beside the old QR code', async () => {
+    await leavePendingChange();
+    await pressButton('Share');
+    expect(await screen.findByText(/may no longer work/)).toBeOnTheScreen();
   });
 });
