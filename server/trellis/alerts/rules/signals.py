@@ -77,6 +77,7 @@ def _describe_offline_extender(node: Node, parent_name: str) -> Finding:
             f"If its light doesn’t turn solid white, move it closer to {parent_name}.",
         ),
         node_id=node.id,
+        threshold=WEAK_LINK_SIGNAL_DBM,
         is_mailed=True,
         started_at=node.offline_since,
         delay=OFFLINE_DELAY,
