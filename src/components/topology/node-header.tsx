@@ -38,7 +38,9 @@ export function NodeHeader({ entry, isLive }: NodeHeaderProps): ReactElement {
       subtitle={details}
       accessibilityLabel={`${node.name}, ${details}`}
       trailing={
-        parent && node.online && <LinkIndicator isWired={node.isWired} quality={node.linkQuality} />
+        isLive &&
+        parent &&
+        node.online && <LinkIndicator isWired={node.isWired} quality={node.linkQuality} />
       }
       hasChevron
       onPress={() => navigation.navigate('NodeDetail', { nodeId: node.id })}
