@@ -5,7 +5,7 @@ import type { Tone } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
 import type { AlertEvidence } from '@/lib/api/generated/models';
 import { formatCount, formatDbm, formatNumber, formatSigned } from '@/lib/format-quantity';
-import { formatDayAndTime, formatShortDate, formatTime } from '@/lib/format-time';
+import { formatDay, formatDayAndTime, formatShortDate, formatTime } from '@/lib/format-time';
 import { formatMbps } from '@/lib/speed-text';
 
 const SIGNAL_RANGE_DBM = [-90, -40] as const;
@@ -43,7 +43,10 @@ export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElem
           reference={createReference((value) => `Weak below ${formatDbm(value)}`)}
           formatValue={formatDbm}
           formatAxisValue={formatSigned}
-          formatAxisTime={(time) => formatTime(time)}
+          // The axis spans 24 hours, so a time at its start would repeat the one at its end.
+          formatAxisTime={(time) =>
+            time === commonProps.points[0]?.time ? formatDay(time, now) : formatTime(time)
+          }
         />
       )}
       {kind === 'download_mbps' && (
