@@ -12,12 +12,15 @@ interface DeleteLocationSheetProps {
   location: Pick<LocationResponse, 'id' | 'name'>;
   isVisible: boolean;
   onClose: () => void;
+  /** Called when the user confirms, before the request is sent. */
+  onConfirm?: (locationId: string) => void;
 }
 
 export function DeleteLocationSheet({
   location,
   isVisible,
   onClose,
+  onConfirm,
 }: DeleteLocationSheetProps): ReactElement {
   const dropLocation = useDropLocation();
   const { isEnabled } = useManagement({ requiresGateway: false });
@@ -43,7 +46,10 @@ export function DeleteLocationSheet({
       isLoading={deletion.isPending}
       isDisabled={!isEnabled}
       error={deletion.error && getErrorMessage(deletion.error)}
-      onConfirm={() => deletion.mutate({ locationId: location.id })}
+      onConfirm={() => {
+        onConfirm?.(location.id);
+        deletion.mutate({ locationId: location.id });
+      }}
       onClose={onClose}
       onHidden={deletion.reset}
     />

@@ -55,10 +55,7 @@ export function BlockingLocations({ locations, onChange }: BlockingLocationsProp
               accessibilityLabel={`Delete ${location.name}`}
               variant="dangerText"
               isDisabled={!isEnabled}
-              onPress={() => {
-                closeLocationTabs(location.id);
-                deletion.open(location);
-              }}
+              onPress={() => deletion.open(location)}
             />
           </ButtonRow>
         </Card>
@@ -77,6 +74,7 @@ export function BlockingLocations({ locations, onChange }: BlockingLocationsProp
         <DeleteLocationSheet
           location={deletion.item}
           isVisible={deletion.isOpen}
+          onConfirm={closeLocationTabs}
           onClose={() => {
             deletion.close();
             onChange();

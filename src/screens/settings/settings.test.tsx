@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { loadIsDiagnosticsEnabled } from '@/lib/diagnostics/preference';
+import { navigationRef } from '@/navigation/navigation-ref';
 import { buildAdmin } from '@dev/api/admins';
 import { FakeApi } from '@dev/api/fake-api';
 import { createHome } from '@dev/testing/create-home';
@@ -126,6 +127,14 @@ describe('account deletion', () => {
     await openDeletion('blocking');
 
     expect(await findButton('Delete my account')).toBeDisabled();
+  });
+
+  test('keeps the location open when its deletion is cancelled', async () => {
+    await openDeletion('blocking');
+
+    await pressButtons('Delete Maple Street', 'Keep location');
+
+    expect(navigationRef.getRootState()?.routes.map(({ name }) => name)).toContain('Tabs');
   });
 
   test.each([
