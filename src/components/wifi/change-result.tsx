@@ -19,25 +19,26 @@ interface ChangeResultProps {
   change: StoredWifiChange;
   outcome: 'applied' | ChangeFailure;
   onRetry: () => void;
-  onLeave: () => void;
+  onDismiss: () => void;
 }
 
 export function ChangeResult({
   change,
   outcome,
   onRetry,
-  onLeave,
+  onDismiss,
 }: ChangeResultProps): ReactElement {
   const navigation = useNavigation();
   const isApplied = outcome === 'applied';
   // Another admin may have changed the details again before the user sees this result.
   const { data: credentials } = useWifi();
-  useEffect(() => navigation.addListener('beforeRemove', onLeave), [navigation, onLeave]);
+  useEffect(() => navigation.addListener('beforeRemove', onDismiss), [navigation, onDismiss]);
 
   const footer = (
     <>
       {isApplied ? <ShareWifiButton /> : <Button label="Try again" onPress={onRetry} />}
       <Button label="Done" variant="secondary" onPress={navigation.goBack} />
+      {isApplied && <Button label="Make another change" variant="text" onPress={onDismiss} />}
     </>
   );
 

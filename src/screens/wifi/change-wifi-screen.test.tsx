@@ -116,6 +116,14 @@ describe('a sent change', () => {
     expect(await screen.findByDisplayValue('new-secret-77')).toBeOnTheScreen();
   });
 
+  it('leads back to the form after it was applied', async () => {
+    const { api } = await renderWifi();
+    await sendChange();
+    await finishWifiChange(api, APPLIED, { password: 'new-secret-77' });
+    await pressButton('Make another change');
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+
   it('leaves only the new password in the keystore once its outcome is dismissed', async () => {
     const { api, keystore } = await renderWifi();
     await sendChange();

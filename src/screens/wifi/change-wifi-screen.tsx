@@ -30,7 +30,7 @@ export function ChangeWifiScreen(): ReactElement {
           setDraft(getEditedFields(change));
           clearChange();
         }}
-        onLeave={clearChange}
+        onDismiss={clearChange}
       />
     );
   }
