@@ -3,6 +3,7 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from trellis.auth.models import UserSession
+from trellis.auth.tasks import delete_expired_credentials
 
 
 async def test_request_without_a_token_is_unauthorized(client):
@@ -42,3 +43,14 @@ async def test_use_extends_the_session(user, clock):
 async def test_token_is_stored_hashed(user, runtime):
     async with runtime.database.read() as session:
         assert user.token not in await session.scalar(select(UserSession.token_hash))
+
+
+async def test_cleanup_deletes_only_idle_sessions(user, sign_in, runtime, clock, jobs):
+    clock.advance(timedelta(days=60))
+    recent_user = await sign_in("recent@example.com")
+    clock.advance(timedelta(days=30))
+
+    await jobs.run(delete_expired_credentials)
+
+    async with runtime.database.read() as session:
+        assert list(await session.scalars(select(UserSession.user_id))) == [recent_user.user_id]

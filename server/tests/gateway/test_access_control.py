@@ -175,3 +175,21 @@ async def test_windows_are_refused_without_schedule_support(apply_policy, gatewa
         await apply_policy({HOST_MAC: MORNINGS})
 
     assert gateway.writes == []
+
+
+async def test_foreign_schedule_stays(apply_policy, usp_client, gateway):
+    await usp_client.add([("Device.Schedules.Schedule.", {"Day": "Sunday"})])
+
+    await apply_policy({HOST_MAC: DENIED})
+
+    assert list(gateway.get_values("Device.Schedules.Schedule.*.Day").values()) == ["Sunday"]
+
+
+async def test_disabled_rule_is_enabled_again(apply_policy, gateway):
+    await apply_policy({HOST_MAC: DENIED})
+    [enable_path] = gateway.get_values("Device.Hosts.AccessControl.*.Enable")
+    gateway.set_value(enable_path, "false")
+
+    await apply_policy({HOST_MAC: DENIED})
+
+    assert not gateway.has_internet_access(HOST_MAC)

@@ -1,7 +1,10 @@
 import pytest
 
+from tests.gateway.results import HOST_MAC, NETWORK, RecordingClient, build_mesh, build_station
+from trellis.gateway.capabilities import Capabilities
 from trellis.gateway.diagnostics import parse_latency, parse_transfer
 from trellis.gateway.errors import CommandFailedError
+from trellis.gateway.link_diagnostics import LinkDirection, measure_link_speed
 
 TRANSFER = {
     "TestBytesReceived": "625000000",
@@ -35,3 +38,16 @@ def test_latency_falls_back_to_the_millisecond_value():
 def test_ping_without_any_response_fails():
     with pytest.raises(CommandFailedError):
         parse_latency({"SuccessCount": "0", "AverageResponseTime": "0"})
+
+
+async def test_link_test_result_of_another_host_is_refused():
+    result = {"ClientMAC": "00:00:5E:00:53:BB", "DownlinkSpeed": "500000"}
+    client = RecordingClient(
+        build_mesh(),
+        build_station(1),
+        {f"{NETWORK}Device.1.Radio.1.BSS.1.ThroughputTestResult.": result},
+    )
+    capabilities = Capabilities(has_mesh=True, has_throughput_test=True)
+
+    with pytest.raises(CommandFailedError, match="another host"):
+        await measure_link_speed(client, capabilities, HOST_MAC, LinkDirection.DOWNLOAD, 1)

@@ -3,6 +3,7 @@ import pytest
 from tests.gateway.results import NETWORK, RecordingClient, build_access_point
 from trellis.gateway.capabilities import Capabilities
 from trellis.gateway.errors import SsidInUseError
+from trellis.gateway.guest_network import disable_guest_network, enable_guest_network
 from trellis.gateway.wifi import WifiCredentials, apply_wifi_credentials
 
 CREDENTIALS = WifiCredentials("Maple", "maple2048")
@@ -14,6 +15,10 @@ def build_mesh_ssids(*networks):
         f"{NETWORK}SSID.{number}.": {"SSID": ssid, "Band": band}
         for number, (ssid, band) in enumerate(networks, start=1)
     }
+
+
+def build_mesh_ssid(ssid, **parameters):
+    return {f"{NETWORK}SSID.1.": {"SSID": ssid, **parameters}}
 
 
 def list_removed_ssids(client):
@@ -86,3 +91,35 @@ async def test_refuses_the_name_of_the_guest_network():
 
 def test_password_is_absent_from_the_representation():
     assert CREDENTIALS.password not in repr(CREDENTIALS)
+
+
+async def test_open_6_ghz_network_is_switched_to_wpa3():
+    client = RecordingClient(build_access_point(1, "Box", "6GHz", {"ModeEnabled": "OWE"}))
+
+    await apply_wifi_credentials(client, Capabilities(), CREDENTIALS)
+
+    assert client.updates["Device.WiFi.AccessPoint.1.Security."]["ModeEnabled"] == "WPA3-Personal"
+
+
+async def test_renamed_network_keeps_carrying_the_backhaul():
+    capabilities = Capabilities(has_mesh=True, set_ssid_inputs=("SSID", "HaulType"))
+    client = RecordingClient(build_mesh_ssid("Box", HaulType="Fronthaul,Backhaul"))
+
+    await apply_wifi_credentials(client, capabilities, CREDENTIALS)
+
+    assert client.command_inputs[0]["HaulType"] == "Fronthaul,Backhaul"
+
+
+async def test_guest_network_cannot_have_the_backhaul_name():
+    client = RecordingClient(build_mesh_ssid(CREDENTIALS.ssid, HaulType="Backhaul"))
+
+    with pytest.raises(SsidInUseError):
+        await enable_guest_network(client, DEVICE_2_16, CREDENTIALS, primary_ssid="Box")
+
+
+async def test_primary_network_with_a_former_guest_name_is_not_disabled():
+    client = RecordingClient(build_mesh_ssid("Oak", Type="Primary"))
+
+    await disable_guest_network(client, DEVICE_2_16, ["Oak"])
+
+    assert client.command_inputs == []

@@ -1,15 +1,22 @@
 from datetime import UTC, datetime
+from types import SimpleNamespace
 from zoneinfo import ZoneInfo
 
 import pytest
 
 from dev.polling import wait_until
+from tests.gateway.results import RecordingClient
+from trellis.gateway.capabilities import parse_capabilities
 from trellis.gateway.reboot import reboot_gateway
 from trellis.gateway.subscriptions import configure_reconnect_backoff, ensure_subscriptions
 from trellis.gateway.time_zone import apply_time_zone, format_fixed_offset
 
 SUBSCRIPTIONS = "Device.LocalAgent.Subscription."
 JULY = datetime(2027, 7, 1, tzinfo=UTC)
+
+
+def build_supported_object(*parameters):
+    return SimpleNamespace(parameters=parameters, commands={}, events=())
 
 
 async def test_existing_subscriptions_are_not_rewritten(usp_client, capabilities, gateway):
@@ -70,3 +77,25 @@ async def test_gateway_reconnects_after_a_reboot(usp_client, gateway):
     await reboot_gateway(usp_client)
 
     assert await wait_until(lambda: gateway.connection_count == 2)
+
+
+async def test_keeps_the_reconnect_backoff_of_another_controller():
+    controller = "Device.LocalAgent.Controller.1."
+    client = RecordingClient(
+        {
+            controller: {"EndpointID": "self::other"},
+            f"{controller}MTP.1.WebSocket.": {"SessionRetryIntervalMultiplier": "2000"},
+        }
+    )
+
+    await configure_reconnect_backoff(client, "self::trellis")
+
+    assert client.updates == {}
+
+
+def test_schedules_are_unsupported_without_a_time_zone():
+    schema = {"Device.Hosts.AccessControl.{i}.Schedule.{i}.": build_supported_object("Day")}
+    time_zone = {"Device.Time.": build_supported_object("LocalTimeZone")}
+
+    assert not parse_capabilities(schema).has_schedules
+    assert parse_capabilities(schema | time_zone).has_schedules

@@ -1,8 +1,10 @@
 import pytest
 
 from dev.simulator import InsecureSetting
+from tests.gateway.results import RecordingClient
 from tests.support.homes import for_each_capability_set
 from trellis.gateway import security
+from trellis.gateway.capabilities import Capabilities
 from trellis.gateway.wifi import WifiCredentials
 
 
@@ -72,3 +74,11 @@ async def test_finds_and_closes_a_upnp_port(usp_client, capabilities, gateway):
 
     assert len(state.upnp_ports) == 1
     assert not gateway.has_insecure_setting(InsecureSetting.UPNP_PORT)
+
+
+async def test_disabling_upnp_keeps_a_static_port_mapping():
+    client = RecordingClient({"Device.NAT.PortMapping.1.": {"Enable": "1", "Origin": "Static"}})
+
+    await security.disable_upnp(client, Capabilities())
+
+    assert client.updates == {}

@@ -5,6 +5,7 @@ from dev.simulator import CapabilitySet, CommandOutcome, NeighborNetwork
 from tests.gateway.results import EXTENDER_MAC, HOST_MAC
 from trellis.gateway.channel_scan import scan_channels
 from trellis.gateway.channels import change_channel, restore_automatic_channels
+from trellis.gateway.errors import UnsupportedOperationError
 from trellis.gateway.radios import read_radios
 from trellis.gateway.state import Band
 from trellis.gateway.steering import read_signal_reports, steer_host
@@ -125,3 +126,8 @@ async def test_steering_reports_whether_the_host_moved(
     has_moved = await steer_host(usp_client, capabilities, HOST_MAC, radio, confirmation_seconds=0)
 
     assert has_moved is expected
+
+
+async def test_unusable_channel_is_refused(read_radio, usp_client, capabilities):
+    with pytest.raises(UnsupportedOperationError):
+        await change_channel(usp_client, capabilities, await read_radio(), 36)

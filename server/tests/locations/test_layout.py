@@ -53,3 +53,12 @@ async def test_preview_returns_the_advice(user):
 async def test_value_out_of_range_is_named(user, field, value):
     response = await user.get("/layout-advice", params={**LAYOUT, field: value})
     assert list(response.json()["fields"]) == [field]
+
+
+def test_long_floor_plan_needs_more_nodes_than_a_square_one():
+    assert compute_advice(shape="square", size=1600).extender_count == 0
+    assert compute_advice(shape="rectangle", size=1600).extender_count == 1
+
+
+def test_largest_home_is_advised_at_most_five_extenders():
+    assert compute_advice(size=20_000).extender_count == 5

@@ -59,6 +59,11 @@ async def test_finished_setup_cannot_be_discarded(home):
     assert get_error(await home.client.delete(f"{home.path}/setup")) == (409, "setup_complete")
 
 
+async def test_only_the_owner_may_request_discarding(home, add_admin):
+    admin = await add_admin(home)
+    assert get_error(await admin.delete(f"{home.path}/setup")) == (403, "owner_only")
+
+
 async def test_discarding_deletes_the_location_and_frees_its_gateway(user, register_equipment):
     label = await register_equipment()
     await user.delete(await reach_wifi_step(user, label))
@@ -81,3 +86,33 @@ async def test_claim_of_a_finished_setup_does_not_expire(home, clock, jobs):
     clock.advance(timedelta(days=8))
     await jobs.run(expire_setup_claims)
     assert (await home.send("GET", "/setup"))["gateway"] is not None
+
+
+async def test_wifi_step_requires_the_step_before_it(user, register_equipment):
+    setup_path = await start_setup(user)
+    await send_claim(user, setup_path, await register_equipment())
+    await user.put(f"{setup_path}/layout", json=LAYOUT)
+    for step in (6, 7):
+        await user.put(f"{setup_path}/step", json={"step": step})
+
+    response = await user.post(f"{setup_path}/wifi", json={"ssid": "Home", "password": "maple1234"})
+
+    assert get_error(response) == (409, "setup_step_skipped")
+
+
+async def test_disconnected_gateway_reports_no_light(user, create_gateway):
+    gateway = await create_gateway()
+    setup_path = await reach_wifi_step(user, gateway.config)
+
+    async def get_gateway_field(name):
+        return (await get_setup(user, setup_path))["gateway"][name]
+
+    async def is_disconnected():
+        return not await get_gateway_field("isConnected")
+
+    gateway.power_on()
+    await wait_until(lambda: get_gateway_field("ledState"))
+    gateway.power_off()
+    await wait_until(is_disconnected)
+
+    assert await get_gateway_field("ledState") is None
