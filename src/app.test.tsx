@@ -90,7 +90,7 @@ describe('session', () => {
     await signOut();
     const release = api.delay('GET /locations');
 
-    fireEvent.changeText(screen.getByLabelText('E-mail'), 'alex@example.com');
+    fireEvent.changeText(screen.getByLabelText('E-mail'), 'partner@example.com');
     fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
     fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
 
@@ -125,7 +125,7 @@ describe('cache', () => {
   test('of another account is discarded', async () => {
     const { keystore, networkStatus, restart } = await renderCachedLocations();
     act(() => networkStatus.setConnection('offline'));
-    await saveSession(keystore, { token: 'other-token', email: 'alex@example.com' });
+    await saveSession(keystore, { token: 'other-token', email: 'partner@example.com' });
 
     await restart();
 

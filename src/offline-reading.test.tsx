@@ -69,7 +69,7 @@ describe('after a cold start offline', () => {
     ['Wifi', 'Maple Wi-Fi'],
     ['Notifications', 'Garage has a weak link'],
     ['AlertDetail', 'Unplug Garage.'],
-    ['Admins', 'jo@example.com'],
+    ['Admins', 'invitee@example.com'],
     ['SpeedHistory', /912/],
     ['Outages', /1 hr 30 min/],
   ])('%s is readable although it was never opened', async (name, text) => {

@@ -20,8 +20,8 @@ const EXPIRY = '2099-01-01T00:00:00Z';
 export function buildAdmin(overrides: Partial<Admin> = {}): Admin {
   return {
     userId: createId(),
-    email: 'alex@example.com',
-    displayName: 'Alex',
+    email: 'partner@example.com',
+    displayName: 'Partner',
     phoneNumber: null,
     role: 'admin',
     addedAt: '2027-01-04T09:00:00Z',
@@ -31,7 +31,7 @@ export function buildAdmin(overrides: Partial<Admin> = {}): Admin {
 }
 
 export function buildInvite(overrides: Partial<PendingInvite> = {}): PendingInvite {
-  return { id: createId(), email: 'jo@example.com', expiresAt: EXPIRY, ...overrides };
+  return { id: createId(), email: 'invitee@example.com', expiresAt: EXPIRY, ...overrides };
 }
 
 function getInvitingLocation({ invitingLocation }: ApiState): LocationResponse {
@@ -69,8 +69,8 @@ export const adminRoutes: Routes = {
   },
   'GET /invites/:code': ({ state }): InvitePreview => ({
     locationName: getInvitingLocation(state).name,
-    inviterEmail: 'alex@example.com',
-    inviterName: 'Alex',
+    inviterEmail: 'partner@example.com',
+    inviterName: 'Partner',
     expiresAt: EXPIRY,
   }),
   'POST /invites/:code/accept': ({ state }): LocationResponse => {

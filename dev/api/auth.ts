@@ -8,7 +8,7 @@ export const SESSION_TOKEN = 'session-token';
 export function buildAccount(overrides: Partial<Account> = {}): Account {
   return {
     id: createId(),
-    email: 'sam@example.com',
+    email: 'homeowner@example.com',
     displayName: null,
     phoneNumber: null,
     createdAt: '2027-01-04T09:00:00Z',

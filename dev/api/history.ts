@@ -20,7 +20,7 @@ export function buildActivityEntry(
     id: createId(),
     createdAt: new Date().toISOString(),
     utcOffsetMinutes: -300,
-    actorName: 'Alex',
+    actorName: 'Partner',
     isCurrentUser: false,
     action: 'resumed',
     subject: 'Kids',

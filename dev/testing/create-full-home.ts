@@ -55,7 +55,7 @@ export function createFullHome(status: 'online' | 'offline' = 'online'): FullHom
   state.mergeSuggestions = [{ deviceId: newPhone.id, previousDeviceId: oldPhone.id }];
   state.extenderAdvice.missingCount = 1;
   state.admins = [
-    buildAdmin({ displayName: 'Sam', role: 'owner', isCurrentUser: true }),
+    buildAdmin({ displayName: 'Homeowner', role: 'owner', isCurrentUser: true }),
     buildAdmin(),
   ];
   state.invites = [buildInvite()];

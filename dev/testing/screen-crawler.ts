@@ -12,7 +12,7 @@ const SETTLE_MS = 300;
 // The first pattern that matches a field's label gives a value that its form accepts.
 const FIELD_VALUES: [RegExp, string][] = [
   [/search/i, ''],
-  [/e-mail/i, 'kim@example.com'],
+  [/e-mail/i, 'other@example.com'],
   [/MAC/, 'A4:11:62:0B:3C:77'],
   [/code/i, 'ABCDEFGHJKMN'],
   [/phone|size|speed/i, '5550100'],

@@ -3,7 +3,7 @@ import { setConnection } from '../support/phone';
 
 test('sign-in', async ({ page, openApp, control, capture }) => {
   await openApp();
-  await page.getByLabel('E-mail').fill('sam@example.com');
+  await page.getByLabel('E-mail').fill('homeowner@example.com');
   await capture('sign-in.email');
 
   await setConnection(page, 'offline');
@@ -15,7 +15,7 @@ test('sign-in', async ({ page, openApp, control, capture }) => {
   await page.getByLabel('6-digit code').fill('04');
   await capture('sign-in.code');
 
-  const code = await control.waitForSignInCode('sam@example.com');
+  const code = await control.waitForSignInCode('homeowner@example.com');
   await page.getByLabel('6-digit code').fill(code === '048213' ? '048214' : '048213');
   await page.getByText('2 tries left').waitFor();
   await capture('sign-in.wrong-code');
@@ -72,9 +72,9 @@ test('locations', async ({ page, home, control, createApiClient, openApp, captur
 });
 
 test('settings', async ({ page, control, openApp, capture }) => {
-  await openApp(await control.createAccount('alex@example.com'));
+  await openApp(await control.createAccount('partner@example.com'));
   await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByText('alex@example.com').waitFor();
+  await page.getByText('partner@example.com').waitFor();
   await capture('settings.default');
 
   await page.getByRole('button', { name: 'Sign out' }).click();

@@ -30,24 +30,24 @@ test('admins', async ({ page, demoHome, openHome, capture }) => {
   await pressButton(page, 'Invite an admin');
   await waitForButton(page, 'Send invite');
   await capture('admins.invite');
-  await page.getByLabel('Their e-mail').fill('jo@example.com');
+  await page.getByLabel('Their e-mail').fill('invitee@example.com');
   await pressButton(page, 'Send invite');
   await page.getByText('already has a pending invite').waitFor();
   await capture('admins.invite-refused');
   await pressButton(page, 'Close');
   await closeSheet(page, 'Discard');
 
-  await pressButton(page, 'Revoke invite to jo@example.com');
+  await pressButton(page, 'Revoke invite to invitee@example.com');
   await waitForButton(page, 'Keep invite');
   await capture('admins.revoke');
   await closeSheet(page, 'Keep invite');
 
-  await pressButton(page, 'Sam (you), Owner');
+  await pressButton(page, 'Homeowner (you), Owner');
   await waitForButton(page, 'Close');
   await capture('admins.owner');
   await closeSheet(page, 'Close');
 
-  await pressButton(page, 'Alex, Admin');
+  await pressButton(page, 'Partner, Admin');
   await waitForButton(page, 'Make owner');
   await capture('admins.details');
   await pressButton(page, 'Make owner');
@@ -55,7 +55,7 @@ test('admins', async ({ page, demoHome, openHome, capture }) => {
   await capture('admins.transfer');
   await closeSheet(page, 'Cancel');
 
-  await pressButton(page, 'Alex, Admin');
+  await pressButton(page, 'Partner, Admin');
   await pressButton(page, 'Remove admin');
   await waitForButton(page, 'Remove');
   await capture('admins.remove');
@@ -87,7 +87,7 @@ test('admins at their extremes', async ({ page, control, createApiClient, openHo
   await createApiClient(home).patch('/account', { displayName: LONG_NAME });
   await addAdmin(control, home, LONG_EMAIL);
   await sendInvite(control, home, `second.${LONG_EMAIL}`);
-  await sendInvite(control, home, 'jo@example.com');
+  await sendInvite(control, home, 'invitee@example.com');
   await openHome({ ...home, ...admin });
   await openAdmins(page);
   await page.getByText('5 of 5').waitFor();
@@ -117,9 +117,9 @@ test('accept invite', async ({
   openApp,
   capture,
 }) => {
-  await createApiClient(home).patch('/account', { displayName: 'Sam' });
+  await createApiClient(home).patch('/account', { displayName: 'Homeowner' });
   const { code } = await sendInvite(control, home, account.email);
-  const otherInvite = await sendInvite(control, home, 'jo@example.com');
+  const otherInvite = await sendInvite(control, home, 'invitee@example.com');
   async function enterCode(text: string): Promise<void> {
     await page.getByLabel('Invite code').fill(text);
     await pressButton(page, 'Continue');
@@ -154,7 +154,7 @@ test('accept invite', async ({
   await captureRefusal(code, 'already accepted', 'accepted');
 
   const admin = await addAdmin(control, home);
-  const revokedInvite = await sendInvite(control, { ...home, ...admin }, 'max@example.com');
+  const revokedInvite = await sendInvite(control, { ...home, ...admin }, 'other@example.com');
   await createApiClient(admin).delete('/account');
   await captureRefusal(revokedInvite.code, 'Invite withdrawn', 'revoked');
 
@@ -168,8 +168,8 @@ test('accept invite', async ({
 });
 
 test('invite link', async ({ page, control, home, createApiClient, openApp, capture }) => {
-  await createApiClient(home).patch('/account', { displayName: 'Sam' });
-  const { link, code } = await sendInvite(control, home, 'jo@example.com');
+  await createApiClient(home).patch('/account', { displayName: 'Homeowner' });
+  const { link, code } = await sendInvite(control, home, 'invitee@example.com');
   await page.goto(link);
   await capture('invite-page.default');
 
@@ -184,10 +184,10 @@ test('invite link', async ({ page, control, home, createApiClient, openApp, capt
 test('contact info and account deletion', async ({ page, control, demoHome, openApp, capture }) => {
   await control.createHome({ email: demoHome.email, name: LONG_NAME, preset: 'empty' });
   await addAdmin(control, await control.createHome({ name: 'Studio' }), demoHome.email);
-  await addAdmin(control, demoHome, 'max@example.com');
+  await addAdmin(control, demoHome, 'other@example.com');
   await openApp(demoHome);
   await pressButton(page, 'Settings');
-  await waitForButton(page, 'Name, Sam');
+  await waitForButton(page, 'Name, Homeowner');
   await capture('settings.named');
 
   await pressButton(page, 'Phone, Not set');
@@ -203,7 +203,7 @@ test('contact info and account deletion', async ({ page, control, demoHome, open
   await capture('delete-account.blocked');
 
   await pressButton(page, `Transfer ${demoHome.name}`);
-  await page.getByRole('radio', { name: 'Alex' }).click();
+  await page.getByRole('radio', { name: 'Partner' }).click();
   await capture('delete-account.transfer');
   await closeSheet(page, 'Transfer ownership');
   await expect(page.getByText('now owns')).not.toBeInViewport();

@@ -95,7 +95,7 @@ test('Locations and setup with large text', async ({ page, home, openApp, captur
 
 test('sign-in with large text', async ({ page, openApp, capture }) => {
   await openApp(undefined, LARGE_TEXT);
-  await page.getByLabel('E-mail').fill('sam@example.com');
+  await page.getByLabel('E-mail').fill('homeowner@example.com');
   await capture('large-text.sign-in');
   await pressButton(page, 'Send code');
   await page.getByLabel('6-digit code').fill('048');

@@ -1,16 +1,17 @@
 import { displayNameSchema, inviteeEmailSchema, phoneNumberSchema } from './contact-schemas';
 
-test.each([' Jo@Example.com ', 'Jo Smith <jo@example.com>', 'mailto:jo@example.com'])(
-  'reads the address from %j',
-  (text) => {
-    expect(inviteeEmailSchema.parse(text)).toBe('jo@example.com');
-  },
-);
+test.each([
+  ' Invitee@Example.com ',
+  'Invitee Name <invitee@example.com>',
+  'mailto:invitee@example.com',
+])('reads the address from %j', (text) => {
+  expect(inviteeEmailSchema.parse(text)).toBe('invitee@example.com');
+});
 
 test('refuses two addresses at once', () => {
-  expect(inviteeEmailSchema.safeParse('Jo <jo@example.com>, <max@example.com>').success).toBe(
-    false,
-  );
+  expect(
+    inviteeEmailSchema.safeParse('Invitee <invitee@example.com>, <other@example.com>').success,
+  ).toBe(false);
 });
 
 test('cleans a phone number copied from Contacts', () => {

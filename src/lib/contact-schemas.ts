@@ -33,7 +33,7 @@ export const phoneNumberSchema = z
     'Enter 7 to 15 digits, like (212) 555-0142.',
   );
 
-/** Also accepts an address as mail apps copy it: "Jo <jo@example.com>" or "mailto:jo@example.com". */
+/** Also accepts an address as mail apps copy it: "Invitee <invitee@example.com>" or "mailto:invitee@example.com". */
 export const inviteeEmailSchema = z
   .string()
   .trim()

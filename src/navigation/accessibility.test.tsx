@@ -70,7 +70,7 @@ test.each(SCREEN_NAMES)('every control of %s has a role, a label and its state',
 test('every control of sign-in has a role and a label', async () => {
   await renderApp({ isSignedIn: false });
   const defects = listDefects();
-  fireEvent.changeText(screen.getByLabelText('E-mail'), 'sam@example.com');
+  fireEvent.changeText(screen.getByLabelText('E-mail'), 'homeowner@example.com');
   await pressButtons('Send code');
   await screen.findByLabelText('6-digit code');
 

@@ -4,24 +4,26 @@ import pytest
 async def test_contact_info_is_shown_to_other_admins(home, add_admin):
     admin = await add_admin(home)
 
-    await admin.patch("/account", json={"displayName": " Jo ", "phoneNumber": "+1 (212) 555-0142"})
+    await admin.patch(
+        "/account", json={"displayName": " Invitee ", "phoneNumber": "+1 (212) 555-0142"}
+    )
 
     entry = (await home.send("GET", "/admins"))["admins"][1]
-    assert (entry["displayName"], entry["phoneNumber"]) == ("Jo", "+1 (212) 555-0142")
+    assert (entry["displayName"], entry["phoneNumber"]) == ("Invitee", "+1 (212) 555-0142")
 
 
 async def test_null_clears_a_field_and_an_omitted_one_is_kept(user):
-    await user.patch("/account", json={"displayName": "Jo", "phoneNumber": "5550142"})
+    await user.patch("/account", json={"displayName": "Invitee", "phoneNumber": "5550142"})
 
     account = (await user.patch("/account", json={"phoneNumber": None})).json()
 
-    assert (account["displayName"], account["phoneNumber"]) == ("Jo", None)
+    assert (account["displayName"], account["phoneNumber"]) == ("Invitee", None)
 
 
 @pytest.mark.parametrize(
     "body",
     [
-        {"displayName": "Jo\nBcc: x@example.com"},
+        {"displayName": "Invitee\nBcc: x@example.com"},
         {"displayName": "x" * 41},
         {"phoneNumber": "555"},
         {"phoneNumber": "5550142\n"},
@@ -35,6 +37,6 @@ async def test_new_name_notifies_the_other_admins(home, add_admin, listen_to_eve
     admin = await add_admin(home)
     events = await listen_to_events(home.client)
 
-    await admin.patch("/account", json={"displayName": "Jo"})
+    await admin.patch("/account", json={"displayName": "Invitee"})
 
     assert (await events.wait_for_topic("admins"))["locationId"] == home.location_id

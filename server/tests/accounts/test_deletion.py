@@ -28,7 +28,7 @@ async def test_no_table_holds_the_address_name_or_phone_number_afterwards(
     shared_home = await create_home()
     code = await send_invite(shared_home, user.email)
     check_response(await user.post(f"/invites/{code}/accept"))
-    await send_invite(shared_home, "jo@example.com", user)
+    await send_invite(shared_home, "invitee@example.com", user)
     device_path = f"{shared_home.path}/devices/{shared_home.devices[0]['id']}"
     check_response(await user.post(f"{device_path}/pause", json={}))
     await shared_home.send("PUT", "/owner", {"userId": str(user.user_id)})
@@ -92,7 +92,7 @@ async def test_deletion_ends_the_session(user, listen_to_events):
 
 async def test_deletion_revokes_the_sent_invites(home, add_admin, send_invite):
     admin = await add_admin(home)
-    await send_invite(home, "jo@example.com", admin)
+    await send_invite(home, "invitee@example.com", admin)
 
     await admin.delete("/account")
 

@@ -35,11 +35,11 @@ async def test_setup_is_logged_newest_first(home):
 
 async def test_entry_says_who_changed_what(home, add_admin):
     admin = await add_admin(home)
-    await admin.patch("/account", json={"displayName": "Alex"})
+    await admin.patch("/account", json={"displayName": "Partner"})
     await pause_first_device(home, admin)
 
     expected = {
-        "actorName": "Alex",
+        "actorName": "Partner",
         "isCurrentUser": False,
         "action": "paused",
         "subject": home.devices[0]["name"],

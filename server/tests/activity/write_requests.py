@@ -46,7 +46,7 @@ BODIES = {
     "update_speed_settings": {"planSpeedMbps": 300},
     "update_tuning": {"isEnabled": False},
     "remove_admin": None,
-    "send_invite": {"email": "jo@example.com"},
+    "send_invite": {"email": "invitee@example.com"},
     "revoke_invite": None,
     "resolve_alert": None,
     "fix_alert": None,

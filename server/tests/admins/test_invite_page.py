@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from tests.support.invites import list_invited_emails
 
-EMAIL = "jo@example.com"
+EMAIL = "invitee@example.com"
 
 
 async def test_page_links_to_the_app(client, home, send_invite):

@@ -12,7 +12,7 @@ from trellis.admins.invites import RESERVATION_LIFETIME
 from trellis.admins.models import Invite
 from trellis.admins.tasks import delete_old_invites
 
-EMAIL = "jo@example.com"
+EMAIL = "invitee@example.com"
 
 
 async def fill_slots(home):
@@ -40,7 +40,7 @@ async def held_delivery(runtime, monkeypatch):
 
 
 async def test_invite_is_listed_in_lower_case(home):
-    await request_invite(home, " Jo@Example.com ")
+    await request_invite(home, " Invitee@Example.com ")
 
     assert await list_invited_emails(home) == [EMAIL]
 
@@ -145,7 +145,7 @@ async def test_invites_are_rate_limited(home, override_settings):
     override_settings(invite_rate_limit="1/day")
     await request_invite(home, EMAIL)
 
-    assert get_error(await request_invite(home, "max@example.com")) == (429, "rate_limited")
+    assert get_error(await request_invite(home, "other@example.com")) == (429, "rate_limited")
 
 
 async def test_offline_location_refuses_an_invite(home, server, clock):
@@ -200,13 +200,13 @@ async def test_location_name_stays_text_in_the_mail(create_home, mailbox):
 async def test_cleanup_deletes_only_invites_older_than_90_days(home, runtime, clock, jobs):
     await request_invite(home, EMAIL)
     clock.advance(timedelta(days=2))
-    await request_invite(home, "max@example.com")
+    await request_invite(home, "other@example.com")
     clock.advance(timedelta(days=89))
 
     await jobs.run(delete_old_invites)
 
     async with runtime.database.read() as session:
-        assert await session.scalar(select(func.array_agg(Invite.email))) == ["max@example.com"]
+        assert await session.scalar(select(func.array_agg(Invite.email))) == ["other@example.com"]
 
 
 async def test_location_in_setup_refuses_an_invite(user):

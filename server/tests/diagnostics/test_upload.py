@@ -31,7 +31,9 @@ async def test_report_is_stored_without_a_token(client, runtime):
 
 
 async def test_lines_that_are_not_frames_are_dropped(client, runtime):
-    await upload_report(client, b"sam@example.com\nA4:11:62:0B:3C:9D\n\xff\x00\r\nDeviceRow:1:23")
+    await upload_report(
+        client, b"homeowner@example.com\nA4:11:62:0B:3C:9D\n\xff\x00\r\nDeviceRow:1:23"
+    )
 
     assert (await list_reports(runtime))[0]["stack_frames"] == ["DeviceRow:1:23"]
 
@@ -41,7 +43,7 @@ async def test_lines_that_are_not_frames_are_dropped(client, runtime):
     [
         {"route": "GET /locations/6f1c2a90-7b1e-4c55-9d0a-2f6f3d1b8e44"},
         {"route": "GET /this-phone?ipAddress=192.168.1.20"},
-        {"errorType": "No user sam@example.com"},
+        {"errorType": "No user homeowner@example.com"},
     ],
 )
 async def test_identifying_values_are_refused(client, fields):

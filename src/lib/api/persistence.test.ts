@@ -17,7 +17,7 @@ const LARGEST_DEVICE_LIST = Array.from({ length: 1000 }, () =>
 
 let stopFunctions = [];
 
-async function startClient(email = 'sam@example.com') {
+async function startClient(email = 'homeowner@example.com') {
   const queryClient = createQueryClient(() => undefined);
   const { restored, stop } = startCachePersistence(queryClient, email);
   stopFunctions.push(stop);
@@ -178,7 +178,7 @@ describe('restoring', () => {
     await (await startClient()).fetchData(DEVICES_PATH, ['iPad']);
     await waitForSave();
 
-    await startClient('alex@example.com');
+    await startClient('partner@example.com');
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });

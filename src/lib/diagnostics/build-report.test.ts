@@ -6,7 +6,9 @@ function buildFailure(path: string, code: ApiErrorCode = 'timeout', status?: num
 }
 
 test('a render report keeps the frames, without the message or file paths', () => {
-  const error = new TypeError('No A4:11:62:0B:3C:9D for sam@example.com\n  at Sam (Home:1:2)');
+  const error = new TypeError(
+    'No A4:11:62:0B:3C:9D for homeowner@example.com\n  at Homeowner (Home:1:2)',
+  );
   error.stack = [
     `TypeError: ${error.message}`,
     '    at DeviceRow (address at /var/containers/Bundle/6F1C2A90-7B1E/main.jsbundle:1:2345)',

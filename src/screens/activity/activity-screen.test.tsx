@@ -32,7 +32,7 @@ test.each<[Partial<ActivityEntryResponse>, string]>([
 
 test.each([
   [{ isCurrentUser: true }, /^You · /],
-  [{ actorName: 'Alex' }, /^Alex · /],
+  [{ actorName: 'Partner' }, /^Partner · /],
   [{ actorName: null }, /^A former admin · /],
 ])('names the actor %j', async (entry, expectedText) => {
   await openActivity([entry]);

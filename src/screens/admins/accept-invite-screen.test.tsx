@@ -18,7 +18,7 @@ function createInvitedHome() {
 }
 
 async function signIn() {
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'jo@example.com');
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'invitee@example.com');
   await pressButtons('Send code');
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), '004271');
 }

@@ -12,7 +12,11 @@ async function openAdmins(overrides: Partial<LocationResponse> = {}, inviteCount
   const home = createHome(overrides);
   const isOwner = overrides.role !== 'admin';
   home.api.state.admins = [
-    buildAdmin({ displayName: 'Sam', isCurrentUser: true, role: isOwner ? 'owner' : 'admin' }),
+    buildAdmin({
+      displayName: 'Homeowner',
+      isCurrentUser: true,
+      role: isOwner ? 'owner' : 'admin',
+    }),
     buildAdmin({ phoneNumber: '(212) 555-0142', role: isOwner ? 'admin' : 'owner' }),
   ];
   home.api.state.invites = Array.from({ length: inviteCount }, (_, index) =>
@@ -39,9 +43,9 @@ test('counts pending invites toward the five', async () => {
 test('lists a sent invite', async () => {
   await openAdmins();
 
-  await sendInvite('Jo@Example.com');
+  await sendInvite('Invitee@Example.com');
 
-  expect(await findButton('Revoke invite to jo@example.com')).toBeOnTheScreen();
+  expect(await findButton('Revoke invite to invitee@example.com')).toBeOnTheScreen();
 });
 
 test.each([
@@ -53,10 +57,10 @@ test.each([
   const { api } = await openAdmins();
   api.refuse(INVITE_ROUTE, status, { code });
 
-  await sendInvite('jo@example.com');
+  await sendInvite('invitee@example.com');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('jo@example.com')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('invitee@example.com')).toBeOnTheScreen();
 });
 
 test('says why a full location takes no invite', async () => {
@@ -77,7 +81,7 @@ test('unlists a revoked invite', async () => {
 test('offers to change the Wi-Fi password after a removal', async () => {
   await openAdmins();
 
-  await pressButtons('Alex, Admin', 'Remove admin', 'Remove');
+  await pressButtons('Partner, Admin', 'Remove admin', 'Remove');
 
   expect(await findButton('Change Wi-Fi password')).toBeEnabled();
 });
@@ -85,22 +89,22 @@ test('offers to change the Wi-Fi password after a removal', async () => {
 test('makes another admin the owner', async () => {
   await openAdmins();
 
-  await pressButtons('Alex, Admin', 'Make owner', 'Transfer ownership');
+  await pressButtons('Partner, Admin', 'Make owner', 'Transfer ownership');
 
-  expect(await findButton('Alex, Owner')).toBeOnTheScreen();
+  expect(await findButton('Partner, Owner')).toBeOnTheScreen();
 });
 
 test('returns to Locations after leaving', async () => {
   await openAdmins({ role: 'admin' });
 
-  await pressButtons('Sam (you), Admin', 'Leave this location', 'Leave');
+  await pressButtons('Homeowner (you), Admin', 'Leave this location', 'Leave');
 
   expect(await screen.findByText('No network yet')).toBeOnTheScreen();
 });
 
 test.each([
-  ['owner', 'Sam (you), Owner', /you can’t leave/],
-  ['admin', 'Alex, Owner', /owner can’t be removed/],
+  ['owner', 'Homeowner (you), Owner', /you can’t leave/],
+  ['admin', 'Partner, Owner', /owner can’t be removed/],
 ] as const)('tells an %s why the owner stays', async (role, rowName, message) => {
   await openAdmins({ role });
 
@@ -112,7 +116,7 @@ test.each([
 test('offers no transfer to an admin who is not the owner', async () => {
   await openAdmins({ role: 'admin' });
 
-  await pressButtons('Sam (you), Admin');
+  await pressButtons('Homeowner (you), Admin');
 
   await findButton('Leave this location');
   expect(screen.queryByText('Make owner')).toBeNull();
@@ -123,7 +127,7 @@ test('an offline location allows only the ways out', async () => {
 
   expect(await findButton('Invite an admin')).toBeDisabled();
   expect(await findButton(/^Revoke invite to/)).toBeEnabled();
-  await pressButtons('Alex, Admin');
+  await pressButtons('Partner, Admin');
   expect(await findButton('Remove admin')).toBeEnabled();
   expect(await findButton('Make owner')).toBeEnabled();
 });
@@ -135,7 +139,7 @@ test('an offline phone shows contact info and allows no change', async () => {
 
   await waitFor(async () => expect(await findButton('Invite an admin')).toBeDisabled());
   expect(await findButton(/^Revoke invite to/)).toBeDisabled();
-  await pressButtons('Alex, Admin');
+  await pressButtons('Partner, Admin');
   expect(await findButton('Remove admin')).toBeDisabled();
   expect(screen.getByText('(212) 555-0142')).toBeOnTheScreen();
 });

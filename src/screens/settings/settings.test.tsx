@@ -32,14 +32,14 @@ describe('contact info', () => {
   test('shows a saved name', async () => {
     await openSettings();
 
-    await saveName(' Sam ');
+    await saveName(' Homeowner ');
 
-    expect(await findButton('Name, Sam')).toBeOnTheScreen();
+    expect(await findButton('Name, Homeowner')).toBeOnTheScreen();
   });
 
   test('removes an emptied name', async () => {
     const api = new FakeApi();
-    api.state.account.displayName = 'Sam';
+    api.state.account.displayName = 'Homeowner';
     await openSettings(api);
 
     await saveName('');
@@ -61,7 +61,7 @@ describe('diagnostics', () => {
     const { api } = await openSettings();
     api.refuse('PATCH /account', 500, { code: 'internal_error' });
 
-    await saveName('Sam');
+    await saveName('Homeowner');
     await screen.findByText(/went wrong on our side/);
     await pressButtons('Save');
     await waitFor(() => expect(api.getRequests('PATCH /account')).toHaveLength(2));
@@ -75,7 +75,7 @@ describe('diagnostics', () => {
     api.refuse('PATCH /account', 500, { code: 'internal_error' });
     await optOut();
 
-    await saveName('Sam');
+    await saveName('Homeowner');
     await screen.findByText(/went wrong on our side/);
 
     expect(api.getRequests(UPLOAD_ROUTE)).toEqual([]);

@@ -4,7 +4,7 @@ import { SESSION_TOKEN } from '@dev/api/auth';
 import { FakeApi } from '@dev/api/fake-api';
 import { renderApp } from '@dev/testing/render-app';
 
-function submitEmail(email = 'sam@example.com') {
+function submitEmail(email = 'homeowner@example.com') {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
 }
@@ -24,16 +24,16 @@ describe('e-mail', () => {
   test('is trimmed and sent in lower case', async () => {
     const { api } = await renderApp({ isSignedIn: false });
 
-    submitEmail(' Sam@Example.com ');
+    submitEmail(' Homeowner@Example.com ');
 
-    await screen.findByText('sam@example.com');
-    expect(api.getRequests('POST /auth/code')[0]?.body).toEqual({ email: 'sam@example.com' });
+    await screen.findByText('homeowner@example.com');
+    expect(api.getRequests('POST /auth/code')[0]?.body).toEqual({ email: 'homeowner@example.com' });
   });
 
   test('is not sent when it has no domain', async () => {
     const { api } = await renderApp({ isSignedIn: false });
 
-    submitEmail('sam@');
+    submitEmail('homeowner@');
 
     expect(await screen.findByText(/Enter an e-mail address like/)).toBeOnTheScreen();
     expect(api.getRequests('POST /auth/code')).toEqual([]);
@@ -46,7 +46,7 @@ describe('e-mail', () => {
     submitEmail();
 
     expect(await screen.findByText(/couldn’t send the e-mail/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('sam@example.com');
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('homeowner@example.com');
   });
 
   test('cannot be sent offline', async () => {
@@ -77,7 +77,7 @@ describe('code', () => {
 
     await screen.findByText('No network yet');
     expect(api.getRequests('POST /auth/verify').map(({ body }) => body)).toEqual([
-      { email: 'sam@example.com', code: '004271' },
+      { email: 'homeowner@example.com', code: '004271' },
     ]);
     expect(api.getRequests('GET /locations')[0]?.authorization).toBe(`Bearer ${SESSION_TOKEN}`);
   });

@@ -5,7 +5,7 @@ import { fillField, pressButton } from '@dev/testing/user-actions';
 
 const CHANGE_ROUTE = 'POST /locations/:locationId/wifi/changes';
 const WIFI_ROUTE = 'GET /locations/:locationId/wifi';
-const OTHER_PASSWORD = 'changed-by-alex-1';
+const OTHER_PASSWORD = 'changed-by-admin-1';
 
 async function startEditing(label, text) {
   const app = await renderWifi();

@@ -115,9 +115,9 @@ describe('sharing', () => {
 describe('stored passwords', () => {
   it('follow another admin’s change', async () => {
     const { api, keystore, locationId } = await renderWifi();
-    api.state.wifi.password = 'changed-by-alex-1';
+    api.state.wifi.password = 'changed-by-admin-1';
     act(() => api.emitChange(locationId, ['wifi']));
-    await waitForKeystoreText(keystore, 'changed-by-alex-1');
+    await waitForKeystoreText(keystore, 'changed-by-admin-1');
   });
 
   it('are deleted when the location is lost', async () => {
