@@ -9,12 +9,19 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
 ];
 
-function createProject(platform) {
+// The suites whose subject differs by platform. The rest would only repeat their iOS run.
+const ANDROID_TESTS = [
+  '<rootDir>/src/app.test.tsx',
+  '<rootDir>/src/{components/ui,navigation,services}/**/*.test.{ts,tsx}',
+  '<rootDir>/src/screens/{sign-in,setup,admins}/**/*.test.tsx',
+];
+
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
-    testMatch: ['**/*.test.{ts,tsx}'],
+    testMatch,
     modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
@@ -45,7 +52,9 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ANDROID_TESTS)],
+  // The default leaves a core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
   // The first test of a file also compiles React Native's lazily loaded modules.
   testTimeout: 180_000,
 };
