@@ -10,6 +10,8 @@ import structlog
 from redis import RedisError
 from redis.asyncio import Redis
 
+from trellis.core.cancellation import cancel_tasks
+
 RECONNECT_DELAY_SECONDS = 0.5
 SUBSCRIBE_TIMEOUT_SECONDS = 2
 # A connection that is silent this long is probed, and replaced after as long again.
@@ -43,8 +45,7 @@ class PubSub:
         return self
 
     async def __aexit__(self, *_: object) -> None:
-        self._reader.cancel()
-        await asyncio.wait([self._reader])
+        await cancel_tasks(self._reader)
 
     async def publish(self, channel: str, payload: bytes) -> int:
         """Publish `payload` and return the number of processes that received it."""

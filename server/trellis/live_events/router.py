@@ -11,6 +11,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketExceptio
 from pydantic import ValidationError
 
 from trellis.auth.schemas import SessionToken
+from trellis.core.cancellation import cancel_tasks
 from trellis.core.dependency_errors import DEPENDENCY_ERRORS
 from trellis.live_events.connection import EventConnection
 from trellis.runtime import RuntimeDependency
@@ -38,10 +39,11 @@ async def send_events_until_closed(websocket: WebSocket, connection: EventConnec
     try:
         await asyncio.wait([sender, receiver], return_when=asyncio.FIRST_COMPLETED)
     finally:
-        sender.cancel()
         receiver.cancel()
-        with suppress(asyncio.CancelledError):
-            await sender
+        await cancel_tasks(sender)
+    if not sender.cancelled():
+        # Raises the error that ended the sender.
+        sender.result()
 
 
 @router.websocket("/events")

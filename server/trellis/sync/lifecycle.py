@@ -10,6 +10,7 @@ from uuid import UUID, uuid4
 
 from starlette import status
 
+from trellis.core.cancellation import cancel_tasks
 from trellis.core.dependency_errors import DEPENDENCY_ERRORS
 from trellis.locations.models import GatewaySetting
 from trellis.runtime import Runtime
@@ -132,6 +133,5 @@ async def run_sync(runtime: Runtime) -> AsyncIterator[SyncService]:
     try:
         yield service
     finally:
-        sweeper.cancel()
-        await asyncio.wait([sweeper])
+        await cancel_tasks(sweeper)
         await service.stop()

@@ -5,6 +5,7 @@ import random
 from collections.abc import Iterable
 from contextlib import nullcontext, suppress
 
+from trellis.core.cancellation import cancel_tasks
 from trellis.core.dependency_errors import DEPENDENCY_ERRORS
 from trellis.gateway.notifications import NotificationKind, parse_notification
 from trellis.locations.models import GatewaySetting
@@ -63,9 +64,7 @@ class GatewaySession:
         # A step that ends by itself releases its lease and leaves no commit in doubt.
         with suppress(TimeoutError):
             await asyncio.wait_for(self._step_lock.acquire(), STOP_TIMEOUT_SECONDS)
-        self._task.cancel()
-        self._airtime_task.cancel()
-        await asyncio.wait([self._task, self._airtime_task])
+        await cancel_tasks(self._task, self._airtime_task)
         for timer in (self._poll_timer, *self._retry_timers.values()):
             timer.cancel()
 
