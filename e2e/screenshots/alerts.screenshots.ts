@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addHours } from 'date-fns';
 
 import type { NodeResponse } from '@/lib/api/generated/models';
 
@@ -57,8 +57,8 @@ test('slow internet', async ({ page, demoHome, createApiClient, openHome, captur
 });
 
 test('a new device with a long name', async ({ page, control, home, openHome, capture }) => {
-  await advanceClock(control, 25 * 60);
-  await page.clock.setSystemTime(addMinutes(Date.now(), 25 * 60));
+  await control.advanceClock({ hours: 25 });
+  await page.clock.setSystemTime(addHours(Date.now(), 25));
   await control.post(`/gateways/${home.gateway.mac}/clients`, {
     mac: '24:0A:C4:00:4F:2A',
     hostName: LONG_NAME,
@@ -88,7 +88,7 @@ test('an offline gateway', async ({ page, control, home, openHome, capture }) =>
 
 test('a gateway that keeps disconnecting', async ({ page, control, home, openHome, capture }) => {
   for (const minutes of [1, 0, 2, 0, 0, 1, 1]) {
-    await control.advanceClock({ minutes: minutes });
+    await control.advanceClock({ minutes });
     await reconnectGateway(control, home);
   }
   await openHome(home);
