@@ -9,6 +9,7 @@ from uuid import uuid4
 
 from redis import RedisError
 
+from trellis.core.cancellation import cancel_tasks
 from trellis.usp import responses
 from trellis.usp.errors import GatewayError, GatewayRefusedError, GatewayTimeoutError
 from trellis.usp.generated.usp_msg_pb2 import (
@@ -143,7 +144,7 @@ class UspClient:
             async with asyncio.TaskGroup() as tasks:
                 flush_task = tasks.create_task(self._flush_periodically())
                 completion = await completions.get()
-                flush_task.cancel()
+                await cancel_tasks(flush_task)
         if completion is None:
             raise GatewayTimeoutError(f"The gateway restarted during {command}")
         return responses.parse_command_result(completion, command)
