@@ -93,6 +93,22 @@ async def test_silent_subscriber_is_replaced(
         assert await wait_until(is_delivered)
 
 
+async def test_silent_subscriber_replaces_the_idle_pooled_connections(
+    redis_proxy, open_proxied_runtime, monkeypatch
+):
+    monkeypatch.setattr(pubsub, "IDLE_TIMEOUT_SECONDS", 0.3)
+    runtime, is_disconnected = await open_proxied_runtime(), asyncio.Event()
+    await asyncio.gather(*(runtime.redis.ping() for _ in range(CONNECTION_COUNT)))
+    runtime.pubsub.on_disconnect(is_disconnected.set)
+
+    redis_proxy.silence_connections()
+    redis_proxy.allow_connections()
+    await is_disconnected.wait()
+
+    async with runtime.pubsub.subscribe("channel", print):
+        assert all(await asyncio.gather(*(runtime.redis.ping() for _ in range(CONNECTION_COUNT))))
+
+
 async def test_idle_subscriber_stays_connected(open_proxied_runtime, monkeypatch):
     monkeypatch.setattr(pubsub, "IDLE_TIMEOUT_SECONDS", 0.5)
     subscriber, is_disconnected = (await open_proxied_runtime()).pubsub, asyncio.Event()

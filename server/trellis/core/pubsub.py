@@ -11,6 +11,7 @@ from redis import RedisError
 from redis.asyncio import Redis
 
 from trellis.core.cancellation import cancel_tasks
+from trellis.core.redis_pool import discard_idle_connections
 
 RECONNECT_DELAY_SECONDS = 0.5
 SUBSCRIBE_TIMEOUT_SECONDS = 2
@@ -107,6 +108,7 @@ class PubSub:
                 logger.warning("Redis subscriber disconnected", error=str(error))
             except Exception:
                 logger.exception("Redis subscriber failed")
+            await discard_idle_connections(self._redis)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _read_until_disconnected(self) -> None:

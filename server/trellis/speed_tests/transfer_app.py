@@ -16,6 +16,7 @@ from fastapi.responses import JSONResponse, StreamingResponse
 from redis import RedisError
 from starlette.requests import ClientDisconnect
 
+from trellis.core.redis_pool import discard_idle_connections
 from trellis.core.request_telemetry import RequestTelemetryMiddleware
 from trellis.core.settings import RedisSettings
 from trellis.runtime import create_redis
@@ -128,7 +129,8 @@ def _create_refusal(status_code: int, message: str) -> HTTPException:
     return HTTPException(status_code, message, headers={"Connection": "close"})
 
 
-async def _handle_redis_error(_request: Request, _error: Exception) -> Response:
+async def _handle_redis_error(request: Request, _error: Exception) -> Response:
+    await discard_idle_connections(request.app.state.redis)
     return JSONResponse(
         {"detail": "Redis is unavailable"},
         status.HTTP_503_SERVICE_UNAVAILABLE,
