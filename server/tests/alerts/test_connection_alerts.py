@@ -3,17 +3,23 @@ from datetime import timedelta
 from uuid import UUID
 
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select, text, update
 
+from dev.polling import wait_until
 from tests.support.alerts import AlertDriver
 from tests.support.equipment import build_label
 from tests.support.server import run_api_server
 from tests.sync.rows import wait_for_equipment, wait_for_location
-from trellis.alerts.evaluation import evaluate_location
+from trellis.alerts.evaluation import evaluate_due_locations, evaluate_location
 from trellis.alerts.models import Disconnection
+from trellis.locations.service import lock_location_if_present
 from trellis.sync.heartbeat import HEARTBEAT_TIMEOUT
 from trellis.sync.models import ApiProcess
 from trellis.sync.tasks import evaluate_alert_rules
+
+IS_BLOCKING_QUERY = text(
+    "SELECT true FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
 
 
 async def expire_heartbeats(runtime):
@@ -70,6 +76,20 @@ async def test_concurrent_evaluations_open_one_alert(runtime, server, clock, dri
     await asyncio.gather(*(evaluate_location(runtime, location_id) for _ in range(6)))
     await asyncio.gather(*(driver.advance() for _ in range(3)))
     assert (len(await driver.list_alerts()), len(mailbox.messages)) == (1, 1)
+
+
+async def test_due_check_of_a_locked_location_runs_once_the_lock_is_released(
+    runtime, server, clock, driver
+):
+    await driver.power_off()
+    clock.advance(timedelta(minutes=2))
+    await server.app.state.sync.run_sweep()
+    async with runtime.database.transaction() as session:
+        await lock_location_if_present(session, UUID(driver.home.location_id))
+        evaluation = asyncio.create_task(evaluate_due_locations(runtime))
+        await wait_until(lambda: session.scalar(IS_BLOCKING_QUERY))
+    await evaluation
+    assert await driver.list_rules() == ["gateway_offline"]
 
 
 async def test_four_disconnections_open_no_alert(driver):

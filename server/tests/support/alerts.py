@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from tests.sync.rows import load_equipment, reconnect_gateway, wait_for_equipment
+from tests.sync.rows import load_equipment, reconnect_gateway, wait_for_equipment, wait_for_location
 from trellis.alerts.tasks import send_alert_mails
 from trellis.sync.context import load_context
 from trellis.sync.state_steps import refresh_state
@@ -55,6 +55,7 @@ class AlertDriver:
 
     async def power_on(self):
         await reconnect_gateway(self._runtime, self.home.gateway, self.home.gateway.power_on)
+        await wait_for_location(self._runtime, self.home, lambda row: row.status == "online")
         await self.poll()
 
     async def flap(self, count, interval_seconds=30):

@@ -28,18 +28,26 @@ async def postpone_checks(session: AsyncSession, timestamp: datetime) -> None:
     )
 
 
-async def claim_due_checks(session: AsyncSession, now: datetime) -> list[UUID]:
-    due_ids = (
+async def list_due_checks(session: AsyncSession, now: datetime) -> list[UUID]:
+    location_ids = await session.scalars(
         select(Location.id)
         .where(Location.next_alert_check_at <= now)
         .order_by(Location.next_alert_check_at)
         .limit(BATCH_SIZE)
-        .with_for_update(key_share=True, skip_locked=True)
     )
-    location_ids = await session.scalars(
+    return list(location_ids)
+
+
+async def claim_check(session: AsyncSession, location_id: UUID, now: datetime) -> bool:
+    """Return False if another worker claimed it first.
+
+    This waits for the row's lock. The sync that requests a check often still holds that lock,
+    so SKIP LOCKED would pass over the locations that have just changed.
+    """
+    claimed_id = await session.scalar(
         update(Location)
-        .where(Location.id.in_(due_ids))
+        .where(Location.id == location_id, Location.next_alert_check_at <= now)
         .values(next_alert_check_at=now + RETRY_DELAY)
         .returning(Location.id)
     )
-    return list(location_ids)
+    return claimed_id is not None

@@ -10,7 +10,7 @@ import structlog
 from sqlalchemy import exists, select
 
 from trellis.alerts import observations
-from trellis.alerts.checks import claim_due_checks
+from trellis.alerts.checks import claim_check, list_due_checks
 from trellis.alerts.disconnections import load_disconnections
 from trellis.alerts.lifecycle import AlertEditor, edit_alerts
 from trellis.alerts.models import AlertCondition, AlertRule
@@ -40,18 +40,25 @@ logger = structlog.get_logger()
 
 async def evaluate_due_locations(runtime: Runtime) -> None:
     while True:
-        async with runtime.database.transaction() as session:
-            location_ids = await claim_due_checks(session, runtime.clock.now())
+        async with runtime.database.read() as session:
+            location_ids = await list_due_checks(session, runtime.clock.now())
         if not location_ids:
             return
         for location_id in location_ids:
-            try:
-                await evaluate_location(runtime, location_id)
-            except DEPENDENCY_ERRORS:
-                raise
-            except Exception:
-                # One location must not hold up the alerts of the rest of its batch.
-                logger.exception("Alert evaluation failed", location_id=str(location_id))
+            await _run_check(runtime, location_id)
+
+
+async def _run_check(runtime: Runtime, location_id: UUID) -> None:
+    async with runtime.database.transaction() as session:
+        if not await claim_check(session, location_id, runtime.clock.now()):
+            return
+    try:
+        await evaluate_location(runtime, location_id)
+    except DEPENDENCY_ERRORS:
+        raise
+    except Exception:
+        # One location must not hold up the alerts of the rest of its batch.
+        logger.exception("Alert evaluation failed", location_id=str(location_id))
 
 
 async def evaluate_location(runtime: Runtime, location_id: UUID) -> None:
