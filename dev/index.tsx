@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app';
-import { saveSession } from '@/lib/session-storage';
+import { saveSession } from '@/lib/storage/session-storage';
 import type { Services } from '@/services/services';
 import { createHttpTransport } from '@/services/transport';
 

@@ -7,7 +7,7 @@ import { buildLocation } from '@dev/api/locations';
 import { renderApp } from '@dev/testing/render-app';
 import { waitUntilStored } from '@dev/testing/stored-text';
 
-import { saveSession } from '@/lib/session-storage';
+import { saveSession } from '@/lib/storage/session-storage';
 
 const home = buildLocation({ name: 'Maple Street' });
 

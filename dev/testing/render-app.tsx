@@ -4,8 +4,8 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app';
-import { saveSession } from '@/lib/session-storage';
-import { LAST_LOCATION_KEY } from '@/lib/storage-keys';
+import { saveSession } from '@/lib/storage/session-storage';
+import { LAST_LOCATION_KEY } from '@/lib/storage/storage-keys';
 import { navigationRef } from '@/navigation/navigation-ref';
 import type { Services } from '@/services/services';
 

@@ -1,5 +1,5 @@
 import type { SpeedTestPage } from '@/lib/api/generated/models';
-import { describeReadings, isResult } from '@/lib/speed-text';
+import { describeReadings, isResult } from '@/lib/text/speed-text';
 
 import { expect, test } from '../support/fixtures';
 import { openSpeedTest, runSpeedTest, setLine, startSpeedTest } from '../support/speed-tests';

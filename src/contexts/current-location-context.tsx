@@ -8,7 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 
-import { LAST_LOCATION_KEY } from '@/lib/storage-keys';
+import { LAST_LOCATION_KEY } from '@/lib/storage/storage-keys';
 
 import { useRequiredContext } from './use-required-context';
 

@@ -8,7 +8,7 @@ import {
 } from 'react';
 
 import { parseInviteLink } from '@/lib/invite-code';
-import { PENDING_INVITE_KEY } from '@/lib/storage-keys';
+import { PENDING_INVITE_KEY } from '@/lib/storage/storage-keys';
 
 import { useServices } from './services-context';
 import { useRequiredContext } from './use-required-context';

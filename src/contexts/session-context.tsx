@@ -11,7 +11,12 @@ import {
 
 import { configureApiClient } from '@/lib/api/send-request';
 import { createFailureReporter } from '@/lib/diagnostics/send-report';
-import { clearAccountData, loadSession, saveSession, type Session } from '@/lib/session-storage';
+import {
+  clearAccountData,
+  loadSession,
+  saveSession,
+  type Session,
+} from '@/lib/storage/session-storage';
 import { notify } from '@/lib/notify';
 
 import { useServices } from './services-context';

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useLocationId } from '@/contexts/current-location-context';
 import { useServices } from '@/contexts/services-context';
-import { getLocationKeyPrefix } from '@/lib/storage-keys';
+import { getLocationKeyPrefix } from '@/lib/storage/storage-keys';
 
 interface KeystoreItem<Value> {
   /** Undefined while it is being read. Null if there is none, or the keystore is unreadable. */

@@ -1,7 +1,7 @@
 import { useConnectionStatus } from '@/contexts/connection-context';
 import type { ConnectionStatus } from '@/lib/api/connection-monitor';
 
-import { useCurrentLocation } from './use-current-location';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 
 const DISABLED_REASONS: Record<ConnectionStatus, string | null> = {
   online: null,

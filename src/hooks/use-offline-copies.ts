@@ -1,15 +1,15 @@
 import { useLocationId } from '@/contexts/current-location-context';
 
-import { useAccount } from './use-account';
-import { useAdmins } from './use-admins';
-import { useAlerts } from './use-alerts';
-import { useDevices } from './use-devices';
-import { useNewDevicePolicy } from './use-new-device-policy';
-import { useOutages, useOutageSummary } from './use-outages';
-import { useProfiles } from './use-profiles';
-import { useSpeedSettings } from './use-speed-settings';
-import { useSpeedTests } from './use-speed-tests';
-import { useTuningStatus } from './use-tuning';
+import { useAccount } from '@/hooks/account/use-account';
+import { useAdmins } from '@/hooks/locations/use-admins';
+import { useAlerts } from '@/hooks/alerts/use-alerts';
+import { useDevices } from '@/hooks/devices/use-devices';
+import { useNewDevicePolicy } from '@/hooks/devices/use-new-device-policy';
+import { useOutages, useOutageSummary } from '@/hooks/history/use-outages';
+import { useProfiles } from '@/hooks/profiles/use-profiles';
+import { useSpeedSettings } from '@/hooks/speed-test/use-speed-settings';
+import { useSpeedTests } from '@/hooks/speed-test/use-speed-tests';
+import { useTuningStatus } from '@/hooks/equipment/use-tuning';
 
 /** Keeps the current location's main lists cached, so that they open offline even if never visited. */
 export function useOfflineCopies(): void {

@@ -1,4 +1,4 @@
-import type { WifiCredentials } from './wifi-schema';
+import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
 
 function escapeField(value: string): string {
   return value.replace(/[\\;,:"]/g, '\\$&');

@@ -1,6 +1,6 @@
 import type { GuestNetworkResponse } from './api/generated/models';
-import { formatMoment } from './format-time';
-import type { WifiCredentials } from './wifi-schema';
+import { formatMoment } from '@/lib/text/format-time';
+import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
 
 /** Returns null unless the network is on. A copy stored for offline use can outlive its end time. */
 export function getGuestCredentials(

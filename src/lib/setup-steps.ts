@@ -1,5 +1,5 @@
 import type { SetupResponse } from './api/generated/models';
-import { typedLabelSchema, type LabelValues } from './label-schema';
+import { typedLabelSchema, type LabelValues } from '@/lib/schemas/label-schema';
 
 export const SetupStep = {
   name: 1,

@@ -1,6 +1,6 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
-import { formatMbps, type SpeedResult } from './speed-text';
+import { formatMbps, type SpeedResult } from '@/lib/text/speed-text';
 
 // Protocol overhead alone keeps a healthy line a little under its plan.
 const MIN_PLAN_FRACTION = 0.8;

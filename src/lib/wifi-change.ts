@@ -1,5 +1,5 @@
 import type { WifiChangeFailure } from './api/generated/models';
-import type { WifiCredentials } from './wifi-schema';
+import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
 
 export interface SentChange {
   id: string;

@@ -5,8 +5,8 @@ import useLatestCallback from 'use-latest-callback';
 
 import { useLocationSelection } from '@/contexts/current-location-context';
 import { useServices } from '@/contexts/services-context';
-import { useLocations } from '@/hooks/use-locations';
-import { LOCATION_HOME_STATE } from '@/hooks/use-open-location';
+import { useLocations } from '@/hooks/locations/use-locations';
+import { LOCATION_HOME_STATE } from '@/hooks/locations/use-open-location';
 import { parseAlertLink } from '@/lib/alert-link';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { invalidateTopics } from '@/lib/api/invalidation';

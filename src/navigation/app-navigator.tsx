@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useLocationSelection } from '@/contexts/current-location-context';
 import { useSession } from '@/contexts/session-context';
 import { useTheme } from '@/design-system';
-import { LOCATION_HOME_STATE } from '@/hooks/use-open-location';
+import { LOCATION_HOME_STATE } from '@/hooks/locations/use-open-location';
 
 import { navigationRef } from './navigation-ref';
 import { RootStack } from './root-stack';

@@ -1,6 +1,6 @@
 import { useOfflineCopies } from '@/hooks/use-offline-copies';
-import { useResumeWifiChange } from '@/hooks/use-wifi-change';
-import { useWifiKeystoreSync } from '@/hooks/use-wifi';
+import { useResumeWifiChange } from '@/hooks/wifi/use-wifi-change';
+import { useWifiKeystoreSync } from '@/hooks/wifi/use-wifi';
 
 /** Work that runs for as long as a location is open, whichever of its screens is shown. */
 export function LocationEffects(): null {

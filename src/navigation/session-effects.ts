@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useLocationSelection } from '@/contexts/current-location-context';
 import { usePendingInvite } from '@/contexts/pending-invite-context';
 import { useLiveEvents } from '@/hooks/use-live-events';
-import { useLostLocationCleanup } from '@/hooks/use-lost-location-cleanup';
-import { usePushDelivery } from '@/hooks/use-push';
+import { useLostLocationCleanup } from '@/hooks/locations/use-lost-location-cleanup';
+import { usePushDelivery } from '@/hooks/alerts/use-push';
 import { notify } from '@/lib/notify';
 
 import { useAlertNavigation } from './alert-navigation';

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/design-system';
-import { is24HourClock, parseWallTime } from '@/lib/format-time';
+import { is24HourClock, parseWallTime } from '@/lib/text/format-time';
 
 import type { TimePicker, TimePickerProps } from './time-picker';
 

@@ -8,7 +8,7 @@ import type {
   NewDevicePolicy,
   PauseDuration,
 } from '@/lib/api/generated/models';
-import { getTimeZoneCity } from '@/lib/time-zone-text';
+import { getTimeZoneCity } from '@/lib/text/time-zone-text';
 
 /** A missing `detail` is the empty string. */
 type Describe = (values: { subject: string; detail: string }) => string;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui';
 import type { ActivityEntryResponse } from '@/lib/api/generated/models';
-import { joinDetails } from '@/lib/format-quantity';
-import { formatTime } from '@/lib/format-time';
+import { joinDetails } from '@/lib/text/format-quantity';
+import { formatTime } from '@/lib/text/format-time';
 
 import { describeEntry } from './activity-actions';
 

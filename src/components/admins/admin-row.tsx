@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Avatar, Icon, ListRow, StatusPill } from '@/components/ui';
-import { getAdminName } from '@/lib/admin-text';
+import { getAdminName } from '@/lib/text/admin-text';
 import type { Admin } from '@/lib/api/generated/models';
-import { ROLE_LABELS } from '@/lib/location-text';
+import { ROLE_LABELS } from '@/lib/text/location-text';
 
 interface AdminRowProps {
   admin: Admin;

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, Text, TextPromptSheet } from '@/components/ui';
-import { useUpdateAdminList } from '@/hooks/use-admins';
+import { useUpdateAdminList } from '@/hooks/locations/use-admins';
 import { useManagement } from '@/hooks/use-management';
 import type { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage, getRefusalMessage } from '@/lib/api/error-messages';
 import { useSendInvite } from '@/lib/api/generated/endpoints/admins';
 import type { AdminList } from '@/lib/api/generated/models';
-import { inviteeEmailSchema } from '@/lib/contact-schemas';
+import { inviteeEmailSchema } from '@/lib/schemas/contact-schemas';
 import { notify } from '@/lib/notify';
-import { INVALID_EMAIL_MESSAGE } from '@/lib/sign-in-schemas';
+import { INVALID_EMAIL_MESSAGE } from '@/lib/schemas/sign-in-schemas';
 import { upsertById } from '@/lib/upsert-by-id';
 
 interface InviteButtonProps {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Button, EmptyState, Screen, type IconName } from '@/components/ui';
 import { usePendingInvite } from '@/contexts/pending-invite-context';
-import { useAccount } from '@/hooks/use-account';
-import { useSignOut } from '@/hooks/use-sign-out';
+import { useAccount } from '@/hooks/account/use-account';
+import { useSignOut } from '@/hooks/account/use-sign-out';
 import type { ApiErrorCode } from '@/lib/api/api-error';
 import { getRefusalMessage } from '@/lib/api/error-messages';
 

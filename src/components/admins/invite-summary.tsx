@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Avatar, EmptyState, ListGroup, ListRow } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
-import { describeExpiry } from '@/lib/admin-text';
+import { describeExpiry } from '@/lib/text/admin-text';
 import type { InvitePreview } from '@/lib/api/generated/models';
 
 export function InviteSummary({ preview }: { preview: InvitePreview }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui';
-import { useDropLocation } from '@/hooks/use-drop-location';
+import { useDropLocation } from '@/hooks/locations/use-drop-location';
 import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRemoveAdmin } from '@/lib/api/generated/endpoints/admins';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Button, ConfirmSheet, ListGroup, ListRow } from '@/components/ui';
-import { useUpdateAdminList } from '@/hooks/use-admins';
+import { useUpdateAdminList } from '@/hooks/locations/use-admins';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import { useSelection } from '@/hooks/use-selection';
-import { describeExpiry } from '@/lib/admin-text';
+import { describeExpiry } from '@/lib/text/admin-text';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRevokeInvite } from '@/lib/api/generated/endpoints/admins';
 import type { PendingInvite } from '@/lib/api/generated/models';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui';
-import { useStoreAlert } from '@/hooks/use-alerts';
+import { useStoreAlert } from '@/hooks/alerts/use-alerts';
 import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useResolveAlert } from '@/lib/api/generated/endpoints/alerts';

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, StatusPill, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { useNow } from '@/hooks/use-now';
 import type { AlertResponse } from '@/lib/api/generated/models';
-import { joinDetails } from '@/lib/format-quantity';
-import { formatDayAndTime } from '@/lib/format-time';
+import { joinDetails } from '@/lib/text/format-quantity';
+import { formatDayAndTime } from '@/lib/text/format-time';
 
 import { CATEGORY_LABELS, SEVERITIES } from './alert-appearance';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { PagedList } from '@/components/history/paged-list';
 import { EmptyState } from '@/components/ui';
-import { useAlerts } from '@/hooks/use-alerts';
+import { useAlerts } from '@/hooks/alerts/use-alerts';
 import { useNow } from '@/hooks/use-now';
 import type { AlertStatus } from '@/lib/api/generated/models';
-import { formatDay, formatTime } from '@/lib/format-time';
+import { formatDay, formatTime } from '@/lib/text/format-time';
 
 import { AlertRow } from './alert-row';
 import { AlertSettings } from './alert-settings';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ui';
 import { radius, useTheme } from '@/design-system';
 import type { AlertResponse } from '@/lib/api/generated/models';
-import { joinDetails } from '@/lib/format-quantity';
+import { joinDetails } from '@/lib/text/format-quantity';
 
 import { RULES, SEVERITIES } from './alert-appearance';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { PushRow } from '@/components/settings/push-row';
 import { ListGroup, ListRow } from '@/components/ui';
-import { useAlertCoverage } from '@/hooks/use-alerts';
-import { formatCount } from '@/lib/format-quantity';
+import { useAlertCoverage } from '@/hooks/alerts/use-alerts';
+import { formatCount } from '@/lib/text/format-quantity';
 
 export function AlertSettings(): ReactElement {
   const navigation = useNavigation();

@@ -5,8 +5,8 @@ import { MergeCard } from '@/components/devices/merge-card';
 import { NotMineButton } from '@/components/pauses/not-mine-button';
 import { DeviceProfileRow } from '@/components/profiles/device-profile-row';
 import { ListGroup } from '@/components/ui';
-import { useMergePairs } from '@/hooks/use-device-merges';
-import { useDevices } from '@/hooks/use-devices';
+import { useMergePairs } from '@/hooks/devices/use-device-merges';
+import { useDevices } from '@/hooks/devices/use-devices';
 import type { AlertResponse } from '@/lib/api/generated/models';
 
 /**

@@ -4,9 +4,9 @@ import { BarChart, Card, LineChart } from '@/components/ui';
 import type { Tone } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
 import type { AlertEvidence } from '@/lib/api/generated/models';
-import { formatCount, formatDbm, formatNumber, formatSigned } from '@/lib/format-quantity';
-import { formatDay, formatDayAndTime, formatShortDate, formatTime } from '@/lib/format-time';
-import { formatMbps } from '@/lib/speed-text';
+import { formatCount, formatDbm, formatNumber, formatSigned } from '@/lib/text/format-quantity';
+import { formatDay, formatDayAndTime, formatShortDate, formatTime } from '@/lib/text/format-time';
+import { formatMbps } from '@/lib/text/speed-text';
 
 const SIGNAL_RANGE_DBM = [-90, -40] as const;
 

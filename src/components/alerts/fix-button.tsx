@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button, ConfirmSheet, InlineError } from '@/components/ui';
-import { useStoreAlert } from '@/hooks/use-alerts';
+import { useStoreAlert } from '@/hooks/alerts/use-alerts';
 import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useFixAlert } from '@/lib/api/generated/endpoints/alerts';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui';
-import { useAlerts, useInvalidateAlerts } from '@/hooks/use-alerts';
-import { useDashboard } from '@/hooks/use-dashboard';
+import { useAlerts, useInvalidateAlerts } from '@/hooks/alerts/use-alerts';
+import { useDashboard } from '@/hooks/locations/use-dashboard';
 import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useMarkAllAlertsRead } from '@/lib/api/generated/endpoints/alerts';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui';
-import { useDashboard } from '@/hooks/use-dashboard';
+import { useDashboard } from '@/hooks/locations/use-dashboard';
 
 export function NotificationsButton(): ReactElement {
   const navigation = useNavigation();

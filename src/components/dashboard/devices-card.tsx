@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow } from '@/components/ui';
 import type { DashboardResponse } from '@/lib/api/generated/models';
-import { formatCount } from '@/lib/format-quantity';
+import { formatCount } from '@/lib/text/format-quantity';
 
 export function DevicesCard({ dashboard }: { dashboard: DashboardResponse }): ReactElement {
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Button, ButtonRow, Card, CardHeader, IconTile } from '@/components/ui';
-import { useExtenderAdvice } from '@/hooks/use-extender-advice';
+import { useExtenderAdvice } from '@/hooks/equipment/use-extender-advice';
 import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import {
@@ -11,9 +11,9 @@ import {
   useDismissExtenderAdvice,
 } from '@/lib/api/generated/endpoints/nodes';
 import type { DashboardResponse, ExtenderAdvice } from '@/lib/api/generated/models';
-import { describePlacement } from '@/lib/describe-layout-advice';
-import { formatCount } from '@/lib/format-quantity';
-import { isAwaitingJoin } from '@/lib/node-text';
+import { describePlacement } from '@/lib/text/describe-layout-advice';
+import { formatCount } from '@/lib/text/format-quantity';
+import { isAwaitingJoin } from '@/lib/text/node-text';
 import { notify } from '@/lib/notify';
 
 /** Shown until the advised extenders are installed or an admin dismisses it. */

@@ -20,11 +20,11 @@ import {
 } from '@/components/topology/node-appearance';
 import { Text } from '@/components/ui';
 import { type Tone, useTheme } from '@/design-system';
-import type { MeshStatus } from '@/hooks/use-mesh-status';
+import type { MeshStatus } from '@/hooks/equipment/use-mesh-status';
 import type { NodeResponse } from '@/lib/api/generated/models';
-import { formatCount, joinDetails } from '@/lib/format-quantity';
-import { layOutMiniTopology } from '@/lib/mini-topology-layout';
-import { buildNodeTree } from '@/lib/node-tree';
+import { formatCount, joinDetails } from '@/lib/text/format-quantity';
+import { layOutMiniTopology } from '@/lib/topology/mini-topology-layout';
+import { buildNodeTree } from '@/lib/topology/node-tree';
 
 import { TopologyLink } from './topology-link';
 import { TopologyNode } from './topology-node';

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { MESH_STATUSES } from '@/components/topology/node-appearance';
 import { Card, Icon, StatusPill, Text } from '@/components/ui';
 import { spacing, useIsLargeText } from '@/design-system';
-import { useMeshStatus } from '@/hooks/use-mesh-status';
+import { useMeshStatus } from '@/hooks/equipment/use-mesh-status';
 import type { DashboardResponse } from '@/lib/api/generated/models';
-import { formatCount, joinDetails } from '@/lib/format-quantity';
+import { formatCount, joinDetails } from '@/lib/text/format-quantity';
 
 import { MiniTopology } from './mini-topology';
 

@@ -5,8 +5,8 @@ import { SpeedMetrics } from '@/components/speed-test/speed-metrics';
 import { Button, Card, CardHeader, Icon, Text } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
 import type { DashboardResponse } from '@/lib/api/generated/models';
-import { formatDayAndTime } from '@/lib/format-time';
-import { describeReadings } from '@/lib/speed-text';
+import { formatDayAndTime } from '@/lib/text/format-time';
+import { describeReadings } from '@/lib/text/speed-text';
 
 export function SpeedCard({ dashboard }: { dashboard: DashboardResponse }): ReactElement {
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
-import type { Position } from '@/lib/mini-topology-layout';
+import type { Position } from '@/lib/topology/mini-topology-layout';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text } from '@/components/ui';
 import { getTint, radius, spacing, type Tone, useTheme, withAlpha } from '@/design-system';
-import type { Position } from '@/lib/mini-topology-layout';
+import type { Position } from '@/lib/topology/mini-topology-layout';
 
 interface TopologyNodeProps {
   position: Position;

@@ -4,7 +4,7 @@ import { AlertRow } from '@/components/alerts/alert-row';
 import { LatestTuningRow } from '@/components/tuning/tuning-rows';
 import { ListGroup } from '@/components/ui';
 import type { DashboardResponse } from '@/lib/api/generated/models';
-import { formatCount } from '@/lib/format-quantity';
+import { formatCount } from '@/lib/text/format-quantity';
 
 /** The top alert and the latest tuning change. */
 export function UpdatesCard({ dashboard }: { dashboard: DashboardResponse }): ReactElement | null {

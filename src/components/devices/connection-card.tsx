@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Card, CardHeader, Icon, Text } from '@/components/ui';
-import { useDashboard } from '@/hooks/use-dashboard';
+import { useDashboard } from '@/hooks/locations/use-dashboard';
 import type { DeviceResponse, SignalPoint } from '@/lib/api/generated/models';
-import { formatDbm, joinDetails } from '@/lib/format-quantity';
+import { formatDbm, joinDetails } from '@/lib/text/format-quantity';
 import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
 
 import { describeLink } from './device-appearance';

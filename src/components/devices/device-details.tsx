@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Banner, SkeletonCard } from '@/components/ui';
-import { useDeviceHistory } from '@/hooks/use-device-history';
-import { useMergePairs } from '@/hooks/use-device-merges';
+import { useDeviceHistory } from '@/hooks/devices/use-device-history';
+import { useMergePairs } from '@/hooks/devices/use-device-merges';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 
 import { ConnectionCard } from './connection-card';

@@ -4,7 +4,7 @@ import { FactRow, ListGroup } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import type { DeviceResponse } from '@/lib/api/generated/models';
-import { formatDayAndTime } from '@/lib/format-time';
+import { formatDayAndTime } from '@/lib/text/format-time';
 
 import { PrivateAddressRow } from './private-address-row';
 

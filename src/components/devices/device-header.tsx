@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile, StatusPill, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
-import { useThisPhoneId } from '@/hooks/use-this-phone';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import type { DeviceResponse } from '@/lib/api/generated/models';
-import { describePause } from '@/lib/pause-text';
+import { describePause } from '@/lib/text/pause-text';
 
 import { DEVICE_STATUSES, getDeviceStatus } from './device-appearance';
 import { getDeviceIcon } from './device-icon';

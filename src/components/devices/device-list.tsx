@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { ListItemFrame, useRefreshControl } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
-import { useThisPhoneId } from '@/hooks/use-this-phone';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { prioritizeDevices } from '@/lib/device-filters';
 

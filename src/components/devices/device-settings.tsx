@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DeviceProfileRow } from '@/components/profiles/device-profile-row';
 import { ListGroup, Select } from '@/components/ui';
-import { useStoreDevice } from '@/hooks/use-devices';
+import { useStoreDevice } from '@/hooks/devices/use-devices';
 import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useUpdateDevice } from '@/lib/api/generated/endpoints/devices';

@@ -1,8 +1,8 @@
 import type { DeviceResponse, DeviceType, SignalQuality } from '@/lib/api/generated/models';
-import { joinDetails } from '@/lib/format-quantity';
-import { formatTimeAgo } from '@/lib/format-time';
+import { joinDetails } from '@/lib/text/format-quantity';
+import { formatTimeAgo } from '@/lib/text/format-time';
 import { getQuickAction, type PauseAction, toDeviceSubject } from '@/lib/pause-actions';
-import { describePause } from '@/lib/pause-text';
+import { describePause } from '@/lib/text/pause-text';
 
 import { DEVICE_TYPES, type DeviceStatus, getDeviceStatus } from './device-appearance';
 

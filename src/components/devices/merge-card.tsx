@@ -11,15 +11,15 @@ import {
   IconTile,
   Text,
 } from '@/components/ui';
-import type { MergePair } from '@/hooks/use-device-merges';
+import type { MergePair } from '@/hooks/devices/use-device-merges';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
-import { useThisPhoneId } from '@/hooks/use-this-phone';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useDismissMergeSuggestion, useMergeDevices } from '@/lib/api/generated/endpoints/devices';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { invalidateTopics } from '@/lib/api/invalidation';
-import { formatTimeAgo } from '@/lib/format-time';
+import { formatTimeAgo } from '@/lib/text/format-time';
 import { notify } from '@/lib/notify';
 
 function describeMerge({ name, profileName, paused }: DeviceResponse): string {

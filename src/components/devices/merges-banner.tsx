@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
-import { useMergePairs } from '@/hooks/use-device-merges';
-import { formatCount } from '@/lib/format-quantity';
+import { useMergePairs } from '@/hooks/devices/use-device-merges';
+import { formatCount } from '@/lib/text/format-quantity';
 
 /** Links to the merges to confirm. Renders nothing while there are none. */
 export function MergesBanner(): ReactElement | null {

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
 import { IconButton, TextPromptSheet } from '@/components/ui';
-import { useStoreDevice } from '@/hooks/use-devices';
+import { useStoreDevice } from '@/hooks/devices/use-devices';
 import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useUpdateDevice } from '@/lib/api/generated/endpoints/devices';
 import type { DeviceResponse } from '@/lib/api/generated/models';
-import { nameSchema } from '@/lib/name-schema';
+import { nameSchema } from '@/lib/schemas/name-schema';
 import { notify } from '@/lib/notify';
 
 export function RenameDeviceButton({ device }: { device: DeviceResponse }): ReactElement {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { LineChart } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
 import type { SignalPoint } from '@/lib/api/generated/models';
-import { formatDbm, formatSigned } from '@/lib/format-quantity';
-import { formatDayAndTime, formatTime } from '@/lib/format-time';
+import { formatDbm, formatSigned } from '@/lib/text/format-quantity';
+import { formatDayAndTime, formatTime } from '@/lib/text/format-time';
 
 const SIGNAL_RANGE_DBM = [-90, -30] as const;
 

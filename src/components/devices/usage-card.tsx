@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { BarChart, Card, CardHeader, Metric, MetricRow } from '@/components/ui';
 import type { UsageDay } from '@/lib/api/generated/models';
-import { formatBytes } from '@/lib/format-quantity';
-import { formatShortDate } from '@/lib/format-time';
+import { formatBytes } from '@/lib/text/format-quantity';
+import { formatShortDate } from '@/lib/text/format-time';
 
 function sumBytes(
   days: readonly UsageDay[],

@@ -4,7 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { usePauseFlow } from '@/components/pauses/use-pause-flow';
 import { ProfilePickerSheet } from '@/components/profiles/profile-picker-sheet';
-import { useDevices } from '@/hooks/use-devices';
+import { useDevices } from '@/hooks/devices/use-devices';
 import { getQuickAction, toDeviceSubject } from '@/lib/pause-actions';
 
 export type DeviceAction = 'open' | 'chooseProfile' | 'togglePause';

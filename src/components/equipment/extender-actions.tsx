@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button, ConfirmSheet, ListGroup, ListRow, NumberedSteps, Sheet } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useNodeCache } from '@/hooks/use-node-cache';
+import { useNodeCache } from '@/hooks/equipment/use-node-cache';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRemoveExtender } from '@/lib/api/generated/endpoints/nodes';
 import type { NodeResponse } from '@/lib/api/generated/models';

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { LinkIndicator } from '@/components/devices/link-indicator';
 import { Button, Card, CardHeader, Text } from '@/components/ui';
-import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import type { NodeResponse } from '@/lib/api/generated/models';
-import { formatDbm, joinDetails } from '@/lib/format-quantity';
-import { formatMoment } from '@/lib/format-time';
-import { describeNodeLink } from '@/lib/node-text';
+import { formatDbm, joinDetails } from '@/lib/text/format-quantity';
+import { formatMoment } from '@/lib/text/format-time';
+import { describeNodeLink } from '@/lib/text/node-text';
 
 import { getPlacementAdvice } from './placement-advice';
 

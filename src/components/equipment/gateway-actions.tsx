@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet, ListGroup, ListRow } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
-import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { useManagement } from '@/hooks/use-management';
 import type { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';

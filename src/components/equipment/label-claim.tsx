@@ -5,9 +5,9 @@ import { LabelConfirmation } from '@/components/label/label-confirmation';
 import type { Progress } from '@/components/setup/step-progress';
 import type { SubmitState } from '@/components/setup/submit-button';
 import { DiscardGuard } from '@/components/status/discard-guard';
-import { useStepBack } from '@/hooks/use-step-back';
+import { useStepBack } from '@/hooks/setup/use-step-back';
 import type { NodeRole } from '@/lib/api/generated/models';
-import { EMPTY_LABEL_DRAFT, type LabelValues } from '@/lib/label-schema';
+import { EMPTY_LABEL_DRAFT, type LabelValues } from '@/lib/schemas/label-schema';
 
 interface LabelClaimProps {
   role: NodeRole;

@@ -6,9 +6,9 @@ import { getDeviceIcon } from '@/components/devices/device-icon';
 import { LinkIndicator } from '@/components/devices/link-indicator';
 import { QueryContent } from '@/components/status/query-content';
 import { Button, ListGroup, ListRow, SkeletonList } from '@/components/ui';
-import { useDevices } from '@/hooks/use-devices';
+import { useDevices } from '@/hooks/devices/use-devices';
 import type { DeviceResponse } from '@/lib/api/generated/models';
-import { formatNumber, joinDetails } from '@/lib/format-quantity';
+import { formatNumber, joinDetails } from '@/lib/text/format-quantity';
 import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
 
 const INITIAL_ROW_COUNT = 4;

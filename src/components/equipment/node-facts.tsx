@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { FactRow, ListGroup, TextPromptSheet } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useNodeCache } from '@/hooks/use-node-cache';
+import { useNodeCache } from '@/hooks/equipment/use-node-cache';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRenameNode } from '@/lib/api/generated/endpoints/nodes';
 import type { NodeResponse } from '@/lib/api/generated/models';
-import { nameSchema } from '@/lib/name-schema';
+import { nameSchema } from '@/lib/schemas/name-schema';
 import { notify } from '@/lib/notify';
 
 export function NodeFacts({ node }: { node: NodeResponse }): ReactElement {

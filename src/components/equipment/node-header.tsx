@@ -7,7 +7,7 @@ import { getNodeTone } from '@/components/topology/node-appearance';
 import { StatusPill, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import type { NodeResponse } from '@/lib/api/generated/models';
-import { describeNodeLink } from '@/lib/node-text';
+import { describeNodeLink } from '@/lib/text/node-text';
 
 const ILLUSTRATION_HEIGHT = 132;
 

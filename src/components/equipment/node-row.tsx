@@ -5,8 +5,8 @@ import { LinkIndicator } from '@/components/devices/link-indicator';
 import { getNodeTone, NODE_ROLES } from '@/components/topology/node-appearance';
 import { ListRow } from '@/components/ui';
 import type { NodeResponse } from '@/lib/api/generated/models';
-import { formatCount, joinDetails } from '@/lib/format-quantity';
-import { describeNodeLink } from '@/lib/node-text';
+import { formatCount, joinDetails } from '@/lib/text/format-quantity';
+import { describeNodeLink } from '@/lib/text/node-text';
 
 export function NodeRow({ node }: { node: NodeResponse }): ReactElement {
   const navigation = useNavigation();

@@ -13,7 +13,7 @@ import {
   useRefreshControl,
 } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 
 import { NextPageButton } from './next-page-button';
 

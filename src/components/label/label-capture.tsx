@@ -6,7 +6,7 @@ import { StepScreen } from '@/components/setup/step-screen';
 import { Banner, Button, SkeletonCard } from '@/components/ui';
 import { useServices } from '@/contexts/services-context';
 import type { NodeRole } from '@/lib/api/generated/models';
-import type { LabelDraft, LabelValues } from '@/lib/label-schema';
+import type { LabelDraft, LabelValues } from '@/lib/schemas/label-schema';
 import type { Label } from '@/lib/parse-label';
 
 import { LabelForm } from './label-form';

@@ -10,7 +10,7 @@ import { Button, Card, FactRow, FormTextField, ListGroup, Text } from '@/compone
 import { useFormSubscription } from '@/hooks/use-form-subscription';
 import { useManagement } from '@/hooks/use-management';
 import type { NodeRole } from '@/lib/api/generated/models';
-import { claimSchema, type LabelDraft, type LabelValues } from '@/lib/label-schema';
+import { claimSchema, type LabelDraft, type LabelValues } from '@/lib/schemas/label-schema';
 
 import { serialFieldProps } from './label-input-props';
 

@@ -8,7 +8,7 @@ import { StepScreen } from '@/components/setup/step-screen';
 import { Button, FormTextField } from '@/components/ui';
 import { useFormSubscription } from '@/hooks/use-form-subscription';
 import type { NodeRole } from '@/lib/api/generated/models';
-import { type LabelValues, typedLabelSchema } from '@/lib/label-schema';
+import { type LabelValues, typedLabelSchema } from '@/lib/schemas/label-schema';
 
 import { labelInputProps, serialFieldProps } from './label-input-props';
 

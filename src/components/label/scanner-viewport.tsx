@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Banner, IconButton } from '@/components/ui';
 import { useServices } from '@/contexts/services-context';
 import { darkColors, radius, spacing } from '@/design-system';
-import { type ScanHint, useLabelReader } from '@/hooks/use-label-reader';
+import { type ScanHint, useLabelReader } from '@/hooks/setup/use-label-reader';
 import type { Label } from '@/lib/parse-label';
 
 const HINT_MESSAGES: Record<ScanHint, string> = {

@@ -3,14 +3,14 @@ import { type ReactElement, useState } from 'react';
 
 import { FactRow, ListGroup, TextPromptSheet } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useStoreLocation } from '@/hooks/use-store-location';
+import { useStoreLocation } from '@/hooks/locations/use-store-location';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useUpdateLocation } from '@/lib/api/generated/endpoints/locations';
 import type { Layout, LocationResponse } from '@/lib/api/generated/models';
-import { formatCount, formatNumber, joinDetails } from '@/lib/format-quantity';
-import { nameSchema } from '@/lib/name-schema';
+import { formatCount, formatNumber, joinDetails } from '@/lib/text/format-quantity';
+import { nameSchema } from '@/lib/schemas/name-schema';
 import { notify } from '@/lib/notify';
-import { formatUtcOffset, getTimeZoneCity } from '@/lib/time-zone-text';
+import { formatUtcOffset, getTimeZoneCity } from '@/lib/text/time-zone-text';
 
 function describeLayout({ floors, size, unit }: Layout): string {
   return joinDetails(

@@ -15,8 +15,8 @@ import {
 import { useLocationId } from '@/contexts/current-location-context';
 import { spacing, useTheme } from '@/design-system';
 import { useManagement } from '@/hooks/use-management';
-import { useNewDevicePolicy } from '@/hooks/use-new-device-policy';
-import { useProfiles } from '@/hooks/use-profiles';
+import { useNewDevicePolicy } from '@/hooks/devices/use-new-device-policy';
+import { useProfiles } from '@/hooks/profiles/use-profiles';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import {
   getGetNewDevicePolicyQueryKey,

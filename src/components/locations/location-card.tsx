@@ -6,7 +6,7 @@ import { useConnectionStatus } from '@/contexts/connection-context';
 import { radius, sizes, spacing, useIsLargeText } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
 import type { LocationResponse } from '@/lib/api/generated/models';
-import { describeLocation, describeLocationStatus } from '@/lib/location-text';
+import { describeLocation, describeLocationStatus } from '@/lib/text/location-text';
 
 import { getLocationAppearance } from './location-appearance';
 

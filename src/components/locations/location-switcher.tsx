@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { Button, Icon, ListGroup, ListRow, PressableScale, Sheet, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
 import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/design-system';
-import { useCurrentLocation } from '@/hooks/use-current-location';
-import { useLocations } from '@/hooks/use-locations';
-import { useOpenLocation } from '@/hooks/use-open-location';
-import { joinDetails } from '@/lib/format-quantity';
-import { describeLocation } from '@/lib/location-text';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
+import { useLocations } from '@/hooks/locations/use-locations';
+import { useOpenLocation } from '@/hooks/locations/use-open-location';
+import { joinDetails } from '@/lib/text/format-quantity';
+import { describeLocation } from '@/lib/text/location-text';
 
 import { getLocationAppearance } from './location-appearance';
 

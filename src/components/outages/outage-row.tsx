@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { type IconName, ListRow } from '@/components/ui';
 import type { Tone } from '@/design-system';
 import type { OutageCause, OutageResponse } from '@/lib/api/generated/models';
-import { formatDayAndTime, formatDuration } from '@/lib/format-time';
+import { formatDayAndTime, formatDuration } from '@/lib/text/format-time';
 
 const APPEARANCES: Record<OutageCause | 'ongoing', { title: string; icon: IconName; tone: Tone }> =
   {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { QueryContent } from '@/components/status/query-content';
 import { BarChart, Card, CardHeader, Metric, MetricRow, SkeletonCard, Text } from '@/components/ui';
-import { useOutageSummary } from '@/hooks/use-outages';
+import { useOutageSummary } from '@/hooks/history/use-outages';
 import type { OutageSummary } from '@/lib/api/generated/models';
-import { formatNumber } from '@/lib/format-quantity';
-import { formatDuration, formatShortDate } from '@/lib/format-time';
+import { formatNumber } from '@/lib/text/format-quantity';
+import { formatDuration, formatShortDate } from '@/lib/text/format-time';
 
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;

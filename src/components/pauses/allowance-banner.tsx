@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
-import { usePauseTextContext } from '@/hooks/use-pause-text-context';
+import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
 import type { PauseState } from '@/lib/api/generated/models';
 import { isPauseDeferred } from '@/lib/pause-actions';
-import { formatBoundary } from '@/lib/pause-text';
+import { formatBoundary } from '@/lib/text/pause-text';
 
 /** Counts down a running allowance, and says what follows it. */
 export function AllowanceBanner({ pauseState }: { pauseState: PauseState }): ReactElement | null {

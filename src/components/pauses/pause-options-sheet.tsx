@@ -12,11 +12,11 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useManagement } from '@/hooks/use-management';
-import { usePauseTextContext } from '@/hooks/use-pause-text-context';
+import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
 import { AllowanceRequestMinutes, type PauseDuration } from '@/lib/api/generated/models';
-import { formatWallTime } from '@/lib/format-time';
+import { formatWallTime } from '@/lib/text/format-time';
 import type { PauseChange, PauseSubject } from '@/lib/pause-actions';
-import { describePause } from '@/lib/pause-text';
+import { describePause } from '@/lib/text/pause-text';
 
 const MORNING = '06:00';
 

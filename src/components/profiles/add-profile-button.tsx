@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useProfiles } from '@/hooks/use-profiles';
+import { useProfiles } from '@/hooks/profiles/use-profiles';
 import { notify } from '@/lib/notify';
 import { MAX_PROFILES, PROFILE_LIMIT_MESSAGE } from '@/lib/profile-limits';
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button, ConfirmSheet } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useProfileCache } from '@/hooks/use-profiles';
+import { useProfileCache } from '@/hooks/profiles/use-profiles';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useDeleteProfile } from '@/lib/api/generated/endpoints/profiles';
 import type { ProfileResponse } from '@/lib/api/generated/models';

@@ -14,10 +14,10 @@ import {
   Text,
 } from '@/components/ui';
 import { sizes, spacing, useTheme } from '@/design-system';
-import { useThisPhoneId } from '@/hooks/use-this-phone';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { searchDevices } from '@/lib/device-filters';
-import { joinDetails } from '@/lib/format-quantity';
+import { joinDetails } from '@/lib/text/format-quantity';
 import { haptics } from '@/lib/haptics';
 
 interface DeviceChecklistProps {

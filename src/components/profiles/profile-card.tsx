@@ -6,11 +6,11 @@ import { usePauseFlow } from '@/components/pauses/use-pause-flow';
 import { Avatar, Button, Card, Icon, IconButton, PressableScale, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useManagement } from '@/hooks/use-management';
-import { usePauseTextContext } from '@/hooks/use-pause-text-context';
+import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
 import type { DeviceResponse, ProfileResponse } from '@/lib/api/generated/models';
-import { formatCount } from '@/lib/format-quantity';
+import { formatCount } from '@/lib/text/format-quantity';
 import { getQuickAction, toProfileSubject } from '@/lib/pause-actions';
-import { describeDeviceExceptions, describeProfileStatus } from '@/lib/pause-text';
+import { describeDeviceExceptions, describeProfileStatus } from '@/lib/text/pause-text';
 
 import { DeviceTiles } from './device-tiles';
 import { getStatusTone } from './profile-appearance';

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { DEVICE_TYPES } from '@/components/devices/device-appearance';
 import { getDeviceIcon } from '@/components/devices/device-icon';
 import { ListGroup, ListRow } from '@/components/ui';
-import { useDevices } from '@/hooks/use-devices';
+import { useDevices } from '@/hooks/devices/use-devices';
 import { useManagement } from '@/hooks/use-management';
-import { usePauseTextContext } from '@/hooks/use-pause-text-context';
-import { useThisPhoneId } from '@/hooks/use-this-phone';
+import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import type { ProfileResponse } from '@/lib/api/generated/models';
-import { formatCount, joinDetails } from '@/lib/format-quantity';
-import { describePause } from '@/lib/pause-text';
+import { formatCount, joinDetails } from '@/lib/text/format-quantity';
+import { describePause } from '@/lib/text/pause-text';
 
 // The rows are not virtualized; the editor's list, which is, shows the rest.
 const MAX_ROW_COUNT = 30;

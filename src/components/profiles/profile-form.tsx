@@ -9,11 +9,11 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { DiscardGuard } from '@/components/status/discard-guard';
 import { Button, FormTextField, InlineError, Screen } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useSaveProfile } from '@/hooks/use-save-profile';
-import { useThisPhoneId } from '@/hooks/use-this-phone';
+import { useSaveProfile } from '@/hooks/profiles/use-save-profile';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { DeviceResponse, ProfileResponse } from '@/lib/api/generated/models';
-import { nameSchema } from '@/lib/name-schema';
+import { nameSchema } from '@/lib/schemas/name-schema';
 import { notify } from '@/lib/notify';
 
 import { DeviceChecklist } from './device-checklist';

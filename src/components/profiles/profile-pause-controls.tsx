@@ -4,10 +4,10 @@ import { AllowanceBanner } from '@/components/pauses/allowance-banner';
 import { usePauseFlow } from '@/components/pauses/use-pause-flow';
 import { Banner, ListGroup, ListRow, Switch } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { usePauseTextContext } from '@/hooks/use-pause-text-context';
+import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
 import type { ProfileResponse } from '@/lib/api/generated/models';
 import { isPauseDeferred, PAUSE_UNTIL_RESUMED, toProfileSubject } from '@/lib/pause-actions';
-import { describeProfileStatus, formatBoundary } from '@/lib/pause-text';
+import { describeProfileStatus, formatBoundary } from '@/lib/text/pause-text';
 
 export function ProfilePauseControls({ profile }: { profile: ProfileResponse }): ReactElement {
   const { pauseState, pausedNow, pausedUntil } = profile;

@@ -14,16 +14,16 @@ import {
   SkeletonList,
 } from '@/components/ui';
 import { sizes, spacing, useTheme } from '@/design-system';
-import { useStoreDevice } from '@/hooks/use-devices';
+import { useStoreDevice } from '@/hooks/devices/use-devices';
 import { useManagement } from '@/hooks/use-management';
-import { usePauseTextContext } from '@/hooks/use-pause-text-context';
-import { useProfiles } from '@/hooks/use-profiles';
-import { useThisPhoneId } from '@/hooks/use-this-phone';
+import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
+import { useProfiles } from '@/hooks/profiles/use-profiles';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useSetDeviceProfile } from '@/lib/api/generated/endpoints/devices';
 import type { DeviceResponse, ProfileResponse } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
-import { describeProfileStatus } from '@/lib/pause-text';
+import { describeProfileStatus } from '@/lib/text/pause-text';
 import { MAX_PROFILES } from '@/lib/profile-limits';
 
 interface ProfilePickerSheetProps {

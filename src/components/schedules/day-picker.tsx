@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableScale, Text } from '@/components/ui';
 import { radius, sizes, spacing, useTheme } from '@/design-system';
 import { haptics } from '@/lib/haptics';
-import { getDayName, getWeekDays } from '@/lib/schedule-text';
+import { getDayName, getWeekDays } from '@/lib/text/schedule-text';
 
 interface DayPickerProps {
   value: readonly number[];

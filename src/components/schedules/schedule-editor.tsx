@@ -5,13 +5,13 @@ import { useForm, useFormState } from 'react-hook-form';
 import { DiscardSheet } from '@/components/status/discard-guard';
 import { Banner, Button, ConfirmSheet, InlineError, Sheet } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useProfileCache } from '@/hooks/use-profiles';
-import { useSaveSchedule } from '@/hooks/use-save-schedule';
+import { useProfileCache } from '@/hooks/profiles/use-profiles';
+import { useSaveSchedule } from '@/hooks/profiles/use-save-schedule';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useDeleteSchedule } from '@/lib/api/generated/endpoints/profiles';
 import type { ProfileResponse, ScheduleResponse } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
-import { BLANK_SCHEDULE, scheduleSchema } from '@/lib/schedule-schema';
+import { BLANK_SCHEDULE, scheduleSchema } from '@/lib/schemas/schedule-schema';
 
 import { ScheduleFields } from './schedule-fields';
 

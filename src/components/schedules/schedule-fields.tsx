@@ -6,10 +6,14 @@ import type { z } from 'zod';
 import { TimeFields } from '@/components/time/time-fields';
 import { Chip, FormTextField, InlineError, SectionHeader, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useCurrentLocation } from '@/hooks/use-current-location';
-import { SCHEDULE_PRESETS, type scheduleSchema, type ScheduleValues } from '@/lib/schedule-schema';
-import { describeScheduleEffect } from '@/lib/schedule-text';
-import { getTimeZoneCity } from '@/lib/time-zone-text';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
+import {
+  SCHEDULE_PRESETS,
+  type scheduleSchema,
+  type ScheduleValues,
+} from '@/lib/schemas/schedule-schema';
+import { describeScheduleEffect } from '@/lib/text/schedule-text';
+import { getTimeZoneCity } from '@/lib/text/time-zone-text';
 
 import { DayPicker } from './day-picker';
 

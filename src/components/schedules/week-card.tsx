@@ -3,16 +3,16 @@ import { type DimensionValue, StyleSheet, useWindowDimensions, View } from 'reac
 
 import { Card, CardHeader, Text } from '@/components/ui';
 import { radius, spacing, useTheme } from '@/design-system';
-import { usePauseTextContext } from '@/hooks/use-pause-text-context';
+import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
 import type { WeekSegment } from '@/lib/api/generated/models';
-import { formatTime, is24HourClock } from '@/lib/format-time';
+import { formatTime, is24HourClock } from '@/lib/text/format-time';
 import {
   describeDay,
   describeWeek,
   getShortDayName,
   getWeekDays,
   MINUTES_PER_DAY,
-} from '@/lib/schedule-text';
+} from '@/lib/text/schedule-text';
 
 const DAY_LABEL_WIDTH = 38;
 const MAX_LABEL_SCALE = 1.3;

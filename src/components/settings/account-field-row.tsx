@@ -6,7 +6,7 @@ import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { getGetAccountQueryKey, useUpdateAccount } from '@/lib/api/generated/endpoints/account';
 import type { Account } from '@/lib/api/generated/models';
-import { displayNameSchema, phoneNumberSchema } from '@/lib/contact-schemas';
+import { displayNameSchema, phoneNumberSchema } from '@/lib/schemas/contact-schemas';
 import { notify } from '@/lib/notify';
 
 const FIELDS = {

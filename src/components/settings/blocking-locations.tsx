@@ -14,12 +14,12 @@ import {
   SkeletonList,
 } from '@/components/ui';
 import { useLocationSelection } from '@/contexts/current-location-context';
-import { useAdmins } from '@/hooks/use-admins';
+import { useAdmins } from '@/hooks/locations/use-admins';
 import { useManagement } from '@/hooks/use-management';
 import { useSelection } from '@/hooks/use-selection';
-import { getAdminName } from '@/lib/admin-text';
+import { getAdminName } from '@/lib/text/admin-text';
 import type { AffectedLocation } from '@/lib/api/generated/models';
-import { formatCount } from '@/lib/format-quantity';
+import { formatCount } from '@/lib/text/format-quantity';
 
 interface BlockingLocationsProps {
   locations: AffectedLocation[];

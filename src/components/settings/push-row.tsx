@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListRow, Separator, Switch } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useManagement } from '@/hooks/use-management';
-import { usePushSetting } from '@/hooks/use-push';
+import { usePushSetting } from '@/hooks/alerts/use-push';
 
 const LABEL = 'Push notifications';
 

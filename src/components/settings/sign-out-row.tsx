@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet, ListRow } from '@/components/ui';
-import { useSignOut } from '@/hooks/use-sign-out';
+import { useSignOut } from '@/hooks/account/use-sign-out';
 
 export function SignOutRow(): ReactElement {
   const signOut = useSignOut();

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { HomeSketch } from '@/components/illustrations/home-sketch';
 import { Card, Text } from '@/components/ui';
-import { useLayoutAdvice } from '@/hooks/use-layout-advice';
-import { describeLayoutAdvice } from '@/lib/describe-layout-advice';
-import { layoutSchema, type LayoutValues } from '@/lib/layout-schema';
+import { useLayoutAdvice } from '@/hooks/setup/use-layout-advice';
+import { describeLayoutAdvice } from '@/lib/text/describe-layout-advice';
+import { layoutSchema, type LayoutValues } from '@/lib/schemas/layout-schema';
 
 const PROMPT_TEXT = {
   title: 'Your coverage plan',

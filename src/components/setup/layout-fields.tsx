@@ -3,7 +3,7 @@ import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { ListGroup, ListRow, Select, Stepper } from '@/components/ui';
 import type { Layout } from '@/lib/api/generated/models';
-import { type LayoutValues, MAX_FLOORS, MIN_FLOORS } from '@/lib/layout-schema';
+import { type LayoutValues, MAX_FLOORS, MIN_FLOORS } from '@/lib/schemas/layout-schema';
 
 import { LayoutAdviceCard } from './layout-advice-card';
 import { SizeRow } from './size-row';

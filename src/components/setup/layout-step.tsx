@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { useFormSubscription } from '@/hooks/use-form-subscription';
 import type { Layout } from '@/lib/api/generated/models';
-import { layoutSchema, type LayoutValues } from '@/lib/layout-schema';
+import { layoutSchema, type LayoutValues } from '@/lib/schemas/layout-schema';
 import { getSetupProgress, SetupStep } from '@/lib/setup-steps';
 
 import { LayoutFields } from './layout-fields';

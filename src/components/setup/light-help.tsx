@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { GatewayIllustration } from '@/components/illustrations/gateway-illustration';
 import type { LightState } from '@/components/illustrations/hardware-colors';
 import { Button, FactRow, ListGroup, NumberedSteps } from '@/components/ui';
-import type { LabelValues } from '@/lib/label-schema';
+import type { LabelValues } from '@/lib/schemas/label-schema';
 import { getSetupProgress, SetupStep } from '@/lib/setup-steps';
 
 import { StepScreen } from './step-screen';

@@ -8,7 +8,7 @@ import { Chip, FormTextField, ListGroup, ListRow } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useFormSubscription } from '@/hooks/use-form-subscription';
 import { useManagement } from '@/hooks/use-management';
-import { nameSchema } from '@/lib/name-schema';
+import { nameSchema } from '@/lib/schemas/name-schema';
 import { getSetupProgress, SetupStep } from '@/lib/setup-steps';
 
 import { StepScreen } from './step-screen';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useSetupDraft } from '@/hooks/use-setup-draft';
-import { useStartSetup } from '@/hooks/use-start-setup';
+import { useSetupDraft } from '@/hooks/setup/use-setup-draft';
+import { useStartSetup } from '@/hooks/setup/use-start-setup';
 import { SetupStep } from '@/lib/setup-steps';
 
 import { NameStep } from './name-step';

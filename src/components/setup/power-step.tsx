@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { PowerIllustration } from '@/components/illustrations/power-illustration';
 import { Banner, Button, Card, CardHeader, ProgressBar, Text } from '@/components/ui';
 import { useCountdown } from '@/hooks/use-countdown';
-import { formatCountdown } from '@/lib/format-time';
+import { formatCountdown } from '@/lib/text/format-time';
 import { haptics } from '@/lib/haptics';
 import { getSetupProgress, SetupStep } from '@/lib/setup-steps';
 

@@ -3,7 +3,7 @@ import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 
 import { DiscardSetupButton } from '@/components/locations/discard-setup-button';
 import { Button, IconButton, Sheet, Text } from '@/components/ui';
-import { useStepBack } from '@/hooks/use-step-back';
+import { useStepBack } from '@/hooks/setup/use-step-back';
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { SETUP_STEP_COUNT } from '@/lib/setup-steps';
 

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { radius, spacing, useTheme } from '@/design-system';
-import { CODE_LENGTH, extractCode } from '@/lib/sign-in-schemas';
+import { CODE_LENGTH, extractCode } from '@/lib/schemas/sign-in-schemas';
 
 interface CodeInputProps {
   code: string;

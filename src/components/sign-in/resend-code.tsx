@@ -7,7 +7,7 @@ import { sizes, spacing } from '@/design-system';
 import { useCountdown } from '@/hooks/use-countdown';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRequestCode } from '@/lib/api/generated/endpoints/auth';
-import { formatCountdown } from '@/lib/format-time';
+import { formatCountdown } from '@/lib/text/format-time';
 import { notify } from '@/lib/notify';
 
 interface ResendCodeProps {

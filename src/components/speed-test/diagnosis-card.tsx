@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { type IconName, ListGroup, ListRow } from '@/components/ui';
 import type { Tone } from '@/design-system';
-import { usePlanSpeed } from '@/hooks/use-speed-settings';
+import { usePlanSpeed } from '@/hooks/speed-test/use-speed-settings';
 import { type Diagnosis, diagnoseSpeed } from '@/lib/speed-diagnosis';
-import type { SpeedResult } from '@/lib/speed-text';
+import type { SpeedResult } from '@/lib/text/speed-text';
 
 const APPEARANCES: Record<Diagnosis['limit'], { icon: IconName; tone: Tone }> = {
   provider: { icon: 'web', tone: 'warning' },

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { ListRow, TextPromptSheet } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
 import { useManagement } from '@/hooks/use-management';
-import { useSaveSpeedSettings } from '@/hooks/use-speed-settings';
+import { useSaveSpeedSettings } from '@/hooks/speed-test/use-speed-settings';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { notify } from '@/lib/notify';
-import { parsePlanSpeed, planSpeedSchema } from '@/lib/plan-speed-schema';
-import { formatMbps } from '@/lib/speed-text';
+import { parsePlanSpeed, planSpeedSchema } from '@/lib/schemas/plan-speed-schema';
+import { formatMbps } from '@/lib/text/speed-text';
 
 export function PlanSpeedRow({ planSpeedMbps }: { planSpeedMbps: number | null }): ReactElement {
   const locationId = useLocationId();

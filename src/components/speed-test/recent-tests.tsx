@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
 import type { SpeedTestKind, SpeedTestResponse } from '@/lib/api/generated/models';
-import { hasEnded } from '@/lib/speed-text';
+import { hasEnded } from '@/lib/text/speed-text';
 
 import { SpeedChart } from './speed-chart';
 import { SpeedTestRow } from './speed-test-row';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Card, LineChart } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
-import { usePlanSpeed } from '@/hooks/use-speed-settings';
+import { usePlanSpeed } from '@/hooks/speed-test/use-speed-settings';
 import type { SpeedTestResponse } from '@/lib/api/generated/models';
 import { getValueRange } from '@/lib/chart-scale';
-import { formatNumber } from '@/lib/format-quantity';
-import { formatDay, formatDayAndTime, formatShortDate, formatTime } from '@/lib/format-time';
-import { formatMbps, formatReading, isResult } from '@/lib/speed-text';
+import { formatNumber } from '@/lib/text/format-quantity';
+import { formatDay, formatDayAndTime, formatShortDate, formatTime } from '@/lib/text/format-time';
+import { formatMbps, formatReading, isResult } from '@/lib/text/speed-text';
 
 // Keeps the plan's line off the top grid line.
 const PLAN_HEADROOM = 1.1;

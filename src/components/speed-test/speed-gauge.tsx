@@ -11,7 +11,7 @@ import Svg, { Line, Path, Text as SvgText } from 'react-native-svg';
 import { Text, useAnnouncement } from '@/components/ui';
 import { fonts, spacing, type Tone, typography, useTheme } from '@/design-system';
 import { formatGaugeTick, getGaugeFraction } from '@/lib/speed-gauge-scale';
-import { formatMbps, formatReading } from '@/lib/speed-text';
+import { formatMbps, formatReading } from '@/lib/text/speed-text';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

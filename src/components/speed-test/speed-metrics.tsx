@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Metric, MetricRow } from '@/components/ui';
 import type { SpeedTestResponse } from '@/lib/api/generated/models';
-import { formatReading } from '@/lib/speed-text';
+import { formatReading } from '@/lib/text/speed-text';
 
 type SpeedMetricsProps = Partial<Pick<SpeedTestResponse, 'downMbps' | 'upMbps' | 'latencyMs'>>;
 

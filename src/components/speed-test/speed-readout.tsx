@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Banner, Card, Separator, SkeletonCard, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
 import { useNow } from '@/hooks/use-now';
-import { usePlanSpeed } from '@/hooks/use-speed-settings';
+import { usePlanSpeed } from '@/hooks/speed-test/use-speed-settings';
 import type { SpeedTestKind, SpeedTestResponse } from '@/lib/api/generated/models';
-import { formatDayAndTime } from '@/lib/format-time';
+import { formatDayAndTime } from '@/lib/text/format-time';
 import { getGaugeTicks } from '@/lib/speed-gauge-scale';
-import { describeUses, PHASE_LABELS, type SpeedResult } from '@/lib/speed-text';
+import { describeUses, PHASE_LABELS, type SpeedResult } from '@/lib/text/speed-text';
 
 import { SpeedGauge, SpeedGaugeSkeleton } from './speed-gauge';
 import { SpeedMetrics } from './speed-metrics';

@@ -4,7 +4,7 @@ import { QueryContent } from '@/components/status/query-content';
 import { ListGroup, ListRow, SkeletonList, Switch } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
 import { useManagement } from '@/hooks/use-management';
-import { useSaveSpeedSettings, useSpeedSettings } from '@/hooks/use-speed-settings';
+import { useSaveSpeedSettings, useSpeedSettings } from '@/hooks/speed-test/use-speed-settings';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { notify } from '@/lib/notify';
 

@@ -2,12 +2,12 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
-import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { useNow } from '@/hooks/use-now';
 import type { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { SpeedTestResponse } from '@/lib/api/generated/models';
-import { FAILURE_MESSAGES } from '@/lib/speed-text';
+import { FAILURE_MESSAGES } from '@/lib/text/speed-text';
 
 const FAILURE_NOTICE_MINUTES = 10;
 

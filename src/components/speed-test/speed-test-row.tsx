@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
 import type { SpeedTestResponse } from '@/lib/api/generated/models';
-import { joinDetails } from '@/lib/format-quantity';
-import { formatDay, formatTime } from '@/lib/format-time';
-import { describeReadings, formatMbps, formatReading, isResult } from '@/lib/speed-text';
+import { joinDetails } from '@/lib/text/format-quantity';
+import { formatDay, formatTime } from '@/lib/text/format-time';
+import { describeReadings, formatMbps, formatReading, isResult } from '@/lib/text/speed-text';
 
 interface SpeedTestRowProps {
   /** A test that has ended. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useConnectionStatus } from '@/contexts/connection-context';
-import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { useNow } from '@/hooks/use-now';
-import { describeOutage } from '@/lib/location-text';
+import { describeOutage } from '@/lib/text/location-text';
 
 import { ChecklistBanner } from './checklist-banner';
 import { PhoneConnectionBanner, type ConnectionBannerProps } from './phone-connection-banner';

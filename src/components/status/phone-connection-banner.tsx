@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui';
 import { useConnection } from '@/contexts/connection-context';
 import { useNow } from '@/hooks/use-now';
-import { formatMoment } from '@/lib/format-time';
+import { formatMoment } from '@/lib/text/format-time';
 
 import { ChecklistBanner } from './checklist-banner';
 

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { PressableScale, Text } from '@/components/ui';
 import { useServices } from '@/contexts/services-context';
 import { radius, spacing, useIsLargeText, useTheme } from '@/design-system';
-import { formatWallTime } from '@/lib/format-time';
+import { formatWallTime } from '@/lib/text/format-time';
 
 interface TimeField {
   label: string;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile, StatusPill, Text } from '@/components/ui';
 import { sizes, spacing, useTheme } from '@/design-system';
-import type { MeshStatus } from '@/hooks/use-mesh-status';
+import type { MeshStatus } from '@/hooks/equipment/use-mesh-status';
 
 import { MESH_STATUSES } from './node-appearance';
 import { CARD_GAP } from './topology-rails';

@@ -1,8 +1,8 @@
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/design-system';
-import type { MeshStatus } from '@/hooks/use-mesh-status';
+import type { MeshStatus } from '@/hooks/equipment/use-mesh-status';
 import type { NodeResponse, NodeRole } from '@/lib/api/generated/models';
-import { formatCount } from '@/lib/format-quantity';
+import { formatCount } from '@/lib/text/format-quantity';
 
 export const NODE_ROLES: Record<NodeRole, { label: string; icon: IconName }> = {
   gateway: { label: 'Gateway', icon: 'router-wireless' },

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { LinkIndicator } from '@/components/devices/link-indicator';
 import { ListRow } from '@/components/ui';
-import { formatCount, joinDetails } from '@/lib/format-quantity';
-import { describeNodeLink } from '@/lib/node-text';
-import type { TreeEntry } from '@/lib/node-tree';
+import { formatCount, joinDetails } from '@/lib/text/format-quantity';
+import { describeNodeLink } from '@/lib/text/node-text';
+import type { TreeEntry } from '@/lib/topology/node-tree';
 
 import { getNodeTone, NODE_ROLES } from './node-appearance';
 

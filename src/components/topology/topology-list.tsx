@@ -6,13 +6,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeLink } from '@/components/devices/device-appearance';
 import { Button, ListItemFrame, useListContentStyle, useRefreshControl } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
-import { useThisPhoneId } from '@/hooks/use-this-phone';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import type { DeviceResponse, NodeResponse } from '@/lib/api/generated/models';
 import { prioritizeDevices } from '@/lib/device-filters';
-import { formatCount } from '@/lib/format-quantity';
-import { buildNodeTree } from '@/lib/node-tree';
-import { buildTopologyItems, type TopologyItem } from '@/lib/topology-items';
+import { formatCount } from '@/lib/text/format-quantity';
+import { buildNodeTree } from '@/lib/topology/node-tree';
+import { buildTopologyItems, type TopologyItem } from '@/lib/topology/topology-items';
 
 import { DeviceTile } from './device-tile';
 import { NodeHeader } from './node-header';

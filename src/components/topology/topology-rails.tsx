@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, useTheme } from '@/design-system';
-import type { TopologyItem } from '@/lib/topology-items';
+import type { TopologyItem } from '@/lib/topology/topology-items';
 
 export const CARD_GAP = spacing.md;
 

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card, type IconName, IconTile, StatusPill, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import type { TuningChangeResponse, TuningKind } from '@/lib/api/generated/models';
-import { formatDayAndTime } from '@/lib/format-time';
+import { formatDayAndTime } from '@/lib/text/format-time';
 import {
   describeChangeReason,
   describeChangeResult,
   getChangeTitle,
   TUNING_OUTCOMES,
-} from '@/lib/tuning-text';
+} from '@/lib/text/tuning-text';
 
 import { ChangeComparison } from './change-comparison';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar, Text } from '@/components/ui';
 import { spacing, type Tone, useIsLargeText } from '@/design-system';
 import type { SignalQuality, TuningChangeResponse } from '@/lib/api/generated/models';
-import { formatDbm } from '@/lib/format-quantity';
-import { formatChangeValue, getMeasureName, TUNING_OUTCOMES } from '@/lib/tuning-text';
+import { formatDbm } from '@/lib/text/format-quantity';
+import { formatChangeValue, getMeasureName, TUNING_OUTCOMES } from '@/lib/text/tuning-text';
 
 const EMPTY_BAR_DBM = -90;
 const FULL_BAR_DBM = -40;

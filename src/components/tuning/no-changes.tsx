@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui';
 import type { TuningStatus } from '@/lib/api/generated/models';
-import { isTuningAvailable } from '@/lib/tuning-text';
+import { isTuningAvailable } from '@/lib/text/tuning-text';
 
 export function NoChanges({ status }: { status: TuningStatus }): ReactElement {
   if (!isTuningAvailable(status)) {

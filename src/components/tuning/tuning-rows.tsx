@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui';
-import { useTuningStatus } from '@/hooks/use-tuning';
+import { useTuningStatus } from '@/hooks/equipment/use-tuning';
 import type { TuningSummary } from '@/lib/api/generated/models';
-import { describeChangeResult, describeTuningStatus, getChangeTitle } from '@/lib/tuning-text';
+import { describeChangeResult, describeTuningStatus, getChangeTitle } from '@/lib/text/tuning-text';
 
 export function TuningStatusRow(): ReactElement {
   const navigation = useNavigation();

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Banner, InlineError, ListGroup, ListRow, Switch } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
 import { useManagement } from '@/hooks/use-management';
-import { useSaveTuning } from '@/hooks/use-tuning';
+import { useSaveTuning } from '@/hooks/equipment/use-tuning';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { TuningStatus } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
-import { describeTuningLimits } from '@/lib/tuning-text';
+import { describeTuningLimits } from '@/lib/text/tuning-text';
 
 export function TuningSwitch({ status }: { status: TuningStatus }): ReactElement {
   const locationId = useLocationId();

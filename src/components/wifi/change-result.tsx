@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 
 import { MergesBanner } from '@/components/devices/merges-banner';
 import { Button, Screen, Text } from '@/components/ui';
-import { useWifi } from '@/hooks/use-wifi';
+import { useWifi } from '@/hooks/wifi/use-wifi';
 import {
   CHANGE_FAILURE_MESSAGES,
   type ChangeFailure,

@@ -7,13 +7,13 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { DiscardGuard } from '@/components/status/discard-guard';
 import { Banner, Button, ConfirmSheet, Screen, Text } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useNewDevicePolicy } from '@/hooks/use-new-device-policy';
-import { useThisPhoneId } from '@/hooks/use-this-phone';
-import { useSendWifiChange } from '@/hooks/use-wifi-change';
+import { useNewDevicePolicy } from '@/hooks/devices/use-new-device-policy';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
+import { useSendWifiChange } from '@/hooks/wifi/use-wifi-change';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { WifiResponse } from '@/lib/api/generated/models';
 import { isRename } from '@/lib/wifi-change';
-import { ssidSchema, type WifiCredentials, wifiCredentialsSchema } from '@/lib/wifi-schema';
+import { ssidSchema, type WifiCredentials, wifiCredentialsSchema } from '@/lib/schemas/wifi-schema';
 
 import { WifiFields } from './wifi-fields';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
-import type { WifiCredentials } from '@/lib/wifi-schema';
+import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
 
 import { PasswordBox } from './password-box';
 

@@ -8,7 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { TimeFields } from '@/components/time/time-fields';
 import { Button, InlineError, ListGroup, ListRow, Select, Text } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
-import { formatDay } from '@/lib/format-time';
+import { formatDay } from '@/lib/text/format-time';
 
 const DAY_COUNT = 31;
 const DAY_FORMAT = 'yyyy-MM-dd';

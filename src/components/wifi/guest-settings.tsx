@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet, ListGroup, ListRow, Sheet, TextPromptSheet } from '@/components/ui';
-import { useGuestChange } from '@/hooks/use-guest-change';
+import { useGuestChange } from '@/hooks/wifi/use-guest-change';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import type { GuestNetworkResponse } from '@/lib/api/generated/models';
-import { formatDayAndTime } from '@/lib/format-time';
+import { formatDayAndTime } from '@/lib/text/format-time';
 import { getGuestCredentials } from '@/lib/guest-network';
 import { notify } from '@/lib/notify';
-import { getSsidWarning, ssidSchema } from '@/lib/wifi-schema';
+import { getSsidWarning, ssidSchema } from '@/lib/schemas/wifi-schema';
 
 import { GuestEndTimeForm } from './guest-end-time-form';
 

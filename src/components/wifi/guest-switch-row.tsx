@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListRow, Switch } from '@/components/ui';
-import { useGuestChange } from '@/hooks/use-guest-change';
+import { useGuestChange } from '@/hooks/wifi/use-guest-change';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import type { GuestNetworkResponse } from '@/lib/api/generated/models';

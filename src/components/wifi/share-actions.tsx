@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '@/components/ui';
 import { useServices } from '@/contexts/services-context';
 import { notify } from '@/lib/notify';
-import type { WifiCredentials } from '@/lib/wifi-schema';
+import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
 
 import { copyPassword } from './copy-password';
 

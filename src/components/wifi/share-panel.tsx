@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, EmptyState, SegmentedControl, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useChangeOutcome } from '@/hooks/use-change-outcome';
-import { useGuestChange } from '@/hooks/use-guest-change';
+import { useChangeOutcome } from '@/hooks/wifi/use-change-outcome';
+import { useGuestChange } from '@/hooks/wifi/use-guest-change';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
-import { useStoredWifiChange } from '@/hooks/use-wifi-change';
+import { useStoredWifiChange } from '@/hooks/wifi/use-wifi-change';
 import type { WifiResponse } from '@/lib/api/generated/models';
 import { getGuestCredentials } from '@/lib/guest-network';
 import { haptics } from '@/lib/haptics';

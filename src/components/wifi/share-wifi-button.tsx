@@ -4,8 +4,8 @@ import { QueryContent } from '@/components/status/query-content';
 import { Banner, Button, Sheet, SkeletonCard } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
 import { useNow } from '@/hooks/use-now';
-import { useWifi } from '@/hooks/use-wifi';
-import { formatMoment } from '@/lib/format-time';
+import { useWifi } from '@/hooks/wifi/use-wifi';
+import { formatMoment } from '@/lib/text/format-time';
 
 import { SharePanel } from './share-panel';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
-import { useChangeOutcome } from '@/hooks/use-change-outcome';
-import { useStoredWifiChange } from '@/hooks/use-wifi-change';
+import { useChangeOutcome } from '@/hooks/wifi/use-change-outcome';
+import { useStoredWifiChange } from '@/hooks/wifi/use-wifi-change';
 import { isFailure } from '@/lib/wifi-change';
 
 /** Links to a change whose outcome the user has not seen. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { FormPasswordField, FormTextField, verbatimInputProps } from '@/components/ui';
-import { getSsidWarning, type WifiCredentials } from '@/lib/wifi-schema';
+import { getSsidWarning, type WifiCredentials } from '@/lib/schemas/wifi-schema';
 
 interface WifiFieldsProps {
   /** A form that is resolved with `wifiCredentialsSchema`. */

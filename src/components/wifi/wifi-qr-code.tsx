@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { radius } from '@/design-system';
 import { buildQrPayload } from '@/lib/build-qr-payload';
-import type { WifiCredentials } from '@/lib/wifi-schema';
+import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
 
 const CODE_SIZE = 188;
 // Scanners need a margin of four modules, and a short name gives a code of 29.

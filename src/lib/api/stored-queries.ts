@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 
-import { QUERY_KEY_PREFIX } from '../storage-keys';
+import { QUERY_KEY_PREFIX } from '@/lib/storage/storage-keys';
 
 /** Android cannot read an AsyncStorage row above 2 MB. A list of 1,000 devices is below 1 MB. */
 export const MAX_ROW_BYTES = 1_500_000;

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { DIAGNOSTICS_OPT_OUT_KEY } from '../storage-keys';
+import { DIAGNOSTICS_OPT_OUT_KEY } from '@/lib/storage/storage-keys';
 
 /** The choice belongs to the phone, so that it also holds offline and while signed out. */
 export async function loadIsDiagnosticsEnabled(): Promise<boolean> {

@@ -2,7 +2,7 @@ import type { Services } from '@/services/services';
 
 import { getListPushMessagesUrl } from '../api/generated/endpoints/push';
 import { fetchWithTimeout } from '../api/send-request';
-import { clearAccountData, loadSession } from '../session-storage';
+import { clearAccountData, loadSession } from '@/lib/storage/session-storage';
 import { deliverMessages, loadIsPushEnabled } from './delivery';
 
 /** Shows the alerts that opened while the app was closed. It runs without the app's providers. */

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { ActivityRow } from '@/components/activity/activity-row';
 import { PagedList } from '@/components/history/paged-list';
 import { EmptyState, Screen, Text } from '@/components/ui';
-import { useActivity } from '@/hooks/use-activity';
+import { useActivity } from '@/hooks/history/use-activity';
 import { useNow } from '@/hooks/use-now';
-import { formatDay } from '@/lib/format-time';
+import { formatDay } from '@/lib/text/format-time';
 
 export function ActivityScreen(): ReactElement {
   const query = useActivity();

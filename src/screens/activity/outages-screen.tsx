@@ -8,9 +8,9 @@ import { EmptyState, Screen, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
 import { useLocationId } from '@/contexts/current-location-context';
 import { useNow } from '@/hooks/use-now';
-import { useOutages } from '@/hooks/use-outages';
+import { useOutages } from '@/hooks/history/use-outages';
 import { exportOutages } from '@/lib/api/generated/endpoints/outages';
-import { formatMonth } from '@/lib/format-time';
+import { formatMonth } from '@/lib/text/format-time';
 
 export function OutagesScreen(): ReactElement {
   const locationId = useLocationId();

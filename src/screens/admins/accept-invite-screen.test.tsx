@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { PENDING_INVITE_KEY } from '@/lib/storage-keys';
+import { PENDING_INVITE_KEY } from '@/lib/storage/storage-keys';
 import { buildLocation } from '@dev/api/locations';
 import { createHome } from '@dev/testing/create-home';
 import { openLink, setLaunchLink } from '@dev/testing/open-link';

@@ -8,7 +8,7 @@ import { PhoneConnectionBanner } from '@/components/status/phone-connection-bann
 import { QueryContent } from '@/components/status/query-content';
 import { Button, InlineError, Screen, SkeletonCard, SkeletonList } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useOpenLocation } from '@/hooks/use-open-location';
+import { useOpenLocation } from '@/hooks/locations/use-open-location';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useAcceptInvite, usePreviewInvite } from '@/lib/api/generated/endpoints/admins';
 import { getListLocationsQueryKey } from '@/lib/api/generated/endpoints/locations';

@@ -7,8 +7,8 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { Screen, SkeletonList, Text } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
-import { useAdmins } from '@/hooks/use-admins';
-import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useAdmins } from '@/hooks/locations/use-admins';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 export function AdminsScreen(): ReactElement {

@@ -5,14 +5,14 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { Button, ListGroup, ListRow, Screen, SkeletonList, Text } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
-import { useAlertCoverage, useInvalidateAlerts } from '@/hooks/use-alerts';
+import { useAlertCoverage, useInvalidateAlerts } from '@/hooks/alerts/use-alerts';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useCheckSecurity } from '@/lib/api/generated/endpoints/alerts';
 import { AlertCategory, type AlertCoverage, AlertRule } from '@/lib/api/generated/models';
-import { formatTimeAgo } from '@/lib/format-time';
+import { formatTimeAgo } from '@/lib/text/format-time';
 import { notify } from '@/lib/notify';
 
 export function AlertCoverageScreen(): ReactElement {

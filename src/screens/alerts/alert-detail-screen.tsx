@@ -10,9 +10,9 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { EmptyState, NumberedSteps, Screen, SkeletonCard, SkeletonList } from '@/components/ui';
-import { useAlert, useInvalidateAlerts } from '@/hooks/use-alerts';
+import { useAlert, useInvalidateAlerts } from '@/hooks/alerts/use-alerts';
 import { useManagement } from '@/hooks/use-management';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 import { useMarkAlertRead } from '@/lib/api/generated/endpoints/alerts';
 import type { AlertDetail } from '@/lib/api/generated/models';
 

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { AlertList } from '@/components/alerts/alert-list';
 import { Screen, SegmentedControl } from '@/components/ui';
-import { useDashboard } from '@/hooks/use-dashboard';
+import { useDashboard } from '@/hooks/locations/use-dashboard';
 import type { AlertStatus } from '@/lib/api/generated/models';
 
 export function NotificationsScreen(): ReactElement {

@@ -8,7 +8,7 @@ import { pressButton } from '@dev/testing/user-actions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pollPushMessages } from '@/lib/push/background-poll';
-import { loadSession } from '@/lib/session-storage';
+import { loadSession } from '@/lib/storage/session-storage';
 
 const findSwitch = () => screen.findByRole('switch', { name: 'Push notifications' });
 

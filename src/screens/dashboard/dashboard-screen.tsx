@@ -11,8 +11,8 @@ import { ButtonRow, Screen, Skeleton, SkeletonCard, SkeletonList } from '@/compo
 import { ShareWifiButton } from '@/components/wifi/share-wifi-button';
 import { WifiChangeBanner } from '@/components/wifi/wifi-change-banner';
 import { radius, sizes } from '@/design-system';
-import { useDashboard } from '@/hooks/use-dashboard';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useDashboard } from '@/hooks/locations/use-dashboard';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 
 export function DashboardScreen(): ReactElement {
   const query = useDashboard();

@@ -6,8 +6,8 @@ import { RenameDeviceButton } from '@/components/devices/rename-device-button';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { EmptyState, Screen, SkeletonCard, SkeletonList } from '@/components/ui';
-import { useDevices } from '@/hooks/use-devices';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useDevices } from '@/hooks/devices/use-devices';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 
 export function DeviceDetailScreen({
   route,

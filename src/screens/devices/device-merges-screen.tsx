@@ -5,9 +5,9 @@ import { MergeCard } from '@/components/devices/merge-card';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { EmptyState, Screen, SkeletonCard, Text } from '@/components/ui';
-import { useMergePairs, useMergeSuggestions } from '@/hooks/use-device-merges';
-import { useDevices } from '@/hooks/use-devices';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useMergePairs, useMergeSuggestions } from '@/hooks/devices/use-device-merges';
+import { useDevices } from '@/hooks/devices/use-devices';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 
 export function DeviceMergesScreen(): ReactElement {
   const suggestionsQuery = useMergeSuggestions();

@@ -8,7 +8,7 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { ChipGroup, Screen, SearchField, SkeletonList } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useDevices } from '@/hooks/use-devices';
+import { useDevices } from '@/hooks/devices/use-devices';
 import { DEVICE_FILTERS, type DeviceFilter, searchDevices } from '@/lib/device-filters';
 
 const FILTER_OPTIONS: { value: DeviceFilter; label: string }[] = [

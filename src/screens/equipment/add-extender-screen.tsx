@@ -5,8 +5,8 @@ import { ExtendersUnsupported } from '@/components/equipment/extenders-unsupport
 import { LabelClaim } from '@/components/equipment/label-claim';
 import { Screen } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
-import { useExtenderAdvice } from '@/hooks/use-extender-advice';
-import { useNodeCache } from '@/hooks/use-node-cache';
+import { useExtenderAdvice } from '@/hooks/equipment/use-extender-advice';
+import { useNodeCache } from '@/hooks/equipment/use-node-cache';
 import { useClaimExtender } from '@/lib/api/generated/endpoints/nodes';
 import { haptics } from '@/lib/haptics';
 

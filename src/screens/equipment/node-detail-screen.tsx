@@ -13,8 +13,8 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { NODE_ROLES } from '@/components/topology/node-appearance';
 import { Screen, SkeletonCard, SkeletonList } from '@/components/ui';
-import { useDashboard } from '@/hooks/use-dashboard';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useDashboard } from '@/hooks/locations/use-dashboard';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 
 export function NodeDetailScreen({ route }: StaticScreenProps<{ nodeId: string }>): ReactElement {
   const navigation = useNavigation();

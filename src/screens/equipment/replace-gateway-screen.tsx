@@ -10,12 +10,12 @@ import {
 } from '@/components/equipment/replacement-steps';
 import { ConfirmSheet } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
-import { useDashboard } from '@/hooks/use-dashboard';
+import { useDashboard } from '@/hooks/locations/use-dashboard';
 import { useManagement } from '@/hooks/use-management';
 import { useReplaceGateway } from '@/lib/api/generated/endpoints/nodes';
 import { invalidateTopics } from '@/lib/api/invalidation';
 import { haptics } from '@/lib/haptics';
-import type { LabelValues } from '@/lib/label-schema';
+import type { LabelValues } from '@/lib/schemas/label-schema';
 import { notify } from '@/lib/notify';
 
 // The label takes two steps: its scan and its confirmation.

@@ -9,11 +9,11 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { DiscardGuard } from '@/components/status/discard-guard';
 import { Screen } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
-import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { useManagement } from '@/hooks/use-management';
-import { useStoreLocation } from '@/hooks/use-store-location';
+import { useStoreLocation } from '@/hooks/locations/use-store-location';
 import { useUpdateLocation } from '@/lib/api/generated/endpoints/locations';
-import { layoutSchema, toLayoutValues } from '@/lib/layout-schema';
+import { layoutSchema, toLayoutValues } from '@/lib/schemas/layout-schema';
 import { notify } from '@/lib/notify';
 
 export function HomeLayoutScreen(): ReactElement {

@@ -7,9 +7,9 @@ import { SpeedSettingsSection } from '@/components/speed-test/speed-settings-sec
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { Screen, SkeletonList } from '@/components/ui';
-import { useCurrentLocation } from '@/hooks/use-current-location';
-import { useLocations } from '@/hooks/use-locations';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
+import { useLocations } from '@/hooks/locations/use-locations';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 
 export function LocationSettingsScreen(): ReactElement {
   const query = useLocations();

@@ -18,17 +18,17 @@ import {
 } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
 import { useTheme } from '@/design-system';
-import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
-import { useStoreLocation } from '@/hooks/use-store-location';
+import { useStoreLocation } from '@/hooks/locations/use-store-location';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useListTimeZones, useSetTimeZone } from '@/lib/api/generated/endpoints/locations';
 import type { TimeZoneResponse } from '@/lib/api/generated/models';
-import { joinDetails } from '@/lib/format-quantity';
-import { formatTime } from '@/lib/format-time';
+import { joinDetails } from '@/lib/text/format-quantity';
+import { formatTime } from '@/lib/text/format-time';
 import { notify } from '@/lib/notify';
-import { getTimeZoneCity, searchTimeZones } from '@/lib/time-zone-text';
+import { getTimeZoneCity, searchTimeZones } from '@/lib/text/time-zone-text';
 
 export function TimeZoneScreen(): ReactElement {
   const navigation = useNavigation();

@@ -8,9 +8,9 @@ import { LocationCard, LocationCardSkeleton } from '@/components/locations/locat
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { Button, EmptyState, Screen } from '@/components/ui';
-import { useLocations } from '@/hooks/use-locations';
+import { useLocations } from '@/hooks/locations/use-locations';
 import { useManagement } from '@/hooks/use-management';
-import { useOpenLocation } from '@/hooks/use-open-location';
+import { useOpenLocation } from '@/hooks/locations/use-open-location';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import type { LocationResponse } from '@/lib/api/generated/models';
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { ListGroup, ListRow, Screen } from '@/components/ui';
-import { useAccount } from '@/hooks/use-account';
-import { useCurrentLocation } from '@/hooks/use-current-location';
-import { useLocations } from '@/hooks/use-locations';
+import { useAccount } from '@/hooks/account/use-account';
+import { useCurrentLocation } from '@/hooks/locations/use-current-location';
+import { useLocations } from '@/hooks/locations/use-locations';
 
 export function MoreScreen(): ReactElement {
   const navigation = useNavigation();

@@ -5,8 +5,8 @@ import { MissingProfile } from '@/components/profiles/missing-profile';
 import { ProfileForm } from '@/components/profiles/profile-form';
 import { QueryContent } from '@/components/status/query-content';
 import { Screen, SkeletonList } from '@/components/ui';
-import { useDevices } from '@/hooks/use-devices';
-import { useProfiles } from '@/hooks/use-profiles';
+import { useDevices } from '@/hooks/devices/use-devices';
+import { useProfiles } from '@/hooks/profiles/use-profiles';
 
 type ProfileEditorParams = {
   /** Without it, the screen creates a profile. */

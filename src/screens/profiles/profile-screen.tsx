@@ -11,8 +11,8 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { IconButton, Screen, SkeletonCard, SkeletonList } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useProfiles } from '@/hooks/use-profiles';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
+import { useProfiles } from '@/hooks/profiles/use-profiles';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 
 export function ProfileScreen({ route }: StaticScreenProps<{ profileId: string }>): ReactElement {
   const { profileId } = route.params;

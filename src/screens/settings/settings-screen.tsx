@@ -20,7 +20,7 @@ import {
   Text,
 } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useAccount } from '@/hooks/use-account';
+import { useAccount } from '@/hooks/account/use-account';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();

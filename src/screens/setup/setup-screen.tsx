@@ -5,8 +5,8 @@ import { NewLocationStep } from '@/components/setup/new-location-step';
 import { SetupWizard } from '@/components/setup/setup-wizard';
 import { QueryContent } from '@/components/status/query-content';
 import { Screen, Skeleton, SkeletonCard } from '@/components/ui';
-import { useSetup } from '@/hooks/use-setup';
-import { useSetupCompletion } from '@/hooks/use-setup-completion';
+import { useSetup } from '@/hooks/setup/use-setup';
+import { useSetupCompletion } from '@/hooks/setup/use-setup-completion';
 
 export function SetupScreen({ route }: StaticScreenProps<{ locationId?: string }>): ReactElement {
   const navigation = useNavigation();

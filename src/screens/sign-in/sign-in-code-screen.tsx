@@ -13,7 +13,7 @@ import type { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useVerifyCode } from '@/lib/api/generated/endpoints/auth';
 import { haptics } from '@/lib/haptics';
-import { CODE_LENGTH } from '@/lib/sign-in-schemas';
+import { CODE_LENGTH } from '@/lib/schemas/sign-in-schemas';
 
 type SignInCodeScreenProps = StaticScreenProps<{ email: string; resendAfterSeconds: number }>;
 

@@ -10,7 +10,11 @@ import { useConnectionStatus } from '@/contexts/connection-context';
 import { usePendingInvite } from '@/contexts/pending-invite-context';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRequestCode } from '@/lib/api/generated/endpoints/auth';
-import { emailFormSchema, INVALID_EMAIL_MESSAGE, type EmailForm } from '@/lib/sign-in-schemas';
+import {
+  emailFormSchema,
+  INVALID_EMAIL_MESSAGE,
+  type EmailForm,
+} from '@/lib/schemas/sign-in-schemas';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();

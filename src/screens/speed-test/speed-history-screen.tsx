@@ -20,11 +20,11 @@ import {
 import { useLocationId } from '@/contexts/current-location-context';
 import { spacing } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
-import { useSpeedTests } from '@/hooks/use-speed-tests';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useSpeedTests } from '@/hooks/speed-test/use-speed-tests';
 import { exportSpeedTests } from '@/lib/api/generated/endpoints/speed-tests';
 import type { SpeedTestKind } from '@/lib/api/generated/models';
-import { hasEnded, KIND_LABELS } from '@/lib/speed-text';
+import { hasEnded, KIND_LABELS } from '@/lib/text/speed-text';
 
 export function SpeedHistoryScreen({
   route,

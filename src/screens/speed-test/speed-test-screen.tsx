@@ -13,11 +13,15 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { Button, ListGroup, Screen, SegmentedControl } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
-import { useSpeedSettings } from '@/hooks/use-speed-settings';
-import { useRunningSpeedTest, useSpeedTests, useStartSpeedTest } from '@/hooks/use-speed-tests';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useSpeedSettings } from '@/hooks/speed-test/use-speed-settings';
+import {
+  useRunningSpeedTest,
+  useSpeedTests,
+  useStartSpeedTest,
+} from '@/hooks/speed-test/use-speed-tests';
 import { SpeedTestKind } from '@/lib/api/generated/models';
-import { isResult, KIND_LABELS } from '@/lib/speed-text';
+import { isResult, KIND_LABELS } from '@/lib/text/speed-text';
 
 const KIND_OPTIONS = Object.values(SpeedTestKind).map((value) => ({
   value,

@@ -18,10 +18,10 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
-import { useTuningChanges, useTuningStatus } from '@/hooks/use-tuning';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useTuningChanges, useTuningStatus } from '@/hooks/equipment/use-tuning';
 import type { TuningStatus } from '@/lib/api/generated/models';
-import { isTuningAvailable } from '@/lib/tuning-text';
+import { isTuningAvailable } from '@/lib/text/tuning-text';
 
 export function TuningScreen(): ReactElement {
   const query = useTuningStatus();

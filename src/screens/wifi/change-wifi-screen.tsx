@@ -5,11 +5,11 @@ import { Screen, SkeletonList } from '@/components/ui';
 import { ChangePending } from '@/components/wifi/change-pending';
 import { ChangeResult } from '@/components/wifi/change-result';
 import { ChangeWifiForm } from '@/components/wifi/change-wifi-form';
-import { useChangeOutcome } from '@/hooks/use-change-outcome';
-import { useWifi } from '@/hooks/use-wifi';
-import { useStoredWifiChange } from '@/hooks/use-wifi-change';
+import { useChangeOutcome } from '@/hooks/wifi/use-change-outcome';
+import { useWifi } from '@/hooks/wifi/use-wifi';
+import { useStoredWifiChange } from '@/hooks/wifi/use-wifi-change';
 import { getEditedFields } from '@/lib/wifi-change';
-import type { WifiCredentials } from '@/lib/wifi-schema';
+import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
 
 /** Shows the form, or else the last change until the user has seen its outcome. */
 export function ChangeWifiScreen(): ReactElement {

@@ -9,8 +9,8 @@ import { GuestSwitchRow } from '@/components/wifi/guest-switch-row';
 import { ShareActions } from '@/components/wifi/share-actions';
 import { WifiQrCode } from '@/components/wifi/wifi-qr-code';
 import { useNow } from '@/hooks/use-now';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
-import { useWifi } from '@/hooks/use-wifi';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useWifi } from '@/hooks/wifi/use-wifi';
 import type { WifiResponse } from '@/lib/api/generated/models';
 import { getGuestCredentials } from '@/lib/guest-network';
 

@@ -12,10 +12,10 @@ import { WifiChangeBanner } from '@/components/wifi/wifi-change-banner';
 import { radius, sizes } from '@/design-system';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
-import { useRefreshLocation } from '@/hooks/use-refresh-location';
-import { useWifi } from '@/hooks/use-wifi';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useWifi } from '@/hooks/wifi/use-wifi';
 import type { WifiResponse } from '@/lib/api/generated/models';
-import { formatTimeAgo } from '@/lib/format-time';
+import { formatTimeAgo } from '@/lib/text/format-time';
 
 export function WifiScreen(): ReactElement {
   const query = useWifi();
