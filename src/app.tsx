@@ -11,7 +11,7 @@ import { ErrorBoundary } from '@/components/status/error-boundary';
 import { ToastHost } from '@/components/ui';
 import { ConnectionProvider } from '@/contexts/connection-context';
 import { CurrentLocationProvider } from '@/contexts/current-location-context';
-import { PendingInviteProvider } from '@/contexts/pending-invite-context';
+import { PendingLinkProvider } from '@/contexts/pending-link-context';
 import { QueryProvider } from '@/contexts/query-provider';
 import { ServicesContext } from '@/contexts/services-context';
 import { SessionProvider } from '@/contexts/session-context';
@@ -50,7 +50,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
         <ErrorBoundary onError={(error) => handleRenderError(error, services)}>
           <ServicesContext value={services}>
             <ConnectionProvider>
-              <PendingInviteProvider>
+              <PendingLinkProvider>
                 <SessionProvider>
                   <QueryProvider>
                     <CurrentLocationProvider>
@@ -58,7 +58,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
                     </CurrentLocationProvider>
                   </QueryProvider>
                 </SessionProvider>
-              </PendingInviteProvider>
+              </PendingLinkProvider>
             </ConnectionProvider>
           </ServicesContext>
         </ErrorBoundary>

@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
@@ -7,7 +6,6 @@ import { useLocationSelection } from '@/contexts/current-location-context';
 import { useServices } from '@/contexts/services-context';
 import { useLocations } from '@/hooks/locations/use-locations';
 import { LOCATION_HOME_STATE } from '@/hooks/locations/use-open-location';
-import { parseAlertLink } from '@/lib/alert-link';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { invalidateTopics } from '@/lib/api/invalidation';
 import { notify } from '@/lib/notify';
@@ -15,7 +13,7 @@ import type { AlertReference } from '@/services/push-service';
 
 import { navigationRef } from './navigation-ref';
 
-/** Opens the alert of a tapped notification or of a link in a mail, in whichever location it is. */
+/** Opens the alert of a tapped notification. */
 export function useAlertNavigation(): void {
   const queryClient = useQueryClient();
   const { pushService } = useServices();
@@ -29,19 +27,10 @@ export function useAlertNavigation(): void {
       }),
     [pushService, queryClient, openAlert],
   );
-
-  useEffect(() => {
-    function receiveLink(url: string | null): void {
-      const reference = url && parseAlertLink(url);
-      if (reference) void openAlert(reference);
-    }
-    void Linking.getInitialURL().then(receiveLink);
-    const subscription = Linking.addEventListener('url', ({ url }) => receiveLink(url));
-    return () => subscription.remove();
-  }, [openAlert]);
 }
 
-function useOpenAlert(): (reference: AlertReference) => Promise<void> {
+/** Returns a function that opens an alert, in whichever location it is. */
+export function useOpenAlert(): (reference: AlertReference) => Promise<void> {
   const selection = useLocationSelection();
   const locationsQuery = useLocations();
 

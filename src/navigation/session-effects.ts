@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 
 import { useLocationSelection } from '@/contexts/current-location-context';
-import { usePendingInvite } from '@/contexts/pending-invite-context';
+import { usePendingLink } from '@/contexts/pending-link-context';
 import { useLiveEvents } from '@/hooks/use-live-events';
 import { useLostLocationCleanup } from '@/hooks/locations/use-lost-location-cleanup';
 import { usePushDelivery } from '@/hooks/alerts/use-push';
 import { notify } from '@/lib/notify';
 
-import { useAlertNavigation } from './alert-navigation';
+import { useAlertNavigation, useOpenAlert } from './alert-navigation';
 import { navigationRef } from './navigation-ref';
 
 /** Work that runs for as long as a user is signed in, whichever screen is open. */
@@ -15,7 +15,7 @@ export function SessionEffects(): null {
   useLiveEvents();
   useLostLocationCleanup();
   useLostLocationExit();
-  usePendingInviteNavigation();
+  usePendingLinkNavigation();
   usePushDelivery();
   useAlertNavigation();
   return null;
@@ -33,13 +33,14 @@ function useLostLocationExit(): void {
   }, [locationId]);
 }
 
-function usePendingInviteNavigation(): void {
-  const { inviteCode, setInviteCode } = usePendingInvite();
+function usePendingLinkNavigation(): void {
+  const { link, setLink } = usePendingLink();
+  const openAlert = useOpenAlert();
 
   useEffect(() => {
-    if (inviteCode) {
-      navigationRef.navigate('AcceptInvite', { code: inviteCode });
-      setInviteCode(null);
-    }
-  }, [inviteCode, setInviteCode]);
+    if (!link) return;
+    if (link.type === 'invite') navigationRef.navigate('AcceptInvite', { code: link.code });
+    else void openAlert(link.alert);
+    setLink(null);
+  }, [link, setLink, openAlert]);
 }

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button, EmptyState, Screen, type IconName } from '@/components/ui';
-import { usePendingInvite } from '@/contexts/pending-invite-context';
+import { usePendingLink } from '@/contexts/pending-link-context';
 import { useAccount } from '@/hooks/account/use-account';
 import { useSignOut } from '@/hooks/account/use-sign-out';
 import type { ApiErrorCode } from '@/lib/api/api-error';
@@ -31,7 +31,7 @@ interface InviteRefusalProps {
 export function InviteRefusal({ errorCode, inviteCode }: InviteRefusalProps): ReactElement {
   const navigation = useNavigation();
   const signOut = useSignOut();
-  const { setInviteCode } = usePendingInvite();
+  const { setLink } = usePendingLink();
   const email = useAccount().data?.email;
   const isWrongAccount = errorCode === 'invite_wrong_account';
   const isNotFound = errorCode === 'invite_not_found';
@@ -39,7 +39,7 @@ export function InviteRefusal({ errorCode, inviteCode }: InviteRefusalProps): Re
 
   function switchAccount(): void {
     signOut();
-    setInviteCode(inviteCode);
+    setLink({ type: 'invite', code: inviteCode });
   }
 
   return (

@@ -4,7 +4,7 @@ export const QUERY_KEY_PREFIX = 'query.';
 export const PUSH_ENABLED_KEY = 'push-enabled';
 export const SHOWN_MESSAGES_KEY = 'shown-push-messages';
 export const LAST_LOCATION_KEY = 'last-location';
-export const PENDING_INVITE_KEY = 'pending-invite';
+export const PENDING_LINK_KEY = 'pending-link';
 /** The only item that sign-out keeps, since losing it would turn diagnostics back on. */
 export const DIAGNOSTICS_OPT_OUT_KEY = 'diagnostics-opt-out';
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { PENDING_INVITE_KEY } from '@/lib/storage/storage-keys';
+import { PENDING_LINK_KEY } from '@/lib/storage/storage-keys';
 import { buildLocation } from '@dev/api/locations';
 import { createHome } from '@dev/testing/create-home';
 import { openLink, setLaunchLink } from '@dev/testing/open-link';
@@ -44,7 +44,7 @@ test('keeps the link through a restart and sign-in', async () => {
   const { api } = createInvitedHome();
   const { keystore, restart } = await renderApp({ api, isSignedIn: false });
   openLink(LINK);
-  await waitFor(() => expect(keystore.items.has(PENDING_INVITE_KEY)).toBe(true));
+  await waitFor(() => expect(keystore.items.has(PENDING_LINK_KEY)).toBe(true));
 
   await restart();
   await signIn();
@@ -58,7 +58,7 @@ test('forgets the link once it has been shown', async () => {
 
   await screen.findByText(PREVIEW_TITLE);
 
-  expect(keystore.items.has(PENDING_INVITE_KEY)).toBe(false);
+  expect(keystore.items.has(PENDING_LINK_KEY)).toBe(false);
 });
 
 test('keeps the link through a switch to the invited account and a restart', async () => {

@@ -7,7 +7,7 @@ import { SignInHero } from '@/components/sign-in/sign-in-hero';
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
 import { Banner, Button, FormTextField, InlineError, Screen, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
-import { usePendingInvite } from '@/contexts/pending-invite-context';
+import { usePendingLink } from '@/contexts/pending-link-context';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRequestCode } from '@/lib/api/generated/endpoints/auth';
 import {
@@ -19,7 +19,7 @@ import {
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const isOnline = useConnectionStatus() === 'online';
-  const hasInvite = usePendingInvite().inviteCode !== null;
+  const { link } = usePendingLink();
   const { control, handleSubmit, setError } = useForm<EmailForm>({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
@@ -68,14 +68,14 @@ export function SignInScreen(): ReactElement {
       }
     >
       <PhoneConnectionBanner />
-      {hasInvite && (
+      {link && (
         <Banner
           tone="info"
           icon="email-open-outline"
-          message="To open your invite, sign in with the address that received it."
+          message={`To open your ${link.type}, sign in with the address that received it.`}
         />
       )}
-      <SignInHero isCompact={hasInvite || !isOnline || error !== null} />
+      <SignInHero isCompact={link !== null || !isOnline || error !== null} />
       <Text variant="display">{'Great Wi-Fi,\nin every room.'}</Text>
       <Text color="textMuted">
         Sign in to Trellis with your e-mail. We’ll send you a code, so there’s no password to

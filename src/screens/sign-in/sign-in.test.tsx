@@ -1,7 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildAlert } from '@dev/api/alerts';
 import { SESSION_TOKEN } from '@dev/api/auth';
 import { FakeApi } from '@dev/api/fake-api';
+import { createHome } from '@dev/testing/create-home';
+import { openLink } from '@dev/testing/open-link';
 import { renderApp } from '@dev/testing/render-app';
 
 function submitEmail(email = 'homeowner@example.com') {
@@ -19,6 +22,19 @@ async function openCodeScreen(api = new FakeApi()) {
   await screen.findByText('Check your e-mail');
   return app;
 }
+
+test('an alert link opens its alert after sign-in', async () => {
+  const { api, locationId } = createHome();
+  const alert = buildAlert(locationId);
+  api.state.alerts = [alert];
+  await renderApp({ api, isSignedIn: false });
+  openLink(`trellis://alert/${locationId}/${alert.id}`);
+
+  submitEmail();
+  await enterCode('004271');
+
+  expect(await screen.findByRole('button', { name: 'Mark resolved' })).toBeOnTheScreen();
+});
 
 describe('e-mail', () => {
   test('is trimmed and sent in lower case', async () => {
