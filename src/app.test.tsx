@@ -37,6 +37,8 @@ async function signOut() {
   await screen.findByLabelText('E-mail');
 }
 
+const SESSION_TOKEN_HASH = 'c101e911469c969171040b50d70543313cf968fdef5bacc780776f8fb399ab36';
+
 describe('session', () => {
   test('sign-out revokes the token', async () => {
     const { api } = await renderLocations();
@@ -48,14 +50,30 @@ describe('session', () => {
     ]);
   });
 
-  test('sign-out empties the phone, also offline', async () => {
+  test('an offline sign-out leaves only the token’s hash on the phone', async () => {
     const { keystore, networkStatus } = await renderCachedLocations();
     act(() => networkStatus.setConnection('offline'));
 
     await signOut();
 
-    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+    await waitFor(async () =>
+      expect(await AsyncStorage.getAllKeys()).toEqual([`revocation.${SESSION_TOKEN_HASH}`]),
+    );
     expect(keystore.items.size).toBe(0);
+  });
+
+  test('an offline sign-out revokes the session after reconnecting', async () => {
+    const { api, networkStatus } = await renderLocations();
+    act(() => networkStatus.setConnection('offline'));
+    await signOut();
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toHaveLength(1));
+
+    act(() => networkStatus.setConnection('wifi'));
+
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+    expect(api.getRequests('POST /auth/revoke')).toMatchObject([
+      { authorization: null, body: { tokenHash: SESSION_TOKEN_HASH } },
+    ]);
   });
 
   test('a 401 returns to Sign-in', async () => {

@@ -20,5 +20,6 @@ export const authRoutes: Routes = {
   'POST /auth/code': (): CodeSent => ({ resendAfterSeconds: 30 }),
   'POST /auth/verify': (): SessionToken => ({ token: SESSION_TOKEN }),
   'POST /auth/sign-out': () => undefined,
+  'POST /auth/revoke': () => undefined,
   'GET /account': ({ state }): Account => state.account,
 };

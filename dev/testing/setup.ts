@@ -28,8 +28,15 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// The preset's mock returns no UUID.
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// The preset's mock returns no UUID and no digest.
+jest.mock('expo-crypto', () => {
+  const { hash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm: string, text: string) => hash(algorithm, text),
+    randomUUID,
+  };
+});
 
 // FlashList's own jestSetup replaces the list with an export that version 2.0.2 does not have.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

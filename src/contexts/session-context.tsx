@@ -10,6 +10,7 @@ import {
 } from 'react';
 
 import { configureApiClient } from '@/lib/api/send-request';
+import { sendPendingRevocations } from '@/lib/api/session-revocation';
 import { createFailureReporter } from '@/lib/diagnostics/send-report';
 import {
   clearAccountData,
@@ -19,6 +20,7 @@ import {
 } from '@/lib/storage/session-storage';
 import { notify } from '@/lib/notify';
 
+import { useConnectionStatus } from './connection-context';
 import { useServices } from './services-context';
 import { useRequiredContext } from './use-required-context';
 
@@ -35,6 +37,7 @@ const SessionContext = createContext<SessionContextValue | null>(null);
 
 export function SessionProvider({ children }: PropsWithChildren): ReactElement | null {
   const { keystore, pushService, transport } = useServices();
+  const isOnline = useConnectionStatus() === 'online';
   // Undefined until the keystore has been read.
   const [session, setSession] = useState<Session | null>();
   const [hasEnded, setHasEnded] = useState(false);
@@ -84,6 +87,11 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
       onFailure: createFailureReporter(transport),
     });
   }, [transport, session, expireSession]);
+
+  useEffect(() => {
+    // A failed revocation is sent again at the next start or reconnection.
+    if (isOnline) sendPendingRevocations().catch(() => undefined);
+  }, [isOnline]);
 
   if (session === undefined) {
     return null;

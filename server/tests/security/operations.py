@@ -32,6 +32,7 @@ EXAMPLE_VALUES = {
     "ssid": "Example",
     "start": "21:00",
     "timeZone": "UTC",
+    "tokenHash": "0" * 64,
 }
 
 

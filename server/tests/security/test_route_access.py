@@ -10,7 +10,13 @@ from tests.security.operations import OPERATIONS
 from tests.support.responses import get_error
 from trellis.routes import ROUTERS
 
-PUBLIC_OPERATION_NAMES = {"get_health", "request_code", "verify_code", "upload_diagnostics"}
+PUBLIC_OPERATION_NAMES = {
+    "get_health",
+    "request_code",
+    "revoke_session",
+    "verify_code",
+    "upload_diagnostics",
+}
 # They act on the caller's own account or session, or read no stored data.
 ACCOUNT_OPERATION_NAMES = {
     "accept_invite",

@@ -9,7 +9,7 @@ from fastapi_users.authentication import AuthenticationBackend, BearerTransport
 
 from trellis.accounts.models import User
 from trellis.auth.sessions import SessionStrategy
-from trellis.auth.users import UserManager
+from trellis.auth.users import AuthUser, UserManager
 from trellis.runtime import RuntimeDependency
 
 
@@ -23,7 +23,7 @@ async def get_session_strategy(runtime: RuntimeDependency) -> SessionStrategy:
 
 transport = BearerTransport(tokenUrl="auth/verify")
 backend = AuthenticationBackend("session", transport, get_session_strategy)
-users = FastAPIUsers[User, UUID](get_user_manager, [backend])
+users = FastAPIUsers[AuthUser, UUID](get_user_manager, [backend])
 
 BearerToken = Annotated[str | None, Depends(transport.scheme)]
 CurrentUser = Annotated[User, Depends(users.current_user())]

@@ -1,9 +1,15 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, status
 
 from trellis.auth import service
 from trellis.auth.dependencies import CurrentUserAndToken
-from trellis.auth.schemas import CodeRequest, CodeSent, CodeVerification, SessionToken
-from trellis.auth.sessions import SessionStrategy
+from trellis.auth.schemas import (
+    CodeRequest,
+    CodeSent,
+    CodeVerification,
+    SessionRevocation,
+    SessionToken,
+)
+from trellis.auth.sessions import SessionStrategy, delete_session
 from trellis.core.client_address import ClientNetwork
 from trellis.runtime import RuntimeDependency
 
@@ -26,7 +32,16 @@ async def verify_code(
     return SessionToken(token=await service.create_session(runtime, body.email))
 
 
-@router.post("/sign-out", status_code=204)
+@router.post("/sign-out", status_code=status.HTTP_204_NO_CONTENT)
 async def sign_out(user_and_token: CurrentUserAndToken, runtime: RuntimeDependency) -> None:
     user, token = user_and_token
     await SessionStrategy(runtime).destroy_token(token, user)
+
+
+@router.post("/revoke", status_code=status.HTTP_204_NO_CONTENT)
+async def revoke_session(body: SessionRevocation, runtime: RuntimeDependency) -> None:
+    """Complete a sign-out that was made offline, after which the phone has only the token's hash.
+
+    An unknown `tokenHash` also gets 204.
+    """
+    await delete_session(runtime, body.token_hash)

@@ -27,5 +27,11 @@ class CodeVerification(ApiModel):
     ]
 
 
+class SessionRevocation(ApiModel):
+    token_hash: str = Field(
+        pattern=r"^[0-9a-f]{64}$", description="The session token's SHA-256, in hexadecimal."
+    )
+
+
 class SessionToken(ApiModel):
     token: str

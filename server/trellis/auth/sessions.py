@@ -9,6 +9,7 @@ from sqlalchemy import and_, bindparam, delete, select, update
 
 from trellis.accounts.models import User
 from trellis.auth.models import UserSession
+from trellis.auth.users import AuthUser
 from trellis.core.encryption import generate_token, hash_token
 from trellis.runtime import Runtime
 
@@ -53,16 +54,28 @@ async def find_session_user(runtime: Runtime, token: str) -> User | None:
     return user
 
 
-class SessionStrategy(Strategy[User, UUID]):
+async def delete_session(runtime: Runtime, token_hash: str) -> None:
+    """Delete the session, if it exists, and close its sockets."""
+    async with runtime.database.transaction() as session:
+        user_id = await session.scalar(
+            delete(UserSession)
+            .where(UserSession.token_hash == token_hash)
+            .returning(UserSession.user_id)
+        )
+    if user_id is not None:
+        await runtime.events.publish_access_change(user_id)
+
+
+class SessionStrategy(Strategy[AuthUser, UUID]):
     def __init__(self, runtime: Runtime) -> None:
         self._runtime = runtime
 
     async def read_token(
-        self, token: str | None, user_manager: BaseUserManager[User, UUID]
+        self, token: str | None, user_manager: BaseUserManager[AuthUser, UUID]
     ) -> User | None:
         return await find_session_user(self._runtime, token) if token else None
 
-    async def write_token(self, user: User) -> str:
+    async def write_token(self, user: AuthUser) -> str:
         token = generate_token()
         async with self._runtime.database.transaction() as session:
             session.add(
@@ -74,9 +87,5 @@ class SessionStrategy(Strategy[User, UUID]):
             )
         return token
 
-    async def destroy_token(self, token: str, user: User) -> None:
-        async with self._runtime.database.transaction() as session:
-            await session.execute(
-                delete(UserSession).where(UserSession.token_hash == hash_token(token))
-            )
-        await self._runtime.events.publish_access_change(user.id)
+    async def destroy_token(self, token: str, user: AuthUser) -> None:
+        await delete_session(self._runtime, hash_token(token))

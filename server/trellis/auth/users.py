@@ -8,6 +8,7 @@ from uuid import UUID
 
 from fastapi_users import BaseUserManager, UUIDIDMixin
 from fastapi_users.db import BaseUserDatabase
+from fastapi_users.models import UserProtocol
 from fastapi_users.password import PasswordHelper
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -15,11 +16,15 @@ from sqlalchemy.dialects.postgresql import insert
 from trellis.accounts.models import User
 from trellis.runtime import Runtime
 
+# The type argument for the library's classes. User conforms to it, but mypy checks a type argument
+# before it resolves the Mapped descriptors.
+AuthUser = UserProtocol[UUID]
+
 # Never used, but without a shared instance the manager builds one for each request.
 password_helper = PasswordHelper()
 
 
-class UserDatabase(BaseUserDatabase[User, UUID]):
+class UserDatabase(BaseUserDatabase[AuthUser, UUID]):
     def __init__(self, runtime: Runtime) -> None:
         self._runtime = runtime
 
@@ -33,10 +38,10 @@ class UserDatabase(BaseUserDatabase[User, UUID]):
             return (await session.scalars(statement.returning(User))).one()
 
 
-class UserManager(UUIDIDMixin, BaseUserManager[User, UUID]):
+class UserManager(UUIDIDMixin, BaseUserManager[AuthUser, UUID]):
     def __init__(self, runtime: Runtime) -> None:
         super().__init__(UserDatabase(runtime), password_helper)
 
-    async def get_or_create_user(self, email: str) -> User:
+    async def get_or_create_user(self, email: str) -> AuthUser:
         user = await self.user_db.get_by_email(email)
         return user or await self.user_db.create({"email": email})

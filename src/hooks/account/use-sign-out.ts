@@ -1,13 +1,13 @@
 import { useSession } from '@/contexts/session-context';
 import { signOut } from '@/lib/api/generated/endpoints/auth';
+import { savePendingRevocation } from '@/lib/api/session-revocation';
 
 /** Returns a function that signs out at once, also when the server cannot be reached. */
 export function useSignOut(): () => void {
-  const { endSession } = useSession();
+  const { session, endSession } = useSession();
 
   return () => {
-    // If this request fails, the deleted token expires on the server unused.
-    signOut().catch(() => undefined);
+    if (session) signOut().catch(() => savePendingRevocation(session.token));
     endSession();
   };
 }

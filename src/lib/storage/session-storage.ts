@@ -6,6 +6,7 @@ import {
   DIAGNOSTICS_OPT_OUT_KEY,
   getLocationKeyPrefix,
   HAS_SESSION_KEY,
+  REVOCATION_KEY_PREFIX,
   SESSION_KEY,
 } from './storage-keys';
 
@@ -31,7 +32,7 @@ export async function saveSession(keystore: Keystore, session: Session): Promise
   ]);
 }
 
-/** Deletes everything that the app has stored on the phone, except the diagnostics opt-out. */
+/** Deletes every stored item, except the diagnostics opt-out and pending revocations. */
 export function clearAccountData(keystore: Keystore): Promise<void> {
   return deleteStoredItems(keystore, '');
 }
@@ -48,6 +49,10 @@ async function deleteStoredItems(keystore: Keystore, keyPrefix: string): Promise
 async function deleteUnencryptedItems(keyPrefix: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(
-    keys.filter((key) => key.startsWith(keyPrefix) && key !== DIAGNOSTICS_OPT_OUT_KEY),
+    keys.filter((key) => key.startsWith(keyPrefix) && !isKeptAtSignOut(key)),
   );
+}
+
+function isKeptAtSignOut(key: string): boolean {
+  return key === DIAGNOSTICS_OPT_OUT_KEY || key.startsWith(REVOCATION_KEY_PREFIX);
 }
