@@ -6,8 +6,10 @@ import { MESH_STATUSES } from '@/components/topology/node-appearance';
 import { Card, Icon, StatusPill, Text } from '@/components/ui';
 import { spacing, useIsLargeText } from '@/design-system';
 import { useMeshStatus } from '@/hooks/equipment/use-mesh-status';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { DashboardResponse } from '@/lib/api/generated/models';
 import { formatCount, joinDetails } from '@/lib/text/format-quantity';
+import { formatTime } from '@/lib/text/format-time';
 
 import { MiniTopology } from './mini-topology';
 
@@ -15,6 +17,8 @@ export function NetworkCard({ dashboard }: { dashboard: DashboardResponse }): Re
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const status = useMeshStatus(dashboard.location);
+  const { now, utcOffsetMinutes } = useLocationClock();
+  const localTime = formatTime(now, utcOffsetMinutes);
   const { label, tone } = MESH_STATUSES[status];
   const isOffline = dashboard.location.status === 'offline';
 
@@ -38,11 +42,18 @@ export function NetworkCard({ dashboard }: { dashboard: DashboardResponse }): Re
         <StatusPill label={label} tone={tone} />
       </View>
       <MiniTopology nodes={dashboard.nodes} status={status} />
-      <View style={styles.link}>
-        <Text variant="captionStrong" color="primary">
-          Network map
-        </Text>
-        <Icon name="chevron-right" size={18} color="primary" />
+      <View style={styles.footer}>
+        <View style={styles.link}>
+          <Text variant="captionStrong" color="primary">
+            Network map
+          </Text>
+          <Icon name="chevron-right" size={18} color="primary" />
+        </View>
+        {localTime !== formatTime(now) && (
+          <Text variant="caption" color="textMuted">
+            Local time {localTime}
+          </Text>
+        )}
       </View>
     </Card>
   );
@@ -53,5 +64,11 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedHeader: { alignItems: 'flex-start', gap: spacing.sm },
   titles: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   link: { flexDirection: 'row', alignItems: 'center' },
 });

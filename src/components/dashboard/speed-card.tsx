@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 
 import { SpeedMetrics } from '@/components/speed-test/speed-metrics';
 import { Button, Card, CardHeader, Icon, Text } from '@/components/ui';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { DashboardResponse } from '@/lib/api/generated/models';
 import { formatDayAndTime } from '@/lib/text/format-time';
 import { describeReadings } from '@/lib/text/speed-text';
 
 export function SpeedCard({ dashboard }: { dashboard: DashboardResponse }): ReactElement {
   const navigation = useNavigation();
-  const now = useNow();
+  const { now, utcOffsetMinutes } = useLocationClock();
   const { latestSpeed } = dashboard.location;
-  const testTime = latestSpeed && formatDayAndTime(latestSpeed.at, now);
+  const testTime = latestSpeed && formatDayAndTime(latestSpeed.at, now, utcOffsetMinutes);
 
   return (
     <Card

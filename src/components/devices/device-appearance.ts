@@ -2,6 +2,7 @@ import type { IconName } from '@/components/ui';
 import type { Tone } from '@/design-system';
 import type { DeviceResponse, DeviceType } from '@/lib/api/generated/models';
 import { isAwaitingDecision } from '@/lib/pause-actions';
+import { isPausedAt } from '@/lib/pause-boundary';
 
 export const DEVICE_TYPES: Record<DeviceType, { label: string; icon: IconName }> = {
   phone: { label: 'Phone', icon: 'cellphone' },
@@ -26,9 +27,13 @@ export const DEVICE_STATUSES = {
 export type DeviceStatus = keyof typeof DEVICE_STATUSES;
 
 /** Returns the first status that applies. `isLive` is false while the phone or the gateway is offline. */
-export function getDeviceStatus(device: DeviceResponse, isLive: boolean): DeviceStatus {
+export function getDeviceStatus(
+  device: DeviceResponse,
+  isLive: boolean,
+  now: number,
+): DeviceStatus {
   if (isAwaitingDecision(device)) return 'awaitingApproval';
-  if (device.pauseState.isPaused) return 'paused';
+  if (isPausedAt(device.pauseState, now)) return 'paused';
   if (!device.online) return 'offline';
   if (device.isNew) return 'new';
   return isLive ? 'online' : 'unconfirmed';

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { FactRow, ListGroup } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { formatDayAndTime } from '@/lib/text/format-time';
 
 import { PrivateAddressRow } from './private-address-row';
 
 export function DeviceFacts({ device }: { device: DeviceResponse }): ReactElement {
-  const now = useNow();
+  const { now, utcOffsetMinutes } = useLocationClock();
   // While the phone or the gateway is offline, `device.online` may be out of date.
   const isSeenNow = useManagement().isEnabled && device.online;
   return (
@@ -19,9 +19,12 @@ export function DeviceFacts({ device }: { device: DeviceResponse }): ReactElemen
       {device.isPrivateAddress && <PrivateAddressRow />}
       <FactRow
         label="Last seen"
-        value={isSeenNow ? 'Now' : formatDayAndTime(device.lastSeen, now)}
+        value={isSeenNow ? 'Now' : formatDayAndTime(device.lastSeen, now, utcOffsetMinutes)}
       />
-      <FactRow label="First joined" value={formatDayAndTime(device.firstSeen, now)} />
+      <FactRow
+        label="First joined"
+        value={formatDayAndTime(device.firstSeen, now, utcOffsetMinutes)}
+      />
     </ListGroup>
   );
 }

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile, StatusPill, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useCurrentLocation } from '@/hooks/locations/use-current-location';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useManagement } from '@/hooks/use-management';
-import { useNow } from '@/hooks/use-now';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { describePause } from '@/lib/text/pause-text';
@@ -14,15 +13,11 @@ import { DEVICE_STATUSES, getDeviceStatus } from './device-appearance';
 import { getDeviceIcon } from './device-icon';
 
 export function DeviceHeader({ device }: { device: DeviceResponse }): ReactElement {
-  const now = useNow();
+  const clock = useLocationClock();
+  const isLive = useManagement().isEnabled;
   const isThisPhone = useThisPhoneId() === device.id;
-  const utcOffsetMinutes = useCurrentLocation()?.utcOffsetMinutes;
-  const { label, tone } = DEVICE_STATUSES[getDeviceStatus(device, useManagement().isEnabled)];
-  const pauseText = describePause(device.pauseState, {
-    profileName: device.profileName,
-    now,
-    utcOffsetMinutes,
-  });
+  const { label, tone } = DEVICE_STATUSES[getDeviceStatus(device, isLive, clock.now)];
+  const pauseText = describePause(device.pauseState, { ...clock, profileName: device.profileName });
 
   return (
     <View style={styles.header}>

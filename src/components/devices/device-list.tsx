@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { ListItemFrame, useRefreshControl } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useCurrentLocation } from '@/hooks/locations/use-current-location';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useManagement } from '@/hooks/use-management';
-import { useNow } from '@/hooks/use-now';
 import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import type { DeviceResponse } from '@/lib/api/generated/models';
@@ -35,12 +34,7 @@ export function DeviceList({
   const { isEnabled } = useManagement();
   const { runAction, pendingDeviceId, sheets } = useDeviceActions();
   const thisPhoneId = useThisPhoneId();
-  const summaryContext = {
-    now: useNow(),
-    utcOffsetMinutes: useCurrentLocation()?.utcOffsetMinutes,
-    thisPhoneId,
-    isLive: isEnabled,
-  };
+  const summaryContext = { ...useLocationClock(), thisPhoneId, isLive: isEnabled };
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [selectionKey]);
 

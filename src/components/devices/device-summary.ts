@@ -1,6 +1,6 @@
 import type { DeviceResponse, DeviceType, SignalQuality } from '@/lib/api/generated/models';
 import { joinDetails } from '@/lib/text/format-quantity';
-import { formatTimeAgo } from '@/lib/text/format-time';
+import { formatTimeAgo, type LocationClock } from '@/lib/text/format-time';
 import { getQuickAction, type PauseAction, toDeviceSubject } from '@/lib/pause-actions';
 import { describePause } from '@/lib/text/pause-text';
 
@@ -19,9 +19,7 @@ export interface DeviceSummary {
   pauseActionIcon: PauseAction['icon'];
 }
 
-interface SummaryContext {
-  now: number;
-  utcOffsetMinutes: number | undefined;
+interface SummaryContext extends LocationClock {
   thisPhoneId: string | null;
   isLive: boolean;
 }
@@ -30,7 +28,7 @@ export function summarizeDevice(
   device: DeviceResponse,
   { now, utcOffsetMinutes, thisPhoneId, isLive }: SummaryContext,
 ): DeviceSummary {
-  const status = getDeviceStatus(device, isLive);
+  const status = getDeviceStatus(device, isLive, now);
   const facts = joinDetails(
     device.id === thisPhoneId ? 'This phone' : DEVICE_TYPES[device.type].label,
     device.profileName,

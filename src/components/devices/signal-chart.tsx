@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { LineChart } from '@/components/ui';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { SignalPoint } from '@/lib/api/generated/models';
 import { formatDbm, formatSigned } from '@/lib/text/format-quantity';
 import { formatDayAndTime, formatTime } from '@/lib/text/format-time';
@@ -24,11 +24,11 @@ function summarizeSignal(signal: readonly SignalPoint[]): string {
 }
 
 export function SignalChart({ signal, tone }: SignalChartProps): ReactElement {
-  const now = useNow();
+  const { now, utcOffsetMinutes } = useLocationClock();
   const points = signal.map(({ at, signalDbm }) => ({ time: Date.parse(at), value: signalDbm }));
 
   function formatAxisTime(time: number): string {
-    return time === points[0]?.time ? '24 hr ago' : formatTime(time);
+    return time === points[0]?.time ? '24 hr ago' : formatTime(time, utcOffsetMinutes);
   }
 
   return (
@@ -39,7 +39,7 @@ export function SignalChart({ signal, tone }: SignalChartProps): ReactElement {
       valueRange={SIGNAL_RANGE_DBM}
       formatValue={formatDbm}
       formatAxisValue={formatSigned}
-      formatTime={(time) => formatDayAndTime(time, now)}
+      formatTime={(time) => formatDayAndTime(time, now, utcOffsetMinutes)}
       formatAxisTime={formatAxisTime}
     />
   );

@@ -5,7 +5,7 @@ import { LinkIndicator } from '@/components/devices/link-indicator';
 import { Button, Card, CardHeader, Text } from '@/components/ui';
 import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { useManagement } from '@/hooks/use-management';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { NodeResponse } from '@/lib/api/generated/models';
 import { formatDbm, joinDetails } from '@/lib/text/format-quantity';
 import { formatMoment } from '@/lib/text/format-time';
@@ -20,7 +20,7 @@ interface ExtenderLinkCardProps {
 
 export function ExtenderLinkCard({ node, parentName }: ExtenderLinkCardProps): ReactElement | null {
   const navigation = useNavigation();
-  const now = useNow();
+  const { now, utcOffsetMinutes } = useLocationClock();
   const { isEnabled } = useManagement();
   const isLocationOffline = useCurrentLocation()?.status === 'offline';
   const isWeak = node.online && node.linkQuality === 'weak';
@@ -43,7 +43,7 @@ export function ExtenderLinkCard({ node, parentName }: ExtenderLinkCardProps): R
         <CardHeader
           title={
             node.offlineSince
-              ? `Offline since ${formatMoment(node.offlineSince, now)}`
+              ? `Offline since ${formatMoment(node.offlineSince, now, utcOffsetMinutes)}`
               : 'Waiting for it to join'
           }
         />

@@ -7,7 +7,9 @@ import { LinkIndicator } from '@/components/devices/link-indicator';
 import { QueryContent } from '@/components/status/query-content';
 import { Button, ListGroup, ListRow, SkeletonList } from '@/components/ui';
 import { useDevices } from '@/hooks/devices/use-devices';
+import { useNow } from '@/hooks/use-now';
 import type { DeviceResponse } from '@/lib/api/generated/models';
+import { isPausedAt } from '@/lib/pause-boundary';
 import { formatNumber, joinDetails } from '@/lib/text/format-quantity';
 import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
 
@@ -29,6 +31,7 @@ export function NodeDevices({ nodeId }: { nodeId: string }): ReactElement {
 
 function ConnectedDevices({ devices }: { devices: DeviceResponse[] }): ReactElement {
   const navigation = useNavigation();
+  const now = useNow();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const hiddenCount = devices.length - rowCount;
 
@@ -47,10 +50,10 @@ function ConnectedDevices({ devices }: { devices: DeviceResponse[] }): ReactElem
         <ListRow
           key={device.id}
           icon={getDeviceIcon(device)}
-          tone={device.pauseState.isPaused ? 'info' : 'primary'}
+          tone={isPausedAt(device.pauseState, now) ? 'info' : 'primary'}
           title={device.name}
           subtitle={joinDetails(
-            device.pauseState.isPaused && 'Paused',
+            isPausedAt(device.pauseState, now) && 'Paused',
             device.signalQuality && `${SIGNAL_QUALITIES[device.signalQuality].label} signal`,
             describeLink(device),
           )}

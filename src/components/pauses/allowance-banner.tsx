@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
-import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { PauseState } from '@/lib/api/generated/models';
 import { isPauseDeferred } from '@/lib/pause-actions';
+import { isOutdated } from '@/lib/pause-boundary';
 import { formatBoundary } from '@/lib/text/pause-text';
 
 /** Counts down a running allowance, and says what follows it. */
 export function AllowanceBanner({ pauseState }: { pauseState: PauseState }): ReactElement | null {
-  const textContext = usePauseTextContext();
-  if (!pauseState.allowedUntil) return null;
+  const clock = useLocationClock();
+  if (!pauseState.allowedUntil || isOutdated(pauseState, clock.now)) return null;
 
-  const remainingMinutes = Math.round(
-    (Date.parse(pauseState.allowedUntil) - textContext.now) / 60_000,
-  );
-  const end = formatBoundary(pauseState.allowedUntil, pauseState, textContext);
+  const remainingMinutes = Math.round((Date.parse(pauseState.allowedUntil) - clock.now) / 60_000);
+  const end = formatBoundary(pauseState.allowedUntil, pauseState, clock);
   return (
     <Banner
       tone="primary"

@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useManagement } from '@/hooks/use-management';
-import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { AllowanceRequestMinutes, type PauseDuration } from '@/lib/api/generated/models';
 import { formatWallTime } from '@/lib/text/format-time';
 import type { PauseChange, PauseSubject } from '@/lib/pause-actions';
@@ -40,7 +40,7 @@ export function PauseOptionsSheet({
   ...sheetProps
 }: PauseOptionsSheetProps): ReactElement {
   const isDisabled = !useManagement().isEnabled;
-  const pauseText = describePause(pauseState, { ...usePauseTextContext(), profileName });
+  const pauseText = describePause(pauseState, { ...useLocationClock(), profileName });
 
   return (
     <Sheet {...sheetProps} title={pauseText ? name : `Pause ${name}`}>

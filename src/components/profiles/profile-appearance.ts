@@ -1,7 +1,9 @@
 import type { Tone } from '@/design-system';
 import type { PauseState } from '@/lib/api/generated/models';
+import { isOutdated } from '@/lib/pause-boundary';
 
-export function getStatusTone({ isPaused, allowedUntil }: PauseState): Tone {
-  if (isPaused) return 'info';
-  return allowedUntil ? 'primary' : 'textMuted';
+export function getStatusTone(pauseState: PauseState, now: number): Tone {
+  if (isOutdated(pauseState, now)) return 'textMuted';
+  if (pauseState.isPaused) return 'info';
+  return pauseState.allowedUntil ? 'primary' : 'textMuted';
 }

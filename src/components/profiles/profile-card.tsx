@@ -6,7 +6,7 @@ import { usePauseFlow } from '@/components/pauses/use-pause-flow';
 import { Avatar, Button, Card, Icon, IconButton, PressableScale, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useManagement } from '@/hooks/use-management';
-import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { DeviceResponse, ProfileResponse } from '@/lib/api/generated/models';
 import { formatCount } from '@/lib/text/format-quantity';
 import { getQuickAction, toProfileSubject } from '@/lib/pause-actions';
@@ -25,7 +25,8 @@ export function ProfileCard({ profile, devices }: ProfileCardProps): ReactElemen
   const navigation = useNavigation();
   const flow = usePauseFlow();
   const { isEnabled } = useManagement();
-  const status = describeProfileStatus(profile, usePauseTextContext());
+  const clock = useLocationClock();
+  const status = describeProfileStatus(profile, clock);
   const exceptions = describeDeviceExceptions(profile, devices);
   const subject = toProfileSubject(profile);
   const action = getQuickAction(subject);
@@ -45,7 +46,7 @@ export function ProfileCard({ profile, devices }: ProfileCardProps): ReactElemen
           <Text variant="heading" numberOfLines={2}>
             {profile.name}
           </Text>
-          <Text variant="caption" color={getStatusTone(profile.pauseState)}>
+          <Text variant="caption" color={getStatusTone(profile.pauseState, clock.now)}>
             {status}
           </Text>
           {exceptions && (

@@ -6,10 +6,11 @@ import { getDeviceIcon } from '@/components/devices/device-icon';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useDevices } from '@/hooks/devices/use-devices';
 import { useManagement } from '@/hooks/use-management';
-import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import type { ProfileResponse } from '@/lib/api/generated/models';
 import { formatCount, joinDetails } from '@/lib/text/format-quantity';
+import { isPausedAt } from '@/lib/pause-boundary';
 import { describePause } from '@/lib/text/pause-text';
 
 // The rows are not virtualized; the editor's list, which is, shows the rest.
@@ -17,7 +18,7 @@ const MAX_ROW_COUNT = 30;
 
 export function ProfileDevices({ profile }: { profile: ProfileResponse }): ReactElement {
   const navigation = useNavigation();
-  const textContext = { ...usePauseTextContext(), profileName: profile.name };
+  const clock = useLocationClock();
   const thisPhoneId = useThisPhoneId();
   const { isEnabled } = useManagement();
   const devices = useDevices().data?.filter(({ id }) => profile.deviceIds.includes(id)) ?? [];
@@ -32,11 +33,12 @@ export function ProfileDevices({ profile }: { profile: ProfileResponse }): React
         <ListRow
           key={id}
           icon={getDeviceIcon({ type, name })}
-          tone={pauseState.isPaused ? 'info' : 'text'}
+          tone={isPausedAt(pauseState, clock.now) ? 'info' : 'text'}
           title={name}
           subtitle={joinDetails(
             id === thisPhoneId && 'This phone',
-            describePause(pauseState, textContext) ?? DEVICE_TYPES[type].label,
+            describePause(pauseState, { ...clock, profileName: profile.name }) ??
+              DEVICE_TYPES[type].label,
           )}
           onPress={() => navigation.navigate('DeviceDetail', { deviceId: id })}
         />

@@ -4,27 +4,30 @@ import { AllowanceBanner } from '@/components/pauses/allowance-banner';
 import { usePauseFlow } from '@/components/pauses/use-pause-flow';
 import { Banner, ListGroup, ListRow, Switch } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
-import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { ProfileResponse } from '@/lib/api/generated/models';
 import { isPauseDeferred, PAUSE_UNTIL_RESUMED, toProfileSubject } from '@/lib/pause-actions';
+import { isOutdated } from '@/lib/pause-boundary';
 import { describeProfileStatus, formatBoundary } from '@/lib/text/pause-text';
 
 export function ProfilePauseControls({ profile }: { profile: ProfileResponse }): ReactElement {
   const { pauseState, pausedNow, pausedUntil } = profile;
   const flow = usePauseFlow();
-  const textContext = usePauseTextContext();
+  const clock = useLocationClock();
   const { isEnabled } = useManagement();
   const isDisabled = !isEnabled || flow.isPending;
   const subject = toProfileSubject(profile);
-  const status = describeProfileStatus(profile, textContext);
+  const status = describeProfileStatus(profile, clock);
   const canAllow = pauseState.isPaused || pauseState.allowedUntil !== null;
   const manualEnd = pausedUntil
-    ? formatBoundary(pausedUntil, pauseState, textContext)
+    ? formatBoundary(pausedUntil, pauseState, clock)
     : 'you turn it off';
 
   return (
     <>
-      {pauseState.isPaused && <Banner tone="info" icon="pause-circle-outline" message={status} />}
+      {(pauseState.isPaused || isOutdated(pauseState, clock.now)) && (
+        <Banner tone="info" icon="pause-circle-outline" message={status} />
+      )}
       <AllowanceBanner pauseState={pauseState} />
       <ListGroup>
         <ListRow

@@ -16,7 +16,7 @@ import {
 import { sizes, spacing, useTheme } from '@/design-system';
 import { useStoreDevice } from '@/hooks/devices/use-devices';
 import { useManagement } from '@/hooks/use-management';
-import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useProfiles } from '@/hooks/profiles/use-profiles';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import { getErrorMessage } from '@/lib/api/error-messages';
@@ -71,7 +71,7 @@ interface ProfileOptionsProps {
 function ProfileOptions({ device, onAssigned, onCreate }: ProfileOptionsProps): ReactElement {
   const { colors } = useTheme();
   const query = useProfiles();
-  const textContext = usePauseTextContext();
+  const clock = useLocationClock();
   const isThisPhone = useThisPhoneId() === device.id;
   const storeDevice = useStoreDevice();
   const [guardedProfile, setGuardedProfile] = useState<ProfileResponse | null>(null);
@@ -137,7 +137,7 @@ function ProfileOptions({ device, onAssigned, onCreate }: ProfileOptionsProps): 
               <RadioOption
                 key={profile?.id ?? 'none'}
                 title={profile?.name ?? 'No profile'}
-                subtitle={profile ? describeProfileStatus(profile, textContext) : undefined}
+                subtitle={profile ? describeProfileStatus(profile, clock) : undefined}
                 leading={renderLeading(profile)}
                 isSelected={device.profileId === (profile?.id ?? null)}
                 isDisabled={isDisabled}

@@ -3,9 +3,9 @@ import { type DimensionValue, StyleSheet, useWindowDimensions, View } from 'reac
 
 import { Card, CardHeader, Text } from '@/components/ui';
 import { radius, spacing, useTheme } from '@/design-system';
-import { usePauseTextContext } from '@/hooks/profiles/use-pause-text-context';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { WeekSegment } from '@/lib/api/generated/models';
-import { formatTime, is24HourClock } from '@/lib/text/format-time';
+import { formatTime, getMinuteOfWeek, is24HourClock } from '@/lib/text/format-time';
 import {
   describeDay,
   describeWeek,
@@ -27,11 +27,10 @@ function toPercentage(minutes: number): DimensionValue {
 /** The merged pauses of the enabled schedules, with a marker at the location's current time. */
 export function WeekCard({ week }: { week: readonly WeekSegment[] }): ReactElement {
   const { colors } = useTheme();
-  const { now, utcOffsetMinutes = 0 } = usePauseTextContext();
+  const { now, utcOffsetMinutes } = useLocationClock();
   const labelWidth = DAY_LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
-  // The UTC fields of this date are the location's wall clock.
-  const wallClock = new Date(now + utcOffsetMinutes * 60_000);
-  const currentMinute = wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes();
+  const minuteOfWeek = getMinuteOfWeek(now, utcOffsetMinutes);
+  const today = Math.floor(minuteOfWeek / MINUTES_PER_DAY);
 
   return (
     <Card>
@@ -52,7 +51,7 @@ export function WeekCard({ week }: { week: readonly WeekSegment[] }): ReactEleme
             key={day}
             day={day}
             segments={week.filter((segment) => segment.day === day)}
-            markerMinute={day === wallClock.getUTCDay() ? currentMinute : null}
+            markerMinute={day === today ? minuteOfWeek % MINUTES_PER_DAY : null}
             labelWidth={labelWidth}
           />
         ))}

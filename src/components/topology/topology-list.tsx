@@ -8,8 +8,10 @@ import { Button, ListItemFrame, useListContentStyle, useRefreshControl } from '@
 import { spacing } from '@/design-system';
 import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
+import { useNow } from '@/hooks/use-now';
 import type { DeviceResponse, NodeResponse } from '@/lib/api/generated/models';
 import { prioritizeDevices } from '@/lib/device-filters';
+import { isPausedAt } from '@/lib/pause-boundary';
 import { formatCount } from '@/lib/text/format-quantity';
 import { buildNodeTree } from '@/lib/topology/node-tree';
 import { buildTopologyItems, type TopologyItem } from '@/lib/topology/topology-items';
@@ -37,6 +39,7 @@ export function TopologyList({ nodes, devices, isLive, header }: TopologyListPro
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(useRefreshLocation());
   const thisPhoneId = useThisPhoneId();
+  const now = useNow();
   const [expandedNodeIds, setExpandedNodeIds] = useState<string[]>([]);
 
   const entries = buildNodeTree(nodes);
@@ -74,7 +77,7 @@ export function TopologyList({ nodes, devices, isLive, header }: TopologyListPro
                   type={device.type}
                   link={describeLink(device)}
                   signalQuality={isLive ? device.signalQuality : null}
-                  isPaused={device.pauseState.isPaused}
+                  isPaused={isPausedAt(device.pauseState, now)}
                   onOpen={openDevice}
                 />
               </View>

@@ -26,7 +26,7 @@ import {
 } from '@/lib/pause-actions';
 import { describePauseOutcome } from '@/lib/text/pause-text';
 
-import { useCurrentLocation } from '@/hooks/locations/use-current-location';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useStoreDevice } from '@/hooks/devices/use-devices';
 import { useProfileCache } from './use-profiles';
 
@@ -63,7 +63,7 @@ export function usePauseChange(): UseMutationResult<
   PauseChangeRequest
 > {
   const locationId = useLocationId();
-  const utcOffsetMinutes = useCurrentLocation()?.utcOffsetMinutes;
+  const { utcOffsetMinutes } = useLocationClock();
   const storeDevice = useStoreDevice();
   const { storeProfile } = useProfileCache();
 

@@ -4,10 +4,17 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameYear } from 'date-fns/isSameYear';
+import { toDate } from 'date-fns/toDate';
 import { getCalendars } from 'expo-localization';
 
 /** A date, an ISO 8601 timestamp or milliseconds since the epoch. */
 type Instant = Date | string | number;
+
+export interface LocationClock {
+  now: number;
+  /** Undefined when the location is in the phone's time zone. */
+  utcOffsetMinutes: number | undefined;
+}
 
 const NEARBY_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -28,6 +35,12 @@ export function is24HourClock(): boolean {
 /** Returns "9:12 PM" or "21:12", by the phone's clock format. */
 export function formatTime(instant: Instant, utcOffsetMinutes?: number): string {
   return format(instant, is24HourClock() ? 'HH:mm' : 'h:mm a', getZoneOptions(utcOffsetMinutes));
+}
+
+/** Returns the minutes since Sunday 00:00 on the wall clock. */
+export function getMinuteOfWeek(instant: Instant, utcOffsetMinutes?: number): number {
+  const date = toDate(instant, getZoneOptions(utcOffsetMinutes).in);
+  return (date.getDay() * 24 + date.getHours()) * 60 + date.getMinutes();
 }
 
 /** Returns "HH:mm" as a local time on a fixed day. Today could skip that time for daylight saving. */

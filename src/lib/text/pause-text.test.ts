@@ -1,6 +1,7 @@
 import { buildPauseState } from '@dev/api/devices';
+import { buildProfile } from '@dev/api/profiles';
 
-import { describePause } from './pause-text';
+import { describePause, describeProfileStatus } from './pause-text';
 
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: false }] }));
 
@@ -45,5 +46,23 @@ test.each([
 
   expect(describePause(pauseState, { now: Date.parse(now), utcOffsetMinutes: -300 })).toBe(
     expected,
+  );
+});
+
+test.each([
+  [{ isPaused: true, reason: 'device', resumesAt: END }, 'Was paused until 7:00 AM'],
+  [{ allowedUntil: END }, 'Was allowed until 7:00 AM'],
+  [{ nextPauseAt: END }, 'A pause was due 7:00 AM'],
+] as const)('states the cached %j in the past tense once its time has come', (state, expected) => {
+  const profile = buildProfile({ pauseState: buildPauseState(state) });
+
+  expect(describeProfileStatus(profile, { ...context, now: Date.parse(END) })).toBe(expected);
+});
+
+test('names the day of an end that passed over 12 hours ago', () => {
+  const pauseState = buildPauseState({ isPaused: true, reason: 'device', resumesAt: END });
+
+  expect(describePause(pauseState, { ...context, now: Date.parse('2027-01-13T08:00:00Z') })).toBe(
+    'Was paused until yesterday 7:00 AM',
   );
 });

@@ -1,34 +1,44 @@
 import type { DeviceResponse, PauseState, ProfileResponse } from '@/lib/api/generated/models';
 import { formatCount } from './format-quantity';
-import { formatMoment, formatTime } from './format-time';
+import { formatMoment, formatTime, type LocationClock } from './format-time';
 import type { PauseChange, PauseSubject } from '@/lib/pause-actions';
+import { isOutdated } from '@/lib/pause-boundary';
 
 // Within this interval, a time without its day is unambiguous: "until 7:00 AM" at bedtime.
 const TIME_ONLY_INTERVAL_MS = 12 * 3_600_000;
 
-export interface PauseTextContext {
+interface PauseTextContext extends LocationClock {
   profileName?: string | null;
-  now: number;
-  utcOffsetMinutes: number | undefined;
 }
 
 /** Formats `boundary`, a time of `pauseState`, as the location's clock will read at that time. */
 export function formatBoundary(
   boundary: string,
   { boundaryUtcOffsetMinutes }: PauseState,
-  { now, utcOffsetMinutes }: PauseTextContext,
+  { now, utcOffsetMinutes }: LocationClock,
 ): string {
+  const isNear = Math.abs(Date.parse(boundary) - now) < TIME_ONLY_INTERVAL_MS;
+  if (utcOffsetMinutes === undefined) {
+    return isNear ? formatTime(boundary) : formatMoment(boundary, now);
+  }
   const boundaryOffset = boundaryUtcOffsetMinutes ?? utcOffsetMinutes;
-  if (Date.parse(boundary) - now < TIME_ONLY_INTERVAL_MS)
-    return formatTime(boundary, boundaryOffset);
-  if (boundaryOffset === undefined) return formatMoment(boundary, now);
+  if (isNear) return formatTime(boundary, boundaryOffset);
   // The shift keeps `now` on its own calendar day when it is read with the boundary's offset.
-  const shiftMinutes = (utcOffsetMinutes ?? boundaryOffset) - boundaryOffset;
+  const shiftMinutes = utcOffsetMinutes - boundaryOffset;
   return formatMoment(boundary, now + shiftMinutes * 60_000, boundaryOffset);
 }
 
 /** Says why and until when something is paused or allowed. Returns null when it is neither. */
 export function describePause(pauseState: PauseState, context: PauseTextContext): string | null {
+  const text = describeCurrentPause(pauseState, context);
+  return text && isOutdated(pauseState, context.now) ? `Was ${lowerFirstLetter(text)}` : text;
+}
+
+function lowerFirstLetter(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+function describeCurrentPause(pauseState: PauseState, context: PauseTextContext): string | null {
   const { profileName } = context;
   const { isPaused, reason, scheduleName, resumesAt, allowedUntil } = pauseState;
   if (!isPaused) {
@@ -58,7 +68,8 @@ export function describeProfileStatus(
   const pauseText = describePause(pauseState, context);
   if (pauseText) return pauseText;
   if (pauseState.nextPauseAt) {
-    return `Next pause ${formatBoundary(pauseState.nextPauseAt, pauseState, context)}`;
+    const start = formatBoundary(pauseState.nextPauseAt, pauseState, context);
+    return isOutdated(pauseState, context.now) ? `A pause was due ${start}` : `Next pause ${start}`;
   }
   return schedules.length > 0 ? 'Schedules are off' : 'No schedules';
 }
@@ -69,14 +80,13 @@ export function describePauseOutcome(
   change: PauseChange,
   context: PauseTextContext,
 ): string {
-  const pauseText = describePause(pauseState, { ...context, profileName });
+  const pauseText = describeCurrentPause(pauseState, { ...context, profileName });
   if (!pauseText) return `${name} can use the internet`;
   const isStillPaused =
     pauseState.isPaused && (change.type === 'resume' || change.type === 'approve');
-  const clause = pauseText.charAt(0).toLowerCase() + pauseText.slice(1);
   // A profile's name can be plural, as "Kids" is, so it takes no verb.
   const subjectText = kind === 'profile' ? `${name}:` : `${name} is`;
-  return `${subjectText} ${isStillPaused ? 'still ' : ''}${clause}`;
+  return `${subjectText} ${isStillPaused ? 'still ' : ''}${lowerFirstLetter(pauseText)}`;
 }
 
 /** Counts the devices whose access differs from their profile's, which its status would hide. */
