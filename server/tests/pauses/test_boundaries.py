@@ -160,6 +160,21 @@ async def test_schedule_follows_a_new_time_zone(runtime, family):
     assert not family.has_access
 
 
+@pytest.mark.parametrize(
+    ("duration", "expected_end"),
+    [("until_morning", get_time(hours=11)), ("one_hour", get_time(hours=1))],
+)
+async def test_only_a_pause_until_morning_follows_a_new_time_zone(
+    family, clock, duration, expected_end
+):
+    await family.home.send("POST", f"{family.profile_route}/pause", {"duration": duration})
+    await family.home.send("PUT", "/time-zone", {"timeZone": "America/Denver"})
+    clock.set(expected_end - MARGIN)
+    assert not family.has_access
+    clock.set(expected_end)
+    assert family.has_access
+
+
 async def test_schedule_survives_a_factory_reset(runtime, family, clock):
     gateway = family.home.gateway
     await family.add_schedule()

@@ -12,6 +12,7 @@ from trellis.locations.access import Access
 from trellis.locations.gateway_writes import hold_lease
 from trellis.locations.models import GatewaySetting
 from trellis.locations.time_zone_catalog import get_utc_offset_minutes
+from trellis.pauses.changes import set_time_zone
 from trellis.pauses.enforcement import commit_access_state, load_leased_state
 from trellis.pauses.state import AccessState
 from trellis.runtime import Runtime
@@ -24,7 +25,7 @@ async def restore_time_zone(runtime: Runtime, location_id: UUID) -> None:
 
 async def change_time_zone(runtime: Runtime, access: Access, time_zone: str) -> None:
     async with _write_time_zone(runtime, access.location.id) as state:
-        state.location.time_zone = time_zone
+        set_time_zone(state, time_zone)
         access.activity.record(state, ActivityAction.TIME_ZONE_CHANGED, detail=time_zone)
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from trellis.devices.models import Device
-from trellis.pauses.rules import add_whole_minutes, compute_pause_end
+from trellis.pauses.rules import MORNING, add_whole_minutes, compute_pause_end
 from trellis.pauses.schemas import PauseDuration
 from trellis.pauses.state import AccessState
 from trellis.profiles.models import Profile
@@ -21,6 +21,19 @@ def start_pause(state: AccessState, subject: Device | Profile, duration: PauseDu
 def end_pause(subject: Device | Profile) -> None:
     subject.paused = False
     subject.paused_until = None
+
+
+def set_time_zone(state: AccessState, time_zone: str) -> None:
+    """Move each pause that ends in the morning to the next morning in `time_zone`."""
+    previous_zone = ZoneInfo(state.location.time_zone)
+    state.location.time_zone = time_zone
+    morning = compute_pause_end(PauseDuration.UNTIL_MORNING, ZoneInfo(time_zone), state.now)
+    for subject in state.get_subjects():
+        if (
+            subject.paused_until
+            and subject.paused_until.astimezone(previous_zone).time() == MORNING
+        ):
+            subject.paused_until = morning
 
 
 def start_allowance(state: AccessState, subject: Device | Profile, minutes: int) -> None:

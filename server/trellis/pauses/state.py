@@ -65,6 +65,9 @@ class AccessState:
     def get_profile_devices(self, profile_id: UUID) -> list[Device]:
         return [device for device in self.devices.values() if device.profile_id == profile_id]
 
+    def get_subjects(self) -> list[Device | Profile]:
+        return [*self.devices.values(), *self.profiles.values()]
+
     def delete_device(self, device_id: UUID) -> None:
         self.deleted.append(self.get_device(device_id))
         del self.devices[device_id]
@@ -83,8 +86,7 @@ class AccessState:
         return PauseEvaluator(summaries, self.location.time_zone, self.now)
 
     def clear_ended_pauses(self) -> None:
-        subjects: list[Device | Profile] = [*self.devices.values(), *self.profiles.values()]
-        for subject in subjects:
+        for subject in self.get_subjects():
             if subject.paused_until and subject.paused_until <= self.now:
                 subject.paused, subject.paused_until = False, None
             if subject.allowed_until and subject.allowed_until <= self.now:
