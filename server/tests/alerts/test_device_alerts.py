@@ -3,7 +3,7 @@ from uuid import UUID
 
 import pytest
 
-from tests.support.devices import take_device_offline
+from tests.support.devices import reconnect_device, take_device_offline
 from trellis.alerts.evaluation import evaluate_location
 from trellis.alerts.mail import MAX_DEVICE_MAILS_PER_HOUR
 
@@ -115,6 +115,21 @@ async def test_device_absent_for_twenty_seconds_opens_no_alert(second_day, home,
 async def test_paused_device_under_a_new_address_gives_one_alert(address_change, driver):
     assert await driver.list_rules() == ["address_change"]
     assert await driver.list_rules("resolved") == []
+
+
+async def test_paused_device_that_returns_to_an_unmerged_address_gives_an_alert(
+    home, clock, driver, join
+):
+    old_device = await join(OLD_MAC)
+    await take_device_offline(home, clock, old_device)
+    new_device = await join(NEW_MAC)
+    await home.send("POST", f"/devices/{new_device['id']}/pause", {})
+    await driver.advance(days=10)
+    await take_device_offline(home, clock, new_device)
+    await reconnect_device(home, old_device)
+    await driver.advance()
+    [alert] = await driver.list_alerts()
+    assert (alert["rule"], alert["deviceId"]) == ("address_change", old_device["id"])
 
 
 async def test_new_address_that_joins_before_the_old_one_is_offline_gives_one_alert(

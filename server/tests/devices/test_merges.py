@@ -4,9 +4,10 @@ from uuid import UUID
 import pytest
 
 from dev.simulator import Fault, FaultKind
-from tests.support.devices import take_device_offline
+from tests.support.devices import reconnect_device, take_device_offline
 from tests.support.responses import get_error
 from trellis.devices.history_models import DailyUsage
+from trellis.devices.models import Device
 
 OLD_MAC = "DA:00:00:00:00:01"
 NEW_MAC = "E6:00:00:00:00:02"
@@ -27,6 +28,17 @@ def change_address(home, clock, old_device):
         await take_device_offline(home, clock, old_device)
         new_device = await home.add_client(NEW_MAC, host_name=host_name)
         return {"deviceId": new_device["id"], "previousDeviceId": old_device["id"]}
+
+    return change
+
+
+@pytest.fixture
+def return_to_old_address(home, clock, old_device):
+    async def change():
+        new_device = await home.get_device(NEW_MAC)
+        await take_device_offline(home, clock, new_device)
+        await reconnect_device(home, old_device)
+        return {"deviceId": old_device["id"], "previousDeviceId": new_device["id"]}
 
     return change
 
@@ -199,3 +211,54 @@ async def test_merged_allowance_does_not_lift_another_profiles_pause(home, chang
     await home.send("POST", f"/profiles/{profile['id']}/pause", {})
     await home.send("POST", f"{ROUTE}/accept", pair)
     assert not home.gateway.has_internet_access(NEW_MAC)
+
+
+async def test_return_to_an_unmerged_address_is_suggested(
+    home, change_address, return_to_old_address
+):
+    await change_address()
+    pair = await return_to_old_address()
+    assert await home.send("GET", ROUTE) == [pair]
+
+
+async def test_return_of_a_device_that_was_online_with_the_other_is_not_suggested(
+    home, clock, old_device, return_to_old_address
+):
+    await home.add_client(NEW_MAC, host_name="Pixel-9")
+    await take_device_offline(home, clock, old_device)
+    async with home.runtime.database.transaction() as session:
+        (await session.get_one(Device, UUID(old_device["id"]))).last_seen = clock.now()
+    await return_to_old_address()
+    assert await home.send("GET", ROUTE) == []
+
+
+async def test_dismissal_holds_after_a_return(home, change_address, return_to_old_address):
+    await home.send("POST", f"{ROUTE}/dismiss", await change_address())
+    await return_to_old_address()
+    assert await home.send("GET", ROUTE) == []
+
+
+async def test_merge_after_a_return_pauses_the_old_address(
+    home, change_address, return_to_old_address
+):
+    await home.send("POST", f"/devices/{(await change_address())['deviceId']}/pause", {})
+    await home.send("POST", f"{ROUTE}/accept", await return_to_old_address())
+    assert not home.gateway.has_internet_access(OLD_MAC)
+
+
+async def test_merge_after_a_return_keeps_the_approval(home, change_address, return_to_old_address):
+    await home.send("PUT", POLICY_ROUTE, {"policy": "approve"})
+    await change_address()
+    await home.send("POST", f"{ROUTE}/accept", await return_to_old_address())
+    assert home.gateway.has_internet_access(OLD_MAC)
+
+
+async def test_merge_after_a_return_prefers_the_chosen_profile_to_the_policy(
+    home, old_device, change_address, return_to_old_address
+):
+    await home.send("POST", "/profiles", {"name": "Kids", "deviceIds": [old_device["id"]]})
+    guests = await home.send("POST", "/profiles", {"name": "Guests"})
+    await home.send("PUT", POLICY_ROUTE, {"policy": "assign", "profileId": guests["id"]})
+    await change_address()
+    device = await home.send("POST", f"{ROUTE}/accept", await return_to_old_address())
+    assert device["profileName"] == "Kids"

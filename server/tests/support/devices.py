@@ -8,6 +8,15 @@ from trellis.devices.models import Device
 from trellis.devices.tasks import ABSENCE_TIMEOUT, mark_absent_devices_offline
 
 
+async def reconnect_device(home, device):
+    home.gateway.home.reconnect_client(device["mac"])
+
+    async def is_online():
+        return (await home.send("GET", f"/devices/{device['id']}"))["online"]
+
+    await wait_until(is_online)
+
+
 async def take_device_offline(home, clock, device, duration=timedelta(hours=1)):
     """Disconnect the client from the gateway, and advance the clock by `duration`."""
     home.gateway.home.disconnect_client(device["mac"])

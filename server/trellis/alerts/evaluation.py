@@ -126,7 +126,7 @@ async def _evaluate_devices(editor: AlertEditor) -> None:
     findings = await observations.detect_device_problems(session, location, arrivals, now)
     await editor.store_findings(DEVICE_RULES, findings)
     # Devices go online and offline too often for each change to request a check.
-    if any(now - device.first_seen < ADDRESS_CHANGE_PERIOD for device, _ in arrivals):
+    if any(now - device.joined_at < ADDRESS_CHANGE_PERIOD for device, _ in arrivals):
         editor.schedule_check(now + ADDRESS_CHANGE_CHECK_INTERVAL)
     elif any(finding.rule is AlertRule.ADDRESS_CHANGE for finding in findings):
         editor.schedule_check(now + DEVICE_CHECK_INTERVAL)

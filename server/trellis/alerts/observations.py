@@ -53,7 +53,7 @@ async def detect_signal_problems(
 async def load_arrivals(
     session: AsyncSession, location_id: UUID, now: datetime
 ) -> list[tuple[Device, bool]]:
-    """Return the devices that joined recently, each with whether its alert is over."""
+    """Return the devices that joined or rejoined recently, each with whether its alert is over."""
     has_finished_alert = exists().where(
         Alert.device_id == Device.id,
         Alert.rule.in_(device_rules.DEVICE_RULES),
@@ -62,7 +62,7 @@ async def load_arrivals(
     rows = await session.execute(
         select(Device, has_finished_alert).where(
             Device.location_id == location_id,
-            or_(Device.first_seen > now - device_rules.REVIEW_PERIOD, Device.is_awaiting_approval),
+            or_(Device.joined_at > now - device_rules.REVIEW_PERIOD, Device.is_awaiting_approval),
         )
     )
     return [(device, is_finished) for device, is_finished in rows]

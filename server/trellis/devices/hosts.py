@@ -7,11 +7,12 @@ from uuid import UUID
 
 import aiooui
 import structlog
-from sqlalchemy import ARRAY, Text, any_, bindparam, delete, func, insert, or_, select, update
+from sqlalchemy import ARRAY, Text, any_, bindparam, case, delete, func, insert, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from trellis.core.events import Topic
 from trellis.devices.identification import guess_device_name, guess_device_type, is_private_address
+from trellis.devices.merge_suggestions import IS_REPLACED
 from trellis.devices.models import Device
 from trellis.equipment.models import Node
 from trellis.gateway.state import Host
@@ -34,7 +35,13 @@ UPDATE_LOCATION_DEVICES = (
 )
 MARK_SEEN = (
     UPDATE_LOCATION_DEVICES.where(IS_REPORTED)
-    .values(last_seen=bindparam("now"), absent_since=None)
+    .values(
+        last_seen=bindparam("now"),
+        absent_since=None,
+        rejoined_at=case(
+            (~Device.online & IS_REPLACED, bindparam("now")), else_=Device.rejoined_at
+        ),
+    )
     .returning(*Device.__table__.columns)
 )
 MARK_ABSENT = UPDATE_LOCATION_DEVICES.where(
@@ -60,6 +67,8 @@ async def store_hosts(
         values = _build_update(device, hosts_by_mac.pop(device["mac"]), node_ids)
         if changes := {key: value for key, value in values.items() if value != device[key]}:
             updates.append({"id": device["id"], **changes})
+        if device["rejoined_at"] == now:
+            location.next_alert_check_at = now
     if updates:
         await session.execute(update(Device), updates)
     new_hosts = await _exclude_nodes(session, location.id, list(hosts_by_mac.values()))

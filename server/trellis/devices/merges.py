@@ -39,8 +39,8 @@ async def merge_devices(runtime: Runtime, access: Access, pair: MergeSuggestion)
                 ErrorCode.MERGE_NOT_SUGGESTED,
                 f"Device {previous.id} is not an offline previous address of device {device.id}",
             )
-        _copy_identity(device, previous)
         _copy_access(state, device, previous)
+        _copy_identity(device, previous)
         state.statements += _build_history_copies(device.id, previous.id)
         state.delete_device(previous.id)
         access.activity.record(state, ActivityAction.DEVICES_MERGED, previous.name)
@@ -72,7 +72,7 @@ async def dismiss_merge_suggestion(runtime: Runtime, access: Access, pair: Merge
 
 
 def _copy_identity(device: Device, previous: Device) -> None:
-    device.first_seen = previous.first_seen
+    device.first_seen = min(device.first_seen, previous.first_seen)
     if previous.is_name_edited:
         device.name, device.is_name_edited = previous.name, True
     # A guess from a private address lacks the MAC vendor, so the previous guess is no worse.
@@ -82,11 +82,18 @@ def _copy_identity(device: Device, previous: Device) -> None:
 
 def _copy_access(state: AccessState, device: Device, previous: Device) -> None:
     """Undo the new-device policy, but keep a profile or a longer pause that a user has given."""
-    has_chosen_profile = device.profile_id not in (None, state.location.new_device_profile_id)
-    profile_source = device if has_chosen_profile and not previous.profile_id else previous
+    # `device` is the original when it has returned to its earlier address.
+    original = min(previous, device, key=lambda item: item.first_seen)
+
+    def has_chosen_profile(item: Device) -> bool:
+        is_from_policy = item.profile_id == state.location.new_device_profile_id
+        return item.profile_id is not None and (item is original or not is_from_policy)
+
+    keeps_profile = has_chosen_profile(device) and not has_chosen_profile(previous)
+    profile_source = device if keeps_profile else previous
     pause_source = device if _is_paused_longer(device, previous) else previous
 
-    device.is_awaiting_approval = previous.is_awaiting_approval
+    device.is_awaiting_approval = original.is_awaiting_approval
     device.profile_id = profile_source.profile_id
     device.paused, device.paused_until = pause_source.paused, pause_source.paused_until
     # One address's allowance must not lift a pause that comes from the other.

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ColumnElement, ForeignKey, UniqueConstraint, func
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from trellis.core.database import Base
@@ -40,6 +41,8 @@ class Device(Base):
     online: Mapped[bool] = mapped_column(default=True)
     first_seen: Mapped[datetime]
     last_seen: Mapped[datetime]
+    # When this address last returned after another one with its host name had replaced it.
+    rejoined_at: Mapped[datetime | None]
     # Set while an online device is missing from the gateway's reports.
     absent_since: Mapped[datetime | None] = mapped_column(index=True)
     node_id: Mapped[UUID | None] = mapped_column(
@@ -58,6 +61,16 @@ class Device(Base):
     paused_until: Mapped[datetime | None]
     allowed_until: Mapped[datetime | None]
     is_awaiting_approval: Mapped[bool] = mapped_column(default=False)
+
+    @hybrid_property
+    def joined_at(self) -> datetime:
+        """When the device began to use this address, for the first time or again."""
+        return self.rejoined_at or self.first_seen
+
+    @joined_at.inplace.expression
+    @classmethod
+    def _build_joined_at_expression(cls) -> ColumnElement[datetime]:
+        return func.coalesce(cls.rejoined_at, cls.first_seen)
 
 
 class MergeDismissal(Base):

@@ -71,7 +71,7 @@ class DeviceHistory(ApiModel):
 
 
 class MergeSuggestion(ApiModel):
-    device_id: UUID = Field(description="The device with the newer address, which remains.")
+    device_id: UUID = Field(description="The device whose address joined last, which remains.")
     previous_device_id: UUID = Field(description="The offline device with the same host name.")
 
 

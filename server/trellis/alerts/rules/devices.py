@@ -99,5 +99,5 @@ def _describe_address_change(device: Device, previous: Device) -> Finding:
         ),
         device_id=device.id,
         is_mailed=device.is_awaiting_approval,
-        started_at=device.first_seen,
+        started_at=device.joined_at,
     )
