@@ -4,6 +4,7 @@ import type {
   AlertOverview,
   AlertPage,
   PushMessage,
+  SecurityCheckResult,
 } from '@/lib/api/generated/models';
 
 import { createId } from './ids';
@@ -69,8 +70,12 @@ export const alertRoutes: Routes = {
     return getPage(alerts, query.get('cursor'), PAGE_SIZE);
   },
   'GET /locations/:locationId/alerts/coverage': ({ state }): AlertCoverage => state.alertCoverage,
-  'POST /locations/:locationId/alerts/security-check': ({ state }): void => {
+  'POST /locations/:locationId/alerts/security-check': ({ state }): SecurityCheckResult => {
     state.alertCoverage.securityCheckedAt = new Date().toISOString();
+    const problems = state.alerts.filter(
+      ({ category, status }) => category === 'security' && status === 'open',
+    );
+    return { problemCount: problems.length };
   },
   'POST /locations/:locationId/alerts/read': ({ state }): void => {
     state.alerts.forEach((alert) => (alert.isRead = true));

@@ -28,6 +28,8 @@ export function buildWifi(): WifiResponse {
     ssid: 'Maple Wi-Fi',
     password: 'garden-gate-42',
     updatedAt: '2027-01-04T09:10:00Z',
+    securityProtocols: ['wpa2', 'wpa3'],
+    bands: ['2.4', '5', '6'],
     guest: buildGuestNetwork(),
   };
 }

@@ -6,7 +6,13 @@ from fastapi import APIRouter, Path
 
 from trellis.alerts import queries, security, service
 from trellis.alerts.models import AlertStatus
-from trellis.alerts.schemas import AlertCoverage, AlertDetail, AlertPage, ReadAllRequest
+from trellis.alerts.schemas import (
+    AlertCoverage,
+    AlertDetail,
+    AlertPage,
+    ReadAllRequest,
+    SecurityCheckResult,
+)
 from trellis.locations.access import LocationAccess
 from trellis.runtime import RuntimeDependency
 
@@ -38,10 +44,10 @@ async def get_alert_coverage(access: LocationAccess, runtime: RuntimeDependency)
     return await queries.get_coverage(runtime, access.location)
 
 
-@router.post("/security-check", status_code=HTTPStatus.NO_CONTENT)
-async def check_security(access: LocationAccess, runtime: RuntimeDependency) -> None:
+@router.post("/security-check")
+async def check_security(access: LocationAccess, runtime: RuntimeDependency) -> SecurityCheckResult:
     """Read the gateway's security settings now, instead of at the next periodic check."""
-    await security.check_security_now(runtime, access.location)
+    return await security.check_security_now(runtime, access.location)
 
 
 @router.get("/{alertId}")
@@ -71,7 +77,5 @@ async def fix_alert(
     alert_id: AlertId, access: LocationAccess, runtime: RuntimeDependency
 ) -> AlertDetail:
     """Correct the insecure setting on the gateway, which resolves the alert."""
-    async with runtime.database.read() as session:
-        alert = await queries.get_alert(session, access.location.id, alert_id)
-    await security.fix_alert(runtime, access, alert)
+    await security.fix_alert(runtime, access, alert_id)
     return await queries.get_alert_detail(runtime, access, alert_id)

@@ -74,6 +74,11 @@ class AlertCoverage(ApiModel):
     security_checked_at: datetime | None
 
 
+class SecurityCheckResult(ApiModel):
+    # Includes the problems whose alerts were marked resolved.
+    problem_count: int
+
+
 class PushMessage(ApiModel):
     alert_id: UUID
     location_id: UUID

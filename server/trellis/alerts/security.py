@@ -7,11 +7,15 @@ from sqlalchemy import exists, or_, select
 
 from trellis.activity.models import ActivityAction
 from trellis.alerts.catalog import RULES
+from trellis.alerts.findings import Finding
 from trellis.alerts.lifecycle import edit_alerts
 from trellis.alerts.models import Alert, AlertResolution, AlertRule, AlertStatus
 from trellis.alerts.observations import get_gateway_node_id
+from trellis.alerts.queries import get_alert
 from trellis.alerts.rules.security import find_insecure_settings
+from trellis.alerts.schemas import SecurityCheckResult
 from trellis.core.errors import ApiError, ErrorCode
+from trellis.core.events import Topic
 from trellis.devices.models import Device
 from trellis.equipment.nodes import load_nodes
 from trellis.gateway import security
@@ -22,6 +26,7 @@ from trellis.locations.models import Location
 from trellis.locations.service import require_setup_complete
 from trellis.runtime import Runtime
 from trellis.usp.client import UspClient
+from trellis.wifi.broadcast import store_broadcast
 from trellis.wifi.networks import read_credentials
 
 # Each has a one-tap fix.
@@ -56,7 +61,7 @@ async def check_security_if_due(
         await _check_security(runtime, location_id, client, capabilities)
 
 
-async def check_security_now(runtime: Runtime, location: Location) -> None:
+async def check_security_now(runtime: Runtime, location: Location) -> SecurityCheckResult:
     require_setup_complete(location)
     async with runtime.database.read() as session:
         gateway = await get_connected_gateway(session, location.id)
@@ -64,22 +69,25 @@ async def check_security_now(runtime: Runtime, location: Location) -> None:
         str(gateway.endpoint_id), runtime.settings.gateway_timeout_seconds
     )
     capabilities = Capabilities.model_validate(gateway.capabilities)
-    await _check_security(runtime, location.id, client, capabilities)
+    findings = await _check_security(runtime, location.id, client, capabilities)
+    return SecurityCheckResult(problem_count=len(findings))
 
 
-async def fix_alert(runtime: Runtime, access: Access, alert: Alert) -> None:
+async def fix_alert(runtime: Runtime, access: Access, alert_id: UUID) -> None:
     """Change the setting, and succeed only if a new reading shows that the cause is gone."""
+    location_id = access.location.id
+    async with runtime.database.read() as session:
+        alert = await get_alert(session, location_id, alert_id)
     if alert.rule not in SECURITY_RULES:
         raise ApiError(ErrorCode.ALERT_NOT_FIXABLE, f"Rule {alert.rule} has no fix")
     # Another admin may have been quicker. An alert that was only marked resolved still needs it.
     if alert.resolution is AlertResolution.CLEARED:
         return
-    location_id = access.location.id
     async with hold_lease(runtime, location_id) as lease:
         client = lease.start_write()
         await _apply_fix(runtime, location_id, alert.rule, client, lease.capabilities)
-        remaining_rules = await _check_security(runtime, location_id, client, lease.capabilities)
-        if alert.rule in remaining_rules:
+        findings = await _check_security(runtime, location_id, client, lease.capabilities)
+        if any(finding.rule is alert.rule for finding in findings):
             raise ApiError(
                 ErrorCode.GATEWAY_REFUSED, f"The gateway still reports {alert.rule} after the fix"
             )
@@ -108,14 +116,14 @@ async def _apply_fix(
 
 async def _check_security(
     runtime: Runtime, location_id: UUID, client: UspClient, capabilities: Capabilities
-) -> set[AlertRule]:
-    """Store the findings of a new reading, and return their rules."""
+) -> list[Finding]:
+    """Store the findings of a new reading, and return them."""
     ssids = [network.ssid for network in await read_credentials(runtime, location_id)]
     read_at = runtime.clock.now()
     state = await security.read_security_state(client, ssids)
     async with edit_alerts(runtime, location_id) as editor:
         if editor is None:
-            return set()
+            return []
         session, location = editor.session, editor.location
         addresses = [port.host_address for port in state.upnp_ports]
         devices = await session.scalars(
@@ -130,9 +138,11 @@ async def _check_security(
             if RULES[finding.rule].is_supported(capabilities)
         ]
         # A slow reading from before a fix must not bring the fixed alert back.
-        if not (
-            location.security_checked_at and read_at < location.security_checked_at <= editor.now
-        ):
-            location.security_checked_at = read_at
-            await editor.store_findings(SECURITY_RULES, findings)
-    return {finding.rule for finding in findings}
+        if location.security_checked_at and read_at < location.security_checked_at <= editor.now:
+            return findings
+        location.security_checked_at = read_at
+        await editor.store_findings(SECURITY_RULES, findings)
+        is_broadcast_changed = await store_broadcast(session, location_id, state.broadcasts)
+    if is_broadcast_changed:
+        await runtime.events.publish(location_id, Topic.WIFI)
+    return findings

@@ -1,7 +1,7 @@
 """Insecure gateway settings, and the fix for each."""
 
-from collections.abc import Collection, Sequence
-from dataclasses import dataclass
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass, field
 
 from trellis.gateway.access_points import (
     ACCESS_POINT_PATHS,
@@ -11,6 +11,7 @@ from trellis.gateway.access_points import (
     build_security_update,
     parse_access_points,
 )
+from trellis.gateway.broadcast import Broadcast, SecurityProtocol, list_protocols, parse_broadcast
 from trellis.gateway.capabilities import Capabilities
 from trellis.gateway.data_model import DataModel, DataObject, read_data_model
 from trellis.gateway.mesh_ssids import build_network_inputs, change_mesh_ssid
@@ -18,15 +19,10 @@ from trellis.gateway.wifi import WifiCredentials
 from trellis.gateway.wifi_networks import read_wifi_networks
 from trellis.usp.client import UspClient
 
-_WEAKNESSES_BY_MODE = {
-    "None": "open",
-    "OWE": "open",
-    "WEP-64": "wep",
-    "WEP-128": "wep",
-    "WPA-Personal": "wpa1",
-    "WPA-WPA2-Personal": "wpa1",
-    "WPA-Enterprise": "wpa1",
-    "WPA-WPA2-Enterprise": "wpa1",
+_WEAKNESSES_BY_PROTOCOL = {
+    SecurityProtocol.OPEN: "open",
+    SecurityProtocol.WEP: "wep",
+    SecurityProtocol.WPA: "wpa1",
 }
 _WPS_PIN_METHODS = {"PIN", "Label", "Display"}
 _MAX_REPORTED_PORT_COUNT = 50
@@ -60,6 +56,8 @@ class SecurityState:
     is_wps_pin_enabled: bool = False
     is_remote_administration_enabled: bool = False
     upnp_ports: tuple[OpenPort, ...] = ()
+    # By SSID.
+    broadcasts: Mapping[str, Broadcast] = field(default_factory=dict)
 
 
 async def read_security_state(client: UspClient, ssids: Collection[str]) -> SecurityState:
@@ -75,9 +73,10 @@ async def read_security_state(client: UspClient, ssids: Collection[str]) -> Secu
 
 
 def parse_security_state(model: DataModel, ssids: Collection[str]) -> SecurityState:
+    access_points = parse_access_points(model)
     weaknesses = {
         item.ssid: weakness
-        for item in parse_access_points(model)
+        for item in access_points
         if item.ssid and item.ssid in ssids and (weakness := _find_weakness(item))
     }
     return SecurityState(
@@ -88,6 +87,7 @@ def parse_security_state(model: DataModel, ssids: Collection[str]) -> SecuritySt
             OpenPort(row.get_unsigned("ExternalPort"), row.get_ip_address("InternalClient"))
             for row in _find_upnp_mappings(model)[:_MAX_REPORTED_PORT_COUNT]
         ),
+        broadcasts={ssid: parse_broadcast(access_points, ssid) for ssid in ssids},
     )
 
 
@@ -148,9 +148,10 @@ def _select_weak_access_points(access_points: list[AccessPoint], ssid: str) -> l
 def _find_weakness(access_point: AccessPoint) -> str | None:
     if not access_point.is_enabled:
         return None
-    has_tkip = "TKIP" in access_point.row.get_list("Security.EncryptionMode")
-    mode = access_point.row.get_raw("Security.ModeEnabled")
-    return _WEAKNESSES_BY_MODE.get(mode, "tkip" if has_tkip else None)
+    for protocol in list_protocols(access_point):
+        if protocol in _WEAKNESSES_BY_PROTOCOL:
+            return _WEAKNESSES_BY_PROTOCOL[protocol]
+    return "tkip" if "TKIP" in access_point.row.get_list("Security.EncryptionMode") else None
 
 
 def _find_wps_pin_settings(model: DataModel) -> list[DataObject]:

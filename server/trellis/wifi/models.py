@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, text, true
+from sqlalchemy import ForeignKey, Index, String, text, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from trellis.core.database import Base
@@ -36,6 +37,10 @@ class WifiConfig(Base):
     ssid: Mapped[str]
     encrypted_password: Mapped[str]
     updated_at: Mapped[datetime]
+
+    # The SecurityProtocol and Band values of the latest security check.
+    security_protocols: Mapped[list[str]] = mapped_column(ARRAY(String), server_default="{}")
+    bands: Mapped[list[str]] = mapped_column(ARRAY(String), server_default="{}")
 
 
 class GuestNetwork(Base):

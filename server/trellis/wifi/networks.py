@@ -9,6 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from trellis.core.encryption import Cipher
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.equipment.models import Equipment, NodeRole
+from trellis.gateway.broadcast import SecurityProtocol
+from trellis.gateway.state import Band
 from trellis.gateway.wifi import WifiCredentials
 from trellis.runtime import Runtime
 from trellis.wifi.guest_defaults import suggest_guest_ssid
@@ -74,10 +76,13 @@ async def read_credentials(runtime: Runtime, location_id: UUID) -> list[WifiCred
 async def get_wifi(runtime: Runtime, location_id: UUID) -> WifiResponse:
     async with runtime.database.read() as session:
         networks = await get_networks(session, location_id)
+    primary = networks.primary
     return WifiResponse(
-        ssid=networks.primary.ssid,
-        password=runtime.cipher.decrypt(networks.primary.encrypted_password),
-        updated_at=networks.primary.updated_at,
+        ssid=primary.ssid,
+        password=runtime.cipher.decrypt(primary.encrypted_password),
+        updated_at=primary.updated_at,
+        security_protocols=[SecurityProtocol(value) for value in primary.security_protocols],
+        bands=[Band(value) for value in primary.bands],
         guest=_build_guest_response(runtime.cipher, networks),
     )
 

@@ -6,6 +6,8 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from trellis.core.schemas import ApiModel, Timestamp
+from trellis.gateway.broadcast import SecurityProtocol
+from trellis.gateway.state import Band
 from trellis.wifi.models import WifiChangeFailure, WifiChangeStatus
 
 MAX_SSID_BYTES = 32
@@ -65,6 +67,8 @@ class WifiResponse(ApiModel):
     ssid: str
     password: str = Field(repr=False)
     updated_at: datetime
+    security_protocols: list[SecurityProtocol] = Field(description="Empty until first read.")
+    bands: list[Band] = Field(description="Empty until first read.")
     guest: GuestNetworkResponse | None = Field(description="Null if the gateway has no support.")
 
 

@@ -12,6 +12,7 @@ import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useCheckSecurity } from '@/lib/api/generated/endpoints/alerts';
 import { AlertCategory, type AlertCoverage, AlertRule } from '@/lib/api/generated/models';
+import { formatCount } from '@/lib/text/format-quantity';
 import { formatTimeAgo } from '@/lib/text/format-time';
 import { notify } from '@/lib/notify';
 
@@ -69,9 +70,10 @@ function SecurityCheck({ coverage }: { coverage: AlertCoverage }): ReactElement 
   const invalidateAlerts = useInvalidateAlerts();
   const mutation = useCheckSecurity({
     mutation: {
-      async onSuccess() {
+      async onSuccess({ problemCount }) {
         await invalidateAlerts();
-        notify.success('Checked. Any problem is now in Notifications.');
+        if (problemCount === 0) notify.success('No problems in your security settings');
+        else notify.info(`Found ${formatCount(problemCount, 'problem')}. See Notifications.`);
       },
       onError: (error) => notify.error(getErrorMessage(error)),
     },

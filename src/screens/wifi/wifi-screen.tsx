@@ -16,6 +16,7 @@ import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 import { useWifi } from '@/hooks/wifi/use-wifi';
 import type { WifiResponse } from '@/lib/api/generated/models';
 import { formatTimeAgo } from '@/lib/text/format-time';
+import { describeBroadcast } from '@/lib/text/wifi-text';
 
 export function WifiScreen(): ReactElement {
   const query = useWifi();
@@ -41,7 +42,7 @@ function WifiContent({ wifi }: { wifi: WifiResponse }): ReactElement {
     <>
       <CredentialsCard
         credentials={wifi}
-        caption={`Main network · Changed ${formatTimeAgo(wifi.updatedAt, now)}`}
+        caption={describeBroadcast(wifi)}
         illustration={
           <Halo size={116}>
             <Icon name="wifi" size={32} color="primary" />
@@ -49,7 +50,7 @@ function WifiContent({ wifi }: { wifi: WifiResponse }): ReactElement {
         }
       />
       <ShareWifiButton label="Share" />
-      <ListGroup>
+      <ListGroup footer={`The name and password were set ${formatTimeAgo(wifi.updatedAt, now)}.`}>
         <ListRow
           icon="key-outline"
           title="Change password"
