@@ -1,4 +1,5 @@
 import { tz } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { format } from 'date-fns/format';
@@ -24,8 +25,22 @@ const NEARBY_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today'
  */
 function getZoneOptions(utcOffsetMinutes: number | undefined): { in?: ReturnType<typeof tz> } {
   if (utcOffsetMinutes === undefined) return {};
-  const magnitude = format(Math.abs(utcOffsetMinutes) * 60_000, 'HH:mm', { in: tz('+00:00') });
-  return { in: tz(`${utcOffsetMinutes < 0 ? '-' : '+'}${magnitude}`) };
+  const padNumber = (value: number): string => String(Math.floor(value)).padStart(2, '0');
+  const minutes = Math.abs(utcOffsetMinutes);
+  const sign = utcOffsetMinutes < 0 ? '-' : '+';
+  return { in: tz(`${sign}${padNumber(minutes / 60)}:${padNumber(minutes % 60)}`) };
+}
+
+/**
+ * Returns the calendar days from `now` to `instant`. With a zone option, date-fns would construct
+ * 20 `Intl.DateTimeFormat` objects, each of which Hermes rejects after a search of all zone names.
+ */
+function getDayOffset(instant: Instant, now: Instant, utcOffsetMinutes?: number): number {
+  if (utcOffsetMinutes === undefined) return differenceInCalendarDays(instant, now);
+  const offsetMs = utcOffsetMinutes * millisecondsInMinute;
+  const getDayIndex = (time: Instant): number =>
+    Math.floor((new Date(time).getTime() + offsetMs) / millisecondsInDay);
+  return getDayIndex(instant) - getDayIndex(now);
 }
 
 export function is24HourClock(): boolean {
@@ -66,7 +81,7 @@ export function formatMonth(instant: Instant, utcOffsetMinutes?: number): string
 /** Returns "Today", "Yesterday", "Tomorrow", a weekday within six days of `now`, or else a date. */
 export function formatDay(instant: Instant, now: Instant, utcOffsetMinutes?: number): string {
   const options = getZoneOptions(utcOffsetMinutes);
-  const dayOffset = differenceInCalendarDays(instant, now, options);
+  const dayOffset = getDayOffset(instant, now, utcOffsetMinutes);
   if (Math.abs(dayOffset) < 7)
     return NEARBY_DAY_NAMES[dayOffset] ?? format(instant, 'EEEE', options);
   return format(instant, isSameYear(instant, now, options) ? 'MMM d' : 'MMM d, yyyy', options);
@@ -83,7 +98,7 @@ export function formatDayAndTime(
 
 /** Returns text that can follow "until" or "since": "7:00 AM", "tomorrow 7:00 AM" or "Jan 3, 7:00 AM". */
 export function formatMoment(instant: Instant, now: Instant, utcOffsetMinutes?: number): string {
-  const dayOffset = differenceInCalendarDays(instant, now, getZoneOptions(utcOffsetMinutes));
+  const dayOffset = getDayOffset(instant, now, utcOffsetMinutes);
   const time = formatTime(instant, utcOffsetMinutes);
   if (dayOffset === 0) return time;
   const dayName = NEARBY_DAY_NAMES[dayOffset];
