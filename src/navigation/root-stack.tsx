@@ -56,6 +56,8 @@ export const RootStack = createNativeStackNavigator({
       <AppHeader routeName={route.name} options={options} onBack={back && navigation.goBack} />
     ),
     headerTransparent: true,
+    // iOS 26 goes back on a swipe anywhere, which would take over reading a chart by touch.
+    fullScreenGestureEnabled: false,
   },
   groups: {
     signedOut: {
