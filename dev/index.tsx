@@ -9,6 +9,7 @@ import { createHttpTransport } from '@/services/transport';
 
 import { emulateFontScale } from './preview-font-scale';
 import { PreviewInsets } from './preview-insets';
+import { stubScreenReader } from './preview-screen-reader';
 import { FakeLabelScanner } from './services/fake-label-scanner';
 import { FakeNetworkStatus } from './services/fake-network-status';
 import { FakeNetworkTransport } from './services/fake-network-transport';
@@ -42,6 +43,7 @@ const services: Services = {
   transport: new FakeNetworkTransport(createHttpTransport(apiUrl), networkStatus),
 };
 
+stubScreenReader();
 if (config.fontScale) emulateFontScale(config.fontScale);
 
 if (config.token) {

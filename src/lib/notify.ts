@@ -1,7 +1,7 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 import { haptics } from './haptics';
+import { announceUrgentMessage } from './screen-reader';
 
 const VISIBILITY_MS = { success: 3000, info: 4000, error: 6000 };
 
@@ -10,7 +10,7 @@ let visibleToast: ToastShowParams | null = null;
 function showToast(type: keyof typeof VISIBILITY_MS, message: string): void {
   visibleToast = { type, text1: message, visibilityTime: VISIBILITY_MS[type], onHide: forgetToast };
   Toast.show(visibleToast);
-  AccessibilityInfo.announceForAccessibility(message);
+  announceUrgentMessage(message);
 }
 
 export function forgetToast(): void {

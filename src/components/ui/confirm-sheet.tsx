@@ -1,4 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import type { Text as NativeText } from 'react-native';
+
+import { focusElement } from '@/lib/screen-reader';
 
 import { Button } from './button';
 import type { IconName } from './icon';
@@ -43,12 +46,14 @@ export function ConfirmSheet({
   onHidden,
   children,
 }: ConfirmSheetProps): ReactElement {
+  const titleRef = useRef<NativeText>(null);
   return (
     <Sheet
       isVisible={isVisible}
       onClose={() => {
         if (!isLoading) onClose();
       }}
+      onShown={() => focusElement(titleRef.current)}
       onHidden={onHidden}
       footer={
         <>
@@ -69,7 +74,9 @@ export function ConfirmSheet({
       }
     >
       <IconTile icon={icon} tone={tone} />
-      <Text variant="heading">{title}</Text>
+      <Text ref={titleRef} accessible variant="heading">
+        {title}
+      </Text>
       <Text color="textMuted">{message}</Text>
       {children}
       <InlineError message={error} />

@@ -1,3 +1,4 @@
+export * from './auto-focus-title';
 export * from './avatar';
 export * from './banner';
 export * from './bar-chart';

@@ -61,6 +61,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(isFooterPinned ? footerHeight : 0) + FOCUSED_INPUT_CLEARANCE}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[

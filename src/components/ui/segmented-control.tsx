@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { radius, sizes, spacing, useTheme } from '@/design-system';
 import { haptics } from '@/lib/haptics';
@@ -22,13 +22,15 @@ export function SegmentedControl<Value extends string | number>({
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <PressableScale
             key={option.value}
             role="tab"
             aria-selected={isSelected}
+            // iOS has no trait for this role, so VoiceOver would read the label as plain text.
+            aria-valuetext={Platform.select({ ios: `tab, ${index + 1} of ${options.length}` })}
             disabled={isDisabled}
             onPress={() => {
               haptics.select();

@@ -1,5 +1,3 @@
-import { createContext } from 'react';
-
 /**
  * Orders the sheets that share a presenting view controller. iOS ignores a request to present a
  * modal while the controller still presents another, so only the first sheet in the queue is shown.
@@ -31,5 +29,3 @@ export function createSheetQueue(): SheetQueue {
     },
   };
 }
-
-export const SheetQueueContext = createContext(createSheetQueue());

@@ -1,9 +1,14 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useEffect, useState } from 'react';
+import { AccessibilityInfo, TextInput } from 'react-native';
+import Modal from 'react-native-modal';
 import { z } from 'zod';
 
 import { notify } from '@/lib/notify';
 
+import { ConfirmSheet } from './confirm-sheet';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { TextPromptSheet } from './text-prompt-sheet';
@@ -45,6 +50,81 @@ test('does not block later sheets with one that closed before it was presented',
   expect(await screen.findByText('Second')).toBeOnTheScreen();
 });
 
+test('closes a nested sheet before its parent', async () => {
+  const onHidden = jest.fn();
+  const renderSheets = (isVisible: boolean) => (
+    <Sheet isVisible={isVisible} onClose={jest.fn()} onHidden={onHidden}>
+      <Sheet isVisible title="Nested" onClose={jest.fn()} />
+    </Sheet>
+  );
+  render(renderSheets(true));
+
+  screen.rerender(renderSheets(false));
+
+  const modals = screen.UNSAFE_getAllByType(Modal);
+  expect(modals.map((modal) => modal.props.isVisible)).toEqual([true, false]);
+  await waitFor(() => expect(onHidden).toHaveBeenCalledTimes(1));
+});
+
+describe('when another screen covers the screen of an open sheet', () => {
+  const Stack = createNativeStackNavigator();
+
+  async function coverSheet() {
+    const navigation = createNavigationContainerRef();
+    const onHidden = jest.fn();
+    render(
+      <NavigationContainer ref={navigation}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {['Lower', 'Upper'].map((name) => (
+            <Stack.Screen key={name} name={name}>
+              {() => <Sheet isVisible title={name} onClose={jest.fn()} onHidden={onHidden} />}
+            </Stack.Screen>
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>,
+    );
+    await screen.findByText('Lower');
+    act(() => navigation.navigate('Upper'));
+    await screen.findByText('Upper');
+    return { navigation, onHidden };
+  }
+
+  test('the sheet leaves without being reported as closed', async () => {
+    const { onHidden } = await coverSheet();
+
+    expect(screen.queryByText('Lower', { includeHiddenElements: true })).not.toBeOnTheScreen();
+    expect(onHidden).not.toHaveBeenCalled();
+  });
+
+  test('the sheet returns with its screen', async () => {
+    const { navigation } = await coverSheet();
+
+    act(() => navigation.goBack());
+
+    expect(await screen.findByText('Lower')).toBeOnTheScreen();
+  });
+});
+
+test("closes on Android's back button", () => {
+  const onClose = jest.fn();
+  render(<Sheet isVisible title="Share" onClose={onClose} />);
+
+  fireEvent(screen.getByText('Share'), 'requestClose');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Share', Sheet],
+  ['Delete?', ConfirmSheet],
+])('moves the focus of the screen reader to the title “%s”', async (title, TitledSheet) => {
+  const sendEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+
+  render(<TitledSheet isVisible title={title} confirmLabel="Delete" onClose={jest.fn()} />);
+
+  await waitFor(() => expect(sendEvent.mock.lastCall?.[0].props.children).toBe(title));
+});
+
 test('keeps a toast visible after the sheet that showed it closes', async () => {
   render(<TwoSheets visibleName="First" />);
   await act(async () => notify.success('Saved'));
@@ -69,6 +149,14 @@ describe('TextPromptSheet', () => {
     );
     return handlers;
   }
+
+  test('focuses its field once the sheet is in place', async () => {
+    const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
+    renderPrompt();
+
+    expect(focusInput).not.toHaveBeenCalled();
+    await waitFor(() => expect(focusInput).toHaveBeenCalled());
+  });
 
   test('shows the schema error and does not submit invalid text', async () => {
     const { onSubmit } = renderPrompt();

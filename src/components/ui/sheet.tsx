@@ -1,25 +1,25 @@
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import {
-  type ReactElement,
-  type ReactNode,
-  use,
-  useEffect,
-  useId,
-  useRef,
-  useState,
-  useSyncExternalStore,
-} from 'react';
-import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+  Keyboard,
+  type Text as NativeText,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, useIsLargeText, useTheme } from '@/design-system';
+import { focusElement } from '@/lib/screen-reader';
 
 import { IconButton } from './icon-button';
-import { createSheetQueue, SheetQueueContext } from './sheet-queue';
 import { Text } from './text';
 import { SheetToastHost } from './toast-host';
+import { SheetHostContext, useSheetPresentation } from './use-sheet-presentation';
 
 const ANIMATION_MS = 220;
 
@@ -27,6 +27,8 @@ interface SheetProps {
   isVisible: boolean;
   /** Called for the close button, the backdrop, the back button and VoiceOver's escape gesture. */
   onClose: () => void;
+  /** Called once the sheet is in place. The default moves the screen reader's focus to `title`. */
+  onShown?: () => void;
   /** Called once the sheet has left the screen, when another native view can be presented. */
   onHidden?: () => void;
   title?: string;
@@ -39,6 +41,7 @@ interface SheetProps {
 export function Sheet({
   isVisible,
   onClose,
+  onShown,
   onHidden,
   title,
   footer,
@@ -49,38 +52,27 @@ export function Sheet({
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
   const isLargeText = useIsLargeText();
-  const sheetId = useId();
-  const queue = use(SheetQueueContext);
-  const [childQueue] = useState(createSheetQueue);
-  const isPresentedRef = useRef(false);
-  const isFirstInQueue = useSyncExternalStore(queue.subscribe, () => queue.getFirst() === sheetId);
-
-  useEffect(() => {
-    if (isVisible) queue.add(sheetId);
-    // A presented sheet stays in the queue until its closing animation ends.
-    else if (!isPresentedRef.current) queue.remove(sheetId);
-  }, [isVisible, isFirstInQueue, queue, sheetId]);
-  useEffect(() => () => queue.remove(sheetId), [queue, sheetId]);
-
-  function handleHidden(): void {
-    isPresentedRef.current = false;
-    queue.remove(sheetId);
-    onHidden?.();
-  }
+  const titleRef = useRef<NativeText>(null);
+  const { isModalVisible, contentHost, handleModalWillShow, handleModalHidden } =
+    useSheetPresentation(isVisible, onHidden);
 
   return (
     <Modal
-      isVisible={isVisible && isFirstInQueue}
+      isVisible={isModalVisible}
       // The default backdrop is an unlabeled element that takes a screen reader's first focus.
       customBackdrop={
         <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.backdrop} />
       }
       onBackButtonPress={onClose}
       onModalWillShow={() => {
-        isPresentedRef.current = true;
+        Keyboard.dismiss();
+        handleModalWillShow();
       }}
+      onModalShow={onShown ?? (() => focusElement(titleRef.current))}
       // On iOS, onModalHide fires while the modal's view controller is still presented.
-      {...(Platform.OS === 'ios' ? { onDismiss: handleHidden } : { onModalHide: handleHidden })}
+      {...(Platform.OS === 'ios'
+        ? { onDismiss: handleModalHidden }
+        : { onModalHide: handleModalHidden })}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={ANIMATION_MS}
@@ -92,7 +84,7 @@ export function Sheet({
       statusBarTranslucent
       style={styles.modal}
     >
-      <SheetQueueContext value={childQueue}>
+      <SheetHostContext value={contentHost}>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
@@ -107,7 +99,13 @@ export function Sheet({
           >
             {title ? (
               <View style={styles.header}>
-                <Text variant="heading" numberOfLines={2} style={styles.title}>
+                <Text
+                  ref={titleRef}
+                  accessible
+                  variant="heading"
+                  numberOfLines={2}
+                  style={styles.title}
+                >
                   {title}
                 </Text>
                 <IconButton variant="plain" icon="close" label="Close" onPress={onClose} />
@@ -124,8 +122,8 @@ export function Sheet({
             {footer && !isLargeText ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </KeyboardAvoidingView>
-      </SheetQueueContext>
-      {isVisible && <SheetToastHost />}
+      </SheetHostContext>
+      {contentHost.isOpen && <SheetToastHost />}
     </Modal>
   );
 }

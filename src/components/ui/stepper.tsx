@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/design-system';
+import { announceUrgentMessage } from '@/lib/screen-reader';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -25,7 +26,7 @@ export function Stepper({
   isDisabled,
 }: StepperProps): ReactElement {
   function changeValue(nextValue: number): void {
-    AccessibilityInfo.announceForAccessibility(`${label}, ${nextValue}`);
+    announceUrgentMessage(`${label}, ${nextValue}`);
     onChange(nextValue);
   }
 

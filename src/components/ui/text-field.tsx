@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { fonts, radius, sizes, spacing, useTheme } from '@/design-system';
+import { fonts, getTint, radius, sizes, spacing, useTheme } from '@/design-system';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -49,7 +49,10 @@ function InputBox({
       {leading}
       <TextInput
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
+        // Android paints the selection in exactly this color, while iOS derives a lighter one.
+        selectionColor={Platform.OS === 'android' ? getTint('primary', 0.35) : colors.primary}
+        selectionHandleColor={colors.primary}
+        cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         onFocus={(event) => {
           setIsFocused(true);
@@ -92,7 +95,12 @@ export function TextField({
       <Text variant="captionStrong" color="textMuted" style={styles.caption}>
         {label}
       </Text>
-      <InputBox aria-label={label} isInvalid={Boolean(error)} {...inputProps} />
+      <InputBox
+        aria-label={label}
+        accessibilityHint={problem || hint}
+        isInvalid={Boolean(error)}
+        {...inputProps}
+      />
       <InlineError message={problem} tone={error ? 'danger' : 'warning'} />
       {hint && !problem ? (
         <Text variant="caption" color="textMuted" style={styles.caption}>

@@ -9,6 +9,9 @@ import { FormTextField } from './form-field';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { verbatimInputProps } from './text-field';
+import { useAnnouncement } from './use-announcement';
+
+const DISCARD_QUESTION = 'Discard your change?';
 
 interface TextPromptSheetProps {
   isVisible: boolean;
@@ -52,12 +55,14 @@ export function TextPromptSheet({
     control,
     handleSubmit,
     reset,
+    setFocus,
     formState: { isDirty },
   } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: initialValue },
   });
   const typedText = useWatch({ control, name: 'text' });
+  useAnnouncement(isConfirmingDiscard ? DISCARD_QUESTION : null);
 
   // A live update of `initialValue` must not replace text that is being typed.
   const resetText = useEffectEvent(() => reset({ text: initialValue }));
@@ -78,7 +83,7 @@ export function TextPromptSheet({
   const footer = isConfirmingDiscard ? (
     <>
       <Text variant="bodyStrong" role="alert" align="center">
-        Discard your change?
+        {DISCARD_QUESTION}
       </Text>
       <Button
         label="Keep editing"
@@ -102,6 +107,8 @@ export function TextPromptSheet({
       title={title}
       footer={footer}
       onClose={requestClose}
+      // With `autoFocus`, Android shows no keyboard: the modal's window cannot take input yet.
+      onShown={() => setFocus('text')}
       onHidden={() => setIsConfirmingDiscard(false)}
     >
       <FormTextField
@@ -113,7 +120,6 @@ export function TextPromptSheet({
         warning={getWarning?.(typedText)}
         inputMode={inputMode}
         error={error}
-        autoFocus
         selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={submitText}

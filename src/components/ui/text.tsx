@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, typography, useTheme } from '@/design-system';
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

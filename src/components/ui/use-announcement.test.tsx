@@ -6,7 +6,7 @@ import { Banner } from './banner';
 import { ErrorState } from './empty-state';
 import { InlineError } from './inline-error';
 
-const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
 
 beforeEach(() => announceSpy.mockClear());
 
@@ -17,7 +17,7 @@ test.each([
 ])('announces “%s” when it appears', (expected, element) => {
   render(element);
 
-  expect(announceSpy.mock.calls).toEqual([[expected]]);
+  expect(announceSpy.mock.calls).toEqual([[expected, { queue: true }]]);
 });
 
 test('a screen that is not focused announces nothing', () => {

@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { announceMessage } from '@/lib/screen-reader';
 
 /**
  * Has the screen reader speak `message` when it appears or changes on the focused screen.
@@ -10,7 +11,7 @@ export function useAnnouncement(message: string | null | undefined): void {
   const navigation = use(NavigationContext);
   useEffect(() => {
     if (message && (navigation?.isFocused() ?? true)) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
   }, [message, navigation]);
 }
