@@ -10,6 +10,8 @@ from trellis.auth.users import UserManager
 from trellis.runtime import Runtime
 
 TIMEOUT_SECONDS = 60
+# uvicorn closes a connection that is idle for 5 s, and a request sent just then is lost.
+LIMITS = httpx.Limits(max_connections=100, max_keepalive_connections=20, keepalive_expiry=1)
 # Building a TLS context takes longer than most requests, so all clients share one.
 TLS_CONTEXT = httpx.create_ssl_context()
 
@@ -17,7 +19,11 @@ TLS_CONTEXT = httpx.create_ssl_context()
 class ApiClient(httpx.AsyncClient):
     def __init__(self, api_url: str) -> None:
         super().__init__(
-            base_url=api_url, timeout=TIMEOUT_SECONDS, verify=TLS_CONTEXT, trust_env=False
+            base_url=api_url,
+            timeout=TIMEOUT_SECONDS,
+            limits=LIMITS,
+            verify=TLS_CONTEXT,
+            trust_env=False,
         )
 
 

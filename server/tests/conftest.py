@@ -1,8 +1,10 @@
 """Fixtures are in tests/support, one module per topic."""
 
-from hypothesis import settings
+from hypothesis import HealthCheck, settings
 
 pytest_plugins = [
+    "tests.support.timeouts",
+    "tests.support.clock",
     "tests.support.jobs",
     "tests.support.statements",
     "tests.support.server",
@@ -14,6 +16,7 @@ pytest_plugins = [
     "tests.support.profiles",
 ]
 
-settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
-settings.register_profile("long", max_examples=2000, deadline=None, database=None)
+UNTIMED = settings(deadline=None, suppress_health_check=[HealthCheck.too_slow], database=None)
+settings.register_profile("seeded", UNTIMED, derandomize=True)
+settings.register_profile("long", UNTIMED, max_examples=2000)
 settings.load_profile("seeded")

@@ -3,30 +3,23 @@ from datetime import timedelta
 from uuid import UUID
 
 import pytest
-from sqlalchemy import func, select, text, update
+from sqlalchemy import func, select, text
 
 from dev.polling import wait_until
 from tests.support.alerts import AlertDriver
 from tests.support.equipment import build_label
+from tests.support.heartbeats import expire_heartbeats
 from tests.support.server import run_api_server
-from tests.sync.rows import wait_for_equipment, wait_for_location
+from tests.support.sync import suspend_sync
+from tests.sync.rows import wait_for_equipment
 from trellis.alerts.evaluation import evaluate_due_locations, evaluate_location
 from trellis.alerts.models import Disconnection
 from trellis.locations.service import lock_location_if_present
-from trellis.sync.heartbeat import HEARTBEAT_TIMEOUT
-from trellis.sync.models import ApiProcess
 from trellis.sync.tasks import evaluate_alert_rules
 
 IS_BLOCKING_QUERY = text(
     "SELECT true FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
 )
-
-
-async def expire_heartbeats(runtime):
-    async with runtime.database.transaction() as session:
-        await session.execute(
-            update(ApiProcess).values(heartbeat_at=func.now() - 2 * HEARTBEAT_TIMEOUT)
-        )
 
 
 @pytest.fixture
@@ -50,10 +43,8 @@ async def test_gateway_offline_for_two_minutes_opens_a_critical_alert(driver):
     assert (alert["rule"], alert["severity"]) == ("gateway_offline", "critical")
 
 
-async def test_offline_alert_resolves_when_the_gateway_returns(runtime, offline_driver):
+async def test_offline_alert_resolves_when_the_gateway_returns(offline_driver):
     await offline_driver.power_on()
-    await wait_for_location(runtime, offline_driver.home, lambda row: row.status == "online")
-    await offline_driver.advance()
     assert await offline_driver.list_rules("resolved") == ["gateway_offline"]
 
 
@@ -155,11 +146,10 @@ async def test_server_restart_gives_no_alert(runtime, settings, clock, server, c
         assert await session.scalar(select(func.count()).select_from(Disconnection)) == 0
 
 
-async def test_time_of_the_servers_downtime_opens_no_alert(runtime, server, clock, driver):
+async def test_time_of_the_servers_downtime_opens_no_alert(runtime, clock, driver):
     await driver.power_off()
     await driver.advance(seconds=40)
-    # Holding the sweep's lock stops this process's heartbeats.
-    async with server.app.state.sync._sweep_lock:
+    async with suspend_sync():
         await expire_heartbeats(runtime)
         clock.advance(timedelta(minutes=30))
         await evaluate_alert_rules.run(runtime)
@@ -170,7 +160,8 @@ async def test_time_of_the_servers_downtime_opens_no_alert(runtime, server, cloc
 
 async def test_disconnections_during_the_servers_downtime_do_not_count(runtime, driver):
     await driver.flap(4, interval_seconds=0)
-    await expire_heartbeats(runtime)
+    async with suspend_sync():
+        await expire_heartbeats(runtime)
     await driver.advance()
     await driver.flap(1, interval_seconds=150)
     assert await driver.list_alerts() == []
@@ -202,10 +193,7 @@ async def test_outage_that_recurs_at_once_is_unread_again_without_a_mail(offline
     assert (reopened["id"], reopened["isRead"], len(mailbox.messages)) == (alert["id"], False, 1)
 
 
-async def test_connected_replacement_resolves_the_offline_alert(
-    runtime, offline_driver, home, gateway
-):
+async def test_connected_replacement_resolves_the_offline_alert(offline_driver, home, gateway):
     await home.send("PUT", "/gateway", build_label(gateway.config))
-    await wait_for_location(runtime, home, lambda row: row.status == "online")
     await offline_driver.advance()
     assert await offline_driver.list_alerts() == []

@@ -4,6 +4,7 @@ from dev.clock import AdjustableClock
 from dev.settings import DevelopmentSettings
 from dev.storage import disable_synchronous_commit, open_temporary_storage
 from tests.faults.stack import run_stack
+from tests.support.clock import START_TIME
 from trellis.core.settings import Settings
 
 
@@ -23,5 +24,7 @@ def stack_settings():
 @pytest.fixture
 async def stack(stack_settings, tmp_path):
     """Each process writes its log to `tmp_path`."""
-    async with run_stack(stack_settings, AdjustableClock(), tmp_path) as stack:
+    clock = AdjustableClock()
+    clock.set(START_TIME)
+    async with run_stack(stack_settings, clock, tmp_path) as stack:
         yield stack

@@ -1,14 +1,14 @@
 from datetime import datetime, timedelta
 
 import pytest
-from sqlalchemy import func, update
 
 from dev.equipment import connect_gateway
 from tests.support.equipment import build_label
+from tests.support.heartbeats import expire_heartbeats
 from tests.support.homes import for_each_capability_set
 from tests.support.server import run_api_server
+from tests.support.sync import suspend_sync, wait_for_sync
 from tests.sync.rows import wait_for_equipment, wait_for_location
-from trellis.sync.models import ApiProcess
 
 ONE_HOUR = timedelta(hours=1)
 
@@ -22,10 +22,8 @@ def get_minutes(outage):
     return round((ended_at - started_at) / timedelta(minutes=1))
 
 
-async def wait_for_connection(home, is_connected):
-    await wait_for_equipment(
-        home.runtime, home.gateway, lambda row: (row.connection_id is not None) == is_connected
-    )
+async def wait_for_connection(home):
+    await wait_for_equipment(home.runtime, home.gateway, lambda row: row.connection_id)
 
 
 async def wait_for_ended_outage(home):
@@ -37,7 +35,7 @@ async def wait_for_ended_outage(home):
 @pytest.fixture
 def advance_disconnected(clock, server):
     async def wait_and_advance(home, duration=ONE_HOUR):
-        await wait_for_connection(home, False)
+        await wait_for_sync()
         clock.advance(duration)
         await server.app.state.sync.run_sweep()
 
@@ -47,8 +45,8 @@ def advance_disconnected(clock, server):
 @pytest.fixture
 def simulate_downtime(runtime, clock, server):
     async def backdate_heartbeats(duration):
-        async with runtime.database.transaction() as session:
-            await session.execute(update(ApiProcess).values(heartbeat_at=func.now() - duration))
+        async with suspend_sync():
+            await expire_heartbeats(runtime, duration)
             clock.advance(duration)
         await server.app.state.sync.run_sweep()
 
@@ -101,7 +99,7 @@ async def test_short_disconnection_is_no_outage(home, advance_disconnected):
     home.gateway.power_off()
     await advance_disconnected(home, timedelta(seconds=10))
     home.gateway.power_on()
-    await wait_for_connection(home, True)
+    await wait_for_connection(home)
     assert await list_outages(home) == []
 
 
@@ -114,16 +112,16 @@ async def test_server_restart_is_no_outage(
     home.gateway.set_url(
         home.gateway.config.url.replace(stopping_server.websocket_url, server.websocket_url)
     )
-    await wait_for_connection(home, True)
+    await wait_for_connection(home)
     assert await list_outages(home) == []
 
 
 async def test_server_downtime_is_no_outage(home, simulate_downtime):
     home.gateway.set_controller_reachable(False)
-    await wait_for_connection(home, False)
+    await wait_for_sync()
     await simulate_downtime(ONE_HOUR)
     home.gateway.set_controller_reachable(True)
-    await wait_for_connection(home, True)
+    await wait_for_connection(home)
     assert await list_outages(home) == []
 
 

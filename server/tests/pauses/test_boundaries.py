@@ -8,14 +8,14 @@ from dev.polling import wait_until
 from dev.simulator import CapabilitySet, Fault, FaultKind
 from tests.support.homes import for_each_capability_set
 from tests.support.profiles import CHICAGO, get_time
+from tests.support.sync import wait_for_sync
 from tests.sync.rows import (
     load_location,
     reconnect_gateway,
     wait_for_equipment,
-    wait_until_restored,
 )
 
-MARGIN = timedelta(seconds=20)
+MARGIN = timedelta(seconds=1)
 
 
 async def add_bedtime(family):
@@ -47,9 +47,9 @@ for_each_boundary = pytest.mark.parametrize(
 )
 
 
-async def disconnect_server(runtime, gateway):
+async def disconnect_server(gateway):
     gateway.set_controller_reachable(False)
-    await wait_for_equipment(runtime, gateway, lambda row: row.connection_id is None)
+    await wait_for_sync()
 
 
 @for_each_boundary
@@ -57,10 +57,10 @@ async def disconnect_server(runtime, gateway):
     "capability_set", [CapabilitySet.ALL_CAPABILITIES, CapabilitySet.RETIRED_NAMES]
 )
 async def test_gateway_keeps_time_without_the_server(
-    runtime, family, clock, arrange, boundary, has_access_after
+    family, clock, arrange, boundary, has_access_after
 ):
     await arrange(family)
-    await disconnect_server(runtime, family.home.gateway)
+    await disconnect_server(family.home.gateway)
     clock.set(boundary - MARGIN)
     assert family.has_access is not has_access_after
     clock.set(boundary)
@@ -85,7 +85,7 @@ async def test_server_switches_a_gateway_whose_clock_is_unsynchronized(runtime, 
     gateway.behavior.is_clock_synchronized = False
     await reconnect_gateway(runtime, gateway, gateway.reboot)
     await wait_for_equipment(runtime, gateway, lambda row: not row.is_clock_synchronized)
-    await wait_until_restored(runtime, family.home)
+    await family.home.wait_until_synchronized()
     assert family.has_access
     await family.run_beat_at(get_time(hours=1))
     assert not family.has_access
@@ -145,7 +145,7 @@ async def test_phones_are_told_when_a_schedule_starts(family, listen_to_events):
 async def test_boundary_missed_while_disconnected_is_applied_on_return(runtime, family):
     gateway = family.home.gateway
     await family.add_schedule()
-    await disconnect_server(runtime, gateway)
+    await disconnect_server(gateway)
     await family.run_beat_at(get_time(hours=1))
     assert (await load_location(runtime, family.home)).next_access_boundary_at == get_time(hours=11)
     gateway.set_controller_reachable(True)
@@ -153,7 +153,7 @@ async def test_boundary_missed_while_disconnected_is_applied_on_return(runtime, 
 
 
 @for_each_capability_set
-async def test_schedule_follows_a_new_time_zone(runtime, family):
+async def test_schedule_follows_a_new_time_zone(family):
     await family.add_schedule()
     await family.home.send("PUT", "/time-zone", {"timeZone": "America/New_York"})
     assert (await family.get_pause_state())["reason"] == "schedule"
@@ -179,7 +179,7 @@ async def test_schedule_survives_a_factory_reset(runtime, family, clock):
     gateway = family.home.gateway
     await family.add_schedule()
     await reconnect_gateway(runtime, gateway, gateway.factory_reset)
-    await wait_until_restored(runtime, family.home)
+    await family.home.wait_until_synchronized()
     assert family.has_access
     clock.set(get_time(hours=1))
     assert not family.has_access

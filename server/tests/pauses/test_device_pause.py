@@ -2,11 +2,11 @@ import asyncio
 
 import pytest
 
-from dev.polling import wait_until
 from dev.simulator import Fault, FaultKind
 from tests.support.homes import for_each_capability_set
 from tests.support.responses import count_statuses, get_error
-from tests.sync.rows import wait_until_restored
+from tests.support.sync import wait_for_sync
+from tests.support.timeouts import time_out_writes
 
 
 async def request_pause(home, device, **body):
@@ -66,11 +66,8 @@ async def test_device_of_another_location_cannot_be_paused(home, create_home):
 
 
 async def test_pause_fails_while_the_gateway_is_disconnected(home):
-    async def is_disconnected():
-        return not (await home.send("GET", "/setup"))["gateway"]["isConnected"]
-
     home.gateway.power_off()
-    await wait_until(is_disconnected)
+    await wait_for_sync()
     assert get_error(await request_pause(home, home.devices[0])) == (409, "gateway_offline")
     assert not await is_shown_paused(home, home.devices[0])
 
@@ -87,27 +84,25 @@ async def test_refused_pause_changes_nothing(home):
     "fault_kind",
     [FaultKind.DELAY, FaultKind.DELAY_RESPONSE, FaultKind.DROP_RESPONSE, FaultKind.IGNORE],
 )
-async def test_unanswered_pause_is_undone(runtime, home, override_settings, fault_kind):
+async def test_unanswered_pause_is_undone(home, settings, fault_kind):
     device = home.devices[0]
-    override_settings(gateway_timeout_seconds=0.5)
     home.gateway.inject_fault(Fault(fault_kind, writes_only=True, count=1))
-    assert get_error(await request_pause(home, device)) == (504, "gateway_timeout")
+    with time_out_writes(settings):
+        assert get_error(await request_pause(home, device)) == (504, "gateway_timeout")
 
-    override_settings(gateway_timeout_seconds=10)
     home.gateway.clear_faults()
-    await wait_until_restored(runtime, home)
+    await home.wait_until_synchronized()
     assert home.gateway.has_internet_access(device["mac"])
     assert not await is_shown_paused(home, device)
 
 
-async def test_unanswered_resume_is_undone(runtime, home, override_settings):
+async def test_unanswered_resume_is_undone(home, settings):
     device = home.devices[0]
     await request_pause(home, device)
-    override_settings(gateway_timeout_seconds=0.5)
     home.gateway.inject_fault(Fault(FaultKind.DROP_RESPONSE, writes_only=True, count=1))
-    response = await home.client.post(f"{home.path}/devices/{device['id']}/resume")
+    with time_out_writes(settings):
+        response = await home.client.post(f"{home.path}/devices/{device['id']}/resume")
     assert get_error(response) == (504, "gateway_timeout")
 
-    override_settings(gateway_timeout_seconds=10)
-    await wait_until_restored(runtime, home)
+    await home.wait_until_synchronized()
     assert not home.gateway.has_internet_access(device["mac"])

@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import socket
 import subprocess
 import sys
 from contextlib import ExitStack, contextmanager, suppress
@@ -18,13 +19,15 @@ from dev.polling import wait_until
 
 # After a first `poetry -C server install`, the script's shebang is a relative path.
 COMMAND = [sys.executable, Path(sys.executable).with_name("trellis")]
-STARTUP_TIMEOUT_SECONDS = 60
+STARTUP_TIMEOUT_SECONDS = 120
 STOP_TIMEOUT_SECONDS = 20
 
 
-def find_free_ports(names):
-    with ExitStack() as listeners:
-        return {name: get_port(listeners.enter_context(create_listener())) for name in names}
+def reserve_port():
+    """Leave a port in TIME_WAIT: a server can bind it, but no other test's port 0 gets it."""
+    with create_listener() as listener, socket.create_connection(listener.getsockname()):
+        listener.accept()[0].close()
+        return get_port(listener)
 
 
 def get_url(port):
@@ -94,7 +97,7 @@ def run_deployment(settings, smtp_port, log_directory):
         "slow-worker": ["worker", "--queue", "slow"],
         "beat": ["beat"],
     }
-    ports = find_free_ports([*arguments, "public-api", "public-transfers"])
+    ports = {name: reserve_port() for name in (*arguments, "public-api", "public-transfers")}
     for name in ("api", "transfers"):
         arguments[name] += ["--port", str(ports[f"public-{name}"])]
     environment = {

@@ -14,7 +14,8 @@ from dev.storage import open_temporary_storage
 from tests.production.processes import run_deployment
 from tests.production.scenario import INVITEE_EMAIL, OWNER_EMAIL, Scenario
 
-TIMESTAMP_PATTERN = re.compile(r'"timestamp": "[^"]+"')
+# The digits of a sign-in code can also occur in a timestamp, a duration or an id.
+NUMERIC_VALUE_PATTERN = re.compile(r"\d\.\d+|[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 
 
 @pytest.fixture(scope="module")
@@ -48,8 +49,9 @@ def test_pause_reaches_the_gateway(scenario):
 
 def test_no_log_holds_a_secret_or_an_email_address(scenario, deployment):
     secrets = scenario.secrets | {"key": deployment.environment["ENCRYPTION_KEY"]}
-    # The microseconds of a timestamp can equal a sign-in code.
-    logs = {name: TIMESTAMP_PATTERN.sub("", log) for name, log in deployment.read_logs().items()}
+    logs = {
+        name: NUMERIC_VALUE_PATTERN.sub("", log) for name, log in deployment.read_logs().items()
+    }
 
     leaks = [
         (process_name, line)

@@ -15,6 +15,7 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from tests.security.operations import OPENAPI, OPERATIONS
+from tests.support.sync import wait_for_sync
 
 SCHEMA = schemathesis.openapi.from_dict(OPENAPI)
 CHECKS = [
@@ -87,6 +88,7 @@ async def test_generated_requests_get_documented_responses(create_filled_home, m
         for mode in modes:
             # The server runs on this event loop, and Schemathesis blocks.
             await asyncio.to_thread(send_generated_requests, operation, mode, home.client, ids)
+        await wait_for_sync()
 
 
 async def test_edge_values_get_documented_responses(create_filled_home):

@@ -2,9 +2,9 @@
 
 from datetime import timedelta
 
-from tests.sync.rows import load_equipment, reconnect_gateway, wait_for_equipment, wait_for_location
+from tests.support.sync import run_step, wait_for_sync
+from tests.sync.rows import reconnect_gateway
 from trellis.alerts.tasks import send_alert_mails
-from trellis.sync.context import load_context
 from trellis.sync.state_steps import refresh_state
 from trellis.sync.tasks import evaluate_alert_rules
 
@@ -31,14 +31,14 @@ class AlertDriver:
         return await self.home.send("POST", f"/alerts/{alert['id']}/resolve")
 
     async def advance(self, **duration):
+        await wait_for_sync()
         self._clock.advance(timedelta(**duration))
         await self._sync.run_sweep()
         await evaluate_alert_rules.run(self._runtime)
         await send_alert_mails.run(self._runtime)
 
     async def run_step(self, step):
-        equipment = await load_equipment(self._runtime, self.home.gateway)
-        await step(await load_context(self._runtime, self._sync.sessions[equipment.id].gateway))
+        await run_step(self.home.gateway, step)
 
     async def poll(self):
         await self.run_step(refresh_state)
@@ -49,13 +49,11 @@ class AlertDriver:
         await self.home.send("POST", "/alerts/security-check")
 
     async def power_off(self):
-        gateway = self.home.gateway
-        gateway.power_off()
-        await wait_for_equipment(self._runtime, gateway, lambda row: row.connection_id is None)
+        self.home.gateway.power_off()
+        await wait_for_sync()
 
     async def power_on(self):
         await reconnect_gateway(self._runtime, self.home.gateway, self.home.gateway.power_on)
-        await wait_for_location(self._runtime, self.home, lambda row: row.status == "online")
         await self.poll()
 
     async def flap(self, count, interval_seconds=30):

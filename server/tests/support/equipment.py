@@ -1,8 +1,8 @@
 """Requests and waits that the tests of a location's equipment share."""
 
-from datetime import timedelta
-
 from dev.polling import wait_until
+from tests.support.sync import wait_for_sync
+from trellis.sync.presence import OFFLINE_DELAY
 
 
 def build_label(unit):
@@ -14,14 +14,12 @@ async def wait_for_node(home, mac, **expected):
         nodes = await home.send("GET", "/link-readings")
         return next((n for n in nodes if n["mac"] == mac and n.items() >= expected.items()), None)
 
+    await wait_for_sync()
     return await wait_until(find_node)
 
 
 async def take_home_offline(home, server, clock):
-    async def is_offline():
-        await server.app.state.sync.run_sweep()
-        clock.advance(timedelta(seconds=5))
-        return (await home.send("GET", ""))["status"] == "offline"
-
     home.gateway.power_off()
-    await wait_until(is_offline)
+    await wait_for_sync()
+    clock.advance(OFFLINE_DELAY)
+    await server.app.state.sync.run_sweep()

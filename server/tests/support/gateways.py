@@ -3,14 +3,11 @@
 import pytest
 
 from dev.equipment import build_gateway_config, connect_gateway, generate_label, register_unit
-from dev.polling import wait_until
 from dev.simulator import CapabilitySet, SimulatedGateway
+from tests.support.sync import wait_for_sync
 from trellis.equipment.models import NodeRole
 
 BACKOFF_SCALE = 0.01
-RETRY_MULTIPLIER_PATH = (
-    "Device.LocalAgent.Controller.*.MTP.*.WebSocket.SessionRetryIntervalMultiplier"
-)
 
 
 @pytest.fixture
@@ -49,6 +46,5 @@ def create_gateway(server, clock, capability_set, register_equipment, exit_stack
 async def gateway(runtime, create_gateway):
     gateway = await create_gateway()
     await connect_gateway(runtime, gateway)
-    # The server's last write on a connection, which a test must not count as one of its own.
-    await wait_until(lambda: "1300" in gateway.get_values(RETRY_MULTIPLIER_PATH).values())
+    await wait_for_sync()
     return gateway

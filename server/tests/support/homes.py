@@ -2,25 +2,36 @@
 
 import pytest
 
-from dev.homes import set_up_home
+from dev.homes import Home, set_up_home
 from dev.simulator import CapabilitySet
+from tests.support.sync import wait_for_sync
 
 for_each_capability_set = pytest.mark.parametrize("capability_set", list(CapabilitySet))
 
 
-@pytest.fixture
-def create_home(server, runtime, sign_in, create_gateway, capability_set):
-    first_server = server
+class InProcessHome(Home):
+    """Its waits also cover the sync steps that follow the awaited change."""
 
+    async def wait_for_devices(self, macs):
+        await wait_for_sync()
+        await super().wait_for_devices(macs)
+
+    async def wait_until_synchronized(self):
+        await wait_for_sync()
+        await super().wait_until_synchronized()
+        await wait_for_sync()
+
+
+@pytest.fixture
+def create_home(runtime, sign_in, create_gateway, capability_set):
     async def create_finished_home(
         owner=None, capability_set=capability_set, server=None, **options
     ):
         gateway = await create_gateway(capability_set, server)
-        run_sweep = (server or first_server).app.state.sync.run_sweep
         owner = owner or await sign_in()
-        home = await set_up_home(runtime, owner, gateway, run_sweep=run_sweep, **options)
+        home = await set_up_home(runtime, owner, gateway, run_sweep=wait_for_sync, **options)
         gateway.writes.clear()
-        return home
+        return InProcessHome(**vars(home))
 
     return create_finished_home
 

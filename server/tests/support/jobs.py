@@ -3,9 +3,11 @@
 import asyncio
 import contextvars
 import json
+from contextlib import nullcontext
 
 import pytest
 
+from tests.support.sync import suspend_sync
 from trellis.job_registry import JOBS
 
 
@@ -28,7 +30,9 @@ class InProcessJobQueue:
             self._tasks.append(task)
 
     async def run(self, job, **arguments):
-        await job.run(self._runtime, **arguments)
+        # A periodic job leaves the rows that sync has locked to its next run. A test has only one.
+        async with suspend_sync() if job.interval else nullcontext():
+            await job.run(self._runtime, **arguments)
 
     async def run_periodic(self):
         """Run each periodic job once, and the jobs that those enqueue."""

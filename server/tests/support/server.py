@@ -6,9 +6,9 @@ from dataclasses import dataclass
 import pytest
 from fastapi import FastAPI
 
-from dev.clock import AdjustableClock
 from dev.embedded_server import serve_app
 from dev.listeners import create_listener, get_loopback_url, get_port
+from dev.polling import wait_until
 from dev.settings import DevelopmentSettings
 from dev.smtp_catcher import Mailbox, run_smtp_catcher
 from dev.storage import (
@@ -19,6 +19,7 @@ from dev.storage import (
 )
 from tests.support.jobs import InProcessJobQueue
 from tests.support.statements import RequestMarker
+from tests.support.sync import list_sessions, running_services
 from trellis.app import create_app
 from trellis.models import metadata
 from trellis.runtime import Runtime
@@ -42,12 +43,16 @@ async def run_api_server(settings, clock):
     app.add_middleware(RequestMarker)
     listener = create_listener()
     async with serve_app(app, listener):
-        yield ApiServer(get_loopback_url(listener), app, app.state.runtime)
+        running_services.append(app.state.sync)
+        try:
+            yield ApiServer(get_loopback_url(listener), app, app.state.runtime)
+        finally:
+            running_services.remove(app.state.sync)
 
 
 async def empty_tables(runtime):
     # On tables this small, DELETE is much faster than TRUNCATE. One transaction per table cannot
-    # deadlock with the server's handling of the gateways that have just disconnected.
+    # deadlock with a sweep that records the disconnections of the test's gateways.
     async with runtime.database.read() as session:
         for table in reversed(metadata.sorted_tables):
             # The heartbeat belongs to the running server, not to a test.
@@ -57,8 +62,14 @@ async def empty_tables(runtime):
 
 @pytest.fixture(scope="session")
 def session_settings():
-    # A test that moves the clock into the night must not start speed tests.
-    base_settings = DevelopmentSettings(cors_origins=[], max_concurrent_nightly_tests=0)
+    base_settings = DevelopmentSettings(
+        cors_origins=[],
+        # A test that moves the clock into the night must not start speed tests.
+        max_concurrent_nightly_tests=0,
+        # These timers use real time, and must not fire just because a test ran slowly.
+        gateway_poll_interval_seconds=3600,
+        airtime_interval_seconds=3600,
+    )
     try:
         with open_temporary_storage(base_settings) as settings:
             disable_synchronous_commit(settings)
@@ -77,20 +88,9 @@ async def session_mailbox(session_settings):
 
 
 @pytest.fixture(scope="session")
-def session_clock():
-    return AdjustableClock()
-
-
-@pytest.fixture(scope="session")
 async def session_server(session_settings, session_clock, session_mailbox):
     async with run_api_server(session_settings, session_clock) as server:
         yield server
-
-
-@pytest.fixture
-def clock(session_clock):
-    yield session_clock
-    session_clock.reset()
 
 
 @pytest.fixture
@@ -99,6 +99,7 @@ async def server(session_server, session_mailbox, clock):
     jobs = runtime.jobs = InProcessJobQueue(runtime)
     yield session_server
     await jobs.cancel_all()
+    await wait_until(lambda: not list_sessions())
     await empty_tables(runtime)
     await delete_prefixed_keys(runtime.redis, runtime.settings.redis_prefix)
     session_mailbox.reset()

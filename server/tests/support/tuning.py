@@ -5,6 +5,7 @@ from uuid import UUID
 
 from dev.simulator import Band as SimulatedBand
 from dev.simulator import NeighborNetwork
+from tests.support.sync import wait_for_sync
 from trellis.gateway.channel_scan import ChannelScan
 from trellis.gateway.radios import Radio
 from trellis.gateway.state import Band
@@ -67,6 +68,7 @@ class TunedHome:
         await self.run_due_reviews()
 
     async def run_due_reviews(self, **delay):
+        await wait_for_sync()
         self._clock.advance(timedelta(**delay))
         await self._jobs.run(start_tuning_reviews)
         await self._jobs.wait_until_idle()

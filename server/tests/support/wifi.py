@@ -1,11 +1,14 @@
 from dev.simulator import NetworkRole
 from dev.wifi import wait_for_wifi_change
+from tests.support.sync import wait_for_sync
 
 
 async def run_change(home, route, **fields):
     """Start a change, and return it once its status is final."""
     change = await home.send("POST", f"/wifi/{route}", fields)
-    return await wait_for_wifi_change(home, change["id"])
+    change = await wait_for_wifi_change(home, change["id"])
+    await wait_for_sync()
+    return change
 
 
 async def change_guest_network(home, **fields):

@@ -1,10 +1,11 @@
-"""Reads the rows that sync maintains."""
+"""Reads the rows that sync maintains. Each wait also covers the steps that are still running."""
 
 from uuid import UUID
 
 from sqlalchemy import select
 
 from dev.polling import wait_until
+from tests.support.sync import wait_for_sync
 from trellis.equipment.models import Equipment
 from trellis.locations.models import Location
 
@@ -24,6 +25,7 @@ async def wait_for_equipment(runtime, gateway, predicate):
         return predicate(await load_equipment(runtime, gateway))
 
     await wait_until(is_matching)
+    await wait_for_sync()
 
 
 async def wait_for_location(runtime, home, predicate):
@@ -31,10 +33,7 @@ async def wait_for_location(runtime, home, predicate):
         return predicate(await load_location(runtime, home))
 
     await wait_until(is_matching)
-
-
-async def wait_until_restored(runtime, home):
-    await wait_for_location(runtime, home, lambda location: not location.unconfirmed_settings)
+    await wait_for_sync()
 
 
 async def reconnect_gateway(runtime, gateway, disconnect):

@@ -3,6 +3,7 @@ from sqlalchemy import select
 from dev.polling import wait_until
 from dev.simulator import Fault, FaultKind
 from tests.support.homes import for_each_capability_set
+from tests.support.sync import run_poll
 from trellis.devices.models import Device
 
 MAC = "00:00:5E:00:53:77"
@@ -52,9 +53,8 @@ async def test_records_the_departure_of_a_client(runtime, home):
     assert await wait_for_device(runtime, Device.absent_since.is_not(None))
 
 
-async def test_polls_values_that_are_not_notified(runtime, create_home, override_settings):
-    override_settings(gateway_poll_interval_seconds=0.2)
-    home = await create_home()
+async def test_polls_values_that_are_not_notified(home):
     await home.add_client(MAC, signal_dbm=-50)
     home.gateway.home.set_client_signal(MAC, -80)
-    assert await wait_for_device(runtime, Device.signal_dbm == -80)
+    await run_poll(home.gateway)
+    assert (await home.get_device(MAC))["signalDbm"] == -80

@@ -1,3 +1,4 @@
+import asyncio
 from uuid import UUID
 
 import pytest
@@ -6,6 +7,7 @@ from dev.polling import wait_until
 from dev.simulator import CapabilitySet, CommandOutcome, Fault, FaultKind
 from tests.gateway.results import EXTENDER_MAC
 from tests.support.tuning import TunedHome
+from tests.sync.rows import reconnect_gateway
 from trellis.speed_tests.lifecycle import build_test
 from trellis.speed_tests.models import SpeedTestKind
 from trellis.tuning.tasks import run_tuning_review
@@ -101,15 +103,14 @@ async def test_failed_change_is_recorded_and_not_repeated(tuned, behavior, expec
     assert (await tuned.list_outcomes(), tuned.count_commands(SELECTION)) == ([expected], 1)
 
 
-async def test_change_without_an_answer_is_read_back(tuned, override_settings):
+async def test_change_without_an_answer_is_read_back(tuned, runtime):
     tuned.add_neighbor(6)
     tuned.gateway.inject_fault(Fault(FaultKind.IGNORE, match=SELECTION))
-    override_settings(gateway_timeout_seconds=1)
-    await tuned.run_review()
-    override_settings(gateway_timeout_seconds=10)
-
+    review = asyncio.create_task(tuned.run_review())
+    await wait_until(lambda: tuned.count_commands(SELECTION))
+    await reconnect_gateway(runtime, tuned.gateway, tuned.gateway.drop_connection)
+    await review
     await tuned.run_due_reviews(seconds=61)
-
     assert await tuned.list_outcomes() == ["not_applied"]
 
 

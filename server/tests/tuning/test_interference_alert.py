@@ -1,3 +1,4 @@
+from tests.support.sync import wait_for_sync
 from tests.sync.rows import wait_for_equipment
 
 
@@ -66,7 +67,7 @@ async def test_move_that_helps_too_little_keeps_the_alert(tuned):
 async def test_alert_resolves_when_the_neighbors_left_during_an_outage(tuned, runtime):
     await crowd_every_channel(tuned)
     tuned.gateway.set_controller_reachable(False)
-    await wait_for_equipment(runtime, tuned.gateway, lambda row: row.connection_id is None)
+    await wait_for_sync()
     await tuned.run_due_reviews(minutes=16)
     tuned.gateway.home.neighbors.clear()
     tuned.gateway.set_controller_reachable(True)

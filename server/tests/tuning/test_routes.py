@@ -6,8 +6,9 @@ import pytest
 from dev.polling import wait_until
 from dev.simulator import CapabilitySet, CommandOutcome
 from tests.gateway.results import EXTENDER_MAC
+from tests.support.sync import wait_for_sync
 from tests.support.tuning import build_change
-from tests.sync.rows import reconnect_gateway, wait_for_equipment
+from tests.sync.rows import reconnect_gateway
 from trellis.locations.gateway_writes import mark_unconfirmed
 from trellis.locations.models import GatewaySetting
 from trellis.tuning.context import store_change
@@ -77,9 +78,9 @@ async def test_extender_that_returns_later_gets_automatic_channels(mesh, runtime
     assert await wait_until(lambda: mesh.get_radio(EXTENDER_MAC).is_auto_channel)
 
 
-async def test_switch_is_read_only_while_the_gateway_is_disconnected(tuned, runtime):
+async def test_switch_is_read_only_while_the_gateway_is_disconnected(tuned):
     tuned.gateway.set_controller_reachable(False)
-    await wait_for_equipment(runtime, tuned.gateway, lambda row: row.connection_id is None)
+    await wait_for_sync()
 
     assert await put_tuning(tuned.home, OFF) == (409, "gateway_offline")
 
@@ -87,7 +88,7 @@ async def test_switch_is_read_only_while_the_gateway_is_disconnected(tuned, runt
 async def test_gateway_that_returns_gets_an_unconfirmed_restore(tuned, runtime):
     await tuned.home.send("PUT", "/tuning", OFF)
     tuned.gateway.set_controller_reachable(False)
-    await wait_for_equipment(runtime, tuned.gateway, lambda row: row.connection_id is None)
+    await wait_for_sync()
     tuned.get_radio().is_auto_channel = False
     async with runtime.database.transaction() as session:
         await mark_unconfirmed(session, UUID(tuned.home.location_id), GatewaySetting.CHANNELS)

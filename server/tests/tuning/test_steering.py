@@ -1,8 +1,8 @@
 import pytest
 
-from dev.polling import wait_until
 from dev.simulator import CommandOutcome
 from tests.gateway.results import EXTENDER_MAC, HOST_MAC
+from tests.support.sync import run_poll
 
 
 async def add_host(mesh, signal_dbm=-82, extender_signal_dbm=-55):
@@ -24,19 +24,12 @@ async def test_weak_host_is_moved_to_the_better_node(mesh):
     assert host.node_mac == EXTENDER_MAC.lower()
 
 
-@pytest.fixture
-def fast_polls(override_settings):
-    override_settings(gateway_poll_interval_seconds=0.1)
-
-
-async def test_host_that_stays_weak_is_moved_unprompted(fast_polls, mesh):
+async def test_host_that_stays_weak_is_moved_unprompted(mesh):
     host = await add_host(mesh)
-
-    async def has_moved():
-        await mesh.run_due_reviews()
-        return host.node_mac == EXTENDER_MAC.lower()
-
-    assert await wait_until(has_moved)
+    for _ in range(2):
+        await run_poll(mesh.gateway)
+    await mesh.run_due_reviews()
+    assert host.node_mac == EXTENDER_MAC.lower()
 
 
 @pytest.mark.parametrize(
