@@ -58,9 +58,12 @@ test.each([
 test('describes a day in the phone’s clock format', () => {
   setCalendar(2, true);
 
-  expect(describeDay(2, [{ day: 2, startMinute: 1260, endMinute: 1440 }])).toBe(
-    'Tuesday: paused 21:00 – 00:00',
-  );
+  const layers = [
+    { description: 'paused', segments: [{ day: 2, startMinute: 1260, endMinute: 1440 }] },
+    { description: 'extra time', segments: [{ day: 2, startMinute: 1320, endMinute: 1350 }] },
+  ];
+
+  expect(describeDay(2, layers)).toBe('Tuesday: paused 21:00 – 00:00; extra time 22:00 – 22:30');
 });
 
 test('totals the week', () => {

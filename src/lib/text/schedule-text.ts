@@ -88,14 +88,21 @@ export function describeScheduleEffect({ days, start, end }: ScheduleWindow): st
   return `${lengthText} ${getDayName(lastDay)}’s pause ends on ${endText}.`;
 }
 
+function formatSegment({ startMinute, endMinute }: WeekSegment): string {
+  return endMinute - startMinute === MINUTES_PER_DAY
+    ? 'all day'
+    : formatTimeRange(formatMinutes(startMinute), formatMinutes(endMinute));
+}
+
 /** Returns the text alternative of one day of the week view. */
-export function describeDay(day: number, segments: readonly WeekSegment[]): string {
-  const ranges = segments.map(({ startMinute, endMinute }) =>
-    endMinute - startMinute === MINUTES_PER_DAY
-      ? 'all day'
-      : formatTimeRange(formatMinutes(startMinute), formatMinutes(endMinute)),
-  );
-  return `${getDayName(day)}: ${ranges.length > 0 ? `paused ${ranges.join(', ')}` : 'no pauses'}`;
+export function describeDay(
+  day: number,
+  layers: readonly { description: string; segments: readonly WeekSegment[] }[],
+): string {
+  const clauses = layers
+    .filter(({ segments }) => segments.length > 0)
+    .map(({ description, segments }) => `${description} ${segments.map(formatSegment).join(', ')}`);
+  return `${getDayName(day)}: ${clauses.join('; ') || 'no pauses'}`;
 }
 
 export function describeWeek(segments: readonly WeekSegment[]): string {

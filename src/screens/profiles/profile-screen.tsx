@@ -46,7 +46,7 @@ export function ProfileScreen({ route }: StaticScreenProps<{ profileId: string }
           profile ? (
             <>
               <ProfilePauseControls profile={profile} />
-              <WeekCard week={profile.week} />
+              <WeekCard profile={profile} />
               <ScheduleList profile={profile} />
               <ProfileDevices profile={profile} />
               <DeleteProfileButton profile={profile} />
