@@ -96,6 +96,7 @@ test('two taps from Home give extra time, after which the pause returns on scree
 }) => {
   const { mac } = findDevice(home, 'iPad');
   await control.setClock(TUESDAY_NIGHT);
+  await page.clock.setSystemTime(TUESDAY_NIGHT);
   await createProfile(createApiClient(home), home, { schedules: [BEDTIME] });
   await openHome(home);
 
@@ -120,6 +121,7 @@ test('resuming a device explains the schedule that still pauses it', async ({
 }) => {
   const api = createApiClient(home);
   await control.setClock(TUESDAY_NIGHT);
+  await page.clock.setSystemTime(TUESDAY_NIGHT);
   await createProfile(api, home, { schedules: [BEDTIME] });
   await api.post(`/locations/${home.locationId}/devices/${findDevice(home, 'iPad').id}/pause`);
   await openHome(home);

@@ -14,6 +14,26 @@ test('dashboard of a lived-in home', async ({ page, demoHome, openHome, capture 
   await setConnection(page, 'offline');
   await page.getByText('Internet was online').waitFor();
   await capture('dashboard.phone-offline');
+
+  await setConnection(page, 'wifiWithoutInternet');
+  await page.getByTestId('dashboard').getByText('This Wi-Fi has no internet').waitFor();
+  await capture('dashboard.wifi-without-internet');
+});
+
+test('dashboard of a distant location', async ({
+  page,
+  control,
+  createApiClient,
+  openHome,
+  capture,
+}) => {
+  const home = await control.createHome({ name: 'Grandmother’s cottage by the north shore' });
+  await createApiClient(home).put(`/locations/${home.locationId}/time-zone`, {
+    timeZone: 'Europe/Oslo',
+  });
+  await openHome(home);
+  await page.getByText(/^Local time/).waitFor();
+  await capture('dashboard.other-time-zone');
 });
 
 test('dashboard of a home with eight nodes', async ({ page, control, openHome, capture }) => {

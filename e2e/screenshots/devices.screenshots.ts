@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
@@ -43,6 +43,17 @@ test('device list of a new home', async ({ page, control, openHome, capture }) =
   await capture('devices.empty');
 });
 
+test('device list of 600 devices', async ({ page, control, openHome, capture }) => {
+  await openHome(await control.createHome({ preset: 'large' }));
+  await openTab(page, 'Devices');
+  await page.getByText(/^This phone/).waitFor();
+  await capture('devices.large');
+
+  await page.getByRole('radio', { name: /^Offline/ }).click();
+  await page.getByText('Nothing is offline').waitFor();
+  await capture('devices.empty-filter');
+});
+
 test('device list before its first load', async ({ page, home, openHome, capture }) => {
   await page.route('**/devices', () => undefined);
   await openHome(home);
@@ -83,6 +94,25 @@ test('detail of a paused device', async ({ page, demoHome, openHome, capture }) 
   await openHome(demoHome);
   await openDeviceBySearch(page, 'PlayStation 5');
   await capture('device-detail.paused');
+});
+
+test('a pause that the gateway does not confirm', async ({ page, home, openHome, capture }) => {
+  await page.route('**/history', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
+  );
+  const heldRoute = new Promise<Route>((resolve) => void page.route('**/pause', resolve));
+  await openHome(home);
+  await openDeviceBySearch(page, 'iPad');
+  await page.getByRole('button', { name: 'Pause internet' }).click();
+  const route = await heldRoute;
+  await capture('device-detail.saving');
+
+  await route.fulfill({ status: 504, json: { code: 'gateway_timeout', message: '' } });
+  await page.getByRole('button', { name: 'Pause for…' }).click({ trial: true });
+  await capture('device-detail.save-failed');
+
+  await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+  await capture('device-detail.history-error');
 });
 
 test('a long name on a narrow phone', async ({ page, demoHome, openHome, capture }) => {

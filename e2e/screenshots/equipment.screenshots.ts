@@ -34,6 +34,15 @@ test('equipment', async ({ page, demoHome, openHome, capture }) => {
     .getByText(/^You’re offline/)
     .waitFor();
   await capture('equipment.phone-offline');
+  await pressButton(page, /^Upstairs, \w+ link/);
+  await capture('node-detail.phone-offline');
+});
+
+test('equipment of 8 nodes', async ({ page, control, openHome, capture }) => {
+  await openHome(await control.createHome({ preset: 'large' }));
+  await openMoreRow(page, 'Equipment');
+  await page.getByText('Extenders · 7').waitFor();
+  await capture('equipment.large');
 });
 
 test('adding an extender', async ({ page, control, home, openHome, capture }) => {

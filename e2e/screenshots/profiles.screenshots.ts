@@ -77,6 +77,58 @@ test('profile and schedule editor', async ({ page, demoHome, openHome, capture }
   await capture('profile.delete');
 });
 
+test('a profile with a manual pause', async ({ page, demoHome, openHome, capture }) => {
+  await openHome(demoHome);
+  await openProfile(page, 'Teens');
+  await page.getByRole('switch', { name: 'Pause now' }).click();
+  await page.getByText('Manual pause').waitFor();
+  await capture('profile.manual-pause');
+
+  await page.getByRole('button', { name: /^Allow extra time/ }).click();
+  await page.getByRole('button', { name: 'Allow 60 minutes' }).click();
+  await page.getByRole('button', { name: 'End extra time' }).click({ trial: true });
+  await capture('profile.allowed');
+});
+
+test('cached pauses that have ended', async ({ page, demoHome, openHome, capture }) => {
+  await openHome(demoHome);
+  await openProfile(page, 'Kids');
+  await setConnection(page, 'offline');
+  await page.clock.fastForward('10:00:00');
+  await page
+    .getByTestId('profile')
+    .getByText(/^Was paused/)
+    .first()
+    .waitFor();
+  await capture('profile.ended-offline');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await capture('profiles.ended-offline');
+  await openTab(page, 'Devices');
+  await capture('devices.ended-offline');
+});
+
+test('a profile that another admin deletes', async ({
+  page,
+  home,
+  createApiClient,
+  openHome,
+  capture,
+}) => {
+  const api = createApiClient(home);
+  const profilePath = await createProfile(api, home, { schedules: [BEDTIME] });
+  await openHome(home);
+  await openProfile(page, 'Kids');
+  await page.getByRole('button', { name: /^Bedtime,/ }).click();
+  await page.getByRole('button', { name: 'Delete schedule' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click({ trial: true });
+  await capture('schedule-editor.delete');
+
+  await api.delete(profilePath);
+  await page.getByText('This profile was deleted').waitFor();
+  await capture('profile.deleted');
+});
+
 test('profile editor', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
   await openTab(page, 'Profiles');
