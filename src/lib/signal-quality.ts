@@ -13,3 +13,8 @@ export const SIGNAL_QUALITIES: Record<SignalQuality, SignalAppearance> = {
   fair: { level: 2, label: 'Fair', tone: 'primary' },
   weak: { level: 1, label: 'Weak', tone: 'warning' },
 };
+
+/** Returns "Good signal". */
+export function describeSignal(quality: SignalQuality): string {
+  return `${SIGNAL_QUALITIES[quality].label} signal`;
+}

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SpeedMetrics } from '@/components/speed-test/speed-metrics';
 import { Button, Card, CardHeader, Icon, Text } from '@/components/ui';
+import { spacing } from '@/design-system';
 import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { DashboardResponse } from '@/lib/api/generated/models';
 import { formatDayAndTime } from '@/lib/text/format-time';
@@ -27,14 +29,14 @@ export function SpeedCard({ dashboard }: { dashboard: DashboardResponse }): Reac
         title="Speed"
         subtitle={latestSpeed ? undefined : 'Not tested yet. See how fast your internet is.'}
         trailing={
-          <>
+          <View style={styles.trailing}>
             {latestSpeed && (
-              <Text variant="caption" color="textMuted">
+              <Text variant="caption" color="textMuted" style={styles.time}>
                 {testTime}
               </Text>
             )}
             <Icon name="chevron-right" size={20} color="textMuted" />
-          </>
+          </View>
         }
       />
       {latestSpeed && <SpeedMetrics {...latestSpeed} />}
@@ -53,3 +55,8 @@ export function TestSpeedButton(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  time: { flexShrink: 1 },
+});

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Card, CardHeader, Icon, Text } from '@/components/ui';
+import { Card, CardHeader, Icon, StatusPill, Text } from '@/components/ui';
 import { useDashboard } from '@/hooks/locations/use-dashboard';
+import { useManagement } from '@/hooks/use-management';
 import type { DeviceResponse, SignalPoint } from '@/lib/api/generated/models';
 import { formatDbm, joinDetails } from '@/lib/text/format-quantity';
-import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
+import { describeSignal } from '@/lib/signal-quality';
 
 import { describeLink } from './device-appearance';
 import { LinkIndicator } from './link-indicator';
@@ -12,7 +13,7 @@ import { SignalChart } from './signal-chart';
 
 function getTitle({ isWired, signalQuality }: DeviceResponse): string {
   if (isWired) return 'Connected by cable';
-  return signalQuality ? `${SIGNAL_QUALITIES[signalQuality].label} signal` : 'Connected to Wi-Fi';
+  return signalQuality ? describeSignal(signalQuality) : 'Connected to Wi-Fi';
 }
 
 interface ConnectionCardProps {
@@ -22,7 +23,7 @@ interface ConnectionCardProps {
 
 export function ConnectionCard({ device, signal }: ConnectionCardProps): ReactElement {
   const nodeName = useDashboard().data?.nodes.find((node) => node.id === device.nodeId)?.name;
-
+  const isLive = useManagement().isEnabled;
   const sampleCount = signal.filter((point) => point.signalDbm !== null).length;
 
   return (
@@ -35,7 +36,13 @@ export function ConnectionCard({ device, signal }: ConnectionCardProps): ReactEl
             describeLink(device),
             device.signalDbm !== null && formatDbm(device.signalDbm),
           )}
-          trailing={<LinkIndicator isWired={device.isWired} quality={device.signalQuality} />}
+          trailing={
+            isLive ? (
+              <LinkIndicator isWired={device.isWired} quality={device.signalQuality} />
+            ) : (
+              <StatusPill label="Not live" tone="textMuted" />
+            )
+          }
         />
       ) : (
         <CardHeader

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { Icon, ListRow, StatusPill, type SwipeAction, SwipeRow } from '@/components/ui';
 import { useTheme } from '@/design-system';
-import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
+import { describeSignal } from '@/lib/signal-quality';
 
 import { DEVICE_STATUSES } from './device-appearance';
 import { getDeviceIcon } from './device-icon';
@@ -20,8 +20,7 @@ interface DeviceRowProps extends DeviceSummary {
 export const DeviceRow = memo(function DeviceRow(props: DeviceRowProps): ReactElement {
   const { deviceId, name, type, details, status, signalQuality, onAction } = props;
   const { label: statusLabel, tone } = DEVICE_STATUSES[status];
-  const signalText =
-    status === 'online' && signalQuality && `${SIGNAL_QUALITIES[signalQuality].label} signal`;
+  const signalText = status === 'online' && signalQuality && describeSignal(signalQuality);
   const actions = props.isManageable && !props.isPending ? buildSwipeActions(props) : [];
 
   return (

@@ -24,7 +24,7 @@ import { notify } from '@/lib/notify';
 
 function describeMerge({ name, profileName, paused }: DeviceResponse): string {
   const keptSettings = `its name${profileName ? `, its ${profileName} profile` : ''}${paused ? ', its pause' : ''} and its history`;
-  return `${name} keeps ${keptSettings} at the new address. This can’t be undone.`;
+  return `${name} keeps ${keptSettings} at this address. This can’t be undone.`;
 }
 
 export function MergeCard({ device, previousDevice }: MergePair): ReactElement {
@@ -63,7 +63,7 @@ export function MergeCard({ device, previousDevice }: MergePair): ReactElement {
     <Card>
       <CardHeader
         title={`Is this ${previousDevice.name}?`}
-        subtitle={`New address ${device.mac}`}
+        subtitle={`Now at ${device.mac}`}
         trailing={<IconTile icon="call-merge" tone="warning" />}
       />
       <Text color="textMuted">

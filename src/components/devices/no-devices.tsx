@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/ui';
+import { EmptyState, useAnnouncement } from '@/components/ui';
 import { ShareWifiButton } from '@/components/wifi/share-wifi-button';
 import type { DeviceFilter } from '@/lib/device-filters';
 
@@ -30,6 +30,7 @@ interface NoDevicesProps {
 
 export function NoDevices({ searchText, filter, onShowAll }: NoDevicesProps): ReactElement {
   const action = { label: 'Show all devices', variant: 'secondary', onPress: onShowAll } as const;
+  useAnnouncement(searchText === '' ? null : 'No matches');
   if (searchText !== '') {
     const scope = filter === 'all' ? 'device' : `${filter} device`;
     return (

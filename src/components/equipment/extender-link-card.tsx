@@ -37,7 +37,9 @@ export function ExtenderLinkCard({ node, parentName }: ExtenderLinkCardProps): R
             `To ${parentName}`,
             node.signalDbm !== null && formatDbm(node.signalDbm),
           )}
-          trailing={<LinkIndicator isWired={node.isWired} quality={node.linkQuality} />}
+          trailing={
+            isEnabled && <LinkIndicator isWired={node.isWired} quality={node.linkQuality} />
+          }
         />
       ) : (
         <CardHeader

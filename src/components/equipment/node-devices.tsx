@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/use-now';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { isPausedAt } from '@/lib/pause-boundary';
 import { formatNumber, joinDetails } from '@/lib/text/format-quantity';
-import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
+import { describeSignal } from '@/lib/signal-quality';
 
 const INITIAL_ROW_COUNT = 4;
 // The rows are not virtualized, so a node with hundreds of devices reveals them in pages.
@@ -54,7 +54,7 @@ function ConnectedDevices({ devices }: { devices: DeviceResponse[] }): ReactElem
           title={device.name}
           subtitle={joinDetails(
             isPausedAt(device.pauseState, now) && 'Paused',
-            device.signalQuality && `${SIGNAL_QUALITIES[device.signalQuality].label} signal`,
+            device.signalQuality && describeSignal(device.signalQuality),
             describeLink(device),
           )}
           trailing={<LinkIndicator isWired={device.isWired} quality={device.signalQuality} />}

@@ -4,13 +4,15 @@ import type { ReactElement } from 'react';
 import { LinkIndicator } from '@/components/devices/link-indicator';
 import { getNodeTone, NODE_ROLES } from '@/components/topology/node-appearance';
 import { ListRow } from '@/components/ui';
+import { useConnectionStatus } from '@/contexts/connection-context';
 import type { NodeResponse } from '@/lib/api/generated/models';
 import { formatCount, joinDetails } from '@/lib/text/format-quantity';
 import { describeNodeLink } from '@/lib/text/node-text';
 
 export function NodeRow({ node }: { node: NodeResponse }): ReactElement {
   const navigation = useNavigation();
-  const tone = getNodeTone(node);
+  const isLive = useConnectionStatus() === 'online';
+  const tone = isLive ? getNodeTone(node) : 'textMuted';
   const details = joinDetails(
     describeNodeLink(node),
     node.online && formatCount(node.deviceCount, 'device'),
@@ -25,6 +27,7 @@ export function NodeRow({ node }: { node: NodeResponse }): ReactElement {
       subtitleTone={tone === 'primary' ? 'textMuted' : tone}
       accessibilityLabel={`${node.name}, ${details}`}
       trailing={
+        isLive &&
         node.online &&
         node.role === 'extender' && (
           <LinkIndicator isWired={node.isWired} quality={node.linkQuality} />

@@ -1,3 +1,4 @@
+import { NODE_ROLES } from '@/components/topology/node-appearance';
 import type { NodeResponse, SignalQuality } from '@/lib/api/generated/models';
 
 const QUALITY_ADVICE: Record<SignalQuality, (parentName: string) => string> = {
@@ -10,7 +11,8 @@ const QUALITY_ADVICE: Record<SignalQuality, (parentName: string) => string> = {
 };
 
 export function getParentName(node: NodeResponse, nodes: readonly NodeResponse[]): string {
-  return nodes.find(({ id }) => id === node.parentId)?.name ?? 'your gateway';
+  const parent = nodes.find(({ id }) => id === node.parentId);
+  return parent && parent.name !== NODE_ROLES.gateway.label ? parent.name : 'your gateway';
 }
 
 /** Says whether an online extender should be moved. */

@@ -5,7 +5,15 @@ import { GatewayIllustration } from '@/components/illustrations/gateway-illustra
 import { PowerIllustration } from '@/components/illustrations/power-illustration';
 import type { Progress } from '@/components/setup/step-progress';
 import { StepScreen } from '@/components/setup/step-screen';
-import { Banner, Button, Card, ListGroup, ListRow, NumberedSteps } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  ListGroup,
+  ListRow,
+  NumberedSteps,
+  useAnnouncement,
+} from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
 import { useCountdown } from '@/hooks/use-countdown';
 import { useGetGatewayStatus } from '@/lib/api/generated/endpoints/nodes';
@@ -81,6 +89,7 @@ export function ReplacementPowerStep({ progress, onContinue }: ReplacementStepPr
   useEffect(() => {
     if (isReady) haptics.success();
   }, [isReady]);
+  useAnnouncement(isReady ? 'Your gateway is ready' : null);
 
   if (isReady) {
     return (

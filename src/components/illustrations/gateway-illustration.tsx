@@ -26,10 +26,16 @@ const RING_TONES: Record<LightState, Tone> = {
 
 interface GatewayIllustrationProps {
   light: LightState;
+  /** The tone of the rings. The default follows `light`. */
+  tone?: Tone;
   height: number;
 }
 
-export function GatewayIllustration({ light, height }: GatewayIllustrationProps): ReactElement {
+export function GatewayIllustration({
+  light,
+  tone = RING_TONES[light],
+  height,
+}: GatewayIllustrationProps): ReactElement {
   const isCompact = height < COMPACT_HEIGHT;
 
   return (
@@ -38,12 +44,7 @@ export function GatewayIllustration({ light, height }: GatewayIllustrationProps)
       viewBox={isCompact ? '-118 -118 236 236' : '-170 -170 340 340'}
       height={height}
     >
-      <SignalRings
-        x={0}
-        y={0}
-        radii={isCompact ? [92, 116] : [104, 136, 168]}
-        tone={RING_TONES[light]}
-      />
+      <SignalRings x={0} y={0} radii={isCompact ? [92, 116] : [104, 136, 168]} tone={tone} />
       <GatewayShape x={0} y={0} light={light} />
     </Illustration>
   );

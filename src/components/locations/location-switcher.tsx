@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Icon, ListGroup, ListRow, PressableScale, Sheet, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
-import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/design-system';
+import { sizes, spacing } from '@/design-system';
 import { useCurrentLocation } from '@/hooks/locations/use-current-location';
 import { useLocations } from '@/hooks/locations/use-locations';
 import { useOpenLocation } from '@/hooks/locations/use-open-location';
@@ -40,7 +40,10 @@ export function LocationSwitcher(): ReactElement {
         <Text
           variant="title"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          // Beside the chevron and the bell, a 320-point screen has no room for a larger name.
+          maxFontSizeMultiplier={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
           style={styles.name}
         >
           {title}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePauseFlow } from '@/components/pauses/use-pause-flow';
 import { Avatar, Button, Card, Icon, IconButton, PressableScale, Text } from '@/components/ui';
-import { spacing } from '@/design-system';
+import { spacing, useIsLargeText } from '@/design-system';
 import { useManagement } from '@/hooks/use-management';
 import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { DeviceResponse, ProfileResponse } from '@/lib/api/generated/models';
@@ -23,6 +23,7 @@ interface ProfileCardProps {
 
 export function ProfileCard({ profile, devices }: ProfileCardProps): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const flow = usePauseFlow();
   const { isEnabled } = useManagement();
   const clock = useLocationClock();
@@ -41,11 +42,9 @@ export function ProfileCard({ profile, devices }: ProfileCardProps): ReactElemen
         onPress={() => navigation.navigate('Profile', { profileId: profile.id })}
         style={styles.header}
       >
-        <Avatar name={profile.name} size={48} />
+        {!isLargeText && <Avatar name={profile.name} size={48} />}
         <View style={styles.text}>
-          <Text variant="heading" numberOfLines={2}>
-            {profile.name}
-          </Text>
+          <Text variant="heading">{profile.name}</Text>
           <Text variant="caption" color={getStatusTone(profile.pauseState, clock.now)}>
             {status}
           </Text>

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { DEVICE_TYPES } from '@/components/devices/device-appearance';
 import { getDeviceIcon } from '@/components/devices/device-icon';
-import { IconTile, PressableScale, SignalBars, Text } from '@/components/ui';
-import { fonts, spacing } from '@/design-system';
+import { Icon, IconTile, PressableScale, SignalBars, Text } from '@/components/ui';
+import { fonts, radius, spacing, useTheme } from '@/design-system';
 import type { DeviceType, SignalQuality } from '@/lib/api/generated/models';
-import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
+import { describeSignal, SIGNAL_QUALITIES } from '@/lib/signal-quality';
 
 /** Only primitives, so that a tile re-renders only when what it displays changes. */
 interface DeviceTileProps {
@@ -28,13 +28,14 @@ export const DeviceTile = memo(function DeviceTile({
   isPaused,
   onOpen,
 }: DeviceTileProps): ReactElement {
+  const { colors } = useTheme();
   const signal = signalQuality && SIGNAL_QUALITIES[signalQuality];
   const linkTone = signalQuality === 'weak' ? 'warning' : 'text';
   const label = [
     name,
     DEVICE_TYPES[type].label,
     link,
-    signal && `${signal.label} signal`,
+    signalQuality && describeSignal(signalQuality),
     isPaused && 'Paused',
   ]
     .filter(Boolean)
@@ -42,7 +43,14 @@ export const DeviceTile = memo(function DeviceTile({
 
   return (
     <PressableScale aria-label={label} onPress={() => onOpen(deviceId)} style={styles.tile}>
-      <IconTile icon={getDeviceIcon({ type, name })} tone={isPaused ? 'info' : linkTone} />
+      <View>
+        <IconTile icon={getDeviceIcon({ type, name })} tone={isPaused ? 'info' : linkTone} />
+        {isPaused && (
+          <View style={[styles.badge, { backgroundColor: colors.surface }]}>
+            <Icon name="pause-circle" size={18} color="info" />
+          </View>
+        )}
+      </View>
       <Text variant="micro" align="center" numberOfLines={2} style={styles.name}>
         {name}
       </Text>
@@ -52,17 +60,14 @@ export const DeviceTile = memo(function DeviceTile({
           {link}
         </Text>
       </View>
-      {isPaused && (
-        <Text variant="micro" color="info">
-          Paused
-        </Text>
-      )}
     </PressableScale>
   );
 });
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', gap: spacing.xxs, paddingHorizontal: spacing.xs },
-  name: { maxWidth: '100%', marginTop: spacing.xxs, fontFamily: fonts.semibold },
+  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xxs, paddingHorizontal: spacing.xs },
+  badge: { position: 'absolute', top: -spacing.xs, right: -6, borderRadius: radius.full },
+  // Growing aligns the links of a row whose names have different line counts.
+  name: { flexGrow: 1, maxWidth: '100%', marginTop: spacing.xxs, fontFamily: fonts.semibold },
   link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

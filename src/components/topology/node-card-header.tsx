@@ -20,12 +20,12 @@ function describeNode({ node, parent }: TreeEntry): string {
     : facts;
 }
 
-interface NodeHeaderProps {
+interface NodeCardHeaderProps {
   entry: TreeEntry;
   isLive: boolean;
 }
 
-export function NodeHeader({ entry, isLive }: NodeHeaderProps): ReactElement {
+export function NodeCardHeader({ entry, isLive }: NodeCardHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { node, parent } = entry;
   const details = describeNode(entry);

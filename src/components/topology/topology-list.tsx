@@ -17,7 +17,7 @@ import { buildNodeTree } from '@/lib/topology/node-tree';
 import { buildTopologyItems, type TopologyItem } from '@/lib/topology/topology-items';
 
 import { DeviceTile } from './device-tile';
-import { NodeHeader } from './node-header';
+import { NodeCardHeader } from './node-card-header';
 import { CARD_GAP, TopologyRails } from './topology-rails';
 
 const MAX_INDENT = 24;
@@ -65,7 +65,7 @@ export function TopologyList({ nodes, devices, isLive, header }: TopologyListPro
   function renderContent(item: TopologyItem): ReactElement {
     switch (item.kind) {
       case 'header':
-        return <NodeHeader entry={item.entry} isLive={isLive} />;
+        return <NodeCardHeader entry={item.entry} isLive={isLive} />;
       case 'devices':
         return (
           <View style={styles.tiles}>
@@ -130,5 +130,10 @@ export function TopologyList({ nodes, devices, isLive, header }: TopologyListPro
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
+  tiles: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });

@@ -9,7 +9,7 @@ import { PERSISTED_QUERY } from '@/lib/api/persistence';
 import { useDevices } from './use-devices';
 
 export interface MergePair {
-  /** Has the newer address, and remains after a merge. */
+  /** Has the address that joined last, and remains after a merge. */
   device: DeviceResponse;
   previousDevice: DeviceResponse;
 }

@@ -73,9 +73,11 @@ test('offers to show all devices when nothing matches', async () => {
 });
 
 test('says what to do when the location has no devices', async () => {
-  await openDevices(createHome());
+  const app = await renderApp(createHome());
 
-  expect(screen.getByText(/Join your Wi-Fi from a phone/)).toBeOnTheScreen();
+  app.navigate('Tabs', { screen: 'Devices' });
+
+  expect(await screen.findByText(/Join your Wi-Fi from a phone/)).toBeOnTheScreen();
 });
 
 test('shows a pause by another admin without a refresh', async () => {

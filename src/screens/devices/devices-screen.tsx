@@ -36,17 +36,21 @@ export function DevicesScreen(): ReactElement {
 
   return (
     <Screen testID="devices" isScrollable={false}>
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder="Search name, IP or MAC"
-      />
-      <ChipGroup
-        label="Filter devices"
-        options={filterOptions}
-        value={filter}
-        onChange={setFilter}
-      />
+      {query.data?.length !== 0 && (
+        <>
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder="Search name, IP or MAC"
+          />
+          <ChipGroup
+            label="Filter devices"
+            options={filterOptions}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      )}
       <QueryContent query={query} skeleton={<SkeletonList />}>
         {() => (
           <DeviceList
