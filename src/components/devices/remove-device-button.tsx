@@ -22,7 +22,7 @@ export function RemoveDeviceButton({ device }: { device: DeviceResponse }): Reac
         void invalidateTopics(queryClient, device.locationId, ['devices', 'profiles']);
         setIsConfirming(false);
         notify.success(`${device.name} was removed`);
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       },
     },
   });

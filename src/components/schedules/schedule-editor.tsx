@@ -47,6 +47,7 @@ export function ScheduleEditor({
       onSuccess(result) {
         storeProfile(result);
         setConfirmation(null);
+        setIsVisible(false);
         notify.success('Schedule deleted');
       },
     },
@@ -127,8 +128,6 @@ export function ScheduleEditor({
             })
           }
           onClose={() => setConfirmation(null)}
-          // iOS dismisses one modal at a time, so the editor closes after this sheet.
-          onHidden={() => setIsVisible(!deletion.isSuccess)}
         />
       )}
     </Sheet>
