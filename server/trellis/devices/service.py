@@ -16,11 +16,11 @@ REMOVAL_PERIOD = timedelta(days=30)
 
 async def list_devices(runtime: Runtime, location: Location) -> list[DeviceResponse]:
     async with runtime.database.read_columns() as connection:
-        result = await connection.execute(DEVICE_LIST_QUERY, {"location_id": location.id})
-        rows = result.all()
         profiles = await load_profile_summaries(connection, location.id)
+        result = await connection.execute(DEVICE_LIST_QUERY, {"location_id": location.id})
     evaluator = PauseEvaluator(profiles, location.time_zone, runtime.clock.now())
-    return [build_device_response(DeviceRow._make(row), location, evaluator) for row in rows]
+    rows = map(DeviceRow._make, result.all())
+    return [build_device_response(row, location, evaluator) for row in rows]
 
 
 async def get_device(runtime: Runtime, location: Location, device_id: UUID) -> DeviceResponse:

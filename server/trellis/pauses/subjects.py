@@ -1,7 +1,7 @@
 """Builds the pause rules of devices and profiles, from entities or from selected columns."""
 
 from collections.abc import Iterable, Mapping
-from datetime import datetime
+from datetime import datetime, time
 from typing import Any, NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -35,8 +35,7 @@ HAS_PAUSE_RULES = or_(
 _profiles, _schedules = Profile.__table__, PauseSchedule.__table__
 PROFILE_SUMMARY_QUERY = (
     select(
-        _profiles.c.name.label("profile_name"),
-        *_profiles.c["id", "paused", "paused_until", "allowed_until"],
+        *_profiles.c["id", "name", "paused", "paused_until", "allowed_until"],
         *_schedules.c["name", "days", "start", "end", "enabled"],
     )
     .outerjoin_from(_profiles, _schedules)
@@ -45,6 +44,24 @@ PROFILE_SUMMARY_QUERY = (
 )
 
 AnyRow = Row[*tuple[Any, ...]]
+
+
+class ScheduleRow(NamedTuple):
+    """A row of PROFILE_SUMMARY_QUERY, which is read faster than a `Row`, as `DeviceRow` is.
+
+    A profile without schedules has one row, with None from `name` on.
+    """
+
+    profile_id: UUID
+    profile_name: str
+    paused: bool
+    paused_until: datetime | None
+    allowed_until: datetime | None
+    name: str | None
+    days: list[int]
+    start: time
+    end: time
+    enabled: bool | None
 
 
 class ProfileSummary(NamedTuple):
@@ -82,7 +99,7 @@ class PauseEvaluator:
 
 
 def build_profile_rules(
-    profile: Profile | AnyRow, schedules: Iterable[PauseSchedule | AnyRow]
+    profile: Profile | ScheduleRow, schedules: Iterable[PauseSchedule | ScheduleRow]
 ) -> PauseRules:
     return PauseRules(
         profile_until=_get_pause_end(profile),
@@ -98,14 +115,15 @@ def build_profile_rules(
 async def load_profile_summaries(
     executor: Executor, location_id: UUID
 ) -> dict[UUID, ProfileSummary]:
-    rows_by_profile: dict[UUID, list[AnyRow]] = {}
-    for row in await executor.execute(PROFILE_SUMMARY_QUERY, {"location_id": location_id}):
-        rows_by_profile.setdefault(row.id, []).append(row)
+    result = await executor.execute(PROFILE_SUMMARY_QUERY, {"location_id": location_id})
+    rows_by_profile: dict[UUID, list[ScheduleRow]] = {}
+    for row in map(ScheduleRow._make, result.all()):
+        rows_by_profile.setdefault(row.profile_id, []).append(row)
     return {
         profile_id: ProfileSummary(rows[0].profile_name, build_profile_rules(rows[0], rows))
         for profile_id, rows in rows_by_profile.items()
     }
 
 
-def _get_pause_end(subject: Device | DeviceRow | Profile | AnyRow) -> datetime:
+def _get_pause_end(subject: Device | DeviceRow | Profile | ScheduleRow | AnyRow) -> datetime:
     return (subject.paused_until or FOREVER) if subject.paused else NEVER
