@@ -1,4 +1,3 @@
-import type { SetupResponse } from './api/generated/models';
 import { typedLabelSchema, type LabelValues } from '@/lib/schemas/label-schema';
 
 export const SetupStep = {
@@ -14,10 +13,13 @@ export const SetupStep = {
 
 export const SETUP_STEP_COUNT = Object.keys(SetupStep).length;
 
-/** A scanned label stays on the phone until it is claimed, so another phone has to scan it again. */
-export function getResumeStep(setup: SetupResponse, label: LabelValues): number {
+/**
+ * Returns `step`, or the scan if there is no MAC address to confirm: the label was scanned on
+ * another phone, or its entry was abandoned.
+ */
+export function getAvailableStep(step: number, label: LabelValues): number {
   const hasMac = typedLabelSchema.shape.mac.safeParse(label.mac).success;
-  return setup.step === SetupStep.confirm && !hasMac ? SetupStep.scan : setup.step;
+  return step === SetupStep.confirm && !hasMac ? SetupStep.scan : step;
 }
 
 export function getSetupProgress(step: number): { step: number; stepCount: number } {

@@ -26,7 +26,12 @@ from trellis.locations.gateway_writes import IS_GATEWAY_READY, mark_unconfirmed
 from trellis.locations.layout import Layout, compute_layout_advice
 from trellis.locations.models import GatewaySetting, Location, LocationStatus
 from trellis.locations.schemas import SetupGateway, SetupResponse
-from trellis.locations.service import create_not_found_error, lock_location, parse_layout
+from trellis.locations.service import (
+    create_not_found_error,
+    lock_location,
+    lock_owned_location,
+    parse_layout,
+)
 from trellis.runtime import Runtime
 from trellis.wifi.changes import find_latest_change, request_wifi_change
 from trellis.wifi.schemas import WifiChangeCreate, WifiChangeResponse
@@ -111,10 +116,9 @@ async def start_wifi_step(
 
 
 async def discard_setup(runtime: Runtime, access: Access) -> None:
-    access.require_owner()
     async with runtime.database.transaction() as session:
-        location = await lock_location(session, access.location.id)
-        _require_step(location, SetupStep.NAME)
+        location = await lock_owned_location(session, access)
+        _require_setup_incomplete(location)
         member_ids = await delete_location(session, location)
     await publish_deletion(runtime, location.id, member_ids)
 
@@ -138,9 +142,13 @@ async def _complete_step(
     await runtime.events.publish(location_id, Topic.LOCATION, Topic.SETUP)
 
 
-def _require_step(location: Location, step: SetupStep) -> None:
+def _require_setup_incomplete(location: Location) -> None:
     if location.status is not LocationStatus.SETUP:
         raise ApiError(ErrorCode.SETUP_COMPLETE, f"Location {location.id} is already set up")
+
+
+def _require_step(location: Location, step: SetupStep) -> None:
+    _require_setup_incomplete(location)
     if location.setup_step < step:
         raise ApiError(
             ErrorCode.SETUP_STEP_SKIPPED,

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 import type { Progress } from '@/components/setup/step-progress';
@@ -36,6 +36,8 @@ interface LabelCaptureProps {
   role: NodeRole;
   progress?: Progress;
   draft: LabelDraft;
+  /** Shown above the camera, and above the form unless the camera has a notice of its own. */
+  notice?: ReactNode;
   onDraftChange: (draft: LabelDraft) => void;
   /** Called once the draft holds a valid MAC address. Its serial may still be empty. */
   onComplete: () => void;
@@ -46,6 +48,7 @@ export function LabelCapture({
   role,
   progress,
   draft,
+  notice,
   onDraftChange,
   onComplete,
 }: LabelCaptureProps): ReactElement {
@@ -92,6 +95,7 @@ export function LabelCapture({
           />
         }
       >
+        {notice}
         {mode === 'scanning' ? (
           <ScannerViewport onRead={storeScannedLabel} onError={() => setMode('failed')} />
         ) : (
@@ -109,7 +113,7 @@ export function LabelCapture({
       onChange={(values) => onDraftChange({ ...values, isTyped: true })}
       onSubmit={submitTypedLabel}
       onScan={() => setMode('requesting')}
-      notice={CAMERA_NOTICES[mode]}
+      notice={CAMERA_NOTICES[mode] ?? notice}
     />
   );
 }

@@ -19,7 +19,7 @@ interface LabelFormProps {
   onChange: (values: LabelValues) => void;
   onSubmit: (values: LabelValues) => void;
   onScan: () => void;
-  /** Says why the camera is not in use, in place of the illustration. */
+  /** Replaces the illustration. */
   notice?: ReactNode;
 }
 
@@ -43,7 +43,7 @@ export function LabelForm({
       message={`It’s on the bottom or back of your ${role}.`}
       footer={<Button label="Continue" onPress={submitForm} />}
     >
-      {notice ?? <LabelIllustration height={140} />}
+      {notice || <LabelIllustration height={140} />}
       <FormTextField
         {...labelInputProps}
         control={form.control}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Banner, IconButton } from '@/components/ui';
+import { Banner, IconButton, useAnnouncement } from '@/components/ui';
 import { useServices } from '@/contexts/services-context';
 import { darkColors, radius, spacing } from '@/design-system';
 import { type ScanHint, useLabelReader } from '@/hooks/setup/use-label-reader';
@@ -27,6 +27,7 @@ export function ScannerViewport({ onRead, onError }: ScannerViewportProps): Reac
   const { Preview } = useServices().labelScanner;
   const { hint, readPayload } = useLabelReader(onRead);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  useAnnouncement(hint && HINT_MESSAGES[hint]);
 
   return (
     <>

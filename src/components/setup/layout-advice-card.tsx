@@ -5,7 +5,7 @@ import { HomeSketch } from '@/components/illustrations/home-sketch';
 import { Card, Text } from '@/components/ui';
 import { useLayoutAdvice } from '@/hooks/setup/use-layout-advice';
 import { describeLayoutAdvice } from '@/lib/text/describe-layout-advice';
-import { layoutSchema, type LayoutValues } from '@/lib/schemas/layout-schema';
+import { getSquareFeetOffer, layoutSchema, type LayoutValues } from '@/lib/schemas/layout-schema';
 
 const PROMPT_TEXT = {
   title: 'Your coverage plan',
@@ -18,7 +18,10 @@ const UNAVAILABLE_TEXT = {
 const LOADING_TEXT = { title: 'Your coverage plan', message: 'Working out our estimate…' };
 
 export function LayoutAdviceCard({ values }: { values: LayoutValues }): ReactElement {
-  const layout = layoutSchema.safeParse(values).data;
+  const squareFeet = getSquareFeetOffer(values);
+  const layout = layoutSchema.safeParse(
+    squareFeet === null ? values : { ...values, size: String(squareFeet), unit: 'sqft' },
+  ).data;
   const { advice, isUnavailable } = useLayoutAdvice(layout);
 
   const pendingText = isUnavailable ? UNAVAILABLE_TEXT : LOADING_TEXT;

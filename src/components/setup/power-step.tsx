@@ -1,7 +1,15 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { PowerIllustration } from '@/components/illustrations/power-illustration';
-import { Banner, Button, Card, CardHeader, ProgressBar, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  CardHeader,
+  ProgressBar,
+  Text,
+  useAnnouncement,
+} from '@/components/ui';
 import { useCountdown } from '@/hooks/use-countdown';
 import { formatCountdown } from '@/lib/text/format-time';
 import { haptics } from '@/lib/haptics';
@@ -11,6 +19,7 @@ import { StepScreen } from './step-screen';
 import { SubmitButton, type SubmitState } from './submit-button';
 
 const WAIT_SECONDS = 120;
+const CONNECTED_TITLE = 'Your gateway is connected';
 
 interface PowerStepProps {
   isConnected: boolean;
@@ -24,6 +33,7 @@ export function PowerStep({ isConnected, submitState, onSubmit }: PowerStepProps
   const isTimedOut = !isConnected && secondsLeft === 0;
   const isWaiting = !isConnected && !isTimedOut;
 
+  useAnnouncement(isConnected ? CONNECTED_TITLE : null);
   useEffect(() => {
     if (isConnected) haptics.success();
   }, [isConnected]);
@@ -75,7 +85,7 @@ export function PowerStep({ isConnected, submitState, onSubmit }: PowerStepProps
         <Banner
           tone="primary"
           icon="check-circle"
-          title="Your gateway is connected"
+          title={CONNECTED_TITLE}
           message="Just two steps to go."
         />
       )}

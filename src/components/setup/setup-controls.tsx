@@ -57,6 +57,13 @@ export function SetupControls({
     <Sheet
       isVisible={isSheetVisible}
       title="Leave setup?"
+      footer={
+        <>
+          <Button label="Finish later" onPress={finishLater} />
+          <Button label="Keep going" variant="secondary" onPress={() => setIsSheetVisible(false)} />
+          {location && <DiscardSetupButton location={location} onDiscarded={leaveSetup} />}
+        </>
+      }
       onHidden={() => {
         if (isLeavingRef.current) leaveSetup();
       }}
@@ -66,9 +73,6 @@ export function SetupControls({
         Your progress is saved, and you can continue from Locations.
         {hasUnsavedPassword && ' You’ll need to type the Wi-Fi password again.'}
       </Text>
-      <Button label="Finish later" onPress={finishLater} />
-      <Button label="Keep going" variant="secondary" onPress={() => setIsSheetVisible(false)} />
-      {location && <DiscardSetupButton location={location} onDiscarded={leaveSetup} />}
     </Sheet>
   );
 }

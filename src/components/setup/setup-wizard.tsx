@@ -8,13 +8,14 @@ import { useSetupDraft } from '@/hooks/setup/use-setup-draft';
 import type { SetupResponse } from '@/lib/api/generated/models';
 import { EMPTY_LABEL_DRAFT, type LabelDraft } from '@/lib/schemas/label-schema';
 import { toLayoutValues } from '@/lib/schemas/layout-schema';
-import { getResumeStep, getSetupProgress, SetupStep } from '@/lib/setup-steps';
+import { getAvailableStep, getSetupProgress, SetupStep } from '@/lib/setup-steps';
 import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
 
 import { CoaxStep } from './coax-step';
 import { LayoutStep } from './layout-step';
 import { LightHelp, type ProblemLight } from './light-help';
 import { LightStep } from './light-step';
+import { LostClaimBanner } from './lost-claim-banner';
 import { NameStep } from './name-step';
 import { PowerStep } from './power-step';
 import { SetupControls } from './setup-controls';
@@ -38,12 +39,14 @@ export function SetupWizard({ locationId, setup }: SetupWizardProps): ReactEleme
     ...(gateway && { mac: gateway.mac, serial: gateway.serial }),
   };
 
-  const [selectedStep, setSelectedStep] = useState(() => getResumeStep(setup, label));
+  const [selectedStep, setSelectedStep] = useState(() => getAvailableStep(setup.step, label));
   const [problemLight, setProblemLight] = useState<ProblemLight | null>(null);
   const [password, setPassword] = useState('');
 
   // The steps after the confirmation need a claim, which can expire while the wizard is open.
   const step = !gateway && selectedStep > SetupStep.confirm ? SetupStep.scan : selectedStep;
+  // Only a step after the claim saves a layout.
+  const hasLostClaim = !gateway && setup.layout !== null;
   const isConnected = gateway?.isConnected ?? false;
   const startingWifi = wifiChange && wifiChange.status !== 'failed' ? wifiChange : null;
 
@@ -51,6 +54,10 @@ export function SetupWizard({ locationId, setup }: SetupWizardProps): ReactEleme
     save.reset();
     setProblemLight(null);
     setSelectedStep(nextStep);
+  }
+
+  function showPreviousPage(): void {
+    showStep(problemLight ? step : getAvailableStep(step - 1, label));
   }
 
   function completeStep(change: SetupChange): void {
@@ -102,7 +109,13 @@ export function SetupWizard({ locationId, setup }: SetupWizardProps): ReactEleme
           />
         );
       case SetupStep.scan:
-        return <LabelCapture {...labelProps} onComplete={completeScan} />;
+        return (
+          <LabelCapture
+            {...labelProps}
+            notice={hasLostClaim && <LostClaimBanner />}
+            onComplete={completeScan}
+          />
+        );
       case SetupStep.confirm:
         return (
           <LabelConfirmation
@@ -168,7 +181,7 @@ export function SetupWizard({ locationId, setup }: SetupWizardProps): ReactEleme
         step={step}
         location={{ id: locationId, name: setup.name }}
         hasUnsavedPassword={password !== '' && !startingWifi}
-        onBack={hasPreviousPage ? () => showStep(problemLight ? step : step - 1) : undefined}
+        onBack={hasPreviousPage ? showPreviousPage : undefined}
       />
     </>
   );

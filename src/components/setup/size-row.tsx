@@ -48,6 +48,8 @@ export function SizeRow({ control }: SizeRowProps): ReactElement {
           ref={ref}
           aria-label="Total size"
           value={size}
+          placeholder="0"
+          placeholderTextColor={colors.textMuted}
           onChangeText={setSize}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -71,8 +73,8 @@ export function SizeRow({ control }: SizeRowProps): ReactElement {
         <InlineError message={error?.message} />
       ) : (
         <Banner
-          tone="info"
-          message="Homes this size are entered in square feet."
+          tone={error ? 'danger' : 'info'}
+          message="Under 100 m², use square feet."
           action={{ label: `Use ${formatNumber(squareFeetOffer)} sq ft`, onPress: acceptOffer }}
         />
       )}

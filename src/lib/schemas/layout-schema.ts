@@ -47,7 +47,7 @@ export type LayoutValues = z.input<typeof layoutSchema>;
 export function toLayoutValues(layout: Layout | null): LayoutValues {
   if (!layout)
     return { dwelling: 'house', shape: 'rectangle', floors: MIN_FLOORS, size: '', unit: 'sqft' };
-  return { ...layout, size: String(Number(layout.size.toFixed(2))) };
+  return { ...layout, size: formatNumber(layout.size, 2) };
 }
 
 /** The size range is the same in both units, so a home under 100 m² can be entered only in sq ft. */

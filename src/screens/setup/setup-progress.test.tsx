@@ -110,6 +110,16 @@ describe('saved progress', () => {
     expect(await screen.findByRole('button', { name: 'Turn on flashlight' })).toBeOnTheScreen();
   });
 
+  it('says why a setup without its gateway is back at the scan', async () => {
+    const { api, location } = await renderSetup(5);
+
+    api.state.setupGateway = null;
+    location.setupStep = 2;
+    act(() => api.emitChange(location.id, ['setup']));
+
+    expect(await screen.findByText('Add your gateway again')).toBeOnTheScreen();
+  });
+
   it('disables saving while the phone is offline', async () => {
     const { networkStatus } = await renderSetup(4);
 
