@@ -25,8 +25,8 @@ REFUSAL_TEXTS = {
         "Ask the person who invited you to send a new one.",
     ),
     ErrorCode.INVITE_REVOKED: (
-        "Invite withdrawn",
-        "This invite was canceled. Ask an admin of the location to send a new one.",
+        "Invite revoked",
+        "This invite no longer works. Ask an admin of the location to send a new one.",
     ),
     ErrorCode.INVITE_ACCEPTED: (
         "Invite already accepted",

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, Screen, type IconName } from '@/components/ui';
+import { Button, EmptyState, Screen, useAnnouncement, type IconName } from '@/components/ui';
 import { usePendingLink } from '@/contexts/pending-link-context';
 import { useAccount } from '@/hooks/account/use-account';
 import { useSignOut } from '@/hooks/account/use-sign-out';
@@ -10,7 +10,7 @@ import { getRefusalMessage } from '@/lib/api/error-messages';
 
 const REFUSALS = {
   invite_expired: { title: 'Invite expired', icon: 'timer-sand-complete' },
-  invite_revoked: { title: 'Invite withdrawn', icon: 'email-remove-outline' },
+  invite_revoked: { title: 'Invite revoked', icon: 'email-remove-outline' },
   invite_accepted: { title: 'Invite already accepted', icon: 'email-check-outline' },
   invite_not_found: { title: 'Invite not found', icon: 'email-search-outline' },
   invite_wrong_account: { title: 'Invite is for another account', icon: 'account-switch-outline' },
@@ -36,6 +36,8 @@ export function InviteRefusal({ errorCode, inviteCode }: InviteRefusalProps): Re
   const isWrongAccount = errorCode === 'invite_wrong_account';
   const isNotFound = errorCode === 'invite_not_found';
   const switchHint = ` ${email ? `You’re signed in as ${email}. ` : ''}To accept it, sign out and use the address that received it.`;
+
+  useAnnouncement(REFUSALS[errorCode].title);
 
   function switchAccount(): void {
     signOut();

@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Avatar, EmptyState, ListGroup, ListRow } from '@/components/ui';
+import {
+  Avatar,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonList,
+} from '@/components/ui';
+import { radius, spacing } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
 import { describeExpiry } from '@/lib/text/admin-text';
 import type { InvitePreview } from '@/lib/api/generated/models';
@@ -14,7 +24,7 @@ export function InviteSummary({ preview }: { preview: InvitePreview }): ReactEle
       <EmptyState
         icon="home-heart"
         title={`Help manage ${locationName}`}
-        message="As an admin, you can share the Wi-Fi, see what’s connected and pause devices."
+        message={`${inviterName ?? inviterEmail} invited you to be an admin. You can share the Wi-Fi, see what’s connected and pause devices.`}
       />
       <ListGroup
         title="Invited by"
@@ -29,3 +39,22 @@ export function InviteSummary({ preview }: { preview: InvitePreview }): ReactEle
     </>
   );
 }
+
+export function InviteSummarySkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonGroup>
+        <View style={styles.skeleton}>
+          <Skeleton width={148} height={148} radius={radius.full} />
+          <Skeleton width="60%" height={22} />
+          <Skeleton width="80%" height={14} />
+        </View>
+      </SkeletonGroup>
+      <SkeletonList rowCount={1} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { alignItems: 'center', gap: spacing.lg, paddingVertical: 4 * spacing.xl },
+});

@@ -6,6 +6,7 @@ import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import { useSelection } from '@/hooks/use-selection';
 import { describeExpiry } from '@/lib/text/admin-text';
+import type { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRevokeInvite } from '@/lib/api/generated/endpoints/admins';
 import type { PendingInvite } from '@/lib/api/generated/models';
@@ -66,7 +67,7 @@ export function PendingInvites({ locationId, invites }: PendingInvitesProps): Re
           cancelLabel="Keep invite"
           isLoading={revocation.isPending}
           isDisabled={!isEnabled}
-          error={revocation.error && getErrorMessage(revocation.error)}
+          error={revocation.error && getRevocationErrorMessage(revocation.error)}
           onConfirm={() => revocation.mutate({ locationId, inviteId: selectedInvite.id })}
           onClose={close}
           onHidden={revocation.reset}
@@ -74,4 +75,10 @@ export function PendingInvites({ locationId, invites }: PendingInvitesProps): Re
       )}
     </>
   );
+}
+
+function getRevocationErrorMessage(error: ApiError): string {
+  return error.code === 'invite_accepted'
+    ? 'They’ve already accepted. You can remove them from the list of admins.'
+    : getErrorMessage(error);
 }

@@ -8,7 +8,6 @@ import type { LocationResponse } from '@/lib/api/generated/models';
 export function DeletionSection({ location }: { location: LocationResponse }): ReactElement {
   const { isEnabled } = useManagement({ requiresGateway: false });
   const [isConfirming, setIsConfirming] = useState(false);
-  const isOwner = location.role === 'owner';
 
   return (
     <>
@@ -16,11 +15,9 @@ export function DeletionSection({ location }: { location: LocationResponse }): R
         <ListRow
           icon="trash-can-outline"
           title="Delete location"
-          subtitle={
-            isOwner ? 'Frees its equipment for another account' : 'Only the owner can do this'
-          }
+          subtitle="Frees its equipment for another account"
           isDestructive
-          isDisabled={!isEnabled || !isOwner}
+          isDisabled={!isEnabled}
           onPress={() => setIsConfirming(true)}
         />
       </ListGroup>

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui';
+import { Banner, ConfirmSheet } from '@/components/ui';
 import { useDropLocation } from '@/hooks/locations/use-drop-location';
 import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useDeleteLocation } from '@/lib/api/generated/endpoints/locations';
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
+import { RELEASED_GATEWAY_NOTICE } from '@/lib/text/location-text';
 
 interface DeleteLocationSheetProps {
   location: Pick<LocationResponse, 'id' | 'name'>;
@@ -40,7 +41,7 @@ export function DeleteLocationSheet({
       tone="danger"
       icon="trash-can-outline"
       title={`Delete ${location.name}?`}
-      message="Its devices, profiles and history are deleted for every admin. Pauses end, the guest network turns off, and anyone with the equipment can set it up again. This can’t be undone."
+      message="Its devices, profiles and history are deleted for every admin. Pauses end and the guest network turns off. This can’t be undone."
       confirmLabel="Delete for everyone"
       cancelLabel="Keep location"
       isLoading={deletion.isPending}
@@ -52,6 +53,8 @@ export function DeleteLocationSheet({
       }}
       onClose={onClose}
       onHidden={deletion.reset}
-    />
+    >
+      <Banner tone="info" icon="wifi" message={RELEASED_GATEWAY_NOTICE} />
+    </ConfirmSheet>
   );
 }

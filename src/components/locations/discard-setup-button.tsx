@@ -1,10 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Button, ConfirmSheet } from '@/components/ui';
+import { useDropLocation } from '@/hooks/locations/use-drop-location';
 import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
-import { getListLocationsQueryKey } from '@/lib/api/generated/endpoints/locations';
 import { useDiscardSetup } from '@/lib/api/generated/endpoints/setup';
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
@@ -18,15 +17,13 @@ export function DiscardSetupButton({
   location,
   onDiscarded,
 }: DiscardSetupButtonProps): ReactElement {
-  const queryClient = useQueryClient();
+  const dropLocation = useDropLocation();
   const { isEnabled } = useManagement({ requiresGateway: false });
   const [isConfirming, setIsConfirming] = useState(false);
   const discard = useDiscardSetup({
     mutation: {
       onSuccess() {
-        queryClient.setQueryData<LocationResponse[]>(getListLocationsQueryKey(), (locations) =>
-          locations?.filter(({ id }) => id !== location.id),
-        );
+        dropLocation(location.id);
         notify.success('Setup discarded');
         onDiscarded?.();
       },

@@ -1,13 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, IconTile, Separator, Skeleton, StatusPill, Text } from '@/components/ui';
+import {
+  Card,
+  Icon,
+  IconTile,
+  PressableScale,
+  Separator,
+  Skeleton,
+  SkeletonGroup,
+  StatusPill,
+  Text,
+} from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
-import { radius, sizes, spacing, useIsLargeText } from '@/design-system';
+import { sizes, spacing, useIsLargeText } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { describeLocation, describeLocationStatus } from '@/lib/text/location-text';
 
+import { DiscardSetupButton } from './discard-setup-button';
 import { getLocationAppearance } from './location-appearance';
 
 interface LocationCardProps {
@@ -21,12 +32,10 @@ export function LocationCard({ location, onPress }: LocationCardProps): ReactEle
   const { icon, statusLabel, tone } = getLocationAppearance(location, isLive);
   const description = describeLocation(location);
   const statusDescription = describeLocationStatus(location, useNow(), isLive);
+  const label = [location.name, statusLabel, description, statusDescription].join(', ');
 
-  return (
-    <Card
-      accessibilityLabel={[location.name, statusLabel, description, statusDescription].join(', ')}
-      onPress={onPress}
-    >
+  const summary = (
+    <>
       <View style={isLargeText ? styles.column : styles.row}>
         {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={!isLargeText && styles.text}>
@@ -46,16 +55,33 @@ export function LocationCard({ location, onPress }: LocationCardProps): ReactEle
         </Text>
         <Icon name="chevron-right" size={20} color="textMuted" />
       </View>
+    </>
+  );
+  if (location.status !== 'setup') {
+    return (
+      <Card accessibilityLabel={label} onPress={onPress}>
+        {summary}
+      </Card>
+    );
+  }
+  // A button inside a pressable card would be hidden from screen readers.
+  return (
+    <Card style={styles.setupCard}>
+      <PressableScale aria-label={label} onPress={onPress} style={styles.setupSummary}>
+        {summary}
+        <Separator />
+      </PressableScale>
+      <DiscardSetupButton location={location} />
     </Card>
   );
 }
 
 export function LocationCardSkeleton(): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading">
+    <SkeletonGroup>
       <Card>
         <View style={styles.row}>
-          <Skeleton width={sizes.tile} height={sizes.tile} radius={radius.tile} />
+          <Skeleton width={sizes.tile} height={sizes.tile} />
           <View style={[styles.text, styles.skeletonLines]}>
             <Skeleton width="55%" height={14} />
             <Skeleton width="40%" height={10} />
@@ -64,7 +90,7 @@ export function LocationCardSkeleton(): ReactElement {
         <Separator />
         <Skeleton width="45%" height={14} />
       </Card>
-    </View>
+    </SkeletonGroup>
   );
 }
 
@@ -72,5 +98,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   column: { alignItems: 'flex-start', gap: spacing.sm },
   text: { flex: 1 },
+  setupCard: { gap: spacing.xs, paddingBottom: spacing.xs },
+  setupSummary: { gap: spacing.md },
   skeletonLines: { gap: spacing.sm },
 });

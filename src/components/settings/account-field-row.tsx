@@ -10,8 +10,13 @@ import { displayNameSchema, phoneNumberSchema } from '@/lib/schemas/contact-sche
 import { notify } from '@/lib/notify';
 
 const FIELDS = {
-  displayName: { label: 'Name', schema: displayNameSchema, inputMode: 'text' },
-  phoneNumber: { label: 'Phone', schema: phoneNumberSchema, inputMode: 'tel' },
+  displayName: { title: 'Your name', label: 'Name', schema: displayNameSchema, inputMode: 'text' },
+  phoneNumber: {
+    title: 'Your phone number',
+    label: 'Phone',
+    schema: phoneNumberSchema,
+    inputMode: 'tel',
+  },
 } as const;
 
 interface AccountFieldRowProps {
@@ -48,7 +53,6 @@ export function AccountFieldRow({ account, fieldName }: AccountFieldRowProps): R
       <TextPromptSheet
         {...field}
         isVisible={isEditing}
-        title={`Your ${field.label.toLowerCase()}`}
         hint="Optional. Leave it empty to remove it."
         initialValue={account[fieldName] ?? ''}
         isLoading={update.isPending}

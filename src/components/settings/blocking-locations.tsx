@@ -1,25 +1,15 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { TransferOwnershipSheet } from '@/components/admins/transfer-ownership-sheet';
 import { DeleteLocationSheet } from '@/components/locations/delete-location-sheet';
-import { QueryContent } from '@/components/status/query-content';
-import {
-  Avatar,
-  Button,
-  ButtonRow,
-  Card,
-  CardHeader,
-  RadioOption,
-  SkeletonList,
-} from '@/components/ui';
+import { Button, ButtonRow, Card, CardHeader } from '@/components/ui';
 import { useLocationSelection } from '@/contexts/current-location-context';
-import { useAdmins } from '@/hooks/locations/use-admins';
 import { useManagement } from '@/hooks/use-management';
 import { useSelection } from '@/hooks/use-selection';
-import { getAdminName } from '@/lib/text/admin-text';
 import type { AffectedLocation } from '@/lib/api/generated/models';
 import { formatCount } from '@/lib/text/format-quantity';
+
+import { NewOwnerSheet } from './new-owner-sheet';
 
 interface BlockingLocationsProps {
   locations: AffectedLocation[];
@@ -98,39 +88,4 @@ function useCloseLocationTabs(): (locationId: string) => void {
     });
     selectLocation(null);
   };
-}
-
-interface NewOwnerSheetProps {
-  location: AffectedLocation;
-  isVisible: boolean;
-  onClose: () => void;
-}
-
-function NewOwnerSheet(props: NewOwnerSheetProps): ReactElement {
-  const query = useAdmins(props.location.id);
-  const [selectedId, setSelectedId] = useState<string>();
-  const candidates = query.data?.admins.filter(({ isCurrentUser }) => !isCurrentUser) ?? [];
-  const newOwner =
-    candidates.length === 1
-      ? candidates[0]
-      : candidates.find(({ userId }) => userId === selectedId);
-
-  return (
-    <TransferOwnershipSheet {...props} newOwner={newOwner}>
-      <QueryContent query={query} skeleton={<SkeletonList rowCount={1} />}>
-        {() =>
-          candidates.map((admin) => (
-            <RadioOption
-              key={admin.userId}
-              title={getAdminName(admin)}
-              subtitle={admin.displayName ? admin.email : undefined}
-              leading={<Avatar name={getAdminName(admin)} />}
-              isSelected={admin === newOwner}
-              onPress={() => setSelectedId(admin.userId)}
-            />
-          ))
-        }
-      </QueryContent>
-    </TransferOwnershipSheet>
-  );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow } from '@/components/ui';
 import type { AffectedLocation } from '@/lib/api/generated/models';
+import { RELEASED_GATEWAY_NOTICE } from '@/lib/text/location-text';
 
 export function DeletionSummary({ locations }: { locations: AffectedLocation[] }): ReactElement {
   const deletedLocations = locations.filter(({ outcome }) => outcome === 'deleted');
@@ -9,7 +10,10 @@ export function DeletionSummary({ locations }: { locations: AffectedLocation[] }
 
   return (
     <>
-      <ListGroup title="Deleted for good">
+      <ListGroup
+        title="Deleted for good"
+        footer={deletedLocations.length > 0 ? RELEASED_GATEWAY_NOTICE : undefined}
+      >
         <ListRow
           icon="account-outline"
           tone="danger"

@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, InlineError, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
-import { sizes, spacing } from '@/design-system';
+import { spacing } from '@/design-system';
 import { useCountdown } from '@/hooks/use-countdown';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRequestCode } from '@/lib/api/generated/endpoints/auth';
-import { formatCountdown } from '@/lib/text/format-time';
+import { formatCountdown, formatDuration } from '@/lib/text/format-time';
 import { notify } from '@/lib/notify';
+
+// The hourly and daily limits cause waits that are too long for minutes and seconds.
+const MAX_COUNTDOWN_SECONDS = 600;
 
 interface ResendCodeProps {
   email: string;
@@ -28,12 +31,16 @@ export function ResendCode({ email, initialWaitSeconds, onSent }: ResendCodeProp
       },
     },
   });
+  const formatWait = secondsLeft > MAX_COUNTDOWN_SECONDS ? formatDuration : formatCountdown;
 
   return (
     <View style={styles.container}>
+      <Text variant="caption" color="textMuted">
+        A code works for 10 minutes. If it doesn’t arrive, check your spam folder.
+      </Text>
       {secondsLeft > 0 ? (
-        <Text variant="caption" color="textMuted">
-          Send a new code in {formatCountdown(secondsLeft)}
+        <Text variant="captionStrong" color="textMuted">
+          Send a new code in {formatWait(secondsLeft)}
         </Text>
       ) : (
         <Button
@@ -51,10 +58,5 @@ export function ResendCode({ email, initialWaitSeconds, onSent }: ResendCodeProp
 }
 
 const styles = StyleSheet.create({
-  container: {
-    minHeight: sizes.touchTarget,
-    alignItems: 'flex-start',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
+  container: { alignItems: 'flex-start', gap: spacing.md, paddingTop: spacing.sm },
 });

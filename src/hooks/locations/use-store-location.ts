@@ -5,7 +5,7 @@ import type { LocationResponse } from '@/lib/api/generated/models';
 import { invalidateTopics } from '@/lib/api/invalidation';
 import { upsertById } from '@/lib/upsert-by-id';
 
-/** Returns the `onSuccess` handler for a mutation that responds with the changed location. */
+/** Returns the `onSuccess` handler for a mutation that responds with a changed or joined location. */
 export function useStoreLocation(): (location: LocationResponse) => void {
   const queryClient = useQueryClient();
   return (location) => {

@@ -41,7 +41,7 @@ const MESSAGES: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
   invite_not_found: 'We couldn’t find that invite. Check the code against your invite e-mail.',
   invite_accepted: 'An invite works only once. If you accepted it, the location is in your list.',
   invite_expired: 'Invites work for 7 days. Ask the person who invited you to send a new one.',
-  invite_revoked: 'This invite was canceled. Ask an admin of the location to send a new one.',
+  invite_revoked: 'This invite no longer works. Ask an admin of the location to send a new one.',
 
   gateway_offline: 'Your gateway is offline, so nothing was changed.',
   gateway_refused: 'Your gateway didn’t accept that, so nothing was changed. Try again.',

@@ -6,6 +6,9 @@ import { formatMbps } from './speed-text';
 
 export const ROLE_LABELS: Record<AdminRole, string> = { owner: 'Owner', admin: 'Admin' };
 
+export const RELEASED_GATEWAY_NOTICE =
+  'Your Wi-Fi keeps its name and password until someone sets the gateway up again. Reset it to factory settings before you return it or give it away.';
+
 export function describeLocation({ deviceCount, role }: LocationResponse): string {
   return joinDetails(
     deviceCount === 0 ? 'No devices yet' : formatCount(deviceCount, 'device'),
@@ -13,8 +16,13 @@ export function describeLocation({ deviceCount, role }: LocationResponse): strin
   );
 }
 
-export function describeOutage({ offlineSince }: LocationResponse, now: number): string {
-  return offlineSince ? `Unreachable since ${formatMoment(offlineSince, now)}` : 'Unreachable';
+export function describeOutage(
+  { offlineSince, utcOffsetMinutes }: LocationResponse,
+  now: number,
+): string {
+  return offlineSince
+    ? `Unreachable since ${formatMoment(offlineSince, now, utcOffsetMinutes)}`
+    : 'Unreachable';
 }
 
 function describeOnlineLocation(

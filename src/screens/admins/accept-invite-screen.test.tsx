@@ -77,7 +77,7 @@ test('keeps the link through a switch to the invited account and a restart', asy
 
 test.each([
   ['invite_expired', 410, 'Invite expired'],
-  ['invite_revoked', 410, 'Invite withdrawn'],
+  ['invite_revoked', 410, 'Invite revoked'],
   ['invite_accepted', 409, 'Invite already accepted'],
 ] as const)('shows %s after the preview', async (code, status, title) => {
   const { api } = await renderApp(createInvitedHome());

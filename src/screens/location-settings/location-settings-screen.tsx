@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DeletionSection } from '@/components/location-settings/deletion-section';
 import { GeneralSection } from '@/components/location-settings/general-section';
+import { LeaveSection } from '@/components/location-settings/leave-section';
 import { NewDeviceSection } from '@/components/location-settings/new-device-section';
 import { SpeedSettingsSection } from '@/components/speed-test/speed-settings-section';
 import { ConnectionBanner } from '@/components/status/connection-banner';
@@ -26,7 +27,11 @@ export function LocationSettingsScreen(): ReactElement {
               <GeneralSection location={location} />
               <NewDeviceSection />
               <SpeedSettingsSection />
-              <DeletionSection location={location} />
+              {location.role === 'owner' ? (
+                <DeletionSection location={location} />
+              ) : (
+                <LeaveSection location={location} />
+              )}
             </>
           )
         }

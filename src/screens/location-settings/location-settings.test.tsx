@@ -101,7 +101,19 @@ test('deletes an offline location after a confirmation', async () => {
 test('lets only the owner delete the location', async () => {
   await openSettings({ role: 'admin' });
 
-  expect(screen.getByRole('button', { name: /^Delete location/ })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: /^Delete location/ })).toBeNull();
+});
+
+test('lets an admin leave the location', async () => {
+  const { api } = await openSettings({ role: 'admin' });
+
+  await pressButton('Leave this location');
+  await pressButton('Leave');
+
+  expect(await screen.findByText('You left Maple Street')).toBeOnTheScreen();
+  expect(api.getRequests('DELETE /locations/:locationId/admins/:userId')[0]?.path).toContain(
+    api.state.account.id,
+  );
 });
 
 test('disables every control while the phone is offline', async () => {

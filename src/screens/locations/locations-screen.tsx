@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { GatewayIllustration } from '@/components/illustrations/gateway-illustration';
-import { DiscardSetupButton } from '@/components/locations/discard-setup-button';
 import { LocationCard, LocationCardSkeleton } from '@/components/locations/location-card';
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
 import { QueryContent } from '@/components/status/query-content';
@@ -16,10 +15,16 @@ import type { LocationResponse } from '@/lib/api/generated/models';
 
 export function LocationsScreen(): ReactElement {
   const navigation = useNavigation();
+  const openLocation = useOpenLocation();
   const query = useLocations();
   const refresh = usePullToRefresh(query.refetch);
   const { isEnabled } = useManagement({ requiresGateway: false });
   const isEmpty = query.data?.length === 0;
+
+  function showLocation({ id, status }: LocationResponse): void {
+    if (status === 'setup') navigation.navigate('Setup', { locationId: id });
+    else openLocation(id);
+  }
 
   return (
     <Screen
@@ -48,7 +53,13 @@ export function LocationsScreen(): ReactElement {
           isEmpty ? (
             <NoLocations />
           ) : (
-            locations.map((location) => <LocationItem key={location.id} location={location} />)
+            locations.map((location) => (
+              <LocationCard
+                key={location.id}
+                location={location}
+                onPress={() => showLocation(location)}
+              />
+            ))
           )
         }
       </QueryContent>
@@ -64,23 +75,5 @@ function NoLocations(): ReactElement {
       title="No network yet"
       message="Have your gateway and its coax cable ready. We’ll guide you through each step."
     />
-  );
-}
-
-function LocationItem({ location }: { location: LocationResponse }): ReactElement {
-  const navigation = useNavigation();
-  const openLocation = useOpenLocation();
-
-  if (location.status !== 'setup') {
-    return <LocationCard location={location} onPress={() => openLocation(location.id)} />;
-  }
-  return (
-    <View>
-      <LocationCard
-        location={location}
-        onPress={() => navigation.navigate('Setup', { locationId: location.id })}
-      />
-      <DiscardSetupButton location={location} />
-    </View>
   );
 }

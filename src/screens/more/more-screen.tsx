@@ -51,7 +51,7 @@ export function MoreScreen(): ReactElement {
           icon="web-off"
           tone="info"
           title="Outages"
-          subtitle="When the internet was down, and why"
+          subtitle="When the internet was down"
           onPress={() => navigation.navigate('Outages')}
         />
       </ListGroup>

@@ -4,7 +4,7 @@ import { BlockingLocations } from '@/components/settings/blocking-locations';
 import { DeletionSummary } from '@/components/settings/deletion-summary';
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
 import { QueryContent } from '@/components/status/query-content';
-import { Banner, Button, ConfirmSheet, Screen, SkeletonList, Text } from '@/components/ui';
+import { Banner, Button, ConfirmSheet, Screen, SkeletonList } from '@/components/ui';
 import { useSession } from '@/contexts/session-context';
 import { useManagement } from '@/hooks/use-management';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
@@ -53,17 +53,13 @@ export function DeleteAccountScreen(): ReactElement {
       <QueryContent query={query} skeleton={<SkeletonList rowCount={2} />}>
         {(locations) => (
           <>
-            {isBlocked ? (
+            {isBlocked && (
               <Banner
                 tone="warning"
                 icon="account-multiple-outline"
                 title="Other admins depend on you"
                 message="Before you can delete your account, transfer or delete each location that you own and share."
               />
-            ) : (
-              <Text color="textMuted">
-                Your Wi-Fi keeps working, but you won’t be able to manage it in Trellis.
-              </Text>
             )}
             <BlockingLocations
               locations={blockingLocations}

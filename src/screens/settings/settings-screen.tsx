@@ -9,16 +9,7 @@ import { PushRow } from '@/components/settings/push-row';
 import { SignOutRow } from '@/components/settings/sign-out-row';
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
 import { QueryContent } from '@/components/status/query-content';
-import {
-  Avatar,
-  FactRow,
-  ListGroup,
-  ListRow,
-  Logo,
-  Screen,
-  SkeletonList,
-  Text,
-} from '@/components/ui';
+import { Avatar, FactRow, ListGroup, ListRow, Screen, SkeletonList, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useAccount } from '@/hooks/account/use-account';
 
@@ -33,8 +24,8 @@ export function SettingsScreen(): ReactElement {
         {(account) => (
           <>
             <View style={styles.identity}>
-              <Avatar name={account.displayName ?? account.email} tone="primary" size={72} />
-              <Text variant="heading" align="center">
+              <Avatar name={account.displayName ?? account.email} tone="primary" size={56} />
+              <Text variant="heading" style={styles.name}>
                 {account.displayName ?? 'Your account'}
               </Text>
             </View>
@@ -63,23 +54,14 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ListGroup>
-      <View style={styles.about}>
-        <Logo size={40} />
-        <Text variant="caption" color="textMuted">
-          Trellis {Constants.expoConfig?.version}
-        </Text>
-      </View>
+      <Text variant="caption" color="textMuted" align="center">
+        Trellis {Constants.expoConfig?.version}
+      </Text>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: spacing.sm },
-  about: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    paddingTop: spacing.xl,
-  },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flex: 1 },
 });
