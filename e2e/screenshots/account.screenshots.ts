@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { takeHomeOffline } from '../support/homes';
 import { setConnection } from '../support/phone';
 
 test('sign-in', async ({ page, openApp, control, capture }) => {
@@ -19,6 +20,37 @@ test('sign-in', async ({ page, openApp, control, capture }) => {
   await page.getByLabel('6-digit code').fill(code === '048213' ? '048214' : '048213');
   await page.getByText('2 tries left').waitFor();
   await capture('sign-in.wrong-code');
+
+  await page.getByLabel('6-digit code').fill(code === '111111' ? '111112' : '111111');
+  await page.getByText('1 try left').waitFor();
+  await page.getByLabel('6-digit code').fill(code === '222222' ? '222223' : '222222');
+  await page.getByText('no tries left').waitFor();
+  await capture('sign-in.no-tries-left');
+});
+
+test('sign-in with a slow or refusing server', async ({ page, openApp, capture }) => {
+  const sendButton = page.getByRole('button', { name: 'Send code' });
+  await page.route('**/auth/code', () => undefined);
+  await openApp();
+  await page.getByLabel('E-mail').fill('homeowner@example.com');
+  await sendButton.click();
+  await capture('sign-in.sending');
+  await page.getByText('took too long').waitFor();
+  await capture('sign-in.timeout');
+
+  await page.route('**/auth/code', (route) =>
+    route.fulfill({
+      status: 429,
+      headers: { 'Retry-After': '5400', 'Access-Control-Expose-Headers': 'Retry-After' },
+      json: { code: 'rate_limited', message: '' },
+    }),
+  );
+  await sendButton.click();
+  await page.getByText('Too many tries').waitFor();
+  await capture('sign-in.rate-limited');
+  await page.getByRole('button', { name: 'I already have a code' }).click();
+  await page.getByText('Send a new code in').waitFor();
+  await capture('sign-in.resend-wait');
 });
 
 test('locations before the first setup', async ({ page, stack, account, openApp, capture }) => {
@@ -43,6 +75,7 @@ test('locations', async ({ page, home, control, createApiClient, openApp, captur
   const longName = 'The Wolfeschlegelsteinhausen lake cabin';
   await control.createHome({ email: home.email, name: longName, preset: 'empty' });
   await createApiClient(home).post('/locations', { name: 'Studio' });
+  await takeHomeOffline(control, home);
   await openApp(home);
   await page.getByText('Studio').waitFor();
   await capture('locations.list');
@@ -80,6 +113,36 @@ test('settings', async ({ page, control, openApp, capture }) => {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('button', { name: 'Stay signed in' }).click({ trial: true });
   await capture('settings.sign-out');
+});
+
+test('settings and account deletion before they load', async ({
+  page,
+  account,
+  openApp,
+  capture,
+}) => {
+  const accountRoutes = /\/account(\/deletion-preview)?$/;
+  async function captureScreens(state: 'loading' | 'error'): Promise<void> {
+    const indicator =
+      state === 'loading'
+        ? page.getByRole('progressbar', { name: 'Loading' })
+        : page.getByRole('button', { name: 'Retry' });
+    await page.getByRole('button', { name: 'Settings' }).click();
+    await indicator.waitFor();
+    await capture(`settings.${state}`);
+    await page.getByRole('button', { name: 'Delete account' }).click();
+    await page.getByRole('heading', { name: 'Delete account' }).waitFor();
+    await indicator.waitFor();
+    await capture(`delete-account.${state}`);
+  }
+
+  await page.route(accountRoutes, () => undefined);
+  await openApp(account);
+  await captureScreens('loading');
+
+  await page.route(accountRoutes, (route) => route.abort());
+  await page.reload();
+  await captureScreens('error');
 });
 
 test.describe('on a small phone', () => {

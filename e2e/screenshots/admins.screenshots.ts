@@ -150,13 +150,19 @@ test('accept invite', async ({
   await capture('accept-invite.loading');
   await pressButton(page, 'Back');
 
+  await page.route('**/invites/*', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await enterCode(code);
+  await waitForButton(page, 'Retry');
+  await capture('accept-invite.error');
+  await pressButton(page, 'Back');
+
   await createApiClient(account).post(`/invites/${code}/accept`);
   await captureRefusal(code, 'already accepted', 'accepted');
 
   const admin = await addAdmin(control, home);
   const revokedInvite = await sendInvite(control, { ...home, ...admin }, 'other@example.com');
   await createApiClient(admin).delete('/account');
-  await captureRefusal(revokedInvite.code, 'Invite withdrawn', 'revoked');
+  await captureRefusal(revokedInvite.code, 'Invite revoked', 'revoked');
 
   await control.setClock(addDays(Date.now(), 8).toISOString());
   await captureRefusal(otherInvite.code, 'Invite expired', 'expired');

@@ -1,7 +1,9 @@
 import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
+import { addAdmin } from '../support/invites';
 import { openMoreRow, openTab } from '../support/navigation';
+import { setConnection } from '../support/phone';
 
 test('location settings', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);
@@ -65,4 +67,25 @@ test('location settings while loading and after a failure', async ({
   await pressButton(page, /^Time zone/);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('time-zone.error');
+});
+
+test('location settings of an admin', async ({ page, home, control, openHome, capture }) => {
+  await openHome({ ...home, ...(await addAdmin(control, home)) });
+  await openMoreRow(page, 'Location settings');
+  await page.getByText('Allow it').waitFor();
+  await page.getByText('Only the owner can delete').scrollIntoViewIfNeeded();
+  await capture('location-settings.admin');
+
+  await pressButton(page, /^Name/);
+  await page.getByRole('textbox', { name: 'Name' }).fill('');
+  await pressButton(page, 'Save');
+  await page.getByText('Enter a name.').waitFor();
+  await capture('location-settings.invalid-name');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await setConnection(page, 'offline');
+  await page.getByRole('alert').filter({ hasText: 'You’re offline.' }).scrollIntoViewIfNeeded();
+  await capture('location-settings.phone-offline');
 });

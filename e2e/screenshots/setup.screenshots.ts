@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { pressButton } from '../support/buttons';
 import type { Label } from '../support/control-api';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import type { JsonClient } from '../support/json-client';
-import { scanPayload } from '../support/phone';
+import { scanLabel, scanPayload, setConnection } from '../support/phone';
 
 const LAYOUT = { dwelling: 'house', shape: 'rectangle', floors: 2, size: 2400, unit: 'sqft' };
 
@@ -186,4 +186,78 @@ test('setup: light and Wi-Fi', async ({
   await control.delete(`/gateways/${gateway.mac}/faults`);
   await page.getByRole('tab', { name: 'Devices' }).waitFor();
   await capture('setup.complete');
+});
+
+test('setup: loading, failed and offline', async ({
+  page,
+  account,
+  control,
+  createApiClient,
+  openApp,
+  capture,
+}) => {
+  await createSetup(createApiClient(account), await control.createEquipment(), 4);
+  await page.route('**/setup', () => undefined);
+  await openApp(account);
+  await pressButton(page, /^Maple Street/);
+  await capture('setup.loading');
+
+  await page.route('**/setup', (route) => route.abort());
+  await page.reload();
+  await pressButton(page, /^Maple Street/);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('setup.error');
+
+  await page.unroute('**/setup');
+  await pressButton(page, 'Retry');
+  await page.getByLabel('Total size').waitFor();
+  await setConnection(page, 'offline');
+  await page.getByLabel('Total size').fill('1,200');
+  await page.getByText('No estimate right now').waitFor();
+  await capture('setup.offline');
+});
+
+test('setup: an expired claim, and a gateway that is taken', async ({
+  page,
+  account,
+  home,
+  control,
+  createApiClient,
+  openApp,
+  capture,
+}) => {
+  await createSetup(createApiClient(account), await control.createEquipment(), 5);
+  await control.advanceClock({ days: 7 });
+  await expect
+    .poll(() => createApiClient(account).get('/locations'), { timeout: 90_000 })
+    .toMatchObject([{ setupStep: 2 }]);
+  await openApp(account);
+  await resumeSetup(page);
+  await page.getByText('Add your gateway again').waitFor();
+  await capture('setup.2-claim-expired');
+
+  await scanLabel(page, home.gateway);
+  await pressButton(page, 'Confirm');
+  await page.getByText('already in use').waitFor();
+  await capture('setup.3-already-claimed');
+});
+
+test('setup: large text on a narrow phone', async ({
+  page,
+  account,
+  control,
+  createApiClient,
+  openApp,
+  capture,
+}) => {
+  await createSetup(createApiClient(account), await control.createEquipment(), 8);
+  await page.setViewportSize({ width: 320, height: 1400 });
+  await openApp(account, { fontScale: 2 });
+  await resumeSetup(page);
+
+  for (let step = 8; step >= 2; step -= 1) {
+    await page.getByRole('heading', { name: `Step ${step} of 8` }).waitFor();
+    await capture(`setup.${step}-large-text`);
+    await pressButton(page, 'Back');
+  }
 });
