@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -26,13 +27,15 @@ interface ScannerViewportProps {
 export function ScannerViewport({ onRead, onError }: ScannerViewportProps): ReactElement {
   const { Preview } = useServices().labelScanner;
   const { hint, readPayload } = useLabelReader(onRead);
+  // A screen stays mounted under another one, where its camera would keep scanning.
+  const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   useAnnouncement(hint && HINT_MESSAGES[hint]);
 
   return (
     <>
       <View style={styles.viewport}>
-        <Preview isTorchOn={isTorchOn} onScan={readPayload} onError={onError} />
+        {isFocused && <Preview isTorchOn={isTorchOn} onScan={readPayload} onError={onError} />}
         <View style={styles.frame}>
           <Svg width="80%" height="62%" viewBox="0 0 268 198">
             <Path

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HomeSketch } from '@/components/illustrations/home-sketch';
-import { Card, Text } from '@/components/ui';
+import { Card, Text, useAnnouncement } from '@/components/ui';
 import { useLayoutAdvice } from '@/hooks/setup/use-layout-advice';
 import { describeLayoutAdvice } from '@/lib/text/describe-layout-advice';
 import { getSquareFeetOffer, layoutSchema, type LayoutValues } from '@/lib/schemas/layout-schema';
@@ -27,6 +27,7 @@ export function LayoutAdviceCard({ values }: { values: LayoutValues }): ReactEle
   const pendingText = isUnavailable ? UNAVAILABLE_TEXT : LOADING_TEXT;
   const fallbackText = layout ? pendingText : PROMPT_TEXT;
   const { title, message } = advice ? describeLayoutAdvice(advice, values.floors) : fallbackText;
+  useAnnouncement(advice && `${title}. ${message}`);
 
   return (
     <Card>
@@ -38,7 +39,7 @@ export function LayoutAdviceCard({ values }: { values: LayoutValues }): ReactEle
         placements={advice?.placements.filter(({ floor }) => floor <= values.floors) ?? []}
         description="A sketch of your home"
       />
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <Text variant="bodyStrong" align="center">
           {title}
         </Text>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
-import { Screen, Text, useAnnouncement } from '@/components/ui';
+import { AutoFocusTitle, Screen, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 
 import { type Progress, StepProgress } from './step-progress';
@@ -23,14 +23,11 @@ export function StepScreen({
   footer,
   children,
 }: StepScreenProps): ReactElement {
-  // The pages of a flow share one route, so a screen reader notices no change of screen.
-  useAnnouncement(`${title}. ${message}`);
-
   return (
     <Screen footer={footer}>
       {progress && <StepProgress {...progress} />}
       <View style={styles.heading}>
-        <Text variant="title">{title}</Text>
+        <AutoFocusTitle>{title}</AutoFocusTitle>
         <Text color="textMuted">{message}</Text>
       </View>
       <PhoneConnectionBanner />
