@@ -176,3 +176,34 @@ async def test_export_prints_each_diagnostic_report_as_json(run_command, client)
     result = await run_command("export-diagnostics")
 
     assert json.loads(result.stdout)["error_type"] == "TypeError"
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("DATABASE_URL", "trellis"),
+        ("REDIS_URL", "localhost:6379"),
+        ("GATEWAY_POLL_INTERVAL_SECONDS", "0"),
+    ],
+)
+async def test_invalid_setting_is_named(run_command, name, value):
+    result = await run_command("migrate", **{name: value})
+
+    assert (result.exit_code, result.stderr.split(":")[0]) == (1, name)
+
+
+async def test_empty_setting_takes_its_default(run_command):
+    assert (await run_command("export-diagnostics", PREVIOUS_ENCRYPTION_KEY="")).exit_code == 0
+
+
+async def test_database_url_can_have_an_ssl_mode(run_command, settings):
+    database_url = f"{settings.database_url}?sslmode=prefer"
+
+    assert (await run_command("export-diagnostics", DATABASE_URL=database_url)).exit_code == 0
+
+
+@pytest.mark.parametrize("command", ["migrate", "export-diagnostics"])
+async def test_missing_database_is_named(run_command, settings, command):
+    result = await run_command(command, DATABASE_URL=f"{settings.database_url}_missing")
+
+    assert (result.exit_code, '_missing" does not exist' in result.stderr) == (1, True)

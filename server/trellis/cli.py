@@ -4,16 +4,19 @@ import asyncio
 import csv
 import json
 import sys
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import Annotated, NoReturn, TypeVar
 
 import typer
 from prometheus_client import start_http_server
 from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
 
 from trellis.app import build_api, create_app
 from trellis.core.clock import SystemClock
+from trellis.core.dependency_errors import STORAGE_ERRORS
 from trellis.core.logging import configure_logging
 from trellis.core.settings import RedisSettings, Settings
 from trellis.diagnostics.service import iterate_reports
@@ -31,6 +34,7 @@ from trellis.worker import create_celery_app, run_worker
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
 SettingsT = TypeVar("SettingsT", bound=RedisSettings)
+Result = TypeVar("Result")
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -40,11 +44,7 @@ def exit_with_error(message: str) -> NoReturn:
     raise typer.Exit(1)
 
 
-def load_settings() -> Settings:
-    return read_environment(Settings)
-
-
-def read_environment(settings_type: type[SettingsT]) -> SettingsT:
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
     try:
         return settings_type()
     except ValidationError as error:
@@ -63,10 +63,31 @@ def start_telemetry(settings: RedisSettings) -> None:
         exit_with_error(f"METRICS_PORT: Cannot listen on {settings.metrics_port}: {error.strerror}")
 
 
+@contextmanager
+def exit_on_storage_error() -> Iterator[None]:
+    try:
+        yield
+    except STORAGE_ERRORS as error:
+        cause = error.orig if isinstance(error, DBAPIError) else error
+        exit_with_error(f"The command failed: {type(cause).__name__}: {cause}")
+
+
+def run_operator_task(task: Callable[[Runtime], Awaitable[Result]]) -> Result:
+    async def run_in_runtime(settings: Settings) -> Result:
+        async with open_runtime(settings, SystemClock()) as runtime:
+            return await task(runtime)
+
+    try:
+        with exit_on_storage_error():
+            return asyncio.run(run_in_runtime(load_settings(Settings)))
+    except OperatorTaskError as error:
+        exit_with_error(str(error))
+
+
 @cli.command("api")
 def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the API and the gateways' sockets."""
-    settings = load_settings()
+    settings = load_settings(Settings)
     start_telemetry(settings)
     create_server(create_app(settings, SystemClock()), host, port).run()
 
@@ -74,7 +95,7 @@ def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
 @cli.command("transfers")
 def run_transfer_app(host: str = "127.0.0.1", port: int = 8001) -> None:
     """Serve the speed tests' downloads and uploads. It needs only the API's Redis."""
-    settings = read_environment(RedisSettings)
+    settings = load_settings(RedisSettings)
     start_telemetry(settings)
     create_server(create_transfer_app(settings), host, port).run()
 
@@ -82,7 +103,7 @@ def run_transfer_app(host: str = "127.0.0.1", port: int = 8001) -> None:
 @cli.command("worker")
 def start_worker(queue: QueueName = "default") -> None:
     """Run the jobs of one queue."""
-    settings = load_settings()
+    settings = load_settings(Settings)
     start_telemetry(settings)
     run_worker(settings, SystemClock(), queue)
 
@@ -90,7 +111,7 @@ def start_worker(queue: QueueName = "default") -> None:
 @cli.command("beat")
 def run_beat() -> None:
     """Enqueue the periodic jobs. Run exactly one."""
-    settings = load_settings()
+    settings = load_settings(Settings)
     start_telemetry(settings)
     create_celery_app(settings, SystemClock()).start(["--quiet", "beat"])
 
@@ -98,7 +119,8 @@ def run_beat() -> None:
 @cli.command("migrate")
 def migrate_database() -> None:
     """Upgrade the database to the newest schema."""
-    upgrade_database(load_settings().database_url)
+    with exit_on_storage_error():
+        upgrade_database(load_settings(Settings).database_url)
 
 
 @cli.command("export-openapi")
@@ -114,7 +136,7 @@ def import_equipment_file(
     """Register the units of a CSV file, and print the new gateways' tokens, once, as CSV."""
     try:
         entries = parse_equipment_csv(csv_path.read_text(encoding="utf-8-sig"))
-        new_count = asyncio.run(register_entries(load_settings(), entries))
+        new_count = run_operator_task(lambda runtime: register_entries(runtime, entries))
     except UnicodeDecodeError as error:
         exit_with_error(f"{csv_path} is not UTF-8 at byte {error.start}; save it as CSV UTF-8")
     except (EquipmentImportError, csv.Error) as error:
@@ -122,11 +144,8 @@ def import_equipment_file(
     typer.echo(f"Registered {new_count} units; {len(entries) - new_count} were known.", err=True)
 
 
-async def register_entries(settings: Settings, entries: dict[int, EquipmentEntry]) -> int:
-    async with (
-        open_runtime(settings, SystemClock()) as runtime,
-        runtime.database.transaction() as session,
-    ):
+async def register_entries(runtime: Runtime, entries: dict[int, EquipmentEntry]) -> int:
+    async with runtime.database.transaction() as session:
         tokens = await import_equipment(session, entries)
         # Written before the commit, so a failed write cannot lose the only copy of a token.
         writer = csv.writer(sys.stdout, lineterminator="\n")
@@ -141,13 +160,9 @@ async def register_entries(settings: Settings, entries: dict[int, EquipmentEntry
 @cli.command("release-claim")
 def release_equipment_claim(serial: str) -> None:
     """Let another account claim a returned or resold unit. Its location keeps its settings."""
-
-    async def release_unit(runtime: Runtime) -> None:
-        location_id = await release_claim(runtime, serial)
-        outcome = f"was released from location {location_id}" if location_id else "is not claimed"
-        typer.echo(f"{serial} {outcome}.", err=True)
-
-    run_operator_task(release_unit)
+    location_id = run_operator_task(lambda runtime: release_claim(runtime, serial))
+    outcome = f"was released from location {location_id}" if location_id else "is not claimed"
+    typer.echo(f"{serial} {outcome}.", err=True)
 
 
 @cli.command("reissue-token")
@@ -175,33 +190,16 @@ def export_diagnostics() -> None:
     run_operator_task(print_reports)
 
 
-def run_operator_task(task: Callable[[Runtime], Awaitable[None]]) -> None:
-    async def run_in_runtime(settings: Settings) -> None:
-        async with open_runtime(settings, SystemClock()) as runtime:
-            await task(runtime)
-
-    try:
-        asyncio.run(run_in_runtime(load_settings()))
-    except OperatorTaskError as error:
-        exit_with_error(str(error))
-
-
 @cli.command("rotate-encryption-key")
 def rotate_encryption_key() -> None:
     """Re-encrypt the stored Wi-Fi passwords from PREVIOUS_ENCRYPTION_KEY to ENCRYPTION_KEY.
 
     First restart every API and worker process with both keys.
     """
-    settings = load_settings()
-    if settings.previous_encryption_key is None:
+    if load_settings(Settings).previous_encryption_key is None:
         exit_with_error("PREVIOUS_ENCRYPTION_KEY: Set it to the key that is being replaced")
     try:
-        password_count = asyncio.run(rotate_stored_passwords(settings))
+        password_count = run_operator_task(rotate_passwords)
     except KeyRotationError as error:
         exit_with_error(f"{error}\nThe rotation is incomplete; keep both keys.")
     typer.echo(f"Re-encrypted {password_count} passwords. PREVIOUS_ENCRYPTION_KEY can be removed.")
-
-
-async def rotate_stored_passwords(settings: Settings) -> int:
-    async with open_runtime(settings, SystemClock()) as runtime:
-        return await rotate_passwords(runtime)

@@ -50,7 +50,10 @@ class Base(DeclarativeBase):
 
 
 def build_driver_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+asyncpg")
+    url = make_url(database_url)
+    # PostgreSQL's own tools and hosting providers say `sslmode` for what asyncpg calls `ssl`.
+    query = {"ssl" if name == "sslmode" else name: value for name, value in url.query.items()}
+    return url.set(drivername="postgresql+asyncpg", query=query)
 
 
 def _reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
@@ -103,6 +106,10 @@ class Database:
     def read_columns(self) -> AsyncConnection:
         """Like `read`, without the cost of a session, for frequent reads that need no entities."""
         return self._autocommit_engine.connect()
+
+    def autocommit(self) -> AsyncSession:
+        """Return a session that commits each statement, for writes that need no transaction."""
+        return self._autocommit_sessions()
 
     def transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Return a session that commits on exit and rolls back on an exception."""

@@ -17,3 +17,6 @@ DEPENDENCY_ERRORS: tuple[type[Exception], ...] = (
     redis.RedisError,
     kombu.exceptions.OperationalError,
 )
+
+# Adds a database that answers but cannot be used, such as one that does not exist.
+STORAGE_ERRORS: tuple[type[Exception], ...] = (*DEPENDENCY_ERRORS, sqlalchemy.exc.DBAPIError)

@@ -14,6 +14,26 @@ from pydantic import (
     SecretStr,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from redis.asyncio.connection import parse_url
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+
+def validate_database_url(value: str) -> str:
+    try:
+        make_url(value)
+    except (ArgumentError, ValueError) as error:
+        # The parser's own message can quote the password.
+        raise ValueError("must be like postgresql://user:password@host/database") from error
+    return value
+
+
+def validate_redis_url(value: str) -> str:
+    try:
+        parse_url(value)
+    except ValueError as error:
+        raise ValueError("must be like redis://:password@host:6379") from error
+    return value
 
 
 def validate_rate_limit(value: str) -> str:
@@ -41,9 +61,9 @@ EncryptionKey = Annotated[SecretStr, AfterValidator(validate_encryption_key)]
 class RedisSettings(BaseSettings):
     """All that the transfer app needs, so that its host holds no other secret."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
-    redis_url: str
+    redis_url: Annotated[str, AfterValidator(validate_redis_url)]
     redis_prefix: str = "trellis"
     # Prometheus metrics have their own listener, so the public port never serves them.
     metrics_host: str = "127.0.0.1"
@@ -51,8 +71,8 @@ class RedisSettings(BaseSettings):
 
 
 class Settings(RedisSettings):
-    database_url: str
-    database_pool_size: int = 10
+    database_url: Annotated[str, AfterValidator(validate_database_url)]
+    database_pool_size: int = Field(default=10, ge=1)
     # Of one statement. It is also how long a call waits for a connection that hangs.
     database_timeout_seconds: float = Field(default=5, gt=0)
     encryption_key: EncryptionKey
@@ -72,11 +92,11 @@ class Settings(RedisSettings):
     mail_from: EmailStr
 
     controller_endpoint_id: str = "self::trellis-controller"
-    gateway_timeout_seconds: float = 10
-    gateway_poll_interval_seconds: float = 120
-    sync_sweep_interval_seconds: float = 1
+    gateway_timeout_seconds: float = Field(default=10, gt=0)
+    gateway_poll_interval_seconds: float = Field(default=120, gt=0)
+    sync_sweep_interval_seconds: float = Field(default=1, gt=0)
     # Security settings are read at the first poll after this long.
-    security_check_interval_seconds: float = 900
+    security_check_interval_seconds: float = Field(default=900, gt=0)
 
     # Tuning confirms lasting interference within 1.8 times this interval.
     airtime_interval_seconds: float = Field(default=25, gt=0)

@@ -5,9 +5,10 @@ from typing import Literal
 from fastapi import APIRouter, Response
 from sqlalchemy import select
 
-from trellis.core.dependency_errors import DEPENDENCY_ERRORS
+from trellis.core.database import Database
+from trellis.core.dependency_errors import STORAGE_ERRORS
 from trellis.core.schemas import ApiModel
-from trellis.runtime import Runtime, RuntimeDependency
+from trellis.runtime import RuntimeDependency
 
 CHECK_TIMEOUT_SECONDS = 2
 
@@ -21,15 +22,15 @@ class Health(ApiModel):
     redis: DependencyStatus
 
 
-async def ping_database(runtime: Runtime) -> None:
-    async with runtime.database.read() as session:
+async def ping_database(database: Database) -> None:
+    async with database.read() as session:
         await session.execute(select(1))
 
 
 async def check_dependency(ping: Awaitable[object]) -> DependencyStatus:
     try:
         await asyncio.wait_for(ping, CHECK_TIMEOUT_SECONDS)
-    except DEPENDENCY_ERRORS:
+    except STORAGE_ERRORS:
         return "down"
     return "up"
 
@@ -37,7 +38,7 @@ async def check_dependency(ping: Awaitable[object]) -> DependencyStatus:
 @router.get("/health", responses={503: {"model": Health}})
 async def get_health(response: Response, runtime: RuntimeDependency) -> Health:
     database, redis = await asyncio.gather(
-        check_dependency(ping_database(runtime)), check_dependency(runtime.redis.ping())
+        check_dependency(ping_database(runtime.database)), check_dependency(runtime.redis.ping())
     )
     if "down" in (database, redis):
         response.status_code = 503
