@@ -14,7 +14,7 @@ from trellis.core.clock import Clock
 
 @dataclass(kw_only=True)
 class DeviceState:
-    """Everything that outlasts a power cut. It has no cycles, so that it serializes to JSON."""
+    """Everything that outlasts a power cut."""
 
     settings: Settings
     nodes: dict[str, MeshNode]

@@ -3,8 +3,6 @@
 from dataclasses import dataclass, replace
 from typing import Self
 
-from pydantic import TypeAdapter
-
 from dev.simulator import insecure_settings
 from dev.simulator.access_control import is_access_allowed
 from dev.simulator.agent.connection import Connection
@@ -14,7 +12,7 @@ from dev.simulator.agent.tasks import TaskSet
 from dev.simulator.agent.writes import handle_set
 from dev.simulator.config import Behavior, GatewayConfig, LedState
 from dev.simulator.data_model.paths import read_values, split_member
-from dev.simulator.device import Device, DeviceState, create_factory_state
+from dev.simulator.device import Device, create_factory_state
 from dev.simulator.errors import UspError
 from dev.simulator.home import Home
 from dev.simulator.insecure_settings import InsecureSetting
@@ -22,8 +20,6 @@ from dev.simulator.mesh import create_radios, normalize_mac
 from dev.simulator.settings import NetworkRole, create_factory_settings
 from trellis.core.clock import Clock
 from trellis.usp.generated.usp_msg_pb2 import Set
-
-STATE_ADAPTER = TypeAdapter(DeviceState)
 
 
 @dataclass(frozen=True)
@@ -37,11 +33,8 @@ class WifiNetwork:
 class SimulatedGateway:
     """Starts without power and with the coax cable attached. Use it from one event loop."""
 
-    def __init__(self, config: GatewayConfig, clock: Clock, state_json: str | None = None) -> None:
-        """`state_json` is a result of `dump_state`; without it the gateway is in factory state."""
-        state = (
-            STATE_ADAPTER.validate_json(state_json) if state_json else create_factory_state(config)
-        )
+    def __init__(self, config: GatewayConfig, clock: Clock) -> None:
+        state = create_factory_state(config)
         self._device = Device(config=config, clock=clock, state=state, booted_at=clock.now())
         self._connection = Connection(self._device)
         self._monitor = RequestMonitor()
@@ -60,10 +53,6 @@ class SimulatedGateway:
     async def close(self) -> None:
         self.power_off()
         await self._tasks.wait_until_empty()
-
-    def dump_state(self) -> str:
-        """Return the home, settings and behavior as JSON. Power and faults are not included."""
-        return STATE_ADAPTER.dump_json(self._device.state).decode()
 
     @property
     def config(self) -> GatewayConfig:

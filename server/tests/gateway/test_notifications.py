@@ -41,3 +41,17 @@ HOST_PATH = "Device.Hosts.Host.3."
 )
 def test_interprets_each_kind_of_notify(fields, expected):
     assert parse_notification(Notify(**fields)) == expected
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"value_change": {"param_path": "Device.#"}},
+        {"obj_creation": {"obj_path": "Device.#", "unique_keys": {"PhysAddress": "#"}}},
+        {"event": {"event_name": "Associated!", "params": {"MACAddress": "#"}}},
+    ],
+)
+def test_invalid_utf_8_names_no_host(fields):
+    notify = Notify.FromString(Notify(**fields).SerializeToString().replace(b"#", b"\x80"))
+
+    assert parse_notification(notify).kind is not NotificationKind.HOST

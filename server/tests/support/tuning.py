@@ -31,7 +31,7 @@ def build_radio(radio_id="a", channel=6, foreign_airtime=0.7, load=0.1, **overri
 
 
 def build_scans(busy_airtimes):
-    return [ChannelScan(channel, busy, 1, -60) for channel, busy in busy_airtimes.items()]
+    return [ChannelScan(channel, busy) for channel, busy in busy_airtimes.items()]
 
 
 def build_change(minutes_ago, outcome=TuningOutcome.IMPROVED, **overrides):

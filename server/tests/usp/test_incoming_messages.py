@@ -2,15 +2,17 @@ import asyncio
 from contextlib import suppress
 
 import pytest
+from structlog.testing import capture_logs
 from websockets import ConnectionClosed
 
+from dev.simulator.agent.connection import encode_connect_record
 from tests.usp.scripted_agent import TEST_PATH, TIMEOUT_SECONDS, build_notify_message
 from trellis.core.websocket_protocol import MAX_SMALL_FRAMES_PER_WINDOW
 from trellis.usp.connection import MAX_PENDING_REQUESTS
 from trellis.usp.errors import GatewayTimeoutError
 from trellis.usp.generated.usp_msg_pb2 import Notify
 from trellis.usp.generated.usp_record_pb2 import DisconnectRecord, Record
-from trellis.usp.records import MAX_RECORD_BYTES, encode_connect_record, encode_record
+from trellis.usp.records import MAX_RECORD_BYTES, encode_record
 
 RETRIED_NOTIFY = Notify(subscription_id="retried", send_resp=True)
 
@@ -60,6 +62,16 @@ async def test_drops_a_record_for_another_controller(agent):
     await agent.websocket.send(encode_record(message, from_id=agent.endpoint_id, to_id="self::x"))
     await agent.send_message(build_notify_message(RETRIED_NOTIFY, "addressed"))
     assert (await agent.receive_message()).header.msg_id == "addressed"
+
+
+async def test_logs_another_controller_once(agent):
+    record = encode_connect_record(from_id=agent.endpoint_id, to_id="self::x")
+    with capture_logs() as entries:
+        await agent.websocket.send(record)
+        await agent.websocket.send(record)
+        await agent.send_message(build_notify_message(RETRIED_NOTIFY, "addressed"))
+        await agent.receive_message()
+    assert [entry["to_id"] for entry in entries if "to_id" in entry] == ["self::x"]
 
 
 async def test_closes_on_a_record_from_another_endpoint(agent):

@@ -5,11 +5,12 @@ from pathlib import Path
 
 import pytest
 
+from dev.simulator.agent.connection import encode_connect_record
 from trellis.usp import responses
 from trellis.usp.errors import GatewayRefusedError
 from trellis.usp.generated.usp_msg_pb2 import Body, Get, Header, Msg, Request
 from trellis.usp.messages import build_notify_response
-from trellis.usp.records import decode_record, encode_connect_record, encode_record
+from trellis.usp.records import decode_record, encode_record
 
 AGENT_ID = "os::A41162-SN0001"
 CONTROLLER_ID = "self::mesh-controller"
@@ -59,10 +60,10 @@ def test_get_omits_invalid_paths():
     assert responses.parse_get(response.get_resp) == {}
 
 
-def test_supported_data_model_lists_writable_parameters():
+def test_supported_data_model_lists_parameters():
     response = decode_body("get_supported_dm_response").response
     objects = responses.parse_supported_dm(response.get_supported_dm_resp)
-    assert "ScheduleRef" in objects["Device.Hosts.AccessControl.{i}."].writable_parameters
+    assert "ScheduleRef" in objects["Device.Hosts.AccessControl.{i}."].parameters
 
 
 def test_error_reports_the_code_of_the_failed_parameter():

@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 
 from trellis.gateway.bands import get_class_band
 from trellis.gateway.commands import run_mesh_command
-from trellis.gateway.data_model import MESH_BSSES, DataModel, DataObject, read_data_model
+from trellis.gateway.data_model import DataModel, DataObject, read_data_model
 from trellis.gateway.radios import Radio
 from trellis.gateway.values import parse_airtime
 from trellis.usp.client import UspClient
@@ -19,27 +19,18 @@ class ChannelScan:
     channel: int
     # The fraction of the airtime in use. It includes traffic of the mesh's other nodes.
     busy_airtime: float
-    # The networks on this channel that are not part of the mesh.
-    neighbor_count: int
-    strongest_neighbor_dbm: int | None
 
 
 async def scan_channels(client: UspClient, radio: Radio) -> list[ChannelScan]:
     """Scan the usable channels of `radio`, which interrupts its traffic briefly."""
     await run_mesh_command(client, f"{radio.handle.path}ChannelScanRequest()", {})
     class_scans = f"{radio.handle.path}{_CLASS_SCANS}*."
-    paths = [
-        class_scans,
-        f"{class_scans}ChannelScan.*.",
-        f"{class_scans}ChannelScan.*.NeighborBSS.*.",
-        f"{MESH_BSSES}*.BSSID",
-    ]
+    paths = [class_scans, f"{class_scans}ChannelScan.*."]
     return parse_channel_scans(await read_data_model(client, paths), radio)
 
 
 def parse_channel_scans(model: DataModel, radio: Radio) -> list[ChannelScan]:
     """Return the newest result for each usable channel. A radio also keeps earlier scans."""
-    own_bssids = {bss.get_mac("BSSID") for bss in model.get_rows(MESH_BSSES)}
     rows = [
         row
         for class_scan in model.get_rows(radio.handle.path + _CLASS_SCANS)
@@ -47,20 +38,13 @@ def parse_channel_scans(model: DataModel, radio: Radio) -> list[ChannelScan]:
         for row in class_scan.get_rows("ChannelScan.")
     ]
     rows.sort(key=lambda row: row.get_timestamp("TimeStamp") or _UNKNOWN_TIME)
-    scans = {scan.channel: scan for row in rows if (scan := _parse_scan(row, own_bssids))}
+    scans = {scan.channel: scan for row in rows if (scan := _parse_scan(row))}
     return [scans[channel] for channel in radio.usable_channels if channel in scans]
 
 
-def _parse_scan(row: DataObject, own_bssids: set[str | None]) -> ChannelScan | None:
+def _parse_scan(row: DataObject) -> ChannelScan | None:
     channel = row.get_unsigned("Channel")
     busy_airtime = parse_airtime(row.get_raw("Utilization"))
     if channel is None or busy_airtime is None:
         return None
-    signals = [
-        neighbor.get_signal_dbm("SignalStrength")
-        for neighbor in row.get_rows("NeighborBSS.")
-        if neighbor.get_mac("BSSID") not in own_bssids
-    ]
-    return ChannelScan(
-        channel, busy_airtime, len(signals), max(filter(None, signals), default=None)
-    )
+    return ChannelScan(channel, busy_airtime)

@@ -12,17 +12,9 @@ from trellis.gateway.notifications import Notification
 from trellis.gateway.state import Host, NetworkState
 from trellis.usp.client import UspClient
 
-_ROUTES = "Device.Routing.Router.*.IPv4Forwarding."
-_STATUS_PATHS = [
-    "Device.DeviceInfo.UpTime",
-    "Device.Time.",
-    f"{_ROUTES}*.",
-    "Device.IP.Interface.*.IPv4Address.*.IPAddress",
-]
-
 
 async def read_network_state(client: UspClient, capabilities: Capabilities) -> NetworkState:
-    paths = [*_STATUS_PATHS, *list_host_paths()]
+    paths = ["Device.Time.", *list_host_paths()]
     if capabilities.has_mesh:
         paths += BACKHAUL_PATHS
     paths += [f"{MESH_SSIDS}*."] if capabilities.set_ssid_inputs else ACCESS_POINT_PATHS
@@ -53,22 +45,10 @@ def parse_network_state(model: DataModel) -> NetworkState:
         hosts=parse_hosts(model, nodes),
         ssids=_parse_enabled_ssids(model),
         led_state=parse_led_state(model),
-        wan_address=_parse_wan_address(model),
         is_clock_synchronized=model.get_object("Device.Time.").get_raw("Status") == "Synchronized",
-        uptime_seconds=model.get_object("Device.DeviceInfo.").get_unsigned("UpTime"),
     )
 
 
 def _parse_enabled_ssids(model: DataModel) -> frozenset[str]:
     networks = parse_mesh_ssids(model) or parse_access_points(model)
     return frozenset(network.ssid for network in networks if network.ssid and network.is_enabled)
-
-
-def _parse_wan_address(model: DataModel) -> str | None:
-    for route in model.get_rows(_ROUTES):
-        destination = {route.get_raw("DestIPAddress"), route.get_raw("DestSubnetMask")}
-        if destination <= {"", "0.0.0.0"} and route.get_boolean("Enable") is not False:
-            for row in route.follow_reference("Interface").get_rows("IPv4Address."):
-                if address := row.get_ip_address("IPAddress"):
-                    return address
-    return None

@@ -65,6 +65,4 @@ class NetworkState:
     # The names of all enabled networks, including guest and backhaul networks.
     ssids: frozenset[str] = frozenset()
     led_state: LedState | None = None
-    wan_address: str | None = None
     is_clock_synchronized: bool = False
-    uptime_seconds: int | None = None

@@ -44,22 +44,35 @@ class _Subscription:
         return parameters
 
 
+# Without these no command reports its result, and every reconnect looks like a factory reset.
+# Polling makes up for the others.
+_ESSENTIAL_SUBSCRIPTIONS = [
+    _Subscription("boot", "Event", ["Device.Boot!"], is_retried=True),
+    _Subscription(
+        "operations",
+        "OperationComplete",
+        ["Device.IP.Diagnostics.", "Device.WiFi."],
+        is_retried=True,
+    ),
+]
+
+
 async def has_subscriptions(client: UspClient) -> bool:
     """Return False for a gateway that is new to this Controller or was reset to its defaults."""
     return bool(await _read_own_rows(client))
 
 
-async def ensure_subscriptions(client: UspClient, capabilities: Capabilities) -> bool:
-    """Make the gateway's subscriptions current. Return True if it had none of ours."""
+async def ensure_subscriptions(client: UspClient, capabilities: Capabilities) -> None:
     rows = await _read_own_rows(client)
-    expected = {subscription.id: subscription for subscription in _list_subscriptions(capabilities)}
-
-    missing = [item for key, item in expected.items() if key not in rows]
-    await client.add([(_SUBSCRIPTIONS, item.build_parameters()) for item in missing])
+    change_subscriptions = _list_change_subscriptions(capabilities)
+    # An Add is atomic, so a refused path among the changes must not cost the essential ones.
+    for group in (_ESSENTIAL_SUBSCRIPTIONS, change_subscriptions):
+        missing = [item for item in group if item.id not in rows]
+        await client.add([(_SUBSCRIPTIONS, item.build_parameters()) for item in missing])
     disabled = [row for row in rows.values() if not row.get_boolean("Enable")]
     await client.set({row.path: {"Enable": "true"} for row in disabled})
-    await client.delete([row.path for key, row in rows.items() if key not in expected])
-    return not rows
+    expected_ids = {item.id for item in (*_ESSENTIAL_SUBSCRIPTIONS, *change_subscriptions)}
+    await client.delete([row.path for key, row in rows.items() if key not in expected_ids])
 
 
 async def configure_reconnect_backoff(client: UspClient, controller_endpoint_id: str) -> None:
@@ -89,16 +102,9 @@ async def _read_own_rows(client: UspClient) -> dict[str, DataObject]:
     return {row.get_raw("ID"): row for row in rows if row.get_raw("ID").startswith(_ID_PREFIX)}
 
 
-def _list_subscriptions(capabilities: Capabilities) -> list[_Subscription]:
+def _list_change_subscriptions(capabilities: Capabilities) -> list[_Subscription]:
     host_parameters = ("Active", "IPAddress", "HostName")
     subscriptions = [
-        _Subscription("boot", "Event", ["Device.Boot!"], is_retried=True),
-        _Subscription(
-            "operations",
-            "OperationComplete",
-            ["Device.IP.Diagnostics.", "Device.WiFi."],
-            is_retried=True,
-        ),
         _Subscription("host-added", "ObjectCreation", ["Device.Hosts.Host."]),
         _Subscription("host-removed", "ObjectDeletion", ["Device.Hosts.Host.*."]),
         _Subscription(

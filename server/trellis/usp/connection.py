@@ -22,6 +22,7 @@ FLUSH_DELAY_SECONDS = 0.2
 CLOSE_TIMEOUT_SECONDS = 1
 MAX_PENDING_REQUESTS = 64
 DUPLICATE_WINDOW_SIZE = 32
+MAX_LOGGED_ID_LENGTH = 100
 # A message that answers no request costs one token, plus one for each BYTES_PER_TOKEN.
 UNSOLICITED_TOKENS_PER_SECOND = 500
 BYTES_PER_TOKEN = 4096
@@ -57,6 +58,7 @@ class GatewayConnection:
         # A result of None means that the connection closed first.
         self._pending: dict[str, asyncio.Future[Body | None]] = {}
         self._notify_hashes: deque[int] = deque(maxlen=DUPLICATE_WINDOW_SIZE)
+        self._has_reported_other_controller = False
         self._throttle = Throttle(UNSOLICITED_TOKENS_PER_SECOND, UNSOLICITED_TOKENS_PER_SECOND)
 
     @property
@@ -149,8 +151,9 @@ class GatewayConnection:
         if record.record_type == "disconnect":
             return self.close()
 
-        message = record.message if record.to_id == self._controller_id else None
-        if message is not None:
+        if record.to_id != self._controller_id:
+            self._report_other_controller(record.to_id)
+        elif (message := record.message) is not None:
             if message.body.request.HasField("notify"):
                 await self._handle_notify(message, listener)
             elif not message.body.HasField("request") and self._handle_answer(message, listener):
@@ -182,6 +185,16 @@ class GatewayConnection:
         if notify.send_resp or notify.HasField("on_board_req"):
             await self._send_message(build_notify_response(message))
 
+    def _report_other_controller(self, to_id: str) -> None:
+        """Such a gateway drops this Controller's requests, which shows only as timeouts."""
+        if not self._has_reported_other_controller:
+            self._has_reported_other_controller = True
+            logger.warning(
+                "Gateway addresses another CONTROLLER_ENDPOINT_ID",
+                endpoint_id=self.endpoint_id,
+                to_id=to_id[:MAX_LOGGED_ID_LENGTH],
+            )
+
     def _reject(self, code: int, reason: str) -> None:
-        logger.warning("gateway_message_rejected", endpoint_id=self.endpoint_id, reason=reason)
+        logger.warning("Gateway message was rejected", endpoint_id=self.endpoint_id, reason=reason)
         self.close(code)

@@ -24,7 +24,6 @@ class GatewayRefusedError(GatewayError):
 
     def __init__(self, message: str, error_code: int | None = None) -> None:
         super().__init__(message if error_code is None else f"{message} (USP error {error_code})")
-        self.error_code = error_code
 
 
 class MalformedRecordError(ValueError):

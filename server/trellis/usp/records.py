@@ -9,7 +9,6 @@ from trellis.usp.generated.usp_msg_pb2 import Msg
 from trellis.usp.generated.usp_record_pb2 import (
     NoSessionContextRecord,
     Record,
-    WebSocketConnectRecord,
 )
 
 USP_VERSION = "1.3"
@@ -30,17 +29,6 @@ class DecodedRecord:
 def encode_record(message: Msg, *, from_id: str, to_id: str) -> bytes:
     context = NoSessionContextRecord(payload=message.SerializeToString())
     record = Record(version=USP_VERSION, from_id=from_id, to_id=to_id, no_session_context=context)
-    return record.SerializeToString()
-
-
-def encode_connect_record(*, from_id: str, to_id: str) -> bytes:
-    """Encode the Record with which an Agent opens every connection."""
-    record = Record(
-        version=USP_VERSION,
-        from_id=from_id,
-        to_id=to_id,
-        websocket_connect=WebSocketConnectRecord(),
-    )
     return record.SerializeToString()
 
 

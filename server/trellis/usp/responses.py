@@ -24,7 +24,6 @@ class SupportedObject:
     """One object of the gateway's schema. Command names end in "()" and event names in "!"."""
 
     parameters: frozenset[str]
-    writable_parameters: frozenset[str]
     # The input argument names of each command.
     commands: Mapping[str, frozenset[str]]
     events: frozenset[str]
@@ -63,11 +62,6 @@ def parse_supported_dm(response: GetSupportedDMResp) -> dict[str, SupportedObjec
     return {
         decode_text(supported.supported_obj_path): SupportedObject(
             parameters=frozenset(parameter.param_name for parameter in supported.supported_params),
-            writable_parameters=frozenset(
-                parameter.param_name
-                for parameter in supported.supported_params
-                if parameter.access != GetSupportedDMResp.PARAM_READ_ONLY
-            ),
             commands={
                 command.command_name: frozenset(command.input_arg_names)
                 for command in supported.supported_commands

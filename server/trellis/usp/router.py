@@ -178,7 +178,7 @@ class UspRouter:
             await self._pubsub.publish(channel, data)
         except RedisError as error:
             # The waiting caller times out, and the gateway stays connected.
-            logger.warning("gateway_result_lost", channel=channel, error=str(error))
+            logger.warning("Gateway result was not published", channel=channel, error=str(error))
             return False
         return True
 

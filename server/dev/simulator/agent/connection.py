@@ -13,7 +13,8 @@ from websockets.asyncio.client import ClientConnection, connect
 from dev.simulator.device import Device
 from trellis.usp.errors import MalformedRecordError
 from trellis.usp.generated.usp_msg_pb2 import Msg
-from trellis.usp.records import USP_SUBPROTOCOL, decode_record, encode_connect_record, encode_record
+from trellis.usp.generated.usp_record_pb2 import Record, WebSocketConnectRecord
+from trellis.usp.records import USP_SUBPROTOCOL, USP_VERSION, decode_record, encode_record
 
 logger = logging.getLogger(__name__)
 
@@ -22,6 +23,17 @@ FRAGMENT_BYTES = 2048
 MAX_MESSAGE_BYTES = 5 * 1024 * 1024
 MAX_BACKOFF_EXPONENT = 10
 UNANSWERED_PING_LIMIT = 3
+
+
+def encode_connect_record(*, from_id: str, to_id: str) -> bytes:
+    """Encode the Record with which an Agent opens every connection."""
+    record = Record(
+        version=USP_VERSION,
+        from_id=from_id,
+        to_id=to_id,
+        websocket_connect=WebSocketConnectRecord(),
+    )
+    return record.SerializeToString()
 
 
 def calculate_backoff_range(
@@ -101,10 +113,8 @@ class Connection:
             self.opened.clear()
 
     async def _open_websocket(self) -> ClientConnection:
-        url, keep_alive_seconds = (
-            self._device.controller_url,
-            self._device.settings.keep_alive_seconds,
-        )
+        url = self._device.controller_url
+        keep_alive_seconds = self._device.settings.keep_alive_seconds
         self._connected_path = url.path
         return await connect(
             f"{url.geturl()}?eid={quote(self._device.config.endpoint_id, safe='')}",

@@ -60,9 +60,8 @@ class Dispatcher:
             reply = self._build_reply(message, is_refused=kind == FaultKind.REFUSE)
         if active_fault and kind == FaultKind.DELAY_RESPONSE:
             await active_fault.wait_for_delay(arrival_time)
-        is_awaited = message.body.request.operate.send_resp or not message.body.request.HasField(
-            "operate"
-        )
+        request = message.body.request
+        is_awaited = request.operate.send_resp or not request.HasField("operate")
         if is_awaited and kind != FaultKind.DROP_RESPONSE:
             self._connection.send(reply)
         if self._connection.is_path_stale:
