@@ -84,7 +84,7 @@ async def disconnect_absent_devices(home: Home) -> None:
     for host_name in ABSENCES:
         home.gateway.home.disconnect_client(find_device(home, host_name)["mac"])
 
-    async with home.runtime.database.read() as session:
+    async with home.runtime.database.autocommit() as session:
 
         async def are_absences_stored() -> bool:
             query = select(func.count(Device.absent_since)).where(is_home_device)

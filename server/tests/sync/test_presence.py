@@ -43,6 +43,16 @@ async def test_location_is_offline_after_30_seconds(disconnected_home, get_statu
     assert await get_status_after(disconnected_home, 30) == "offline"
 
 
+async def test_location_past_the_sweep_limit_is_left_to_the_next_sweep(
+    disconnected_home, get_status_after, monkeypatch
+):
+    with monkeypatch.context() as patch:
+        patch.setattr("trellis.sync.presence.MAX_GATEWAYS_PER_SWEEP", 0)
+        first_status = await get_status_after(disconnected_home, 30)
+
+    assert (first_status, await get_status_after(disconnected_home, 0)) == ("online", "offline")
+
+
 async def test_location_is_offline_since_the_disconnection(
     runtime, disconnected_home, get_status_after
 ):

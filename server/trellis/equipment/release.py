@@ -27,7 +27,7 @@ async def complete_release(runtime: Runtime, equipment_id: UUID) -> None:
         client, Capabilities.model_validate(gateway.capabilities), gateway.released_guest_ssid
     )
 
-    async with runtime.database.read() as session:
+    async with runtime.database.autocommit() as session:
         location_id = await session.scalar(
             update(Equipment)
             .where(Equipment.id == equipment_id)

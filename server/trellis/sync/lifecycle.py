@@ -32,8 +32,6 @@ AUTHENTICATION_CONCURRENCY = 16
 # each answers within 0.7 s. Handshakes get more, because they end a gateway's grace period.
 HANDSHAKE_CONCURRENCY = 16
 BACKGROUND_CONCURRENCY = 12
-# Keeps a sweep far shorter than the heartbeat timeout when a whole region disconnects.
-MAX_DISCONNECTIONS_PER_SWEEP = 500
 
 
 @dataclass(frozen=True, slots=True)
@@ -114,7 +112,7 @@ class SyncService:
         )
 
     async def _record_disconnections(self) -> None:
-        for _ in range(min(len(self._disconnections), MAX_DISCONNECTIONS_PER_SWEEP)):
+        for _ in range(min(len(self._disconnections), presence.MAX_GATEWAYS_PER_SWEEP)):
             entry = self._disconnections[0]
             if entry.doubtful_settings:
                 await mark_gateway_settings(

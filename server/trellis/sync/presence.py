@@ -17,14 +17,15 @@ from trellis.sync.context import SyncContext
 OFFLINE_DELAY = timedelta(seconds=30)
 # After the server's own downtime, gateways are partway through their reconnect back-off.
 DOWNTIME_GRACE = timedelta(seconds=120)
+# Keeps a sweep far shorter than the heartbeat timeout when a whole region disconnects.
+MAX_GATEWAYS_PER_SWEEP = 500
 
 
 async def record_connection(context: SyncContext) -> None:
     runtime, gateway = context.runtime, context.gateway
     if gateway.connection.is_closed:
         return
-    # A single statement is atomic on the autocommit session, which saves two round trips.
-    async with runtime.database.read() as session:
+    async with runtime.database.autocommit() as session:
         location_id = await session.scalar(
             update(Equipment)
             .where(Equipment.id == gateway.equipment_id)
@@ -75,9 +76,11 @@ async def extend_offline_deadlines(session: AsyncSession, now: datetime) -> None
 
 
 async def mark_overdue_locations_offline(runtime: Runtime) -> None:
+    is_overdue = Equipment.offline_due_at <= runtime.clock.now()
+    batch = select(Equipment.id).where(is_overdue).limit(MAX_GATEWAYS_PER_SWEEP).correlate(None)
     overdue = (
         update(Equipment)
-        .where(Equipment.offline_due_at <= runtime.clock.now())
+        .where(is_overdue, Equipment.id.in_(batch))
         .values(offline_due_at=None)
         .returning(Equipment.location_id, Equipment.disconnected_at)
         .cte("overdue")

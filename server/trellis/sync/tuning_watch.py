@@ -59,5 +59,5 @@ async def watch_airtime(runtime: Runtime, gateway: ConnectedGateway) -> None:
 
 
 async def _store_review_request(runtime: Runtime, location_id: UUID) -> None:
-    async with runtime.database.read() as session:
+    async with runtime.database.autocommit() as session:
         await request_review(session, location_id, runtime.clock.now())
