@@ -56,7 +56,7 @@ test('tuning without changes', async ({ page, control, home, openHome, capture }
     route.request().method() === 'PUT' ? route.abort() : route.fallback(),
   );
   await page.getByRole('switch', { name: 'Automatic tuning' }).click();
-  await page.getByRole('alert').first().waitFor();
+  await page.getByText('Couldn’t reach Trellis').first().waitFor();
   await capture('tuning.save-failed');
 
   await takeHomeOffline(control, home);

@@ -9,7 +9,7 @@ import { useOutages, useOutageSummary } from '@/hooks/history/use-outages';
 import { useProfiles } from '@/hooks/profiles/use-profiles';
 import { useSpeedSettings } from '@/hooks/speed-test/use-speed-settings';
 import { useSpeedTests } from '@/hooks/speed-test/use-speed-tests';
-import { useTuningStatus } from '@/hooks/equipment/use-tuning';
+import { useTuningStatus } from '@/hooks/tuning/use-tuning';
 
 /** Keeps the current location's main lists cached, so that they open offline even if never visited. */
 export function useOfflineCopies(): void {

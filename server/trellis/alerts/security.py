@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, or_, select, update
 
 from trellis.activity.models import ActivityAction
 from trellis.alerts.catalog import RULES
@@ -92,7 +92,14 @@ async def fix_alert(runtime: Runtime, access: Access, alert_id: UUID) -> None:
                 ErrorCode.GATEWAY_REFUSED, f"The gateway still reports {alert.rule} after the fix"
             )
         async with lease.commit() as session:
+            # The reading closes only an open alert, not one that was marked resolved.
+            await session.execute(
+                update(Alert)
+                .filter_by(id=alert_id, resolution=AlertResolution.MARKED)
+                .values(resolution=AlertResolution.CLEARED, resolved_at=runtime.clock.now())
+            )
             access.activity.record(session, ActivityAction.ALERT_FIXED, alert.title)
+    await runtime.events.publish(location_id, Topic.ALERTS)
 
 
 async def _apply_fix(

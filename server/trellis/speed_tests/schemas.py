@@ -61,4 +61,5 @@ class SpeedSettingsUpdate(ApiModel):
     """Only the fields that are present change."""
 
     plan_speed_mbps: int | None = Field(default=None, ge=1, le=MAX_PLAN_SPEED_MBPS)
+    # A factory keeps the default out of the OpenAPI schema, so generated clients do not send it.
     is_nightly_test_enabled: bool = Field(default_factory=lambda: True)

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
+import { useAlertLink } from '@/hooks/alerts/use-alert-link';
 import { useStoreAlert } from '@/hooks/alerts/use-alerts';
 import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
@@ -8,24 +9,35 @@ import { useResolveAlert } from '@/lib/api/generated/endpoints/alerts';
 import type { AlertResponse } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
 
-import { FixButton, FIXES } from './fix-button';
-import { useAlertLink } from './use-alert-link';
+import { FixButton, getFix } from './fix-button';
 
 /** The screen's footer: the fix if there is one and otherwise the link, then Mark resolved. */
 export function AlertActions({ alert }: { alert: AlertResponse }): ReactElement {
   const link = useAlertLink(alert);
-  const fix = FIXES[alert.rule];
-  if (alert.status === 'resolved') {
-    return <Button {...link} variant="secondary" />;
+  const fix = getFix(alert);
+  const resolveButton = alert.status === 'open' && <ResolveButton alert={alert} />;
+
+  if (fix) {
+    return (
+      <>
+        <FixButton alert={alert} fix={fix} />
+        {resolveButton}
+      </>
+    );
+  }
+  // The main actions of a device's security alert are in the content, which needs the room.
+  if (alert.category === 'security') {
+    return (
+      <ButtonRow>
+        <Button {...link} variant="secondary" />
+        {resolveButton}
+      </ButtonRow>
+    );
   }
   return (
     <>
-      {fix ? (
-        <FixButton alert={alert} fix={fix} />
-      ) : (
-        <Button {...link} variant={alert.category === 'security' ? 'secondary' : 'primary'} />
-      )}
-      <ResolveButton alert={alert} />
+      <Button {...link} variant={alert.status === 'open' ? 'primary' : 'secondary'} />
+      {resolveButton}
     </>
   );
 }
@@ -33,7 +45,7 @@ export function AlertActions({ alert }: { alert: AlertResponse }): ReactElement 
 /** The link, for an alert whose footer has a fix in its place. */
 export function SecondaryAlertLink({ alert }: { alert: AlertResponse }): ReactElement | null {
   const link = useAlertLink(alert);
-  return alert.status === 'open' && FIXES[alert.rule] ? <Button {...link} variant="text" /> : null;
+  return getFix(alert) ? <Button {...link} variant="text" /> : null;
 }
 
 function ResolveButton({ alert }: { alert: AlertResponse }): ReactElement {

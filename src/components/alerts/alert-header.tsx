@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, StatusPill, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useCurrentLocation } from '@/hooks/locations/use-current-location';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { AlertResponse } from '@/lib/api/generated/models';
 import { joinDetails } from '@/lib/text/format-quantity';
-import { formatDayAndTime } from '@/lib/text/format-time';
+import { formatDayAndTime, formatMoment } from '@/lib/text/format-time';
 
 import { CATEGORY_LABELS, SEVERITIES } from './alert-appearance';
 
 export function AlertHeader({ alert }: { alert: AlertResponse }): ReactElement {
   const location = useCurrentLocation();
-  const now = useNow();
+  const { now, utcOffsetMinutes } = useLocationClock();
   const severity = SEVERITIES[alert.severity];
 
   return (
@@ -23,7 +23,7 @@ export function AlertHeader({ alert }: { alert: AlertResponse }): ReactElement {
           tone="primary"
           icon="check-circle-outline"
           title={alert.resolution === 'marked' ? 'Marked resolved' : 'Resolved'}
-          message={`${formatDayAndTime(alert.resolvedAt, now)}. ${
+          message={`${formatDayAndTime(alert.resolvedAt, now, utcOffsetMinutes)}. ${
             alert.resolution === 'marked'
               ? 'It returns only if the cause goes away and happens again.'
               : 'There’s nothing more to do.'
@@ -40,7 +40,10 @@ export function AlertHeader({ alert }: { alert: AlertResponse }): ReactElement {
         <Text variant="title">{alert.title}</Text>
         <Text color="textMuted">{alert.summary}</Text>
         <Text variant="caption" color="textMuted">
-          {joinDetails(location?.name, formatDayAndTime(alert.startedAt, now))}
+          {joinDetails(
+            location?.name,
+            `Started ${formatMoment(alert.startedAt, now, utcOffsetMinutes)}`,
+          )}
         </Text>
       </View>
     </>

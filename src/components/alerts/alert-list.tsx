@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { PagedList } from '@/components/history/paged-list';
 import { EmptyState } from '@/components/ui';
 import { useAlerts } from '@/hooks/alerts/use-alerts';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { AlertStatus } from '@/lib/api/generated/models';
 import { formatDay, formatTime } from '@/lib/text/format-time';
 
@@ -25,13 +25,15 @@ const EMPTY_STATES = {
 
 export function AlertList({ status }: { status: AlertStatus }): ReactElement {
   const query = useAlerts(status);
-  const now = useNow();
+  const { now, utcOffsetMinutes } = useLocationClock();
 
   return (
     <PagedList
       query={query}
-      getHeading={(alert) => formatDay(alert.createdAt, now)}
-      renderRow={(alert) => <AlertRow alert={alert} detail={formatTime(alert.createdAt)} />}
+      getHeading={(alert) => formatDay(alert.createdAt, now, utcOffsetMinutes)}
+      renderRow={(alert) => (
+        <AlertRow alert={alert} detail={formatTime(alert.createdAt, utcOffsetMinutes)} />
+      )}
       nextPageLabel="Show older alerts"
       emptyState={<EmptyState {...EMPTY_STATES[status]} />}
       footer={status === 'open' && query.data && <AlertSettings />}

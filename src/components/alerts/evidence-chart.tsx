@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BarChart, Card, LineChart } from '@/components/ui';
 import type { Tone } from '@/design-system';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { AlertEvidence } from '@/lib/api/generated/models';
 import { formatCount, formatDbm, formatNumber, formatSigned } from '@/lib/text/format-quantity';
 import { formatDay, formatDayAndTime, formatShortDate, formatTime } from '@/lib/text/format-time';
@@ -22,13 +22,13 @@ interface EvidenceChartProps {
 }
 
 export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElement {
-  const now = useNow();
+  const { now, utcOffsetMinutes } = useLocationClock();
   const { kind, threshold } = evidence;
   const values = evidence.points.flatMap((point) => point.value ?? []);
   const commonProps = {
     tone,
     points: evidence.points.map(({ at, value }) => ({ time: Date.parse(at), value })),
-    formatTime: (time: number) => formatDayAndTime(time, now),
+    formatTime: (time: number) => formatDayAndTime(time, now, utcOffsetMinutes),
   };
   const createReference = (describe: (value: number) => string) =>
     threshold === null ? undefined : { value: threshold, label: describe(threshold) };
@@ -45,7 +45,9 @@ export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElem
           formatAxisValue={formatSigned}
           // The axis spans 24 hours, so a time at its start would repeat the one at its end.
           formatAxisTime={(time) =>
-            time === commonProps.points[0]?.time ? formatDay(time, now) : formatTime(time)
+            time === commonProps.points[0]?.time
+              ? formatDay(time, now, utcOffsetMinutes)
+              : formatTime(time, utcOffsetMinutes)
           }
         />
       )}
@@ -56,7 +58,7 @@ export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElem
           reference={createReference((value) => `Slow below ${formatMbps(value)}`)}
           formatValue={formatMbps}
           formatAxisValue={formatNumber}
-          formatAxisTime={(time) => formatShortDate(time)}
+          formatAxisTime={(time) => formatShortDate(time, utcOffsetMinutes)}
         />
       )}
       {kind === 'disconnection_count' && (
@@ -68,7 +70,7 @@ export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElem
           )}.`}
           formatValue={(count) => formatCount(count, 'drop')}
           formatAxisValue={(count) => (Number.isInteger(count) ? String(count) : '')}
-          formatAxisTime={(time) => formatTime(time)}
+          formatAxisTime={(time) => formatTime(time, utcOffsetMinutes)}
         />
       )}
     </Card>

@@ -15,12 +15,12 @@ interface Fix {
   warning?: string;
 }
 
-export const FIXES: Partial<Record<AlertRule, Fix>> = {
+const FIXES: Partial<Record<AlertRule, Fix>> = {
   weak_encryption: {
     label: 'Secure my Wi-Fi',
     successMessage: 'Your Wi-Fi is secure again',
     warning:
-      'Every device, including this phone, disconnects for a moment. Some may ask for your Wi-Fi password, and very old ones may not be able to rejoin.',
+      'Every device on your Wi-Fi disconnects for a moment. Some may ask for the password, and very old ones may not be able to rejoin.',
   },
   wps_pin: { label: 'Turn off PIN pairing', successMessage: 'PIN pairing is off' },
   remote_administration: {
@@ -29,6 +29,11 @@ export const FIXES: Partial<Record<AlertRule, Fix>> = {
   },
   upnp_port: { label: 'Close ports', successMessage: 'The ports are closed' },
 };
+
+/** An alert that was only marked resolved keeps its fix, because the setting is still insecure. */
+export function getFix({ rule, resolution }: AlertResponse): Fix | undefined {
+  return resolution === 'cleared' ? undefined : FIXES[rule];
+}
 
 export function FixButton({ alert, fix }: { alert: AlertResponse; fix: Fix }): ReactElement {
   const { isEnabled } = useManagement();

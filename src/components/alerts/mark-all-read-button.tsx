@@ -15,7 +15,10 @@ export function MarkAllReadButton(): ReactElement {
   const invalidateAlerts = useInvalidateAlerts();
   const mutation = useMarkAllAlertsRead({
     mutation: {
-      onSuccess: invalidateAlerts,
+      async onSuccess() {
+        await invalidateAlerts();
+        notify.success('All marked as read');
+      },
       onError: (error) => notify.error(getErrorMessage(error)),
     },
   });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, type IconName, IconTile, StatusPill, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import type { TuningChangeResponse, TuningKind } from '@/lib/api/generated/models';
-import { formatDayAndTime } from '@/lib/text/format-time';
+import { formatDayAndTime, type LocationClock } from '@/lib/text/format-time';
 import {
   describeChangeReason,
   describeChangeResult,
@@ -22,13 +22,13 @@ const ICONS: Record<TuningKind, IconName> = {
 
 interface ChangeCardProps {
   change: TuningChangeResponse;
-  now: number;
+  clock: LocationClock;
 }
 
-export function ChangeCard({ change, now }: ChangeCardProps): ReactElement {
+export function ChangeCard({ change, clock }: ChangeCardProps): ReactElement {
   const outcome = TUNING_OUTCOMES[change.outcome];
   const title = getChangeTitle(change);
-  const time = formatDayAndTime(change.createdAt, now);
+  const time = formatDayAndTime(change.createdAt, clock.now, clock.utcOffsetMinutes);
   const reason = describeChangeReason(change);
   const result = describeChangeResult(change);
 

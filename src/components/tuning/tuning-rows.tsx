@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui';
-import { useTuningStatus } from '@/hooks/equipment/use-tuning';
+import { useTuningStatus } from '@/hooks/tuning/use-tuning';
 import type { TuningSummary } from '@/lib/api/generated/models';
 import { describeChangeResult, describeTuningStatus, getChangeTitle } from '@/lib/text/tuning-text';
 

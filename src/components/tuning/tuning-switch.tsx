@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Banner, InlineError, ListGroup, ListRow, Switch } from '@/components/ui';
+import { Banner, ListGroup, ListRow, Switch } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
 import { useManagement } from '@/hooks/use-management';
-import { useSaveTuning } from '@/hooks/equipment/use-tuning';
+import { useSaveTuning } from '@/hooks/tuning/use-tuning';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { TuningStatus } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
@@ -12,13 +12,16 @@ import { describeTuningLimits } from '@/lib/text/tuning-text';
 export function TuningSwitch({ status }: { status: TuningStatus }): ReactElement {
   const locationId = useLocationId();
   const management = useManagement();
-  const { mutate, isPending, error } = useSaveTuning();
+  const { mutate, isPending } = useSaveTuning();
   const limits = describeTuningLimits(status);
 
   function saveSetting(isEnabled: boolean): void {
     mutate(
       { locationId, data: { isEnabled } },
-      { onSuccess: () => notify.success(`Automatic tuning is ${isEnabled ? 'on' : 'off'}`) },
+      {
+        onSuccess: () => notify.success(`Automatic tuning is ${isEnabled ? 'on' : 'off'}`),
+        onError: (error) => notify.error(getErrorMessage(error)),
+      },
     );
   }
 
@@ -47,7 +50,6 @@ export function TuningSwitch({ status }: { status: TuningStatus }): ReactElement
           }
         />
       </ListGroup>
-      <InlineError message={error && getErrorMessage(error)} />
       {limits ? <Banner tone="info" message={limits} /> : null}
     </>
   );

@@ -9,6 +9,7 @@ import type { AlertDetail } from '@/lib/api/generated/models';
 import { navigationRef } from '@/navigation/navigation-ref';
 
 const FIX_ROUTE = 'POST /locations/:locationId/alerts/:alertId/fix';
+const RESOLVED = { status: 'resolved', resolvedAt: '2027-01-10T10:00:00Z' } as const;
 
 async function openAlert(fields: Partial<AlertDetail> = {}, home = createHome()) {
   const alert = buildAlert(home.locationId, fields);
@@ -72,6 +73,19 @@ test('one tap applies a fix', async () => {
   await pressButton('Turn off PIN pairing');
 
   expect(await screen.findByText('Resolved')).toBeOnTheScreen();
+});
+
+test('a cleared alert shows neither steps nor a fix', async () => {
+  await openAlert({ rule: 'wps_pin', ...RESOLVED, resolution: 'cleared' });
+
+  expect(screen.queryByLabelText(/^Step 1/)).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Turn off PIN pairing' })).toBeNull();
+});
+
+test('an alert that was marked resolved still offers its fix', async () => {
+  await openAlert({ rule: 'wps_pin', ...RESOLVED, resolution: 'marked' });
+
+  expect(screen.getByRole('button', { name: 'Turn off PIN pairing' })).toBeOnTheScreen();
 });
 
 test('the encryption fix first warns that devices disconnect', async () => {

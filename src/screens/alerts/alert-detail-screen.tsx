@@ -63,10 +63,12 @@ function AlertContent({ alert }: { alert: AlertDetail }): ReactElement {
         <EvidenceChart evidence={alert.evidence} tone={SEVERITIES[alert.severity].tone} />
       )}
       {isDeviceAlert && <DeviceActions alert={alert} />}
-      <NumberedSteps
-        title={alert.status === 'open' ? 'How to fix it' : 'Suggested steps'}
-        steps={alert.steps}
-      />
+      {alert.resolution !== 'cleared' && (
+        <NumberedSteps
+          title={alert.status === 'open' ? 'How to fix it' : 'Suggested steps'}
+          steps={alert.steps}
+        />
+      )}
       <SecondaryAlertLink alert={alert} />
     </>
   );

@@ -87,7 +87,7 @@ describe('Automatic tuning', () => {
     const { api } = await renderTuning();
     api.refuse('PUT /locations/:locationId/tuning', 502, { code: 'gateway_refused' });
     fireEvent.press(await findSwitch());
-    await screen.findByRole('alert');
+    await screen.findByText(/^Your gateway didn’t accept that/);
     expect(await findSwitch()).toBeChecked();
   });
 

@@ -17,9 +17,9 @@ import {
   useRefreshControl,
 } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
-import { useTuningChanges, useTuningStatus } from '@/hooks/equipment/use-tuning';
+import { useTuningChanges, useTuningStatus } from '@/hooks/tuning/use-tuning';
 import type { TuningStatus } from '@/lib/api/generated/models';
 import { isTuningAvailable } from '@/lib/text/tuning-text';
 
@@ -43,18 +43,18 @@ function TuningContent({ status, updatedAt }: TuningContentProps): ReactElement 
   const query = useTuningChanges();
   const refreshControl = useRefreshControl(useRefreshLocation());
   const contentStyle = useListContentStyle();
-  const now = useNow();
+  const clock = useLocationClock();
   const changes = query.data ?? [];
 
   const header = (
-    <View style={styles.section}>
+    <View style={styles.header}>
       <ConnectionBanner updatedAt={updatedAt} />
       {isTuningAvailable(status) && <TuningSwitch status={status} />}
       {changes.length > 0 && <SectionHeader title="Recent changes" />}
     </View>
   );
   const footer = (
-    <View style={styles.section}>
+    <View style={styles.footer}>
       <QueryContent query={query} skeleton={<SkeletonCard height={150} />}>
         {() => changes.length === 0 && <NoChanges status={status} />}
       </QueryContent>
@@ -66,7 +66,7 @@ function TuningContent({ status, updatedAt }: TuningContentProps): ReactElement 
     <FlashList
       data={changes}
       keyExtractor={(change) => change.id}
-      renderItem={({ item }) => <ChangeCard change={item} now={now} />}
+      renderItem={({ item }) => <ChangeCard change={item} clock={clock} />}
       ItemSeparatorComponent={CardGap}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
@@ -94,6 +94,7 @@ function TuningSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md, paddingVertical: spacing.sm },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
   gap: { height: spacing.md },
 });
