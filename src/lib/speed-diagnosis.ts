@@ -14,6 +14,8 @@ export interface Diagnosis {
   limit: 'provider' | 'wifi' | 'none' | 'unknown';
   title: string;
   message: string;
+  /** A test of the other kind would settle the question. */
+  needsOtherTest?: boolean;
 }
 
 /** Says what limits the speed, from the shown `result` and the latest one of the other kind. */
@@ -66,6 +68,7 @@ export function diagnoseSpeed(
   return {
     limit: 'unknown',
     title: 'Provider or Wi-Fi?',
+    needsOtherTest: true,
     message: internetMbps
       ? 'This is the speed that reaches your gateway. Run the in-home test where it feels slow to see how much reaches this phone.'
       : 'This is the speed inside your home. Run the internet test to compare it with what your provider delivers.',

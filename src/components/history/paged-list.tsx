@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
@@ -24,6 +24,7 @@ interface PagedListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   nextPageLabel: string;
   emptyState: ReactNode;
+  /** Shown only above items. */
   header?: ReactNode;
   footer?: ReactNode;
 }
@@ -41,6 +42,25 @@ export function PagedList<Item extends { id: string }>({
   const refreshControl = useRefreshControl(useRefreshLocation());
   const contentStyle = useListContentStyle();
   const items = query.data ?? [];
+  const banner = <ConnectionBanner updatedAt={query.dataUpdatedAt} />;
+
+  // A list's footer cannot grow to fill the screen, which centering these states needs.
+  if (items.length === 0) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={[contentStyle, styles.placeholder]}
+        showsVerticalScrollIndicator={false}
+      >
+        {banner}
+        <QueryContent query={query} skeleton={<SkeletonList rowCount={6} />}>
+          {() => emptyState}
+        </QueryContent>
+        {footer}
+      </ScrollView>
+    );
+  }
+
   const headings = items.map(getHeading);
   const rows = items.map((item, index) => ({
     item,
@@ -66,15 +86,12 @@ export function PagedList<Item extends { id: string }>({
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <ConnectionBanner updatedAt={query.dataUpdatedAt} />
+          {banner}
           {header}
         </View>
       }
       ListFooterComponent={
         <View style={styles.footer}>
-          <QueryContent query={query} skeleton={<SkeletonList rowCount={6} />}>
-            {() => items.length === 0 && emptyState}
-          </QueryContent>
           <NextPageButton query={query} label={nextPageLabel} />
           {footer}
         </View>
@@ -89,6 +106,7 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, gap: spacing.md },
   header: { gap: spacing.md },
   heading: { paddingVertical: spacing.sm },
   footer: { gap: spacing.md, paddingTop: spacing.md },

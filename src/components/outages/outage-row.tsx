@@ -8,7 +8,7 @@ import { formatDayAndTime, formatDuration } from '@/lib/text/format-time';
 
 const APPEARANCES: Record<OutageCause | 'ongoing', { title: string; icon: IconName; tone: Tone }> =
   {
-    provider: { title: 'Internet provider', icon: 'web-off', tone: 'danger' },
+    provider: { title: 'Provider outage', icon: 'web-off', tone: 'danger' },
     power: { title: 'Power outage', icon: 'power-plug-off-outline', tone: 'warning' },
     restart: { title: 'Restart from the app', icon: 'restart', tone: 'info' },
     unknown: { title: 'Cause unknown', icon: 'help', tone: 'textMuted' },

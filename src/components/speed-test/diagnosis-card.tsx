@@ -17,13 +17,27 @@ interface DiagnosisCardProps {
   result: SpeedResult;
   /** The latest result of the other kind. */
   otherResult: SpeedResult | undefined;
+  onShowOtherKind: () => void;
 }
 
-export function DiagnosisCard({ result, otherResult }: DiagnosisCardProps): ReactElement {
-  const { limit, title, message } = diagnoseSpeed(result, otherResult, usePlanSpeed());
+export function DiagnosisCard({
+  result,
+  otherResult,
+  onShowOtherKind,
+}: DiagnosisCardProps): ReactElement {
+  const { limit, title, message, needsOtherTest } = diagnoseSpeed(
+    result,
+    otherResult,
+    usePlanSpeed(),
+  );
   return (
     <ListGroup>
-      <ListRow {...APPEARANCES[limit]} title={title} subtitle={message} />
+      <ListRow
+        {...APPEARANCES[limit]}
+        title={title}
+        subtitle={message}
+        onPress={needsOtherTest ? onShowOtherKind : undefined}
+      />
     </ListGroup>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow, SectionHeader } from '@/components/ui';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { SpeedTestKind, SpeedTestResponse } from '@/lib/api/generated/models';
 import { hasEnded } from '@/lib/text/speed-text';
 
@@ -18,7 +18,7 @@ interface RecentTestsProps {
 
 export function RecentTests({ kind, tests }: RecentTestsProps): ReactElement | null {
   const navigation = useNavigation();
-  const now = useNow();
+  const clock = useLocationClock();
   const endedTests = tests.filter(hasEnded);
   if (endedTests.length === 0) return null;
 
@@ -28,14 +28,13 @@ export function RecentTests({ kind, tests }: RecentTestsProps): ReactElement | n
       <SpeedChart tests={endedTests} />
       <ListGroup>
         {endedTests.slice(0, ROW_COUNT).map((test) => (
-          <SpeedTestRow key={test.id} test={test} now={now} />
+          <SpeedTestRow key={test.id} test={test} clock={clock} />
         ))}
-        {endedTests.length > ROW_COUNT && (
-          <ListRow
-            title="See all results"
-            onPress={() => navigation.navigate('SpeedHistory', { kind })}
-          />
-        )}
+        <ListRow
+          title="See all results"
+          subtitle="Or export them for your provider"
+          onPress={() => navigation.navigate('SpeedHistory', { kind })}
+        />
       </ListGroup>
     </>
   );

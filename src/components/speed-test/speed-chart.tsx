@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card, LineChart } from '@/components/ui';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { usePlanSpeed } from '@/hooks/speed-test/use-speed-settings';
 import type { SpeedTestResponse } from '@/lib/api/generated/models';
 import { getValueRange } from '@/lib/chart-scale';
@@ -19,13 +19,14 @@ export function SpeedChart({
   tests: readonly SpeedTestResponse[];
 }): ReactElement | null {
   const planSpeedMbps = usePlanSpeed();
-  const now = useNow();
+  const { now, utcOffsetMinutes } = useLocationClock();
   const results = tests.filter(isResult).reverse();
   if (results.length < 2) return null;
 
   const speeds = results.map(({ downMbps }) => downMbps);
   const range = `${formatReading(Math.min(...speeds))} to ${formatMbps(Math.max(...speeds))}`;
-  const isOneDay = new Set(results.map(({ at }) => formatDay(at, now))).size === 1;
+  const isOneDay =
+    new Set(results.map(({ at }) => formatDay(at, now, utcOffsetMinutes))).size === 1;
   return (
     <Card>
       <LineChart
@@ -34,8 +35,8 @@ export function SpeedChart({
         valueRange={getValueRange([...speeds, (planSpeedMbps ?? 0) * PLAN_HEADROOM])}
         formatValue={formatMbps}
         formatAxisValue={(value) => formatNumber(value)}
-        formatTime={(time) => formatDayAndTime(time, now)}
-        formatAxisTime={(time) => (isOneDay ? formatTime(time) : formatShortDate(time))}
+        formatTime={(time) => formatDayAndTime(time, now, utcOffsetMinutes)}
+        formatAxisTime={(time) => (isOneDay ? formatTime : formatShortDate)(time, utcOffsetMinutes)}
         reference={
           planSpeedMbps === null
             ? undefined

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, Card, Separator, SkeletonCard, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { usePlanSpeed } from '@/hooks/speed-test/use-speed-settings';
 import type { SpeedTestKind, SpeedTestResponse } from '@/lib/api/generated/models';
 import { formatDayAndTime } from '@/lib/text/format-time';
@@ -26,7 +26,7 @@ interface SpeedReadoutProps {
 /** The gauge and the three readings of the running test, or else of the latest result. */
 export function SpeedReadout({ kind, runningTest, latestResult }: SpeedReadoutProps): ReactElement {
   const planSpeedMbps = usePlanSpeed();
-  const now = useNow();
+  const { now, utcOffsetMinutes } = useLocationClock();
   const isOnline = useConnectionStatus() === 'online';
   const readings = runningTest ? getLiveReadings(runningTest) : latestResult;
   const isUploading = runningTest?.phase === 'upload';
@@ -34,7 +34,7 @@ export function SpeedReadout({ kind, runningTest, latestResult }: SpeedReadoutPr
 
   function describeStatus(): string {
     if (runningTest) return isOnline ? PHASE_LABELS[runningTest.phase] : 'Reconnecting…';
-    return result ? formatDayAndTime(result.at, now) : 'Not tested yet';
+    return result ? formatDayAndTime(result.at, now, utcOffsetMinutes) : 'Not tested yet';
   }
 
   return (

@@ -5,23 +5,24 @@ import { Text } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
 import type { SpeedTestResponse } from '@/lib/api/generated/models';
 import { joinDetails } from '@/lib/text/format-quantity';
-import { formatDay, formatTime } from '@/lib/text/format-time';
+import { formatDay, formatTime, type LocationClock } from '@/lib/text/format-time';
 import { describeReadings, formatMbps, formatReading, isResult } from '@/lib/text/speed-text';
 
 interface SpeedTestRowProps {
-  /** A test that has ended. */
   test: SpeedTestResponse;
-  now: number;
+  clock: LocationClock;
 }
 
-export function SpeedTestRow({ test, now }: SpeedTestRowProps): ReactElement {
-  const day = formatDay(test.at, now);
+export function SpeedTestRow({ test, clock }: SpeedTestRowProps): ReactElement {
+  const day = formatDay(test.at, clock.now, clock.utcOffsetMinutes);
   const details = joinDetails(
-    formatTime(test.at),
+    formatTime(test.at, clock.utcOffsetMinutes),
     test.isNightly && 'Nightly',
     test.isEstimate && 'Estimate',
   );
-  const outcome = isResult(test) ? describeReadings(test) : 'Didn’t finish';
+  const isFailed = test.status === 'failed';
+  const status = isFailed ? 'Didn’t finish' : 'Testing…';
+  const outcome = isResult(test) ? describeReadings(test) : status;
 
   return (
     <View accessible aria-label={`${day}, ${details}, ${outcome}`} style={styles.row}>
@@ -41,7 +42,7 @@ export function SpeedTestRow({ test, now }: SpeedTestRowProps): ReactElement {
           </Text>
         </View>
       ) : (
-        <Text color="danger">{outcome}</Text>
+        <Text color={isFailed ? 'danger' : 'textMuted'}>{status}</Text>
       )}
     </View>
   );

@@ -22,7 +22,7 @@ function findExportButton() {
 test('shows the cause, the local start and the length', async () => {
   await openOutages();
 
-  expect(await screen.findByText('Internet provider')).toBeOnTheScreen();
+  expect(await screen.findByText('Provider outage')).toBeOnTheScreen();
   expect(screen.getByText(/^Mar 4, 2025, 10:00( AM)?$/)).toBeOnTheScreen();
   expect(screen.getByText('1 hr 30 min')).toBeOnTheScreen();
 });
@@ -94,5 +94,5 @@ test('keeps the list and disables the export while the phone is offline', async 
   act(() => networkStatus.setConnection('offline'));
 
   expect(await findExportButton()).toBeDisabled();
-  expect(screen.getByText('Internet provider')).toBeOnTheScreen();
+  expect(screen.getByText('Provider outage')).toBeOnTheScreen();
 });

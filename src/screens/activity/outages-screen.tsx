@@ -35,22 +35,20 @@ export function OutagesScreen(): ReactElement {
           />
         }
         header={
-          latestOutage && (
-            <>
-              <OutageSummaryCard isOngoing={latestOutage.endedAt === null} />
-              <ExportButton
-                fileName="trellis-outages.csv"
-                fetchCsv={() => exportOutages(locationId)}
-              />
-            </>
-          )
+          <>
+            <OutageSummaryCard isOngoing={latestOutage?.endedAt === null} />
+            <ExportButton
+              fileName="trellis-outages.csv"
+              fetchCsv={() => exportOutages(locationId)}
+            />
+          </>
         }
         footer={
           latestOutage && (
             <Text variant="caption" color="textMuted" align="center">
-              The cause is determined when the gateway reconnects. Unplugging it looks like a power
-              outage, and a loose cable like a provider outage. Restarts from the app aren’t in the
-              totals. Outages are kept for a year.
+              We find the cause once the gateway is back. Unplugging it looks like a power outage,
+              and a loose cable like a provider outage. Restarts from the app aren’t in the totals.
+              Outages are kept for a year.
             </Text>
           )
         }

@@ -1,30 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ExportButton } from '@/components/history/export-button';
-import { NextPageButton } from '@/components/history/next-page-button';
+import { PagedList } from '@/components/history/paged-list';
 import { SpeedChart } from '@/components/speed-test/speed-chart';
 import { SpeedTestRow } from '@/components/speed-test/speed-test-row';
-import { ConnectionBanner } from '@/components/status/connection-banner';
-import { QueryContent } from '@/components/status/query-content';
-import {
-  ListItemFrame,
-  Screen,
-  SectionHeader,
-  SkeletonList,
-  useListContentStyle,
-  useRefreshControl,
-} from '@/components/ui';
+import { EmptyState, Screen } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
-import { spacing } from '@/design-system';
-import { useNow } from '@/hooks/use-now';
-import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useSpeedTests } from '@/hooks/speed-test/use-speed-tests';
 import { exportSpeedTests } from '@/lib/api/generated/endpoints/speed-tests';
 import type { SpeedTestKind } from '@/lib/api/generated/models';
-import { hasEnded, KIND_LABELS } from '@/lib/text/speed-text';
+import { joinDetails } from '@/lib/text/format-quantity';
+import { formatMonth } from '@/lib/text/format-time';
+import { isResult, KIND_LABELS } from '@/lib/text/speed-text';
 
 export function SpeedHistoryScreen({
   route,
@@ -32,52 +21,37 @@ export function SpeedHistoryScreen({
   const { kind } = route.params;
   const locationId = useLocationId();
   const query = useSpeedTests(kind);
-  const refreshControl = useRefreshControl(useRefreshLocation());
-  const contentStyle = useListContentStyle();
-  const now = useNow();
-  const tests = query.data?.filter(hasEnded) ?? [];
-
-  const header = (
-    <View style={styles.section}>
-      <ConnectionBanner updatedAt={query.dataUpdatedAt} />
-      <SpeedChart tests={tests} />
-      {tests.some(({ status }) => status === 'done') && (
-        <ExportButton
-          fileName={`trellis-${kind}-speed.csv`}
-          fetchCsv={() => exportSpeedTests(locationId, { kind })}
-        />
-      )}
-      <SectionHeader title={`${KIND_LABELS[kind]} tests`} />
-    </View>
-  );
-  const footer = (
-    <View style={styles.section}>
-      <NextPageButton query={query} label="Show older results" />
-    </View>
-  );
+  const clock = useLocationClock();
+  const tests = query.data ?? [];
 
   return (
     <Screen testID="speed-history" isScrollable={false}>
-      <QueryContent query={query} skeleton={<SkeletonList rowCount={8} />}>
-        {() => (
-          <FlashList
-            data={tests}
-            keyExtractor={(test) => test.id}
-            renderItem={({ item, index }) => (
-              <ListItemFrame isFirst={index === 0} isLast={index === tests.length - 1}>
-                <SpeedTestRow test={item} now={now} />
-              </ListItemFrame>
-            )}
-            ListHeaderComponent={header}
-            ListFooterComponent={footer}
-            refreshControl={refreshControl}
-            contentContainerStyle={contentStyle}
-            showsVerticalScrollIndicator={false}
+      <PagedList
+        query={query}
+        getHeading={({ at }) =>
+          joinDetails(`${KIND_LABELS[kind]} tests`, formatMonth(at, clock.utcOffsetMinutes))
+        }
+        renderRow={(test) => <SpeedTestRow test={test} clock={clock} />}
+        nextPageLabel="Show older results"
+        emptyState={
+          <EmptyState
+            icon="speedometer"
+            title="No results yet"
+            message="Run a test, and its result stays here for a year."
           />
-        )}
-      </QueryContent>
+        }
+        header={
+          tests.some(isResult) && (
+            <>
+              <SpeedChart tests={tests} />
+              <ExportButton
+                fileName={`trellis-${kind}-speed.csv`}
+                fetchCsv={() => exportSpeedTests(locationId, { kind })}
+              />
+            </>
+          )
+        }
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: spacing.md, paddingVertical: spacing.sm } });

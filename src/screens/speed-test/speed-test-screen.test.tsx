@@ -160,6 +160,14 @@ test('a saved plan speed appears on the chart', async () => {
   expect(await screen.findByText('Your plan: 1,000 Mbps')).toBeOnTheScreen();
 });
 
+test('a single result leads to the export', async () => {
+  await openSpeedTest([{}]);
+
+  await pressButton(/See all results/);
+
+  expect(await screen.findByRole('button', { name: 'Export as CSV' })).toBeOnTheScreen();
+});
+
 test('the history loads older results', async () => {
   await openSpeedTest(Array.from({ length: 6 }, (_, index) => ({ downMbps: 100 + index })));
 

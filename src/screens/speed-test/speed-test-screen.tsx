@@ -90,7 +90,11 @@ export function SpeedTestScreen(): ReactElement {
               latestResult={latestResult}
             />
             {latestResult && !isRunning && (
-              <DiagnosisCard result={latestResult} otherResult={otherTests.find(isResult)} />
+              <DiagnosisCard
+                result={latestResult}
+                otherResult={otherTests.find(isResult)}
+                onShowOtherKind={() => selectKind(otherKind)}
+              />
             )}
             <RecentTests kind={kind} tests={tests} />
             {settings && (
