@@ -1,5 +1,5 @@
 import type { GuestNetworkResponse } from './api/generated/models';
-import { formatMoment } from '@/lib/text/format-time';
+import { formatMoment, type LocationClock } from '@/lib/text/format-time';
 import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
 
 /** Returns null unless the network is on. A copy stored for offline use can outlive its end time. */
@@ -13,7 +13,10 @@ export function getGuestCredentials(
     : null;
 }
 
-export function describeGuestStatus(guest: GuestNetworkResponse, now: number): string {
+export function describeGuestStatus(
+  guest: GuestNetworkResponse,
+  { now, utcOffsetMinutes }: LocationClock,
+): string {
   if (!getGuestCredentials(guest, now)) return 'Off';
-  return guest.endsAt ? `On until ${formatMoment(guest.endsAt, now)}` : 'On';
+  return guest.endsAt ? `On until ${formatMoment(guest.endsAt, now, utcOffsetMinutes)}` : 'On';
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Halo, Icon, type IconName, Text } from '@/components/ui';
+import { Halo, Icon, type IconName, Text, useAnnouncement } from '@/components/ui';
 import { spacing, type Tone, useTheme } from '@/design-system';
 
 interface ChangeStatusHeaderProps {
@@ -19,6 +19,7 @@ export function ChangeStatusHeader({
   message,
 }: ChangeStatusHeaderProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(`${title}. ${message}`);
   return (
     <View style={styles.header}>
       <Halo size={96} tone={tone}>
@@ -28,7 +29,7 @@ export function ChangeStatusHeader({
           <ActivityIndicator aria-label="Applying the change" color={colors[tone]} />
         )}
       </Halo>
-      <View accessible role="alert" style={styles.header}>
+      <View accessible role="alert" style={styles.text}>
         <Text variant="heading" align="center">
           {title}
         </Text>
@@ -40,4 +41,7 @@ export function ChangeStatusHeader({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingBottom: spacing.xs },
+  text: { gap: spacing.xs },
+});

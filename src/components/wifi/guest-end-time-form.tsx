@@ -7,8 +7,8 @@ import { type ReactElement, useState } from 'react';
 
 import { TimeFields } from '@/components/time/time-fields';
 import { Button, InlineError, ListGroup, ListRow, Select, Text } from '@/components/ui';
-import { useNow } from '@/hooks/use-now';
-import { formatDay } from '@/lib/text/format-time';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
+import { formatDay, getZoneOptions } from '@/lib/text/format-time';
 
 const DAY_COUNT = 31;
 const DAY_FORMAT = 'yyyy-MM-dd';
@@ -22,7 +22,6 @@ interface GuestEndTimeFormProps {
   onSubmit: (endsAt: string | null) => void;
 }
 
-/** Uses the phone's time zone, whose daylight-saving changes `Date` knows for every day offered. */
 export function GuestEndTimeForm({
   endsAt,
   isLoading,
@@ -30,20 +29,21 @@ export function GuestEndTimeForm({
   error,
   onSubmit,
 }: GuestEndTimeFormProps): ReactElement {
-  const now = useNow();
-  const initialEnd = endsAt ?? startOfHour(addHours(now, DEFAULT_DURATION_HOURS));
-  const [day, setDay] = useState(format(initialEnd, DAY_FORMAT));
-  const [time, setTime] = useState(format(initialEnd, 'HH:mm'));
+  const { now, utcOffsetMinutes } = useLocationClock();
+  const zone = getZoneOptions(utcOffsetMinutes);
+  const initialEnd = endsAt ?? startOfHour(addHours(now, DEFAULT_DURATION_HOURS), zone);
+  const [day, setDay] = useState(format(initialEnd, DAY_FORMAT, zone));
+  const [time, setTime] = useState(format(initialEnd, 'HH:mm', zone));
 
   const dayOptions = Array.from({ length: DAY_COUNT }, (_, index) => {
-    const date = addDays(now, index);
-    return { value: format(date, DAY_FORMAT), label: formatDay(date, now) };
+    const date = addDays(now, index, zone);
+    return { value: format(date, DAY_FORMAT, zone), label: formatDay(date, now, utcOffsetMinutes) };
   });
 
   return (
     <>
       <Text color="textMuted">
-        The guest network turns off by itself. The time is in this phone’s time zone.
+        The guest network turns off by itself, at this time on the location’s clock.
       </Text>
       <ListGroup>
         <ListRow
@@ -57,7 +57,7 @@ export function GuestEndTimeForm({
         label="Save"
         isLoading={isLoading}
         isDisabled={isDisabled}
-        onPress={() => onSubmit(parseISO(`${day}T${time}`).toISOString())}
+        onPress={() => onSubmit(parseISO(`${day}T${time}`, zone).toISOString())}
       />
       {endsAt && (
         <Button

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmSheet, ListGroup, ListRow, Sheet, TextPromptSheet } from '@/components/ui';
 import { useGuestChange } from '@/hooks/wifi/use-guest-change';
 import { useManagement } from '@/hooks/use-management';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { GuestNetworkResponse } from '@/lib/api/generated/models';
 import { formatDayAndTime } from '@/lib/text/format-time';
 import { getGuestCredentials } from '@/lib/guest-network';
@@ -20,7 +20,7 @@ interface GuestSettingsProps {
 }
 
 export function GuestSettings({ guest, mainSsid }: GuestSettingsProps): ReactElement {
-  const now = useNow();
+  const { now, utcOffsetMinutes } = useLocationClock();
   const isDisabled = !useManagement().isEnabled;
   const [openSetting, setOpenSetting] = useState<Setting | null>(null);
   const { sendChange, isSaving, errorMessage, resetChange } = useGuestChange({
@@ -55,7 +55,7 @@ export function GuestSettings({ guest, mainSsid }: GuestSettingsProps): ReactEle
           <ListRow
             icon="timer-outline"
             title="End time"
-            subtitle={guest.endsAt ? formatDayAndTime(guest.endsAt, now) : 'None'}
+            subtitle={guest.endsAt ? formatDayAndTime(guest.endsAt, now, utcOffsetMinutes) : 'None'}
             isDisabled={isDisabled}
             onPress={() => openSheet('endTime')}
           />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow, Switch } from '@/components/ui';
 import { useGuestChange } from '@/hooks/wifi/use-guest-change';
 import { useManagement } from '@/hooks/use-management';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { GuestNetworkResponse } from '@/lib/api/generated/models';
 import { describeGuestStatus, getGuestCredentials } from '@/lib/guest-network';
 import { notify } from '@/lib/notify';
@@ -14,20 +14,20 @@ interface GuestSwitchRowProps {
 }
 
 export function GuestSwitchRow({ guest, onPress }: GuestSwitchRowProps): ReactElement {
-  const now = useNow();
+  const clock = useLocationClock();
   const management = useManagement();
   const { sendChange, isSaving } = useGuestChange({
     onApplied: ({ isEnabled }) => notify.success(`Guest network is ${isEnabled ? 'on' : 'off'}`),
     onError: notify.error,
   });
-  const isOn = getGuestCredentials(guest, now) !== null;
+  const isOn = getGuestCredentials(guest, clock.now) !== null;
 
   return (
     <ListRow
       icon="account-clock-outline"
       tone={isOn ? 'primary' : 'textMuted'}
       title="Guest network"
-      subtitle={isSaving ? 'Updating your gateway…' : describeGuestStatus(guest, now)}
+      subtitle={isSaving ? 'Updating your gateway…' : describeGuestStatus(guest, clock)}
       onPress={onPress}
       hasChevron={onPress !== undefined}
       control={

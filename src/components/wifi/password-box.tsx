@@ -39,6 +39,7 @@ export function PasswordBox({
         <Text
           aria-label="Password, hidden"
           numberOfLines={1}
+          maxFontSizeMultiplier={1}
           style={[styles.password, styles.mask]}
         >
           {MASK}

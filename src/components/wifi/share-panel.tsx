@@ -1,18 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, EmptyState, SegmentedControl, Text } from '@/components/ui';
+import { Banner, SegmentedControl, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useChangeOutcome } from '@/hooks/wifi/use-change-outcome';
-import { useGuestChange } from '@/hooks/wifi/use-guest-change';
-import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import { useStoredWifiChange } from '@/hooks/wifi/use-wifi-change';
 import type { WifiResponse } from '@/lib/api/generated/models';
 import { getGuestCredentials } from '@/lib/guest-network';
-import { haptics } from '@/lib/haptics';
-import { notify } from '@/lib/notify';
 
+import { GuestNetworkOff } from './guest-network-off';
 import { ShareActions } from './share-actions';
 import { WifiQrCode } from './wifi-qr-code';
 
@@ -59,27 +56,6 @@ export function SharePanel({ wifi }: { wifi: WifiResponse }): ReactElement {
         <GuestNetworkOff />
       )}
     </>
-  );
-}
-
-function GuestNetworkOff(): ReactElement {
-  const { isEnabled, disabledReason } = useManagement();
-  const { sendChange, isSaving } = useGuestChange({
-    onApplied: haptics.success,
-    onError: notify.error,
-  });
-
-  return (
-    <EmptyState
-      icon="account-clock-outline"
-      title="The guest network is off"
-      message={disabledReason ?? 'Turn it on to let visitors online without your main password.'}
-      action={{
-        label: isSaving ? 'Turning on…' : 'Turn on guest network',
-        isDisabled: !isEnabled || isSaving,
-        onPress: () => sendChange({ isEnabled: true, endsAt: null }),
-      }}
-    />
   );
 }
 

@@ -23,7 +23,9 @@ const NEARBY_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today'
  * Returns the date-fns options for a location's UTC offset; without one, the phone's zone applies.
  * An offset is used because the `Intl` of Hermes does not resolve every IANA zone name.
  */
-function getZoneOptions(utcOffsetMinutes: number | undefined): { in?: ReturnType<typeof tz> } {
+export function getZoneOptions(utcOffsetMinutes: number | undefined): {
+  in?: ReturnType<typeof tz>;
+} {
   if (utcOffsetMinutes === undefined) return {};
   const padNumber = (value: number): string => String(Math.floor(value)).padStart(2, '0');
   const minutes = Math.abs(utcOffsetMinutes);

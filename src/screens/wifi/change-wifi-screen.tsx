@@ -18,11 +18,10 @@ export function ChangeWifiScreen(): ReactElement {
   const outcome = useChangeOutcome(change) ?? 'pending';
   const [draft, setDraft] = useState<Partial<WifiCredentials>>();
 
-  if (change && outcome === 'pending') {
-    return <ChangePending change={change} />;
-  }
-  if (change && outcome !== 'pending') {
-    return (
+  if (change) {
+    return outcome === 'pending' ? (
+      <ChangePending change={change} />
+    ) : (
       <ChangeResult
         change={change}
         outcome={outcome}
