@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { addHours } from 'date-fns';
 
 import type { NodeResponse } from '@/lib/api/generated/models';
@@ -137,6 +139,14 @@ test('a fix that fails', async ({ page, control, home, openHome, capture }) => {
 
   await setConnection(page, 'offline');
   await capture('alert.phone-offline');
+  await pressButton(page, 'Back');
+  await capture('notifications.phone-offline');
+
+  await setConnection(page, 'wifi');
+  await openAlert(page, /reached from outside/);
+  await pressButton(page, 'Mark resolved');
+  await page.getByText('Marked resolved').waitFor();
+  await capture('alert.marked-resolved');
 });
 
 test('a basic gateway without alerts', async ({ page, control, openHome, capture }) => {
@@ -144,6 +154,10 @@ test('a basic gateway without alerts', async ({ page, control, openHome, capture
   await openNotifications(page);
   await page.getByText(/Your gateway can’t do/).waitFor();
   await capture('notifications.empty');
+  await page.getByRole('tab', { name: 'Resolved' }).click();
+  await page.getByText('Nothing resolved yet').waitFor();
+  await capture('notifications.resolved-empty');
+  await page.getByRole('tab', { name: 'Open' }).click();
 
   await page.evaluate(() => (trellisFakes.pushService.isPermissionGranted = false));
   await page.getByRole('switch', { name: 'Push notifications' }).click();
@@ -153,6 +167,26 @@ test('a basic gateway without alerts', async ({ page, control, openHome, capture
   await page.getByRole('button', { name: /What Trellis watches/ }).click();
   await page.getByText('Repeated drops').waitFor();
   await capture('alert-coverage.limited');
+  await pressButton(page, 'Check security now');
+  await page.getByText('No problems in your security settings').waitFor();
+  await capture('alert-coverage.checked');
+});
+
+test('the link of an alert that no longer exists', async ({ page, home, openApp, capture }) => {
+  const alertId = randomUUID();
+  const pattern = `**/alerts/${alertId}`;
+  await page.route(pattern, () => undefined);
+  await openApp(home, { path: `/alert/${home.locationId}/${alertId}` });
+  await page.getByTestId('alert-detail').waitFor();
+  await capture('alert.loading');
+
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('alert.error');
+
+  await page.route(pattern, (route) => route.continue());
+  await pressButton(page, 'Retry');
+  await page.getByText('This alert is no longer available').waitFor();
+  await capture('alert.missing');
 });
 
 test('notifications before their first load', async ({ page, home, openHome, capture }) => {

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
 import { openMoreRow } from '../support/navigation';
@@ -74,4 +75,9 @@ test('ongoing outage', async ({ page, control, demoHome, openHome, capture }) =>
   await takeHomeOffline(control, demoHome);
   await page.getByText('Still offline').waitFor();
   await capture('outages.location-offline');
+
+  await pressButton(page, 'Back');
+  await openMoreRow(page, 'Activity');
+  await page.getByTestId('activity').getByRole('heading').first().waitFor();
+  await capture('activity.location-offline');
 });

@@ -17,8 +17,12 @@ test('speed test in a lived-in home', async ({ page, control, demoHome, openHome
   await capture('speed-test.history');
 
   await page.getByRole('button', { name: 'See all results' }).click();
-  await page.getByText('Internet tests').waitFor();
+  await page.getByText('Internet tests').first().waitFor();
   await capture('speed-history.default');
+  await setConnection(page, 'offline');
+  await page.getByTestId('speed-history').getByText('Last updated').waitFor();
+  await capture('speed-history.phone-offline');
+  await setConnection(page, 'wifi');
   await page.setViewportSize({ width: 320, height: 568 });
   await capture('speed-history.narrow');
   await page.getByRole('button', { name: 'Back' }).click();
@@ -79,6 +83,10 @@ test('in-home test on an older gateway', async ({ page, control, openHome, captu
   await setConnection(page, 'offline');
   await page.getByRole('button', { name: 'Start test', disabled: true }).waitFor();
   await capture('speed-test.phone-offline');
+
+  await setConnection(page, 'wifiWithoutInternet');
+  await page.getByTestId('speed-test').getByText('This Wi-Fi has no internet').waitFor();
+  await capture('speed-test.no-internet');
 });
 
 test('speed test with a silent gateway', async ({ page, control, home, openHome, capture }) => {

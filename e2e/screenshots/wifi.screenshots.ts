@@ -1,3 +1,4 @@
+import { pressButton } from '../support/buttons';
 import { test } from '../support/fixtures';
 import { takeHomeOffline } from '../support/homes';
 import { openTab } from '../support/navigation';
@@ -20,6 +21,10 @@ test('My Wi-Fi and sharing', async ({ page, demoHome, openHome, capture }) => {
   await capture('share-wifi.phone-offline');
   await page.getByRole('button', { name: 'Close' }).click();
   await capture('wifi.phone-offline');
+
+  await setConnection(page, 'wifiWithoutInternet');
+  await page.getByTestId('wifi').getByText('This Wi-Fi has no internet').waitFor();
+  await capture('wifi.no-internet');
 });
 
 test('My Wi-Fi of an offline location', async ({ page, control, home, openHome, capture }) => {
@@ -28,6 +33,8 @@ test('My Wi-Fi of an offline location', async ({ page, control, home, openHome, 
   await takeHomeOffline(control, home);
   await page.getByTestId('wifi').getByText('This location is offline').waitFor();
   await capture('wifi.location-offline');
+  await openGuestNetwork(page);
+  await capture('guest-network.location-offline');
 });
 
 test('My Wi-Fi before its first load', async ({ page, home, openHome, capture }) => {
@@ -35,12 +42,18 @@ test('My Wi-Fi before its first load', async ({ page, home, openHome, capture })
   await openHome(home);
   await openTab(page, 'My Wi-Fi');
   await capture('wifi.loading');
+  await openTab(page, 'Home');
+  await pressButton(page, 'Share Wi-Fi');
+  await capture('share-wifi.loading');
 
   await page.route('**/locations/*/wifi', (route) => route.abort());
   await page.reload();
   await openTab(page, 'My Wi-Fi');
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('wifi.error');
+  await openTab(page, 'Home');
+  await pressButton(page, 'Share Wi-Fi');
+  await capture('share-wifi.error');
 });
 
 test('a Wi-Fi change', async ({ page, control, demoHome, openHome, capture }) => {
@@ -88,12 +101,17 @@ test('the longest details on a narrow phone', async ({ page, home, openHome, cap
   await capture('share-wifi.guest-off');
 });
 
-test('the guest network', async ({ page, home, openHome, capture }) => {
+test('the guest network', async ({ page, control, home, openHome, capture }) => {
+  const faultsPath = `/gateways/${home.gateway.mac}/faults`;
   await openHome(home);
   await openGuestNetwork(page);
   await capture('guest-network.off');
 
+  await control.post(faultsPath, { kind: 'delay', writesOnly: true });
   await page.getByRole('switch', { name: 'Guest network' }).click();
+  await page.getByText('Updating your gateway…').waitFor();
+  await capture('guest-network.saving');
+  await control.delete(faultsPath);
   await page.getByText('Isolated from your own devices').waitFor();
   // A reload removes the toast.
   await page.reload();
@@ -108,4 +126,27 @@ test('the guest network', async ({ page, home, openHome, capture }) => {
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'New password' }).click();
   await capture('guest-network.new-password');
+  await pressButton(page, 'Cancel');
+
+  await setConnection(page, 'offline');
+  await page.getByTestId('guest-network').getByText('Last updated').scrollIntoViewIfNeeded();
+  await capture('guest-network.phone-offline');
+});
+
+test('a guest network without isolation on a narrow phone', async ({
+  page,
+  demoHome,
+  openHome,
+  capture,
+}) => {
+  await page.route('**/locations/*/wifi', async (route) => {
+    const response = await route.fetch();
+    const wifi = await response.json();
+    const guest = { ...wifi.guest, ssid: 'W'.repeat(32), isIsolated: false };
+    await route.fulfill({ response, json: { ...wifi, guest } });
+  });
+  await page.setViewportSize({ width: 320, height: 1000 });
+  await openHome(demoHome);
+  await openGuestNetwork(page);
+  await capture('guest-network.not-isolated');
 });
