@@ -6,8 +6,8 @@ from tests.support.tuning import NOW, build_change, build_radio, build_scans
 from trellis.gateway.state import Band
 from trellis.tuning.channel_choice import choose_channels
 from trellis.tuning.channel_policy import (
+    evaluate_channel_change,
     get_next_review_time,
-    judge_channel_change,
     list_unfixed_radios,
     plan_moves,
     select_radios_to_scan,
@@ -110,6 +110,6 @@ def test_radio_that_waits_for_its_next_move_is_not_unfixed(minutes_ago, is_unfix
 def test_outcome_needs_a_difference_of_four_points(foreign_airtime, expected):
     change = build_change(1, value_before=40)
 
-    outcome, _ = judge_channel_change(change, [build_radio(foreign_airtime=foreign_airtime)])
+    outcome, _ = evaluate_channel_change(change, [build_radio(foreign_airtime=foreign_airtime)])
 
     assert outcome == expected

@@ -33,7 +33,7 @@ from trellis.locations.service import (
     parse_layout,
 )
 from trellis.runtime import Runtime
-from trellis.wifi.changes import find_latest_change, request_wifi_change
+from trellis.wifi.changes import find_latest_change, request_setup_change
 from trellis.wifi.schemas import WifiChangeCreate, WifiChangeResponse
 
 
@@ -110,7 +110,7 @@ async def claim_gateway(runtime: Runtime, access: Access, label: ClaimRequest) -
 async def start_wifi_step(
     runtime: Runtime, access: Access, request: WifiChangeCreate
 ) -> WifiChangeResponse:
-    return await request_wifi_change(
+    return await request_setup_change(
         runtime, access, request, lambda location: _require_step(location, SetupStep.WIFI)
     )
 

@@ -80,7 +80,7 @@ def build_channel_change(move: ChannelMove, now: datetime) -> TuningChange:
     )
 
 
-def judge_channel_change(
+def evaluate_channel_change(
     change: TuningChange, radios: Sequence[Radio]
 ) -> tuple[TuningOutcome, int | None]:
     """Return the outcome and the value after the change."""
@@ -171,7 +171,7 @@ def _find_change_to_undo(radio: Radio, history: History) -> TuningChange | None:
         and change.outcome is TuningOutcome.WORSE
         and change.previous_channel in radio.usable_channels
     )
-    outcome, _ = judge_channel_change(change, [radio])
+    outcome, _ = evaluate_channel_change(change, [radio])
     return change if is_undoable and outcome is TuningOutcome.WORSE else None
 
 

@@ -28,14 +28,14 @@ async def check_channel_changes(context: ReviewContext, radios: Sequence[Radio])
     now = context.runtime.clock.now()
     for change in context.history:
         if change.kind is not TuningKind.STEERING and is_check_due(change, now):
-            result = channel_policy.judge_channel_change(change, radios)
+            result = channel_policy.evaluate_channel_change(change, radios)
             await store_outcome(context.runtime, change, *result)
 
 
 async def tune_channels(context: ReviewContext, radios: Sequence[Radio]) -> None:
     now = context.runtime.clock.now()
     scanned_radios = channel_policy.select_radios_to_scan(radios, context.history, now)
-    await context.require_permission()
+    await context.raise_if_interrupted()
     results = await asyncio.gather(*(_scan_radio(context, radio) for radio in scanned_radios))
     scans = {radio.id: result for radio, result in zip(scanned_radios, results, strict=True)}
 

@@ -42,7 +42,7 @@ class ReviewContext:
         timeout_seconds = timeout_seconds or self.runtime.settings.gateway_timeout_seconds
         return self.runtime.usp.create_client(self.endpoint_id, timeout_seconds)
 
-    async def require_permission(self) -> None:
+    async def raise_if_interrupted(self) -> None:
         """Call before each scan and change, since any of these conditions can arise meanwhile."""
         is_testing = select(SpeedTest.id).where(
             SpeedTest.location_id == self.location_id,
@@ -66,7 +66,7 @@ class ReviewContext:
     ) -> None:
         """Store `change` and send it. Without an answer, it stays `checking` and is read back."""
         async with hold_lease(self.runtime, self.location_id) as lease:
-            await self.require_permission()
+            await self.raise_if_interrupted()
             change.location_id = self.location_id
             change.created_at = self.runtime.clock.now()
             await store_change(self.runtime, change)

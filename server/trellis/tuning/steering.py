@@ -15,7 +15,11 @@ from trellis.gateway.steering import SignalReport, read_signal_reports, steer_ho
 from trellis.tuning.context import ReviewContext, store_outcome
 from trellis.tuning.models import TuningChange, TuningKind, TuningOutcome
 from trellis.tuning.outcomes import is_check_due
-from trellis.tuning.steering_policy import choose_steering_target, judge_steering, list_weak_hosts
+from trellis.tuning.steering_policy import (
+    choose_steering_target,
+    evaluate_steering,
+    list_weak_hosts,
+)
 
 # The next review, which checks these, continues with the rest.
 MAX_STEERED_HOSTS_PER_REVIEW = 3
@@ -36,7 +40,7 @@ async def check_steering_changes(context: ReviewContext) -> None:
     for change in changes:
         host = hosts.get(change.device_id) if change.device_id else None
         is_on_target = host and context.node_ids.get(host.extender_mac) == change.node_id
-        result = judge_steering(change, host, is_on_target=bool(is_on_target))
+        result = evaluate_steering(change, host, is_on_target=bool(is_on_target))
         await store_outcome(context.runtime, change, *result)
 
 

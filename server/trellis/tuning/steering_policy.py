@@ -50,7 +50,7 @@ def choose_steering_target(
     return max(candidates, key=lambda report: report.signal_dbm, default=None)
 
 
-def judge_steering(
+def evaluate_steering(
     change: TuningChange, host: Host | None, *, is_on_target: bool
 ) -> tuple[TuningOutcome, int | None]:
     """Return the outcome and the value after the change. `host` is None once it has left."""

@@ -32,13 +32,13 @@ APPLY_JOB_NAME = "apply_wifi_change"
 IS_PENDING = WifiChange.status == WifiChangeStatus.PENDING
 
 
-async def request_wifi_change(
+async def request_setup_change(
     runtime: Runtime,
     access: Access,
     request: WifiChangeCreate,
     check_location: Callable[[Location], None],
 ) -> WifiChangeResponse:
-    """Start a primary network's change. `check_location` raises if the location cannot have one."""
+    """Start setup's last step. `check_location` raises unless the location is at that step."""
 
     async def build_change(_session: AsyncSession, location: Location) -> WifiChange:
         check_location(location)

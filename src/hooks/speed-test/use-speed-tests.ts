@@ -7,7 +7,6 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { AccessibilityInfo } from 'react-native';
 
 import { useConnectionStatus } from '@/contexts/connection-context';
 import { useLocationId } from '@/contexts/current-location-context';
@@ -23,6 +22,7 @@ import {
 import type { SpeedTestKind, SpeedTestPage, SpeedTestResponse } from '@/lib/api/generated/models';
 import { invalidateTopics } from '@/lib/api/invalidation';
 import { haptics } from '@/lib/haptics';
+import { announceMessage } from '@/lib/screen-reader';
 import { describeReadings, isResult } from '@/lib/text/speed-text';
 
 import { useNow } from '@/hooks/use-now';
@@ -62,7 +62,7 @@ export function useRunningSpeedTest(
       const test = await getSpeedTest(locationId, testId, { signal });
       if (test.status !== 'running') {
         haptics[test.status === 'done' ? 'success' : 'error']();
-        if (isResult(test)) AccessibilityInfo.announceForAccessibility(describeReadings(test));
+        if (isResult(test)) announceMessage(describeReadings(test));
         storeTest(queryClient, test);
       }
       return test;

@@ -4,7 +4,6 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { Banner, EmptyState, ListGroup, Screen, SkeletonList } from '@/components/ui';
 import { CredentialsCard } from '@/components/wifi/credentials-card';
-import { GuestNetworkOff } from '@/components/wifi/guest-network-off';
 import { GuestSettings } from '@/components/wifi/guest-settings';
 import { GuestSwitchRow } from '@/components/wifi/guest-switch-row';
 import { ShareActions } from '@/components/wifi/share-actions';
@@ -67,7 +66,13 @@ function GuestNetworkContent({ wifi: { guest, ssid } }: { wifi: WifiResponse }):
         </>
       )}
       <GuestSettings guest={guest} mainSsid={ssid} />
-      {!credentials && <GuestNetworkOff />}
+      {!credentials && (
+        <EmptyState
+          icon="account-clock-outline"
+          title="Wi-Fi for visitors"
+          message="Turn it on, and guests get their own password and QR code. Yours stays private."
+        />
+      )}
     </>
   );
 }
