@@ -45,6 +45,7 @@ export function getPage<Item extends { id: string }>(
   pageSize: number,
 ): { items: Item[]; nextCursor: string | null } {
   const startIndex = items.findIndex(({ id }) => id === cursor) + 1;
+  if (cursor !== null && startIndex === 0) throw new Refusal(422, { code: 'validation_failed' });
   const pageItems = items.slice(startIndex, startIndex + pageSize);
   const hasNextPage = startIndex + pageSize < items.length;
   return { items: pageItems, nextCursor: hasNextPage ? (pageItems.at(-1)?.id ?? null) : null };

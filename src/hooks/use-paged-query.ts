@@ -21,8 +21,9 @@ export function usePagedQuery<Item>(
   return useInfiniteQuery({
     ...PERSISTED_QUERY,
     queryKey,
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    // The stored cache is JSON, which would turn an undefined first cursor into null.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
   });
