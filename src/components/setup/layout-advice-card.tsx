@@ -13,7 +13,7 @@ const PROMPT_TEXT = {
 };
 const UNAVAILABLE_TEXT = {
   title: 'No estimate right now',
-  message: 'We couldn’t get one for this home. You can continue without it.',
+  message: 'We couldn’t get one for this home. Your Wi-Fi works without it.',
 };
 const LOADING_TEXT = { title: 'Your coverage plan', message: 'Working out our estimate…' };
 
