@@ -1,3 +1,6 @@
+// No result depends on the machine's time zone. Jest's workers inherit this.
+process.env.TZ = 'UTC';
+
 // Packages that are published as ES modules or with Flow types.
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -16,6 +19,17 @@ const ANDROID_TESTS = [
   '<rootDir>/src/screens/{sign-in,setup,admins}/**/*.test.tsx',
 ];
 
+/** The caller makes Babel compile as Metro does: for Hermes, and the app with React Compiler. */
+function createTransformer(caller) {
+  return [
+    'babel-jest',
+    {
+      presets: [require.resolve('./dev/testing/babel-preset')],
+      caller: { name: 'metro', bundler: 'metro', engine: 'hermes', ...caller },
+    },
+  ];
+}
+
 function createProject(platform, testMatch) {
   return {
     displayName: platform,
@@ -24,17 +38,18 @@ function createProject(platform, testMatch) {
     testMatch,
     modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // TZDate extends Date, which works only if it loads before the fake timers replace Date.
+    setupFiles: [require.resolve('@date-fns/tz')],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
+    // Time passes only while a test waits, so no result depends on the date or the machine's load.
+    fakeTimers: {
+      enableGlobally: true,
+      now: Date.parse('2027-01-12T20:00:00Z'),
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+    },
     transform: {
-      // The caller makes Babel compile components as Metro does, React Compiler included.
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          // With lazy imports, a test loads only what the screens that it opens use.
-          presets: [[require.resolve('expo/internal/babel-preset'), { lazyImports: true }]],
-          caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
-        },
-      ],
+      '/node_modules/.+\\.[jt]sx?$': createTransformer({ platform, isNodeModule: true }),
+      '\\.[jt]sx?$': createTransformer({ platform, supportsReactCompiler: true }),
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,

@@ -42,11 +42,8 @@ function refuseWrites(api) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   fetchSpy.mockClear();
 });
-
-afterEach(() => jest.useRealTimers());
 
 test.each(SCREEN_NAMES)('%s sends no write while offline or after reconnecting', async (name) => {
   const { routeParams, ...home } = createFullHome();

@@ -42,10 +42,6 @@ async function restartOn(connection, { networkStatus, restart }) {
   await settleApp();
 }
 
-beforeEach(() => jest.useFakeTimers());
-
-afterEach(() => jest.useRealTimers());
-
 describe('after a cold start offline', () => {
   test.each(SCREEN_NAMES)('%s says so, with the age of its data', async (name) => {
     const app = await renderCachedHome();

@@ -19,9 +19,6 @@ import { FakePushService } from '../services/fake-push-service';
 import { FakeShareSheet } from '../services/fake-share-sheet';
 import { FakeTimePicker } from '../services/fake-time-picker';
 
-// With an empty Jest cache, the first mount compiles most of React Native.
-const MOUNT_TIMEOUT_MS = 120_000;
-
 function createFakes() {
   return {
     keystore: new FakeKeystore(),
@@ -89,9 +86,6 @@ async function mountApp(services: Services): Promise<() => void> {
       <App services={services} />
     </SafeAreaProvider>,
   );
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true), {
-    interval: 5,
-    timeout: MOUNT_TIMEOUT_MS,
-  });
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   return unmount;
 }

@@ -1,21 +1,21 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act, cleanupAsync, configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
-// Registered before Testing Library loads. Its own cleanup first yields to the event loop, in which
-// running animations would render outside act().
-afterEach(() => cleanupAsync());
-setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
-// Queries notify their components from a timer, which is outside a test's own act().
-notifyManager.setNotifyFunction((notify) => act(notify));
-// So do React Native's animations, from a frame callback.
-const requestFrame = globalThis.requestAnimationFrame;
-globalThis.requestAnimationFrame = (callback) =>
-  requestFrame((time) => act(() => void callback(time)));
+
+beforeEach(async () => {
+  // Each test starts at the time that jest.config.js sets.
+  jest.useFakeTimers();
+  await AsyncStorage.clear();
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  // A library whose pending timer is discarded never schedules its next one.
+  await jest.runOnlyPendingTimersAsync();
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -27,6 +27,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// An icon whose font has not loaded renders again when it has, outside act().
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
 // The preset's mock returns no UUID and no digest.
 jest.mock('expo-crypto', () => {
@@ -52,5 +55,3 @@ jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./moda
 Object.defineProperty(jest.requireActual('react-native'), 'InteractionManager', {
   get: () => jest.requireActual('react-native/Libraries/Interaction/InteractionManager').default,
 });
-
-beforeEach(() => AsyncStorage.clear());

@@ -8,8 +8,7 @@ function getInterval(...states: Partial<PauseState>[]) {
   return getPauseRefetchInterval({ state: { data } });
 }
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12T20:00:00Z') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(Date.parse('2027-01-12T20:00:00Z')));
 
 test('refetches at the earliest boundary', () => {
   expect(

@@ -45,10 +45,6 @@ function listDefects() {
     .flatMap(listControlDefects);
 }
 
-beforeEach(() => jest.useFakeTimers());
-
-afterEach(() => jest.useRealTimers());
-
 test.each(SCREEN_NAMES)('every control of %s has a role, a label and its state', async (name) => {
   const { routeParams, ...home } = createFullHome();
   // Refused writes keep the screen's data the same for the whole crawl.

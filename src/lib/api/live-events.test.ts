@@ -15,9 +15,6 @@ async function subscribe() {
   return { api, unsubscribe, ...handlers };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('coalesces a burst of events into one change per location', async () => {
   const { api, onChange } = await subscribe();
 

@@ -42,7 +42,6 @@ function getWrittenKeys() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.mocked(AsyncStorage.multiSet).mockClear();
 });
 
@@ -50,7 +49,6 @@ afterEach(() => {
   stopFunctions.forEach((stop) => stop());
   stopFunctions = [];
   focusManager.setFocused(undefined);
-  jest.useRealTimers();
 });
 
 describe('size', () => {

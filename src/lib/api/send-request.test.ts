@@ -9,8 +9,6 @@ function configureClient(transport = new FakeApi(), token = 'token') {
   return { api: transport, onUnauthorized };
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('sends the session token', async () => {
   const { api } = configureClient();
 
@@ -26,7 +24,6 @@ test('returns undefined for an empty response', async () => {
 });
 
 test('times out after 15 seconds', async () => {
-  jest.useFakeTimers();
   configureClient().api.delay('GET /account');
 
   const request = sendRequest('/account', {});

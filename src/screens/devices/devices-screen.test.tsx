@@ -1,6 +1,7 @@
 import { buildPauseState } from '@dev/api/devices';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
+import { settleApp } from '@dev/testing/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ListRow } from '@/components/ui/list-row';
@@ -93,6 +94,7 @@ test('shows a pause by another admin without a refresh', async () => {
 test('re-renders one row when one device changes', async () => {
   const home = createHomeWithDevices();
   await openDevices(home);
+  await settleApp();
   jest.mocked(ListRow).mockClear();
 
   home.tablet.signalQuality = 'weak';

@@ -11,11 +11,9 @@ async function chooseLight(name: RegExp) {
 }
 
 async function expirePowerWait() {
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 120_000);
+  jest.setSystemTime(Date.now() + 120_000);
   await screen.findByText('Your gateway hasn’t connected yet');
 }
-
-afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
 describe('layout', () => {
   it('shows advice as soon as the size is valid', async () => {

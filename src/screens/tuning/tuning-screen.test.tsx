@@ -80,7 +80,7 @@ describe('Automatic tuning', () => {
     fireEvent.press(await findSwitch());
     await screen.findByText('Automatic tuning is off');
     expect(api.state.tuningStatus.isEnabled).toBe(false);
-    expect(await findSwitch()).not.toBeChecked();
+    await screen.findByRole('switch', { name: 'Automatic tuning', checked: false });
   });
 
   it('keeps the switch on when the gateway refuses', async () => {

@@ -16,8 +16,6 @@ async function sendChange() {
   await pressButton('Change and disconnect');
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('the form', () => {
   it('sends nothing before the confirmation', async () => {
     const { api } = await renderWifi();
@@ -103,8 +101,7 @@ describe('a sent change', () => {
     api.fail(CHANGE_ROUTE);
     await sendChange();
     await screen.findByText('How to rejoin');
-    const getRealTime = Date.now;
-    jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 30_000);
+    jest.setSystemTime(Date.now() + 30_000);
     expect(await screen.findByText(/didn’t reach Trellis/)).toBeOnTheScreen();
   });
 
