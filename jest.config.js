@@ -37,6 +37,7 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch,
     modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
+    clearMocks: true,
     resolver: 'react-native-worklets/jest/resolver.js',
     // TZDate extends Date, which works only if it loads before the fake timers replace Date.
     setupFiles: [require.resolve('@date-fns/tz')],
@@ -59,9 +60,6 @@ function createProject(platform, testMatch) {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@dev/(.*)$': '<rootDir>/dev/$1',
-      // The precompiled file lacks the worklets that Babel adds to the source.
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   };
 }
@@ -70,6 +68,6 @@ module.exports = {
   projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ANDROID_TESTS)],
   // The default leaves a core idle, which is half of a 2-core machine.
   maxWorkers: '100%',
-  // The first test of a file also compiles React Native's lazily loaded modules.
+  // With an empty cache, the first test also compiles much of React Native.
   testTimeout: 180_000,
 };

@@ -153,7 +153,6 @@ describe('cache', () => {
 
 describe('connection', () => {
   test('a change made in the background appears in the foreground', async () => {
-    jest.mocked(AppState.addEventListener).mockClear();
     const { api } = await renderLocations();
     setAppState('background');
     expect(api.socketCount).toBe(0);

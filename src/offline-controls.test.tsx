@@ -4,12 +4,8 @@ import { matchRoute } from '@dev/api/routes';
 import { FakeNetworkTransport } from '@dev/services/fake-network-transport';
 import { createFullHome } from '@dev/testing/create-full-home';
 import { renderApp } from '@dev/testing/render-app';
-import {
-  openScreen,
-  operateAllControls,
-  SCREEN_NAMES,
-  settleApp,
-} from '@dev/testing/screen-crawler';
+import { openScreen, operateAllControls, SCREEN_NAMES } from '@dev/testing/screen-crawler';
+import { settleApp } from '@dev/testing/time';
 
 // Without these, a dead gateway would trap its admins.
 const EXIT_ROUTES = [
@@ -34,17 +30,6 @@ function listWrites() {
     .filter((request) => !request.startsWith('GET '));
 }
 
-/** Keeps every screen's data the same for the whole crawl. */
-function refuseWrites(api) {
-  for (const method of ['POST', 'PUT', 'PATCH', 'DELETE']) {
-    api.refuse(`${method} /.*`, 409, { code: 'gateway_offline' });
-  }
-}
-
-beforeEach(() => {
-  fetchSpy.mockClear();
-});
-
 test.each(SCREEN_NAMES)('%s sends no write while offline or after reconnecting', async (name) => {
   const { routeParams, ...home } = createFullHome();
   const { networkStatus } = await renderApp(home);
@@ -64,7 +49,7 @@ test.each(SCREEN_NAMES)('%s sends no write while offline or after reconnecting',
 
 test.each(SCREEN_NAMES)('%s changes an offline location only by its ways out', async (name) => {
   const { routeParams, ...home } = createFullHome('offline');
-  refuseWrites(home.api);
+  home.api.refuseWrites();
   await renderApp(home);
 
   for (const params of routeParams[name] ?? [undefined]) await operateAllControls(name, params);
@@ -78,7 +63,7 @@ test.each(SCREEN_NAMES)('%s changes an offline location only by its ways out', a
 
 test('the ways out of an offline location are reachable', async () => {
   const { api, locationId, routeParams } = createFullHome('offline');
-  refuseWrites(api);
+  api.refuseWrites();
   await renderApp({ api, locationId });
 
   for (const name of ['Admins', 'LocationSettings', 'ReplaceGateway']) {

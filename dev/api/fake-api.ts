@@ -43,6 +43,13 @@ export class FakeApi implements Transport {
     });
   }
 
+  /** Refuses every request but GET, which keeps `state` as it is. */
+  refuseWrites(): void {
+    for (const method of ['POST', 'PUT', 'PATCH', 'DELETE'] as const) {
+      this.refuse(`${method} /.*`, 409, { code: 'gateway_offline' });
+    }
+  }
+
   /** Makes the route's requests fail with no response. */
   fail(route: RouteName): void {
     this.override(route, () => {

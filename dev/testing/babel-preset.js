@@ -1,5 +1,13 @@
-// Expo's preset, with every import deferred to its first use. A test file then compiles and loads
-// only the modules that its screens need.
 module.exports = () => ({
-  presets: [[require('expo/internal/babel-preset'), { lazyImports: () => true }]],
+  presets: [
+    [
+      require('expo/internal/babel-preset'),
+      {
+        // A test file compiles and loads only the modules that its screens use.
+        lazyImports: () => true,
+        // Reanimated is mocked, so nothing needs to be a worklet.
+        reanimated: false,
+      },
+    ],
+  ],
 });

@@ -4,11 +4,20 @@ import { LocationTabs } from '@/navigation/location-tabs';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { RootStack } from '@/navigation/root-stack';
 
+import { settleApp } from './time';
+
 type Element = ReturnType<typeof screen.getByRole>;
 
+/** A function that operates each control, by a label that is unique on the screen. */
+type Controls = Map<string, () => void>;
+
+/** The control `label`, operated while the screen has the controls that `stateKey` lists. */
+interface Step {
+  stateKey: string;
+  label: string;
+}
+
 const CONTROL_ROLES = /^(button|checkbox|combobox|link|menuitem|radio|switch|tab)$/;
-// Longer than a sheet's animation.
-const SETTLE_MS = 300;
 // The first pattern that matches a field's label gives a value that its form accepts.
 const FIELD_VALUES: [RegExp, string][] = [
   [/search/i, ''],
@@ -28,17 +37,12 @@ export const SCREEN_NAMES = [
   ...Object.keys(RootStack.config.groups.location.screens).filter((name) => name !== 'Tabs'),
 ];
 
-/** Runs the timers and requests that are due soon. It requires Jest's fake timers. */
-export async function settleApp(): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
-}
-
-/** Mounts the screen anew, above a Locations screen that stays mounted. */
+/** Mounts the screen anew, above a small screen that gives it somewhere to go back to. */
 export async function openScreen(name: string, params?: object): Promise<void> {
   const route = TAB_NAMES.includes(name)
     ? { name: 'Tabs', state: { routes: [{ name }] } }
     : { name, params };
-  act(() => navigationRef.resetRoot({ routes: [{ name: 'Locations', key: 'base' }, route] }));
+  act(() => navigationRef.resetRoot({ routes: [{ name: 'DeleteAccount', key: 'base' }, route] }));
   await settleApp();
 }
 
@@ -53,41 +57,57 @@ export async function operateAllControls(
   onReveal?: () => void,
 ): Promise<void> {
   const visitedLabels = new Set<string>();
+  let controls: Controls = new Map();
+  const hasLeft = (): boolean => navigationRef.getCurrentRoute()?.name !== name;
+  const getStateKey = (): string => [...controls.keys()].join();
 
-  async function replayPath(path: string[]): Promise<void> {
-    await openScreen(name, params);
-    await fillFields();
-    for (const label of path) await operateControl(label);
+  async function readScreen(): Promise<void> {
+    if (!hasLeft()) await fillFields();
+    controls = hasLeft() ? new Map() : findControls();
   }
 
-  async function explorePath(path: string[]): Promise<void> {
-    onReveal?.();
-    const labels = [...findControls().keys()];
-    const newLabels = labels.filter((label) => !visitedLabels.has(label));
-    newLabels.forEach((label) => visitedLabels.add(label));
-    let isChanged = false;
-    for (const label of newLabels) {
-      if (isChanged) await replayPath(path);
-      await operateControl(label);
-      const hasLeft = navigationRef.getCurrentRoute()?.name !== name;
-      isChanged = hasLeft || [...findControls().keys()].join() !== labels.join();
-      if (isChanged && !hasLeft) await explorePath([...path, label]);
+  async function mountScreen(): Promise<void> {
+    await openScreen(name, params);
+    await readScreen();
+  }
+
+  async function performAction(action: (() => void) | undefined): Promise<void> {
+    action?.();
+    await settleApp();
+    await readScreen();
+  }
+
+  /** Returns to the end of `path`, from the step that is on screen or else from a new mount. */
+  async function replayPath(path: Step[], stateKey: string): Promise<void> {
+    if (hasLeft() && navigationRef.canGoBack())
+      await performAction(() => act(navigationRef.goBack));
+    const stepIndex = [...path.map((step) => step.stateKey), stateKey].indexOf(getStateKey());
+    if (stepIndex === -1) await mountScreen();
+    for (const { label } of path.slice(Math.max(stepIndex, 0))) {
+      await performAction(controls.get(label));
     }
   }
 
-  await replayPath([]);
+  async function explorePath(path: Step[]): Promise<void> {
+    onReveal?.();
+    const stateKey = getStateKey();
+    const newLabels = [...controls.keys()].filter((label) => !visitedLabels.has(label));
+    newLabels.forEach((label) => visitedLabels.add(label));
+    for (const label of newLabels) {
+      if (getStateKey() !== stateKey) await replayPath(path, stateKey);
+      await performAction(controls.get(label));
+      if (!hasLeft() && getStateKey() !== stateKey) {
+        await explorePath([...path, { stateKey, label }]);
+      }
+    }
+  }
+
+  await mountScreen();
   await explorePath([]);
 }
 
-async function operateControl(label: string): Promise<void> {
-  findControls().get(label)?.();
-  await settleApp();
-  await fillFields();
-}
-
-/** Returns a function that operates each control, by a label that is unique on the screen. */
-function findControls(): Map<string, () => void> {
-  const controls = new Map<string, () => void>();
+function findControls(): Controls {
+  const controls: Controls = new Map();
   function addControl(element: Element, action: string, operate: () => void): void {
     let label = `${action} ${getLabel(element)}`;
     while (controls.has(label)) label += ' again';

@@ -47,10 +47,7 @@ function listDefects() {
 
 test.each(SCREEN_NAMES)('every control of %s has a role, a label and its state', async (name) => {
   const { routeParams, ...home } = createFullHome();
-  // Refused writes keep the screen's data the same for the whole crawl.
-  for (const method of ['POST', 'PUT', 'PATCH', 'DELETE']) {
-    home.api.refuse(`${method} /.*`, 409, { code: 'gateway_offline' });
-  }
+  home.api.refuseWrites();
   await renderApp(home);
   const defects = new Set();
 

@@ -8,8 +8,6 @@ import { InlineError } from './inline-error';
 
 const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
 
-beforeEach(() => announceSpy.mockClear());
-
 test.each([
   ['Enter a name.', <InlineError key="inline" message="Enter a name." />],
   ['You’re offline.', <Banner key="banner" tone="warning" message="You’re offline." />],

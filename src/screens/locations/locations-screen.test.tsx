@@ -79,7 +79,7 @@ test('discards a setup after confirmation', async () => {
   await pressButton('Discard setup of Studio');
   await pressButton('Discard');
 
-  await waitFor(() => expect(screen.queryByText('Studio')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Studio')).not.toBeOnTheScreen());
   expect(api.state.locations).toEqual([home, cabin]);
 });
 

@@ -137,7 +137,7 @@ test('deletes a schedule after a confirmation', async () => {
 
   await pressButton('Delete');
 
-  await waitFor(() => expect(screen.queryByText('Edit schedule')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Edit schedule')).not.toBeOnTheScreen());
   expect(screen.getByText('Schedules · 0 of 10')).toBeOnTheScreen();
 });
 
