@@ -55,6 +55,18 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   {
+    files: ['e2e/flows/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        {
+          name: 'Date',
+          message: 'A flow runs on its own clock. Use control.getClock or advanceClock.',
+        },
+      ],
+    },
+  },
+  {
     files: ['index.ts', '{src,dev}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {

@@ -1,8 +1,9 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/find-chromium';
+import type { TestOptions } from './e2e/support/fixtures';
 
-export default defineConfig({
+export default defineConfig<TestOptions>({
   globalSetup: './e2e/support/serve-app.ts',
   // Each worker has its own server, so a test may move the clock.
   fullyParallel: true,
@@ -23,7 +24,13 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'flows', testDir: 'e2e/flows', testMatch: '*.flow.ts' },
+    {
+      name: 'flows',
+      testDir: 'e2e/flows',
+      testMatch: '*.flow.ts',
+      // Tuesday 15:00 in New York: far from midnight, the nightly speed test and a DST change.
+      use: { startTime: '2027-01-12T20:00:00Z' },
+    },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screenshots.ts' },
     { name: 'timings', testDir: 'e2e/timings', testMatch: '*.timings.ts' },
   ],

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
-import { addDays } from 'date-fns';
 
 import { pressButton } from '../support/buttons';
 import { type ControlApi, findDevice } from '../support/control-api';
@@ -60,7 +59,7 @@ test('check 11: an invite of 8 days ago shows "Invite expired"', async ({
   openApp,
 }) => {
   const { code } = await sendInvite(control, home, account.email);
-  await control.setClock(addDays(Date.now(), 8).toISOString());
+  await control.advanceClock({ days: 8 });
 
   await openApp(account, { path: `/invite/${code}` });
 

@@ -46,7 +46,6 @@ test('giving extra time takes at most 3 taps', async ({
   createApiClient,
 }) => {
   await control.setClock(TUESDAY_NIGHT);
-  await page.clock.setSystemTime(TUESDAY_NIGHT);
   await createProfile(createApiClient(home), home, { schedules: [BEDTIME] });
   await openHome(home);
 

@@ -7,13 +7,17 @@ const ALLOW_ANY_ORIGIN = { 'Access-Control-Allow-Origin': '*' };
 /** Resolves with the server's status and everything that the next upload sends. */
 async function captureUpload(page: Page): Promise<{ status: number; content: string }> {
   return new Promise((resolve) => {
-    void page.route('**/diagnostics', async (route) => {
-      const request = route.request();
-      const response = await route.fetch();
-      await route.fulfill({ response });
-      const content = `${JSON.stringify(request.headers())}${request.postData()}`;
-      resolve({ status: response.status(), content });
-    });
+    void page.route(
+      '**/diagnostics',
+      async (route) => {
+        const request = route.request();
+        const response = await route.fetch();
+        await route.fulfill({ response });
+        const content = `${JSON.stringify(request.headers())}${request.postData()}`;
+        resolve({ status: response.status(), content });
+      },
+      { times: 1 },
+    );
   });
 }
 

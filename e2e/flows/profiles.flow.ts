@@ -12,7 +12,6 @@ test('check 6: a Mon–Fri 21:00–07:00 schedule pauses the device on Tuesday a
   openHome,
 }) => {
   await control.setClock(TUESDAY_NIGHT);
-  await page.clock.setSystemTime(TUESDAY_NIGHT);
   await openHome(home);
   await openTab(page, 'Profiles');
   await page.getByRole('button', { name: 'Create a profile' }).click();

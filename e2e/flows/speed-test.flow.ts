@@ -16,7 +16,7 @@ test('check 9: the Dashboard shows a finished internet test', async ({
   await expect(page.getByRole('button', { name: 'Speed, not tested yet' })).toBeVisible();
 
   await openSpeedTest(page);
-  await runSpeedTest(page);
+  await runSpeedTest(page, home);
   await page.getByRole('button', { name: 'Back' }).click();
 
   const { items } = await createApiClient(home).get<SpeedTestPage>(
@@ -39,7 +39,7 @@ test('the in-home test measures the link to this phone in the demo home', async 
   await openSpeedTest(page);
   await page.getByRole('tab', { name: 'In-home Wi-Fi' }).click();
 
-  await runSpeedTest(page);
+  await runSpeedTest(page, demoHome);
 
   await expect(page.getByText('Your Wi-Fi keeps up')).toBeVisible();
 });

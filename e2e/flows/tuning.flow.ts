@@ -20,7 +20,7 @@ test('a crowded channel is left, and the change is shown as helpful', async ({
   // Turning tuning on starts a review at once, without the wait for the airtime readings.
   await tuningSwitch.click();
   await expect(page.getByText(/other Wi-Fi crowded channel 6/)).toBeVisible();
-  await control.setClock(new Date(Date.now() + 40_000).toISOString());
+  await control.advanceClock({ seconds: 40 });
 
   await expect(page.getByText('Helped', { exact: true })).toBeVisible();
   await expect(page.getByText('70%', { exact: true })).toBeVisible();

@@ -82,7 +82,7 @@ test('a guest network works until its end time', async ({ page, control, home, o
     .poll(() => decodeScreenshot(page))
     .toBe(`WIFI:T:WPA;S:${network?.ssid};P:${network?.passphrase};;`);
 
-  await control.setClock(new Date(Date.now() + 25 * 3_600_000).toISOString());
+  await control.advanceClock({ hours: 25 });
   await expect(page.getByRole('switch', { name: 'Guest network' })).not.toBeChecked();
   await expect.poll(findGuestNetwork).toBeUndefined();
 });

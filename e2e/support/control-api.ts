@@ -60,13 +60,16 @@ export class ControlApi extends JsonClient {
     return this.post('/equipment', options);
   }
 
+  async getClock(): Promise<string> {
+    return (await this.get<{ timestamp: string }>('/clock')).timestamp;
+  }
+
   async setClock(timestamp: string): Promise<void> {
     await this.put('/clock', { timestamp });
   }
 
   async advanceClock(duration: Duration): Promise<void> {
-    const { timestamp } = await this.get<{ timestamp: string }>('/clock');
-    await this.setClock(add(timestamp, duration).toISOString());
+    await this.setClock(add(await this.getClock(), duration).toISOString());
   }
 
   getGateway(gateway: Label): Promise<GatewayState> {
@@ -84,19 +87,18 @@ export class ControlApi extends JsonClient {
     return client.hasInternetAccess;
   }
 
-  /** Waits for a message to `recipient` and returns the newest one. */
-  async waitForMail(recipient: string): Promise<Mail> {
-    const findMail = async (): Promise<Mail | undefined> =>
-      (await this.get<Mail[]>('/mail')).find(({ to }) => to === recipient);
-    await expect.poll(findMail).toBeDefined();
-    return (await findMail()) as Mail;
+  /** Waits for a message to `recipient` that matches `pattern`, and returns the newest match. */
+  async waitForMail(recipient: string, pattern: RegExp): Promise<string> {
+    const findMatch = async (): Promise<string | undefined> =>
+      (await this.get<Mail[]>('/mail'))
+        .filter(({ to }) => to === recipient)
+        .flatMap(({ subject, text }) => pattern.exec(`${subject}\n${text}`) ?? [])[0];
+    await expect.poll(findMatch, `A message to ${recipient} matches ${pattern}`).toBeDefined();
+    return (await findMatch()) as string;
   }
 
-  async waitForSignInCode(recipient: string): Promise<string> {
-    const { text } = await this.waitForMail(recipient);
-    const match = /\b\d{6}\b/.exec(text);
-    if (!match) throw new Error(`The newest message to ${recipient} has no sign-in code`);
-    return match[0];
+  waitForSignInCode(recipient: string): Promise<string> {
+    return this.waitForMail(recipient, /\b\d{6}\b/);
   }
 }
 

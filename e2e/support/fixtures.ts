@@ -15,7 +15,12 @@ interface OpenOptions extends Omit<NonNullable<typeof trellisDevConfig>, 'apiUrl
   path?: string;
 }
 
-interface TestFixtures {
+export interface TestOptions {
+  /** Where the server's and the phones' clocks start. The default is the machine's time. */
+  startTime: string | undefined;
+}
+
+interface TestFixtures extends TestOptions {
   control: ControlApi;
   /** A new account without locations. */
   account: Account;
@@ -36,6 +41,8 @@ interface TestFixtures {
 }
 
 export const test = base.extend<TestFixtures, { stack: Stack }>({
+  startTime: [undefined, { option: true }],
+
   stack: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
@@ -47,8 +54,9 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
   ],
 
   control: [
-    async ({ stack }, provide, testInfo) => {
+    async ({ stack, startTime }, provide, testInfo) => {
       const control = new ControlApi(stack.controlUrl);
+      if (startTime) await control.setClock(startTime);
       await provide(control);
       const log = stack.takeLog();
       if (testInfo.status !== testInfo.expectedStatus) {
@@ -69,13 +77,14 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
   createApiClient: ({ stack }, provide) =>
     provide((account) => new JsonClient(stack.apiUrl, account.token)),
 
-  openApp: ({ stack, page: firstPage }, provide) =>
+  openApp: ({ stack, control, startTime, page: firstPage }, provide) =>
     provide(async (account, { page = firstPage, path = '/', ...devConfig } = {}) => {
       page.on('pageerror', (error) => console.error(`Uncaught error in the app: ${error.stack}`));
       // An error that the app's error boundary catches reaches only the console.
       page.on('console', (message) => {
         if (message.type() === 'error' && message.args().length > 0) console.error(message.text());
       });
+      if (startTime) await page.clock.setSystemTime(await control.getClock());
       await page.addInitScript(
         (config) => Object.assign(globalThis, { trellisDevConfig: config }),
         { ...devConfig, apiUrl: stack.apiUrl, token: account?.token },

@@ -11,10 +11,8 @@ interface MailedInvite {
 }
 
 export async function readInvite(control: ControlApi, email: string): Promise<MailedInvite> {
-  const { text } = await control.waitForMail(email);
-  const [link, code] = /\S+\/invite\/(\S+)/.exec(text) ?? [];
-  if (!link || !code) throw new Error(`The newest message to ${email} has no invite link`);
-  return { link, code };
+  const link = await control.waitForMail(email, /\S+\/invite\/\S+/);
+  return { link, code: link.slice(link.lastIndexOf('/') + 1) };
 }
 
 export async function sendInvite(

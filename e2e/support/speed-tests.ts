@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { ControlApi, Home } from './control-api';
+import { JsonClient } from './json-client';
 
 interface Line {
   downloadMbps?: number;
@@ -23,8 +24,17 @@ export async function startSpeedTest(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Start test' }).click();
 }
 
-export async function runSpeedTest(page: Page): Promise<void> {
-  await startSpeedTest(page);
-  await page.getByRole('button', { name: 'Testing…' }).waitFor();
+/** Asks the server for the test's end, because a short test may never be seen running. */
+export async function runSpeedTest(page: Page, home: Home): Promise<void> {
+  const path = `/locations/${home.locationId}/speed-tests`;
+  const [response] = await Promise.all([
+    page.waitForResponse(
+      (candidate) => candidate.request().method() === 'POST' && candidate.url().endsWith(path),
+    ),
+    startSpeedTest(page),
+  ]);
+  const { id } = await response.json();
+  const api = new JsonClient(home.apiUrl, home.token);
+  await expect.poll(() => api.get(`${path}/${id}`)).toMatchObject({ status: 'done' });
   await page.getByRole('button', { name: 'Start test' }).waitFor();
 }
