@@ -32,6 +32,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's mock lacks Android's touch feedback.
+jest.mock('expo-haptics');
+
 // An icon whose font has not loaded renders again when it has, outside act().
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
