@@ -1,9 +1,10 @@
 import { FakeApi } from '@dev/api/fake-api';
 
 import { getErrorMessage } from './error-messages';
-import { configureApiClient, REQUEST_TIMEOUT_MS, sendRequest } from './send-request';
+import { configureApiClient, sendRequest } from './send-request';
 
-function configureClient(transport = new FakeApi(), token = 'token') {
+function configureClient(token: string | null = 'token') {
+  const transport = new FakeApi();
   const onUnauthorized = jest.fn();
   configureApiClient({ transport, token, onUnauthorized });
   return { api: transport, onUnauthorized };
@@ -25,12 +26,40 @@ test('returns undefined for an empty response', async () => {
 
 test('times out after 15 seconds', async () => {
   configureClient().api.delay('GET /account');
+  const startTime = Date.now();
 
   const request = sendRequest('/account', {});
-  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+  jest.advanceTimersToNextTimer();
 
   await expect(request).rejects.toMatchObject({ code: 'timeout' });
+  expect(Date.now() - startTime).toBe(15_000);
 });
+
+test('reports no timeout for a request that its caller aborts', async () => {
+  configureClient().api.delay('GET /account');
+  const controller = new AbortController();
+
+  const request = sendRequest('/account', { signal: controller.signal });
+  controller.abort();
+
+  await expect(request).rejects.toMatchObject({ code: 'network_error' });
+});
+
+test.each([
+  { status: 401, token: 'token', callCount: 1 },
+  { status: 401, token: null, callCount: 0 },
+  { status: 403, token: 'token', callCount: 0 },
+])(
+  'calls onUnauthorized $callCount times for status $status with the token $token',
+  async ({ status, token, callCount }) => {
+    const { api, onUnauthorized } = configureClient(token);
+    api.refuse('GET /account', status, { code: 'unauthorized' });
+
+    await expect(sendRequest('/account', {})).rejects.toMatchObject({ status });
+
+    expect(onUnauthorized).toHaveBeenCalledTimes(callCount);
+  },
+);
 
 test('tells the user how long a rate limit lasts', async () => {
   const { api } = configureClient();
