@@ -13,6 +13,7 @@ test.each([
 
 test.each([
   [' ', 'Enter the code from your invite e-mail.'],
+  ['7KQ2M9XA41TB0', 'An invite code has 12 letters and digits.'],
   ['004271', 'An invite code has 12 letters and digits.'],
 ])('refuses %j', (text, message) => {
   expect(inviteCodeSchema.safeParse(text).error?.issues[0]?.message).toBe(message);

@@ -41,10 +41,6 @@ function getWrittenKeys() {
     .mock.calls.flatMap(([rows]) => rows.map(([key]) => key));
 }
 
-beforeEach(() => {
-  jest.mocked(AsyncStorage.multiSet).mockClear();
-});
-
 afterEach(() => {
   stopFunctions.forEach((stop) => stop());
   stopFunctions = [];

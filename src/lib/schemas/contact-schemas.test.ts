@@ -20,7 +20,7 @@ test('cleans a phone number copied from Contacts', () => {
   );
 });
 
-test.each(['555', 'call me'])('refuses the phone number %j', (text) => {
+test.each(['555', 'call me', `555${'-'.repeat(34)}0142`])('refuses the phone number %j', (text) => {
   expect(phoneNumberSchema.safeParse(text).success).toBe(false);
 });
 

@@ -1,4 +1,4 @@
-import { getSquareFeetOffer, layoutSchema, toLayoutValues } from './layout-schema';
+import { getSquareFeetOffer, layoutSchema, MAX_FLOORS, toLayoutValues } from './layout-schema';
 
 const values = toLayoutValues(null);
 
@@ -31,6 +31,11 @@ describe('layoutSchema', () => {
     expect(layoutSchema.safeParse({ ...values, size }).error?.issues[0]?.message).toContain(
       expectedMessage,
     );
+  });
+
+  it('rejects one floor too many', () => {
+    const { error } = layoutSchema.safeParse({ ...values, size: '2400', floors: MAX_FLOORS + 1 });
+    expect(error?.issues).toMatchObject([{ path: ['floors'] }]);
   });
 });
 

@@ -29,7 +29,7 @@ describe('wifiPasswordSchema', () => {
   );
 
   it.each([
-    ['short', 'at least 8 characters'],
+    ['maple12', 'at least 8 characters'],
     [`${'a'.repeat(63)}1`, 'at most 63 characters'],
     ['12345678', 'one letter'],
     ['abcdefgh', 'one number'],
