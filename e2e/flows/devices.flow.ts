@@ -5,6 +5,8 @@ test('a swipe action pauses a device on the gateway', async ({ page, control, ho
   const tablet = home.devices.find(({ name }) => name === 'iPad');
   await openHome(home);
   await openTab(page, 'Devices');
+  // This phone moves to the top of the list once it has been identified.
+  await expect(getDeviceRow(page, 'iPhone')).toContainText('This phone');
 
   await swipeLeft(page, getDeviceRow(page, 'iPad'));
   await page.getByRole('button', { name: 'Pause', exact: true }).click();
