@@ -6,6 +6,7 @@ import { FakeApi } from '@dev/api/fake-api';
 import { buildLocation } from '@dev/api/locations';
 import { renderApp } from '@dev/testing/render-app';
 import { waitUntilStored } from '@dev/testing/stored-text';
+import { fillField, findButton, pressButtons } from '@dev/testing/user-actions';
 
 import { saveSession } from '@/lib/storage/session-storage';
 
@@ -91,6 +92,32 @@ describe('session', () => {
     act(() => api.closeSockets(4401));
 
     expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  });
+
+  test('sign-out is not reported as an expired session when the socket closes', async () => {
+    const { api } = await renderLocations();
+    await pressButtons('Settings', 'Sign out');
+    const confirmButton = await findButton('Yes, sign out');
+
+    act(() => {
+      fireEvent.press(confirmButton);
+      api.closeSockets(4401);
+    });
+
+    await screen.findByLabelText('E-mail');
+    expect(screen.queryByText(/You were signed out/)).toBeNull();
+  });
+
+  test('sign-in deletes what an interrupted sign-out left', async () => {
+    const { keystore } = await renderApp({ isSignedIn: false });
+    await keystore.setItem('previous-account', 'garden-gate-42');
+
+    await fillField('E-mail', 'partner@example.com');
+    await pressButtons('Send code');
+    await fillField('6-digit code', '123456');
+
+    await screen.findByText('No network yet');
+    expect([...keystore.items.keys()]).toEqual(['session']);
   });
 
   test('a reinstall deletes the session that the keystore kept', async () => {
@@ -217,6 +244,25 @@ describe('connection', () => {
     fireEvent.press(screen.getByRole('button', { name: /What to check/ }));
 
     expect(await screen.findByText(/coax cable is finger-tight/)).toBeOnTheScreen();
+  });
+
+  test('changes are disabled on Wi-Fi without internet', async () => {
+    const { networkStatus } = await renderLocations();
+
+    act(() => networkStatus.setConnection('wifiWithoutInternet'));
+
+    await screen.findByText('This Wi-Fi has no internet');
+    expect(await findButton('Add location')).toBeDisabled();
+  });
+
+  test('changes are disabled while the server is unreachable', async () => {
+    const { api } = await renderLocations();
+    api.fail('GET /health');
+
+    act(() => api.closeSockets());
+
+    await screen.findByText('This Wi-Fi may have no internet');
+    expect(await findButton('Add location')).toBeDisabled();
   });
 
   test('a lost uplink is noticed when the system does not report it', async () => {

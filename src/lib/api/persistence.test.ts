@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 
 import { buildDevice } from '@dev/api/devices';
 import { buildLocation } from '@dev/api/locations';
@@ -8,6 +9,8 @@ import { readStoredText } from '@dev/testing/stored-text';
 import { PERSISTED_QUERY, SAVE_INTERVAL_MS, startCachePersistence } from './persistence';
 import { createQueryClient } from './query-client';
 import { MAX_ROW_BYTES, MAX_TOTAL_BYTES } from './stored-queries';
+
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
 
 const DEVICES_PATH = '/locations/1/devices';
 // Names of the greatest length, in characters of 4 bytes.
@@ -173,6 +176,16 @@ describe('restoring', () => {
     await waitForSave();
 
     await startClient('partner@example.com');
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  test('deletes the rows of another app version', async () => {
+    await (await startClient()).fetchData(DEVICES_PATH, ['iPad']);
+    await waitForSave();
+    Constants.expoConfig!.version += '.1';
+
+    await startClient();
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });

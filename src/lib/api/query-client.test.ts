@@ -16,7 +16,7 @@ test.each([true, false])(
     const mutationFn = createFailingRequest('network_error');
     const observer = new MutationObserver(createQueryClient(jest.fn()), { mutationFn });
 
-    const mutation = Promise.allSettled([observer.mutate()]);
+    const mutation = Promise.allSettled([observer.mutate(undefined)]);
     await jest.runAllTimersAsync();
 
     expect(mutationFn).toHaveBeenCalledTimes(1);
