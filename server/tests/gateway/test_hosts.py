@@ -20,7 +20,7 @@ def test_joins_host_lease_and_association():
     state = parse_state(
         build_mesh(),
         build_host(HostName="tv", IPAddress="192.168.0.9", InterfaceType="Wi-Fi"),
-        build_station(2, SignalStrength="100", LastDataDownlinkRate="866000"),
+        build_station(2, SignalStrength="100"),
         {
             "Device.Hosts.Host.1.WANStats.": {"BytesSent": "10", "BytesReceived": "900"},
             "Device.DHCPv4.Server.Pool.1.Client.4.": {"Chaddr": HOST_MAC},
@@ -38,7 +38,6 @@ def test_joins_host_lease_and_association():
             ssid="Home",
             band=Band.GHZ_5,
             signal_dbm=-60,
-            link_rate_mbps=866,
             downloaded_bytes=900,
             uploaded_bytes=10,
         ),

@@ -20,14 +20,12 @@ STALE_CONTACT = {
 
 def test_reads_the_link_of_an_extender():
     state = parse_state(
-        build_mesh(BackhaulMediaType="IEEE 802.11ax", BackhaulPHYRate="1200", SerialNumber="TE1"),
+        build_mesh(BackhaulMediaType="IEEE 802.11ax", SerialNumber="TE1"),
         {f"{NETWORK}Device.2.MultiAPDevice.Backhaul.Stats.": {"SignalStrength": "110"}},
     )
 
     assert state.extenders == (
-        Extender(
-            EXTENDER_MAC, serial="TE1", link_type=LinkType.WIFI, signal_dbm=-55, link_rate_mbps=1200
-        ),
+        Extender(EXTENDER_MAC, serial="TE1", link_type=LinkType.WIFI, signal_dbm=-55),
     )
 
 

@@ -6,7 +6,7 @@ from trellis.gateway.associations import Association, parse_associations, select
 from trellis.gateway.data_model import DataModel, DataObject
 from trellis.gateway.mesh import MeshNode
 from trellis.gateway.state import Host
-from trellis.gateway.values import convert_kbps_to_mbps, parse_hex_text
+from trellis.gateway.values import parse_hex_text
 
 MAX_HOST_COUNT = 1000
 
@@ -73,7 +73,6 @@ def _add_association(host: Host, association: Association) -> Host:
         ssid=association.ssid,
         band=association.band,
         signal_dbm=station.get_signal_dbm("SignalStrength"),
-        link_rate_mbps=convert_kbps_to_mbps(station.get_unsigned("LastDataDownlinkRate")),
         downloaded_bytes=(
             host.downloaded_bytes if has_wan_counters else station.get_counter("BytesSent")
         ),

@@ -5,7 +5,6 @@ from datetime import timedelta
 
 from trellis.gateway.data_model import DATA_ELEMENTS_NETWORK, MESH_NODES, DataModel, DataObject
 from trellis.gateway.state import Extender, LinkType
-from trellis.gateway.values import convert_kbps_to_mbps
 
 MAX_NODE_COUNT = 16
 
@@ -63,18 +62,13 @@ def _parse_extender(node: MeshNode, parent_mac: str | None) -> Extender:
     row = node.row
     link_type = _parse_link_type(row)
     signal_dbm = row.get_signal_dbm("MultiAPDevice.Backhaul.Stats.SignalStrength")
-    link_rate_mbps = row.get_unsigned("BackhaulPHYRate") or convert_kbps_to_mbps(
-        row.get_unsigned("MultiAPDevice.Backhaul.Stats.LastDataDownlinkRate")
-    )
     return Extender(
         mac=node.mac,
         is_online=node.is_online,
         serial=row.get_text("SerialNumber"),
-        model=row.get_text("ManufacturerModel"),
         parent_mac=parent_mac,
         link_type=link_type,
         signal_dbm=signal_dbm if node.is_online and link_type is not LinkType.WIRED else None,
-        link_rate_mbps=link_rate_mbps if node.is_online else None,
     )
 
 

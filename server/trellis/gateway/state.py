@@ -27,12 +27,10 @@ class Extender:
     mac: str
     is_online: bool = True
     serial: str | None = None
-    model: str | None = None
     # None when the parent is the gateway. Following parent_mac always ends at the gateway.
     parent_mac: str | None = None
     link_type: LinkType | None = None
     signal_dbm: int | None = None
-    link_rate_mbps: int | None = None
 
 
 @dataclass(frozen=True, slots=True)
@@ -52,7 +50,6 @@ class Host:
     ssid: str | None = None
     band: Band | None = None
     signal_dbm: int | None = None
-    link_rate_mbps: int | None = None
     # Cumulative counters, which reset and wrap around.
     downloaded_bytes: int | None = None
     uploaded_bytes: int | None = None

@@ -104,7 +104,3 @@ def parse_timestamp(value: str) -> datetime | None:
     if timestamp.year < _MIN_KNOWN_YEAR:
         return None
     return timestamp if timestamp.tzinfo else timestamp.replace(tzinfo=UTC)
-
-
-def convert_kbps_to_mbps(rate_kbps: int | None) -> int | None:
-    return round(rate_kbps / 1000) if rate_kbps else None
