@@ -8,7 +8,7 @@ from dev.demo.history import add_activity
 from dev.simulator import Fault, FaultKind
 from tests.support.wifi import change_guest_network, run_change
 from trellis.activity.service import PAGE_SIZE
-from trellis.activity.tasks import RETENTION, delete_expired_activity
+from trellis.activity.tasks import delete_expired_activity
 
 
 async def list_entries(home):
@@ -123,9 +123,9 @@ async def test_cursor_continues_after_a_new_entry_is_added(home):
     assert (len(times) > PAGE_SIZE, last_page["nextCursor"]) == (True, None)
 
 
-async def test_retention_deletes_only_expired_entries(home, clock, jobs):
+async def test_retention_deletes_only_entries_older_than_90_days(home, clock, jobs):
     clock.advance(timedelta(days=2))
     await pause_first_device(home, home.client)
-    clock.advance(RETENTION - timedelta(days=1))
+    clock.advance(timedelta(days=89))
     await jobs.run(delete_expired_activity)
     assert await list_actions(home) == ["paused"]

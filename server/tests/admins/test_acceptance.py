@@ -109,3 +109,9 @@ def test_code_is_redacted_from_the_access_log(path):
     entry = redact_secret_paths(None, "info", {"event": f'"GET {path} HTTP/1.1" 200'})
 
     assert "7KQ2" not in entry["event"]
+
+
+async def test_preview_is_refused_to_another_account(code, sign_in):
+    response = await (await sign_in()).get(f"/invites/{code}")
+
+    assert get_error(response) == (403, "invite_wrong_account")

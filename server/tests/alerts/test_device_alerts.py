@@ -1,11 +1,14 @@
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 
+from tests.support.clock import START_TIME
 from tests.support.devices import reconnect_device, take_device_offline
 from trellis.alerts.evaluation import evaluate_location
 from trellis.alerts.mail import MAX_DEVICE_MAILS_PER_HOUR
+from trellis.alerts.rules.devices import find_address_changes
+from trellis.devices.models import Device
 
 OLD_MAC = "DA:00:00:00:00:01"
 NEW_MAC = "E6:00:00:00:00:02"
@@ -66,10 +69,12 @@ async def test_device_that_awaits_approval_is_mailed(second_day, approval_policy
 
 
 async def test_many_arrivals_send_a_bounded_number_of_mails(
-    second_day, approval_policy, join, mailbox
+    second_day, approval_policy, home, driver, mailbox
 ):
     for index in range(MAX_DEVICE_MAILS_PER_HOUR + 2):
-        await join(host_name=f"guest-{index}")
+        home.gateway.home.add_client(f"00:00:5E:00:53:{index:02X}")
+    await driver.advance()
+
     assert len(mailbox.messages) == MAX_DEVICE_MAILS_PER_HOUR
 
 
@@ -196,3 +201,12 @@ async def test_alert_outlasts_a_week_while_the_device_awaits_approval(
     await driver.advance(days=8)
     await evaluate_location(runtime, UUID(home.location_id))
     assert await driver.list_rules() == ["new_device"]
+
+
+@pytest.mark.parametrize(("remaining_minutes", "is_found"), [(1, True), (0, False)])
+def test_address_change_counts_until_a_timed_pause_has_ended(remaining_minutes, is_found):
+    device = Device(id=uuid4())
+    paused_until = START_TIME + timedelta(minutes=remaining_minutes)
+    previous = Device(name="Pixel 9", paused=True, paused_until=paused_until)
+
+    assert bool(find_address_changes([device], {device.id: previous}, START_TIME)) is is_found

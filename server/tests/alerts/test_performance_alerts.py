@@ -61,3 +61,11 @@ async def test_interference_alert_resolves_when_no_radio_is_congested(
 ):
     await report_interference(runtime, UUID(home.location_id), [])
     assert await driver.list_rules("resolved") == ["interference"]
+
+
+@pytest.mark.parametrize(("age_days", "is_slow"), [(29, True), (30, False)])
+def test_median_covers_30_days(age_days, is_slow):
+    earlier_results = [DownloadResult(NOW - timedelta(days=age_days), 300)] * 3
+    results = [*earlier_results, DownloadResult(NOW, 20), DownloadResult(NOW, 20)]
+
+    assert bool(find_slow_internet(results, None, NOW)) is is_slow

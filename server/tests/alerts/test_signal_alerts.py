@@ -59,7 +59,7 @@ async def test_extender_offline_for_two_minutes_opens_an_alert_and_mails(
 async def test_extender_that_restarts_opens_no_alert(home, driver):
     home.gateway.home.unplug_extender(EXTENDER_MAC)
     await driver.poll()
-    await driver.advance(seconds=90)
+    await driver.advance(seconds=119)
     assert await driver.list_alerts() == []
 
 
@@ -84,6 +84,13 @@ async def test_weak_link_opens_an_alert_without_mail(weak_link, driver, mailbox)
 async def test_link_at_the_threshold_opens_no_alert(driver, set_link_signal):
     await set_link_signal(-72)
     await driver.advance(hours=1)
+    assert await driver.list_alerts() == []
+
+
+async def test_weak_link_opens_no_alert_before_ten_minutes(driver, set_link_signal):
+    await set_link_signal(-73)
+    await driver.advance(seconds=599)
+
     assert await driver.list_alerts() == []
 
 

@@ -1,7 +1,9 @@
 from datetime import timedelta
 
+import pytest
 from sqlalchemy import select
 
+from tests.support.setup import start_setup
 from trellis.auth.models import UserSession
 from trellis.auth.tasks import delete_expired_credentials
 
@@ -26,10 +28,20 @@ async def test_sign_out_keeps_the_other_sessions(user, sign_in):
     assert (await second_phone.get("/account")).status_code == 200
 
 
-async def test_session_ends_after_90_days_without_use(user, clock):
-    clock.advance(timedelta(days=90))
+@pytest.mark.parametrize(("early_seconds", "expected_status"), [(1, 200), (0, 401)])
+async def test_session_ends_after_90_days_without_use(user, clock, early_seconds, expected_status):
+    clock.advance(timedelta(days=90, seconds=-early_seconds))
 
-    assert (await user.get("/account")).status_code == 401
+    assert (await user.get("/account")).status_code == expected_status
+
+
+async def test_use_of_a_location_extends_the_session(user, clock):
+    setup_path = await start_setup(user)
+    clock.advance(timedelta(days=60))
+    await user.get(setup_path)
+    clock.advance(timedelta(days=60))
+
+    assert (await user.get(setup_path)).status_code == 200
 
 
 async def test_use_extends_the_session(user, clock):

@@ -55,7 +55,9 @@ async def test_only_devices_that_join_after_the_first_day_are_new(home, clock):
     assert [item["id"] for item in await home.get_devices() if item["isNew"]] == [new_device["id"]]
 
 
-async def test_device_that_joins_on_the_first_day_is_not_new(home):
+async def test_device_that_joins_on_the_first_day_is_not_new(home, clock):
+    clock.advance(timedelta(hours=23, minutes=59))
+
     assert not (await home.add_client())["isNew"]
 
 
@@ -87,3 +89,11 @@ async def test_roaming_client_stays_one_online_device(home):
     await wait_until(has_roamed)
     devices = await home.get_devices()
     assert [item["online"] for item in devices if item["mac"] == device["mac"]] == [True]
+
+
+async def test_device_is_new_for_one_day(home, clock):
+    clock.advance(timedelta(days=1))
+    device = await home.add_client()
+    clock.advance(timedelta(days=1))
+
+    assert not (await home.get_device(device["mac"]))["isNew"]

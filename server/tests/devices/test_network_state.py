@@ -69,7 +69,7 @@ def advance_seconds(clock, jobs):
     return advance_and_sweep
 
 
-@pytest.mark.parametrize(("seconds", "is_online"), [(20, True), (60, False)])
+@pytest.mark.parametrize(("seconds", "is_online"), [(59, True), (60, False)])
 async def test_device_is_offline_after_a_minute_of_absence(
     network, advance_seconds, seconds, is_online
 ):
@@ -140,6 +140,24 @@ async def test_device_that_turns_out_to_be_an_extender_is_removed(network):
     assert await network.get_devices() == {}
 
 
+async def test_reported_nodes_stop_at_sixteen(network):
+    """Each report is within the limit, but the nodes of earlier ones remain."""
+    for first_index in (0, 10):
+        indexes = range(first_index, first_index + 10)
+        await network.report(extenders=[Extender(f"00:00:5E:00:53:{i:02X}") for i in indexes])
+
+    assert len(await network.get_nodes()) == 16
+
+
+async def test_devices_stop_at_a_thousand(network):
+    await network.report(
+        *(Host(f"02:00:5E:00:{i.to_bytes(2).hex(':').upper()}") for i in range(1000))
+    )
+    await network.report(LAPTOP)
+
+    assert len(await network.get_devices()) == 1000
+
+
 class TestDeviceLimit:
     @pytest.fixture(autouse=True)
     async def reach_limit(self, network, advance_seconds, monkeypatch):
@@ -163,3 +181,9 @@ class TestDeviceLimit:
         await network.edit_device(PHONE, profile_id=await network.add_profile())
         await network.report(LAPTOP)
         assert set(await network.get_devices()) == {PHONE.mac, LAPTOP.mac}
+
+    async def test_online_device_is_kept(self, network):
+        await network.report(PHONE, TABLET)
+        await network.report(PHONE, TABLET, LAPTOP)
+
+        assert set(await network.get_devices()) == {PHONE.mac, TABLET.mac}

@@ -65,9 +65,9 @@ async def test_uploads_are_rate_limited(client, override_settings, name):
 
 async def test_cleanup_deletes_only_reports_of_30_days(client, runtime, clock, jobs):
     await upload_report(client, errorType="OldError")
-    clock.advance(timedelta(days=2))
+    clock.advance(timedelta(days=1))
     await upload_report(client, errorType="NewError")
-    clock.advance(timedelta(days=28))
+    clock.advance(timedelta(days=29))
 
     await jobs.run(delete_old_reports)
 

@@ -140,3 +140,10 @@ async def test_refused_replacement_keeps_the_current_gateway(home, create_home):
 
     assert get_error(response) == (409, "equipment_claimed")
     assert (await home.send("GET", "/gateway"))["isConnected"]
+
+
+async def test_replacements_are_rate_limited(home, new_gateway, override_settings):
+    override_settings(claim_rate_limit="1/hour")
+    await replace_gateway(home, new_gateway)
+
+    assert get_error(await replace_gateway(home, new_gateway)) == (429, "rate_limited")

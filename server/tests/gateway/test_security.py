@@ -82,3 +82,38 @@ async def test_disabling_upnp_keeps_a_static_port_mapping():
     await security.disable_upnp(client, Capabilities())
 
     assert client.updates == {}
+
+
+async def read_access_point_state(**values):
+    """Read a gateway whose only access point, of the network Home, has `values`."""
+    path = "Device.WiFi.AccessPoint.1."
+    objects = {
+        "Device.WiFi.SSID.1.": {"SSID": "Home", "Enable": "true"},
+        path: {"SSIDReference": "Device.WiFi.SSID.1", "Enable": values.pop("Enable", "true")},
+        **{f"{path}{name}.": parameters for name, parameters in values.items()},
+    }
+    return await security.read_security_state(RecordingClient(objects), ["Home"])
+
+
+@pytest.mark.parametrize(
+    ("mode", "weakness"), [("WEP-64", "wep"), ("WEP-128", "wep"), ("WPA-WPA2-Personal", "wpa1")]
+)
+async def test_each_variant_of_an_old_mode_is_weak(mode, weakness):
+    state = await read_access_point_state(Security={"ModeEnabled": mode})
+
+    assert state.weak_networks == (security.WeakNetwork("Home", weakness),)
+
+
+async def test_disabled_access_point_is_no_finding():
+    state = await read_access_point_state(Enable="false", Security={"ModeEnabled": "None"})
+
+    assert state.weak_networks == ()
+
+
+@pytest.mark.parametrize(
+    ("method", "expected"), [("Label", True), ("Display", True), ("PushButton", False)]
+)
+async def test_wps_method_counts_if_it_uses_a_pin(method, expected):
+    state = await read_access_point_state(WPS={"Enable": "true", "ConfigMethodsEnabled": method})
+
+    assert state.is_wps_pin_enabled is expected

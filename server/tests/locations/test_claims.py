@@ -78,3 +78,12 @@ async def test_attempts_are_rate_limited(user, setup_path, label, override_setti
     override_settings(claim_rate_limit="1/hour")
     await send_claim(user, setup_path, SimpleNamespace(mac=label.mac, serial="WRONG1"))
     assert get_error(await send_claim(user, setup_path, label)) == (429, "rate_limited")
+
+
+async def test_rate_limit_spares_other_users(user, sign_in, setup_path, label, override_settings):
+    override_settings(claim_rate_limit="1/hour")
+    other_user = await sign_in()
+    wrong_label = SimpleNamespace(mac=label.mac, serial="WRONG1")
+    await send_claim(other_user, await start_setup(other_user), wrong_label)
+
+    assert (await send_claim(user, setup_path, label)).status_code == 200

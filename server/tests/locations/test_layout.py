@@ -48,7 +48,8 @@ async def test_preview_returns_the_advice(user):
 
 
 @pytest.mark.parametrize(
-    ("field", "value"), [("size", 99), ("size", 20_001), ("size", "nan"), ("floors", 6)]
+    ("field", "value"),
+    [("size", 99), ("size", 20_001), ("size", "nan"), ("floors", 0), ("floors", 6)],
 )
 async def test_value_out_of_range_is_named(user, field, value):
     response = await user.get("/layout-advice", params={**LAYOUT, field: value})

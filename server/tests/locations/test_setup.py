@@ -71,12 +71,12 @@ async def test_discarding_deletes_the_location_and_frees_its_gateway(user, regis
     assert (await send_claim(user, await start_setup(user), label)).status_code == 200
 
 
-@pytest.mark.parametrize(("day_count", "expected_step"), [(6, 8), (7, 2)])
+@pytest.mark.parametrize(("early_seconds", "expected_step"), [(1, 8), (0, 2)])
 async def test_unfinished_claim_expires_after_seven_days(
-    user, register_equipment, clock, jobs, day_count, expected_step
+    user, register_equipment, clock, jobs, early_seconds, expected_step
 ):
     setup_path = await reach_wifi_step(user, await register_equipment())
-    clock.advance(timedelta(days=day_count))
+    clock.advance(timedelta(days=7, seconds=-early_seconds))
     await jobs.run(expire_setup_claims)
     setup = await get_setup(user, setup_path)
     assert (setup["step"], setup["gateway"] is None) == (expected_step, expected_step == 2)

@@ -60,8 +60,13 @@ def test_any_pause_without_an_end_removes_the_resume_time():
     assert compute_state(EVENING, device_until=NIGHT, profile_until=FOREVER).resumes_at is None
 
 
-def test_timed_pause_is_over_at_its_end():
-    assert not compute_state(NIGHT, device_until=NIGHT).is_paused
+@pytest.mark.parametrize("cause", ["device_until", "profile_until"])
+def test_timed_pause_is_over_at_its_end(cause):
+    assert not compute_state(NIGHT, **{cause: NIGHT}).is_paused
+
+
+def test_allowance_is_over_at_its_end():
+    assert compute_state(NIGHT, device_until=FOREVER, allowed_until=NIGHT).is_paused
 
 
 def test_allowance_lifts_every_pause_until_its_end():

@@ -43,6 +43,22 @@ async def test_pause_now_blocks_the_profiles_devices(family):
     assert not family.has_access
 
 
+async def test_resuming_a_profile_restores_access(family):
+    await family.home.send("POST", f"{family.profile_route}/pause", {})
+
+    await family.home.send("POST", f"{family.profile_route}/resume")
+
+    assert family.has_access
+
+
+async def test_resuming_a_profile_leaves_a_devices_own_pause(family):
+    await family.home.send("POST", f"{family.device_route}/pause", {})
+
+    await family.home.send("POST", f"{family.profile_route}/resume")
+
+    assert not family.has_access
+
+
 async def test_replacing_the_devices_moves_the_pause(family):
     home, other_device = family.home, family.home.devices[1]
     await home.send("POST", f"{family.profile_route}/pause", {})

@@ -1,4 +1,5 @@
 import asyncio
+from datetime import timedelta
 from uuid import UUID
 
 import httpx
@@ -84,12 +85,17 @@ async def test_cap_holds_across_locations(home, create_home, jobs, override_sett
     assert get_error(refusal) == (429, "speed_test_capacity_reached")
 
 
-async def test_test_without_a_worker_reads_as_failed_after_the_deadline(home, jobs, clock):
+@pytest.mark.parametrize(
+    ("seconds", "expected"), [(59, ("running", None)), (60, ("failed", "timeout"))]
+)
+async def test_deadline_is_60_seconds_even_without_a_worker(home, jobs, clock, seconds, expected):
     jobs.is_paused = True
     test = await start_speed_test(home)
-    clock.advance(TEST_TIMEOUT)
+
+    clock.advance(timedelta(seconds=seconds))
+
     result = await get_speed_test(home, test)
-    assert (result["status"], result["failure"]) == ("failed", "timeout")
+    assert (result["status"], result["failure"]) == expected
 
 
 async def test_next_test_starts_after_the_deadline_without_a_sweep(home, jobs, clock):

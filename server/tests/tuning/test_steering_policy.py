@@ -26,3 +26,14 @@ def test_host_is_moved_once_in_thirty_minutes(minutes_ago, expected):
     changes = [build_change(minutes_ago, kind=TuningKind.STEERING)]
 
     assert is_host_steered(changes=changes) is expected
+
+
+@pytest.mark.parametrize(
+    ("signal_dbm", "target_dbm", "expected"),
+    [(-76, -66, True), (-76, -67, False), (-90, -70, True), (-90, -71, False)],
+)
+def test_target_is_10_db_better_and_at_least_minus_70_dbm(signal_dbm, target_dbm, expected):
+    host = Host(HOST.mac, signal_dbm=signal_dbm)
+    report = SignalReport(host.mac, build_radio(extender_mac="E", foreign_airtime=0.1), target_dbm)
+
+    assert bool(choose_steering_target(host, [report], STATE, (), NOW)) is expected

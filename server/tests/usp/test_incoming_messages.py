@@ -12,7 +12,7 @@ from trellis.usp.connection import MAX_PENDING_REQUESTS
 from trellis.usp.errors import GatewayTimeoutError
 from trellis.usp.generated.usp_msg_pb2 import Notify
 from trellis.usp.generated.usp_record_pb2 import DisconnectRecord, Record
-from trellis.usp.records import MAX_RECORD_BYTES, encode_record
+from trellis.usp.records import encode_record
 
 RETRIED_NOTIFY = Notify(subscription_id="retried", send_resp=True)
 
@@ -91,8 +91,15 @@ async def test_closes_on_undecodable_input(agent, data):
     assert await agent.wait_for_close() == 1003
 
 
+async def test_accepts_a_message_just_under_the_size_limit(agent):
+    change = Notify.ValueChange(param_value="x" * (4 * 1024 * 1024 - 1024))
+    await agent.send_message(build_notify_message(Notify(send_resp=True, value_change=change)))
+
+    assert (await agent.receive_message()).body.response.HasField("notify_resp")
+
+
 async def test_closes_on_a_message_over_the_size_limit(agent):
-    notify = Notify(subscription_id="x" * MAX_RECORD_BYTES)
+    notify = Notify(subscription_id="x" * (4 * 1024 * 1024))
     with suppress(ConnectionClosed):
         await agent.send_message(build_notify_message(notify))
     # 1006 when the reset of the unread socket overtakes the close frame.

@@ -27,7 +27,7 @@ def test_refused_ssid_names_the_cause(ssid, cause):
         parse_change(ssid=ssid)
 
 
-@pytest.mark.parametrize("password", ["it's2good4", "two words 2", "a" * 62 + "1"])
+@pytest.mark.parametrize("password", ["it's2good4", "two words 2", "~!maple1", "a" * 62 + "1"])
 def test_password_is_kept_exactly(password):
     assert parse_change(password=password).password == password
 
@@ -37,9 +37,10 @@ def test_password_is_kept_exactly(password):
     [
         ("crème2048", "contains 'è'"),
         ("it’s2good4", "contains '’'"),
+        ("maple12\x7f", "printable ASCII"),
         ("maple12 ", "start or end with a space"),
         (" maple12", "start or end with a space"),
-        ("short", "at least 8 characters"),
+        ("maple12", "at least 8 characters"),
         ("a" * 63 + "1", "at most 63 characters"),
         ("onlyletters", "one digit"),
         ("12345678", "one letter"),
