@@ -67,3 +67,17 @@ async def test_mail_is_abandoned_after_the_last_attempt(monkeypatch, driver, rai
     mailbox.is_refusing = False
     await driver.advance(minutes=10)
     assert mailbox.messages == []
+
+
+async def test_waiting_mail_of_a_removed_admin_is_dropped(
+    home, driver, add_admin, raise_alert, mailbox
+):
+    admin = await add_admin(home)
+    mailbox.is_refusing = True
+    await raise_alert()
+    await home.send("DELETE", f"/admins/{admin.user_id}")
+
+    mailbox.is_refusing = False
+    await driver.advance(minutes=1)
+
+    assert [mail.to for mail in mailbox.messages] == [home.client.email]

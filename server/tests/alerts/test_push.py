@@ -59,3 +59,16 @@ async def test_resolved_alert_is_no_message(phone, driver):
     await driver.enable_setting(InsecureSetting.WEP)
     await driver.mark_resolved()
     assert await list_titles(phone) == []
+
+
+async def test_unregistering_keeps_the_registration_of_another_phone(phone, driver, sign_in):
+    await (await sign_in(phone.email)).delete("/push/registration")
+    await driver.enable_setting(InsecureSetting.WEP)
+
+    assert await list_titles(phone) == ["Wi-Fi uses old security"]
+
+
+async def test_registration_does_not_apply_to_another_phone(phone, driver, sign_in):
+    await driver.enable_setting(InsecureSetting.WEP)
+
+    assert await list_titles(await sign_in(phone.email)) == []

@@ -7,6 +7,7 @@ from dev.polling import wait_until
 from tests.support.homes import for_each_capability_set
 from tests.support.responses import get_error
 from tests.support.setup import reach_wifi_step
+from tests.support.sync import wait_for_sync
 from trellis.devices.network_state import store_network_state
 from trellis.gateway.state import Host, NetworkState
 
@@ -97,3 +98,13 @@ async def test_device_is_new_for_one_day(home, clock):
     clock.advance(timedelta(days=1))
 
     assert not (await home.get_device(device["mac"]))["isNew"]
+
+
+async def test_client_that_joins_during_setup_is_not_stored(user, gateway):
+    setup_path = await reach_wifi_step(user, gateway.config)
+    await wait_for_sync()
+
+    gateway.home.add_client("00:00:5E:00:53:01")
+    await wait_for_sync()
+
+    assert (await user.get(setup_path.replace("/setup", "/devices"))).json() == []

@@ -262,3 +262,11 @@ async def test_merge_after_a_return_prefers_the_chosen_profile_to_the_policy(
     await change_address()
     device = await home.send("POST", f"{ROUTE}/accept", await return_to_old_address())
     assert device["profileName"] == "Kids"
+
+
+async def test_merge_keeps_the_chosen_type(home, old_device, change_address):
+    await home.send("PATCH", f"/devices/{old_device['id']}", {"type": "console"})
+
+    device = await home.send("POST", f"{ROUTE}/accept", await change_address())
+
+    assert device["type"] == "console"

@@ -16,6 +16,7 @@ def get_time(minutes):
     ("initial_cause", "boot_minute", "end_minute", "expected_cause"),
     [
         pytest.param("unknown", -600, 45, "provider", id="kept running"),
+        pytest.param("unknown", -3, 2, "provider", id="kept running, shortly after a boot"),
         pytest.param("unknown", 43, 45, "power", id="booted shortly before it returned"),
         pytest.param("unknown", -0.5, 2, "power", id="booted before it was missed"),
         pytest.param("unknown", 5, 120, "provider", id="unplugged during a line fault"),

@@ -133,3 +133,15 @@ async def test_server_downtime_does_not_lengthen_an_outage(
     await simulate_downtime(5 * ONE_HOUR)
     home.gateway.set_coax(True)
     assert get_minutes(await wait_for_ended_outage(home)) == 60
+
+
+async def test_outage_includes_server_downtime_that_it_outlasts(
+    home, advance_disconnected, simulate_downtime
+):
+    home.gateway.set_coax(False)
+    await advance_disconnected(home)
+    await simulate_downtime(ONE_HOUR)
+    await advance_disconnected(home)
+    home.gateway.set_coax(True)
+
+    assert get_minutes(await wait_for_ended_outage(home)) == 180

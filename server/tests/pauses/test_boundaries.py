@@ -1,6 +1,7 @@
 """Pauses start and end on time, whether the gateway or the server keeps the time."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
 import pytest
 
@@ -14,6 +15,7 @@ from tests.sync.rows import (
     reconnect_gateway,
     wait_for_equipment,
 )
+from trellis.devices.models import Device
 
 MARGIN = timedelta(seconds=1)
 
@@ -132,6 +134,13 @@ async def test_ended_pause_is_removed_and_does_not_recur_a_week_later(runtime, f
     clock.set(get_time(hours=7 * 24, minutes=30))
     assert family.has_access
     assert (await load_location(runtime, family.home)).next_access_boundary_at is None
+
+
+async def test_ended_pause_is_cleared_from_the_device(runtime, family):
+    await pause_device_for_an_hour(family)
+    await family.run_beat_at(get_time(hours=1))
+    async with runtime.database.read() as session:
+        assert not (await session.get_one(Device, UUID(family.device["id"]))).paused
 
 
 async def test_phones_are_told_when_a_schedule_starts(family, listen_to_events):

@@ -8,6 +8,7 @@ import pytest
 from sqlalchemy import select
 
 from dev.speed_tests import start_speed_test
+from tests.support.sync import wait_for_sync
 from trellis.speed_tests.lifecycle import TEST_TIMEOUT, create_transfer_store
 from trellis.speed_tests.models import SpeedTest
 from trellis.speed_tests.nightly import admit_due_tests, compute_next_start, is_night
@@ -150,3 +151,13 @@ async def test_preemption_revokes_its_urls(home, jobs, runtime, enter_night):
     token = await store.issue_token(grant, TEST_TIMEOUT)
     await start_speed_test(home)
     assert await store.redeem_token(token, grant.direction) is None
+
+
+async def test_disconnected_gateway_is_skipped(home, jobs, enter_night, list_nightly_statuses):
+    await enter_night()
+    home.gateway.power_off()
+    await wait_for_sync()
+
+    await jobs.run(start_nightly_tests)
+
+    assert await list_nightly_statuses() == []

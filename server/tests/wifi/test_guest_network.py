@@ -170,10 +170,10 @@ async def test_end_time_can_be_removed(home, end_time):
     assert (await change_guest_network(home, endsAt=None))["endsAt"] is None
 
 
-@pytest.mark.parametrize(("elapsed_hours", "is_enabled"), [(1, True), (2, False)])
-async def test_turns_off_at_its_end_time(home, end_time, clock, jobs, elapsed_hours, is_enabled):
+@pytest.mark.parametrize(("elapsed_minutes", "is_enabled"), [(119, True), (120, False)])
+async def test_turns_off_at_its_end_time(home, end_time, clock, jobs, elapsed_minutes, is_enabled):
     await change_guest_network(home, isEnabled=True, endsAt=end_time)
-    clock.advance(timedelta(hours=elapsed_hours))
+    clock.advance(timedelta(minutes=elapsed_minutes))
     await jobs.run(end_guest_networks)
     await home.wait_until_synchronized()
     assert (await get_guest_network(home))["isEnabled"] is is_enabled
