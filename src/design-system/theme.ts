@@ -2,7 +2,7 @@ import { useColorScheme } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
 }

@@ -16,6 +16,9 @@ export const typography = {
   metric: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 32, fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>;
 
+/** iOS offers scales above 3, at which one word of body text is wider than a row. */
+export const MAX_FONT_SCALE = 2;
+
 /** At a larger font scale, a header's title is truncated on a 320-point screen. */
 export const MAX_HEADER_FONT_SCALE = 1.2;
 

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/components/ui';
 import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/design-system';
 
-const BAR_HEIGHT = 56;
 const SIDE_WIDTH = spacing.xl + sizes.touchTarget;
 
 interface AppHeaderProps {
@@ -49,7 +48,7 @@ export function AppHeader({ routeName, options, onBack }: AppHeaderProps): React
       }
       headerRight={headerRight}
       headerTransparent
-      headerStyle={{ height: insets.top + BAR_HEIGHT }}
+      headerStyle={{ height: insets.top + sizes.bar }}
       headerTitleContainerStyle={isLarge ? styles.largeTitle : styles.title}
       headerLeftContainerStyle={!isLarge && styles.left}
       headerRightContainerStyle={styles.right}

@@ -8,6 +8,7 @@ import { NotificationsButton } from '@/components/alerts/notifications-button';
 import { LocationSwitcher } from '@/components/locations/location-switcher';
 import { AddProfileButton } from '@/components/profiles/add-profile-button';
 import { Icon, Text, type IconName } from '@/components/ui';
+import { sizes } from '@/design-system';
 import { haptics } from '@/lib/haptics';
 import { DashboardScreen } from '@/screens/dashboard/dashboard-screen';
 import { DevicesScreen } from '@/screens/devices/devices-screen';
@@ -17,8 +18,6 @@ import { WifiScreen } from '@/screens/wifi/wifi-screen';
 
 import { AppHeader } from './app-header';
 import { LocationEffects } from './location-effects';
-
-const TAB_BAR_HEIGHT = 56;
 
 function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -48,7 +47,7 @@ export const LocationTabs = createBottomTabNavigator({
     </>
   ),
   tabBar: (props) => (
-    <BottomTabBar {...props} style={{ height: TAB_BAR_HEIGHT + props.insets.bottom }} />
+    <BottomTabBar {...props} style={{ height: sizes.bar + props.insets.bottom }} />
   ),
   screenListeners: { tabPress: () => haptics.select() },
   screenOptions: {

@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: spacing.sm },
   message: { maxWidth: 310 },
-  action: { minWidth: 180, maxWidth: '100%', marginTop: spacing.md },
+  action: { minWidth: 230, maxWidth: '100%', marginTop: spacing.md },
 });

@@ -45,7 +45,7 @@ function RowBody({
   );
 }
 
-export interface ListRowProps extends Omit<RowBodyProps, 'children'> {
+interface ListRowProps extends Omit<RowBodyProps, 'children'> {
   title: string;
   titleLineCount?: number;
   subtitle?: string;

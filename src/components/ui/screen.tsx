@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getTint, spacing, useIsLargeText, useTheme, withAlpha } from '@/design-system';
+import { getTint, spacing, useIsLargeText, useTheme } from '@/design-system';
 
+import { FooterFade } from './footer-fade';
 import { useBottomInset } from './use-bottom-inset';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -80,10 +81,7 @@ export function Screen({
           offset={{ opened: tabBarHeight ?? bottomInset }}
           style={{ backgroundColor: colors.background, paddingBottom: bottomInset }}
         >
-          <LinearGradient
-            colors={[withAlpha(colors.background, 0), colors.background]}
-            style={styles.footerFade}
-          />
+          <FooterFade color={colors.background} />
           <View
             style={styles.footer}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -102,14 +100,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   centered: { justifyContent: 'center' },
   inlineFooter: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
-  footerFade: {
-    position: 'absolute',
-    top: -spacing.lg,
-    left: 0,
-    right: 0,
-    height: spacing.lg,
-    pointerEvents: 'none',
-  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,

@@ -53,7 +53,11 @@ function SelectedValue({
       </Text>
       {isLoading && <ActivityIndicator color={colors.primary} />}
       {!isLoading && !isDisabled && (
-        <Icon name="chevron-down" size={20} color={isRow ? 'textMuted' : 'text'} />
+        <Icon
+          name={isRow ? 'chevron-right' : 'chevron-down'}
+          size={20}
+          color={isRow ? 'textMuted' : 'text'}
+        />
       )}
     </View>
   );

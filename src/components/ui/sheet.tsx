@@ -16,6 +16,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { radius, spacing, useIsLargeText, useTheme } from '@/design-system';
 import { focusElement } from '@/lib/screen-reader';
 
+import { FooterFade } from './footer-fade';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { SheetToastHost } from './toast-host';
@@ -53,8 +54,18 @@ export function Sheet({
   const isMotionReduced = useReducedMotion();
   const isLargeText = useIsLargeText();
   const titleRef = useRef<NativeText>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const { isModalVisible, contentHost, handleModalWillShow, handleModalHidden } =
     useSheetPresentation(isVisible, onHidden);
+
+  const isFooterPinned = Boolean(footer) && !isLargeText;
+  const bottomStyle = { paddingBottom: insets.bottom + spacing.lg };
+
+  function handleModalShown(): void {
+    scrollRef.current?.flashScrollIndicators();
+    if (onShown) onShown();
+    else focusElement(titleRef.current);
+  }
 
   return (
     <Modal
@@ -68,7 +79,7 @@ export function Sheet({
         Keyboard.dismiss();
         handleModalWillShow();
       }}
-      onModalShow={onShown ?? (() => focusElement(titleRef.current))}
+      onModalShow={handleModalShown}
       // On iOS, onModalHide fires while the modal's view controller is still presented.
       {...(Platform.OS === 'ios'
         ? { onDismiss: handleModalHidden }
@@ -92,10 +103,7 @@ export function Sheet({
         >
           <View
             onAccessibilityEscape={onClose}
-            style={[
-              styles.sheet,
-              { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.lg },
-            ]}
+            style={[styles.sheet, { backgroundColor: colors.surface }]}
           >
             {title ? (
               <View style={styles.header}>
@@ -112,14 +120,24 @@ export function Sheet({
               </View>
             ) : null}
             <ScrollView
+              ref={scrollRef}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, !title && styles.untitledContent]}
+              contentContainerStyle={[
+                styles.content,
+                !title && styles.untitledContent,
+                !isFooterPinned && bottomStyle,
+              ]}
             >
               {children}
               {footer && isLargeText ? <View style={styles.inlineFooter}>{footer}</View> : null}
             </ScrollView>
-            {footer && !isLargeText ? <View style={styles.footer}>{footer}</View> : null}
+            {isFooterPinned ? (
+              <View style={[styles.footer, bottomStyle]}>
+                <FooterFade color={colors.surface} />
+                {footer}
+              </View>
+            ) : null}
           </View>
         </KeyboardAvoidingView>
       </SheetHostContext>
@@ -142,8 +160,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   untitledContent: { paddingTop: spacing.xl + spacing.xs },
   inlineFooter: { gap: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl },
 });

@@ -1,14 +1,23 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { fonts, getTint, radius, sizes, spacing, useTheme } from '@/design-system';
+import {
+  fonts,
+  getTint,
+  MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  useIsLargeText,
+  useTheme,
+} from '@/design-system';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { InlineError } from './inline-error';
 import { Text } from './text';
 
-/** Props for text that must be stored exactly as typed. On iOS they also disable smart punctuation. */
+/** Props for text that must be stored exactly as typed. */
 export const verbatimInputProps = {
   autoCapitalize: 'none',
   autoCorrect: false,
@@ -48,6 +57,7 @@ function InputBox({
     >
       {leading}
       <TextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         // Android paints the selection in exactly this color, while iOS derives a lighter one.
         selectionColor={Platform.OS === 'android' ? getTint('primary', 0.35) : colors.primary}
@@ -117,6 +127,8 @@ export function PasswordField(fieldProps: Omit<TextFieldProps, 'trailing'>): Rea
     <TextField
       {...verbatimInputProps}
       autoComplete="off"
+      // The default iOS keyboard replaces quotes and dashes with typographic ones.
+      keyboardType="ascii-capable"
       secureTextEntry={!isRevealed}
       trailing={
         <IconButton
@@ -139,6 +151,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <InputBox
       {...verbatimInputProps}
@@ -147,7 +160,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
       returnKeyType="search"
       value={value}
       onChangeText={onChangeText}
-      placeholder={placeholder}
+      placeholder={isLargeText ? 'Search' : placeholder}
       style={styles.searchInput}
       leading={
         <View style={styles.searchIcon}>

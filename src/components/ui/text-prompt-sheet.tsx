@@ -20,7 +20,7 @@ interface TextPromptSheetProps {
   initialValue: string;
   schema: z.ZodType<string, string>;
   hint?: string;
-  /** Turns off autocorrect, capitalization and smart punctuation. */
+  /** Turns off autocorrect and capitalization. */
   isVerbatim?: boolean;
   getWarning?: (value: string) => string | undefined;
   inputMode?: InputModeOptions;

@@ -1,7 +1,13 @@
 import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, type TextVariant, typography, useTheme } from '@/design-system';
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  typography,
+  useTheme,
+} from '@/design-system';
 
 interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
@@ -30,7 +36,7 @@ export function Text({
   return (
     <NativeText
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={MAX_FONT_MULTIPLIERS[variant]}
+      maxFontSizeMultiplier={MAX_FONT_MULTIPLIERS[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

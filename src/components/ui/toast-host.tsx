@@ -47,7 +47,13 @@ const toastConfig: ToastConfig = {
   info: (params) => <ToastCard icon="information" tone="info" {...params} />,
 };
 
-function ThemedToast({ onUnmount }: { onUnmount: () => void }): ReactElement {
+interface ThemedToastProps {
+  /** The distance below the status bar. */
+  offset: number;
+  onUnmount: () => void;
+}
+
+function ThemedToast({ offset, onUnmount }: ThemedToastProps): ReactElement {
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : ANIMATION_MS;
   useEffect(() => onUnmount, [onUnmount]);
@@ -55,27 +61,27 @@ function ThemedToast({ onUnmount }: { onUnmount: () => void }): ReactElement {
     <Toast
       config={toastConfig}
       animationConfig={{ type: 'timing', duration }}
-      topOffset={insets.top + spacing.xxs}
+      topOffset={insets.top + offset}
     />
   );
 }
 
-/** Displays the messages of `notify`. Mount it once, as the last child of the app's root. */
+/** Displays the messages of `notify` below the header. Mount it once, as the last child of the app's root. */
 export function ToastHost(): ReactElement {
-  return <ThemedToast onUnmount={forgetToast} />;
+  return <ThemedToast offset={sizes.bar} onUnmount={forgetToast} />;
 }
 
 /** A native modal covers the root host, so an open sheet has its own and passes its toast on when it closes. */
 export function SheetToastHost(): ReactElement {
-  return <ThemedToast onUnmount={restoreToast} />;
+  return <ThemedToast offset={spacing.xxs} onUnmount={restoreToast} />;
 }
 
 const styles = StyleSheet.create({
   card: {
     minHeight: sizes.control,
     alignSelf: 'stretch',
-    marginHorizontal: spacing.md,
-    // The card covers the header, whose buttons must stay operable.
+    marginHorizontal: spacing.xl,
+    // The controls that the card covers stay operable.
     pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
