@@ -65,7 +65,10 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ANDROID_TESTS)],
+  projects: [
+    createProject('ios', ['**/*.test.{ts,tsx}', '!**/*.android.test.tsx']),
+    createProject('android', ANDROID_TESTS),
+  ],
   // The default leaves a core idle, which is half of a 2-core machine.
   maxWorkers: '100%',
   // With an empty cache, the first test also compiles much of React Native.
