@@ -4,8 +4,8 @@ A gateway's own settings are not kept: it returns in its factory state, and the 
 them as it does after any factory reset.
 """
 
-from sqlalchemy import Column, MetaData, Table, Text, select
-from sqlalchemy.dialects.postgresql import JSONB, insert
+from sqlalchemy import JSON, Column, MetaData, Table, Text, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.schema import CreateSchema
 
 from dev.equipment import RegisteredUnit
@@ -21,7 +21,8 @@ gateway_table = Table(
     "gateways",
     MetaData(schema=SCHEMA_NAME),
     Column("mac", Text, primary_key=True),
-    Column("record", JSONB, nullable=False),
+    # JSONB cannot hold U+0000, which a simulated host name may contain.
+    Column("record", JSON, nullable=False),
 )
 
 

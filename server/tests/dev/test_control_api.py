@@ -37,6 +37,15 @@ async def test_roams_a_client_to_an_extender(control, fleet):
     assert gateway.home.get_client(CLIENT_MAC).node_mac == EXTENDER_MAC.lower()
 
 
+async def test_host_name_may_contain_nul(control, fleet):
+    gateway = await fleet.create_gateway()
+    body = {"mac": CLIENT_MAC, "hostName": "tv\0"}
+
+    response = await control.post(f"/gateways/{gateway.config.mac}/clients", json=body)
+
+    assert response.status_code == 204
+
+
 async def test_adds_interference(control, fleet):
     gateway = await fleet.create_gateway()
     bssid = "02:00:00:00:00:01"
