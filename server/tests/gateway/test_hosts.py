@@ -35,7 +35,6 @@ def test_joins_host_lease_and_association():
             vendor_class="Roku",
             ip_address="192.168.0.9",
             extender_mac=EXTENDER_MAC,
-            ssid="Home",
             band=Band.GHZ_5,
             signal_dbm=-60,
             downloaded_bytes=900,

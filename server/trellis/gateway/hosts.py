@@ -70,7 +70,6 @@ def _add_association(host: Host, association: Association) -> Host:
         ip_address=host.ip_address or station.get_ip_address("IPV4Address"),
         is_wired=False,
         extender_mac=association.extender_mac,
-        ssid=association.ssid,
         band=association.band,
         signal_dbm=station.get_signal_dbm("SignalStrength"),
         downloaded_bytes=(

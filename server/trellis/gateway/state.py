@@ -47,7 +47,6 @@ class Host:
     is_wired: bool = False
     # None when the host is connected to the gateway itself.
     extender_mac: str | None = None
-    ssid: str | None = None
     band: Band | None = None
     signal_dbm: int | None = None
     # Cumulative counters, which reset and wrap around.
