@@ -11,6 +11,7 @@ from trellis.devices.models import Device
 
 OLD_MAC = "DA:00:00:00:00:01"
 NEW_MAC = "E6:00:00:00:00:02"
+ROKU_MAC = "B0:A7:37:00:00:01"
 ROUTE = "/devices/merge-suggestions"
 POLICY_ROUTE = "/new-device-policy"
 
@@ -270,3 +271,25 @@ async def test_merge_keeps_the_chosen_type(home, old_device, change_address):
     device = await home.send("POST", f"{ROUTE}/accept", await change_address())
 
     assert device["type"] == "console"
+
+
+async def test_merge_keeps_the_suggestion_for_another_previous_address(home, clock, change_address):
+    pair = await change_address()
+    await take_device_offline(home, clock, await home.get_device(NEW_MAC))
+    device = await home.add_client("F2:00:00:00:00:03", host_name="Pixel-9")
+
+    await home.send("POST", f"{ROUTE}/accept", pair | {"deviceId": device["id"]})
+
+    assert await home.send("GET", ROUTE) == [
+        {"deviceId": device["id"], "previousDeviceId": pair["deviceId"]}
+    ]
+
+
+async def test_merge_keeps_the_type_guessed_from_a_factory_address(home, clock):
+    await take_device_offline(home, clock, await home.add_client(OLD_MAC, host_name="Bedroom"))
+    await home.add_client(ROKU_MAC, host_name="Bedroom")
+    [pair] = await home.send("GET", ROUTE)
+
+    device = await home.send("POST", f"{ROUTE}/accept", pair)
+
+    assert device["type"] == "tv"

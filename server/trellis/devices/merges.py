@@ -72,11 +72,13 @@ async def dismiss_merge_suggestion(runtime: Runtime, access: Access, pair: Merge
 
 
 def _copy_identity(device: Device, previous: Device) -> None:
+    # Suggestions for its other addresses compare `joined_at`, which must not follow `first_seen`.
+    device.rejoined_at = device.joined_at
     device.first_seen = min(device.first_seen, previous.first_seen)
     if previous.is_name_edited:
         device.name, device.is_name_edited = previous.name, True
     # A guess from a private address lacks the MAC vendor, so the previous guess is no worse.
-    if previous.is_type_edited or not device.is_type_edited:
+    if previous.is_type_edited or (device.is_private_address and not device.is_type_edited):
         device.type, device.is_type_edited = previous.type, previous.is_type_edited
 
 

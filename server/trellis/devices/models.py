@@ -41,7 +41,7 @@ class Device(Base):
     online: Mapped[bool] = mapped_column(default=True)
     first_seen: Mapped[datetime]
     last_seen: Mapped[datetime]
-    # When this address last returned after another one with its host name had replaced it.
+    # When the device last changed to this address, if that was not at `first_seen`.
     rejoined_at: Mapped[datetime | None]
     # Set while an online device is missing from the gateway's reports.
     absent_since: Mapped[datetime | None] = mapped_column(index=True)
