@@ -14,6 +14,7 @@ from dev.settings import DevelopmentSettings
 from dev.storage import open_temporary_storage
 from tests.security.operations import OPERATIONS
 from tests.support.server import run_api_server
+from trellis.alerts.models import PushRegistration
 from trellis.core.clock import SystemClock
 from trellis.core.database import Base
 from trellis.core.encryption import hash_token
@@ -21,7 +22,7 @@ from trellis.models import metadata
 from trellis.runtime import open_runtime
 from trellis.schema_migrations import upgrade_database
 
-FIRST_REVISION = "0001"
+FIRST_REVISION, PUSH_REVISION = "0001", "0002"
 ROWS_PATH = Path(__file__).with_name("first_revision.sql")
 ID_NAMES = ("process", "user", "location", "node", "profile", "change", "device")
 TOKEN, PASSWORD = "session token", "garden-gate-42"
@@ -72,6 +73,10 @@ async def upgrade(first_revision_settings):
     async with open_runtime(settings, clock) as runtime:
         tables = await insert_rows(runtime, ids)
         rows_before = await read_rows(runtime, tables)
+        await asyncio.to_thread(upgrade_database, settings.database_url, PUSH_REVISION)
+        # Its foreign key fails the upgrade unless it is rehashed with its session.
+        async with runtime.database.transaction() as session:
+            session.add(PushRegistration(token_hash=hash_token(TOKEN), registered_at=clock.now()))
     await asyncio.to_thread(upgrade_database, settings.database_url)
     async with open_runtime(settings, clock) as runtime, runtime.database.read() as session:
         rows_after = await read_rows(runtime, tables)
@@ -93,7 +98,9 @@ async def test_migrations_match_the_models(runtime):
 
 def test_upgrade_keeps_every_stored_value(upgrade):
     assert [name for name, rows in upgrade.rows_before.items() if not rows] == []
-    assert upgrade.rows_after == upgrade.rows_before
+    [(token_hash, *values)] = upgrade.rows_before["user_sessions"]
+    rehashed_sessions = [(hash_token(token_hash), *values)]
+    assert upgrade.rows_after == upgrade.rows_before | {"user_sessions": rehashed_sessions}
 
 
 async def test_upgraded_location_answers_every_read_route(upgrade):

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from trellis.alerts.models import Alert, AlertStatus, PushRegistration
 from trellis.alerts.queries import IS_READ, NEWEST_FIRST
 from trellis.alerts.schemas import PushMessage
-from trellis.core.encryption import hash_token
+from trellis.auth.sessions import hash_session_token
 from trellis.locations.models import AdminMembership, Location
 from trellis.runtime import Runtime
 
@@ -19,19 +19,23 @@ async def store_registration(runtime: Runtime, token: str) -> None:
     async with runtime.database.transaction() as session:
         await session.execute(
             insert(PushRegistration)
-            .values(token_hash=hash_token(token), registered_at=runtime.clock.now())
+            .values(token_hash=hash_session_token(token), registered_at=runtime.clock.now())
             .on_conflict_do_nothing()
         )
 
 
 async def delete_registration(runtime: Runtime, token: str) -> None:
     async with runtime.database.transaction() as session:
-        await session.execute(delete(PushRegistration).filter_by(token_hash=hash_token(token)))
+        await session.execute(
+            delete(PushRegistration).filter_by(token_hash=hash_session_token(token))
+        )
 
 
 async def list_messages(runtime: Runtime, user_id: UUID, token: str) -> list[PushMessage]:
     # Null for a phone that is not registered, which therefore gets no messages.
-    registered_at = select(PushRegistration.registered_at).filter_by(token_hash=hash_token(token))
+    registered_at = select(PushRegistration.registered_at).filter_by(
+        token_hash=hash_session_token(token)
+    )
     query = (
         select(
             Alert.id.label("alert_id"),

@@ -9,7 +9,7 @@ from trellis.auth.schemas import (
     SessionRevocation,
     SessionToken,
 )
-from trellis.auth.sessions import SessionStrategy, delete_session
+from trellis.auth.sessions import SessionStrategy
 from trellis.core.client_address import ClientNetwork
 from trellis.runtime import RuntimeDependency
 
@@ -39,9 +39,11 @@ async def sign_out(user_and_token: CurrentUserAndToken, runtime: RuntimeDependen
 
 
 @router.post("/revoke", status_code=status.HTTP_204_NO_CONTENT)
-async def revoke_session(body: SessionRevocation, runtime: RuntimeDependency) -> None:
+async def revoke_session(
+    body: SessionRevocation, client_network: ClientNetwork, runtime: RuntimeDependency
+) -> None:
     """Complete a sign-out that was made offline, after which the phone has only the token's hash.
 
     An unknown `tokenHash` also gets 204.
     """
-    await delete_session(runtime, body.token_hash)
+    await service.revoke_session(runtime, body.token_hash, client_network)

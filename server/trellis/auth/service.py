@@ -8,8 +8,9 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from trellis.auth.models import SignInCode
-from trellis.auth.sessions import SessionStrategy
+from trellis.auth.sessions import SessionStrategy, delete_session
 from trellis.auth.users import UserManager
+from trellis.core.encryption import hash_token
 from trellis.core.errors import ApiError, ErrorCode
 from trellis.core.rate_limits import Quota
 from trellis.runtime import Runtime
@@ -75,3 +76,10 @@ async def create_session(runtime: Runtime, email: str) -> str:
     """Return a new session token for `email`, creating its account on the first sign-in."""
     user = await UserManager(runtime).get_or_create_user(email)
     return await SessionStrategy(runtime).write_token(user)
+
+
+async def revoke_session(runtime: Runtime, token_hash: str, client_network: str) -> None:
+    await runtime.rate_limiter.count_attempt(
+        Quota(runtime.settings.revocation_rate_limit, f"revocation:{client_network}")
+    )
+    await delete_session(runtime, hash_token(token_hash))

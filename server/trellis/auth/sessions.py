@@ -26,9 +26,14 @@ SELECT_SESSION_USER = (
 )
 
 
+def hash_session_token(token: str) -> str:
+    """Hash twice: the first hash revokes the session, so the database must not hold it."""
+    return hash_token(hash_token(token))
+
+
 def build_session_parameters(token: str, now: datetime) -> dict[str, object]:
     """Return the parameters of a statement that uses IS_CURRENT_SESSION."""
-    return {"token_hash": hash_token(token), "idle_cutoff": now - SESSION_IDLE_TIMEOUT}
+    return {"token_hash": hash_session_token(token), "idle_cutoff": now - SESSION_IDLE_TIMEOUT}
 
 
 async def record_session_use(runtime: Runtime, token: str, last_used_at: datetime) -> None:
@@ -38,7 +43,7 @@ async def record_session_use(runtime: Runtime, token: str, last_used_at: datetim
     async with runtime.database.transaction() as session:
         await session.execute(
             update(UserSession)
-            .where(UserSession.token_hash == hash_token(token))
+            .where(UserSession.token_hash == hash_session_token(token))
             .values(last_used_at=now)
         )
 
@@ -54,12 +59,12 @@ async def find_session_user(runtime: Runtime, token: str) -> User | None:
     return user
 
 
-async def delete_session(runtime: Runtime, token_hash: str) -> None:
+async def delete_session(runtime: Runtime, stored_hash: str) -> None:
     """Delete the session, if it exists, and close its sockets."""
     async with runtime.database.transaction() as session:
         user_id = await session.scalar(
             delete(UserSession)
-            .where(UserSession.token_hash == token_hash)
+            .where(UserSession.token_hash == stored_hash)
             .returning(UserSession.user_id)
         )
     if user_id is not None:
@@ -80,7 +85,7 @@ class SessionStrategy(Strategy[AuthUser, UUID]):
         async with self._runtime.database.transaction() as session:
             session.add(
                 UserSession(
-                    token_hash=hash_token(token),
+                    token_hash=hash_session_token(token),
                     user_id=user.id,
                     last_used_at=self._runtime.clock.now(),
                 )
@@ -88,4 +93,4 @@ class SessionStrategy(Strategy[AuthUser, UUID]):
         return token
 
     async def destroy_token(self, token: str, user: AuthUser) -> None:
-        await delete_session(self._runtime, hash_token(token))
+        await delete_session(self._runtime, hash_session_token(token))

@@ -120,6 +120,8 @@ class Settings(RedisSettings):
     sign_in_rate_limit_per_ip: RateLimit = "100/hour"
     # Per pair. Three wrong tries void a code, so unlimited tries could void each new one.
     verification_rate_limit: RateLimit = "20/hour; 40/day"
+    # Per IP address. A refused phone sends its revocation again at its next start.
+    revocation_rate_limit: RateLimit = "100/hour"
     # Per admin, of all their locations.
     invite_rate_limit: RateLimit = "20/day"
     # Per user in the app, and per IP address on the invite page.
