@@ -32,7 +32,7 @@ test('changes the time zone to a search result', async () => {
   await openSettings();
 
   await pressButton(/^Time zone/);
-  fireEvent.changeText(await screen.findByPlaceholderText('Search city or country'), 'india');
+  await fillField('Search city or country', 'india');
   await pressButton(/^Kolkata/);
 
   expect(await screen.findByRole('button', { name: /^Time zone, Kolkata/ })).toBeOnTheScreen();
