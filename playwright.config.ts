@@ -29,7 +29,7 @@ export default defineConfig<TestOptions>({
       testDir: 'e2e/flows',
       testMatch: '*.flow.ts',
       // Tuesday 15:00 in New York: far from midnight, the nightly speed test and a DST change.
-      use: { startTime: '2027-01-12T20:00:00Z' },
+      use: { startTime: '2026-12-08T20:00:00Z' },
     },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screenshots.ts' },
     { name: 'timings', testDir: 'e2e/timings', testMatch: '*.timings.ts' },

@@ -105,7 +105,7 @@ test('two taps from Home give extra time, after which the pause returns on scree
   await expect(page.getByRole('button', { name: /^Kids, Allowed until/ })).toBeVisible();
   expect(await control.hasInternetAccess(home.gateway, mac)).toBe(true);
 
-  await control.setClock('2027-01-13T03:35:00Z');
+  await control.setClock('2026-12-09T03:35:00Z');
 
   await expect(page.getByRole('button', { name: /^Kids, Paused by Bedtime/ })).toBeVisible();
   expect(await control.hasInternetAccess(home.gateway, mac)).toBe(false);

@@ -6,10 +6,7 @@ import { BEDTIME, createProfile, openProfile, pickTime, TUESDAY_NIGHT } from '..
 
 const LONG_NAME = 'Grandchildren staying over the holidays!';
 
-test.beforeEach(async ({ page, control }) => {
-  await control.setClock(TUESDAY_NIGHT);
-  await page.clock.setSystemTime(TUESDAY_NIGHT);
-});
+test.use({ startTime: TUESDAY_NIGHT });
 
 test('profile list', async ({ page, demoHome, openHome, capture }) => {
   await openHome(demoHome);

@@ -5,7 +5,7 @@ import type { JsonClient } from './json-client';
 import { openTab } from './navigation';
 
 /** Tuesday 22:00 in America/New_York, the time zone of every test home. */
-export const TUESDAY_NIGHT = '2027-01-13T03:00:00Z';
+export const TUESDAY_NIGHT = '2026-12-09T03:00:00Z';
 export const BEDTIME = { name: 'Bedtime', days: [1, 2, 3, 4, 5], start: '21:00', end: '07:00' };
 
 interface ProfileOptions {
