@@ -1,6 +1,6 @@
 import { buildDevice, buildPauseState } from '@dev/api/devices';
 
-import { prioritizeDevices, searchDevices } from './device-filters';
+import { filterDevices, prioritizeDevices, searchDevices } from './device-filters';
 
 const tablet = buildDevice({
   name: 'Zoë’s iPad',
@@ -19,6 +19,14 @@ test.each(["zoe's", ' IPAD ', 'ipad zoë', 'kids', '1.42', '3c:22', '3C-22-FB', 
 
 test('treats pattern characters as text', () => {
   expect(searchDevices([tablet, television], '.*')).toEqual([]);
+});
+
+test('counts a cached pause only until its end', () => {
+  const resumesAt = '2027-01-12T21:00:00Z';
+  const device = buildDevice({ pauseState: buildPauseState({ isPaused: true, resumesAt }) });
+
+  expect(filterDevices([device], 'paused', Date.parse(resumesAt) - 1)).toEqual([device]);
+  expect(filterDevices([device], 'paused', Date.parse(resumesAt))).toEqual([]);
 });
 
 test('lists this phone first and then the devices that await approval', () => {

@@ -1,17 +1,26 @@
 import type { DeviceResponse } from './api/generated/models';
 import { isAwaitingDecision } from './pause-actions';
+import { isPausedAt } from './pause-boundary';
 import { normalizeSearchText } from './search-text';
 
-export const DEVICE_FILTERS = {
+const DEVICE_FILTERS = {
   all: () => true,
   online: (device) => device.online,
   offline: (device) => !device.online,
-  paused: (device) => device.pauseState.isPaused,
-} satisfies Record<string, (device: DeviceResponse) => boolean>;
+  paused: (device, now) => isPausedAt(device.pauseState, now),
+} satisfies Record<string, (device: DeviceResponse, now: number) => boolean>;
 
 export type DeviceFilter = keyof typeof DEVICE_FILTERS;
 
 const MAC_FRAGMENT_PATTERN = /^[0-9a-f]{2}[0-9a-f:.\s-]{2,}$/;
+
+export function filterDevices(
+  devices: readonly DeviceResponse[],
+  filter: DeviceFilter,
+  now: number,
+): DeviceResponse[] {
+  return devices.filter((device) => DEVICE_FILTERS[filter](device, now));
+}
 
 function keepHexDigits(text: string): string {
   return text.toLowerCase().replace(/[^0-9a-f]/g, '');

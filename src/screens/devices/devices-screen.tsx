@@ -9,7 +9,8 @@ import { QueryContent } from '@/components/status/query-content';
 import { ChipGroup, Screen, SearchField, SkeletonList } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useDevices } from '@/hooks/devices/use-devices';
-import { DEVICE_FILTERS, type DeviceFilter, searchDevices } from '@/lib/device-filters';
+import { useNow } from '@/hooks/use-now';
+import { type DeviceFilter, filterDevices, searchDevices } from '@/lib/device-filters';
 
 const FILTER_OPTIONS: { value: DeviceFilter; label: string }[] = [
   { value: 'all', label: 'All' },
@@ -20,13 +21,14 @@ const FILTER_OPTIONS: { value: DeviceFilter; label: string }[] = [
 
 export function DevicesScreen(): ReactElement {
   const query = useDevices();
+  const now = useNow();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<DeviceFilter>('all');
 
   const matches = query.data && searchDevices(query.data, searchText);
   const filterOptions = FILTER_OPTIONS.map((option) => ({
     ...option,
-    count: matches?.filter(DEVICE_FILTERS[option.value]).length,
+    count: matches && filterDevices(matches, option.value, now).length,
   }));
 
   function showAllDevices(): void {
@@ -55,7 +57,7 @@ export function DevicesScreen(): ReactElement {
         {() => (
           <DeviceList
             selectionKey={`${filter} ${searchText}`}
-            devices={matches?.filter(DEVICE_FILTERS[filter]) ?? []}
+            devices={filterDevices(matches ?? [], filter, now)}
             header={
               <View style={styles.header}>
                 <ConnectionBanner updatedAt={query.dataUpdatedAt} />
