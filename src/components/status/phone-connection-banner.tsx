@@ -6,19 +6,20 @@ import { useNow } from '@/hooks/use-now';
 import { formatMoment } from '@/lib/text/format-time';
 
 import { ChecklistBanner } from './checklist-banner';
+import { StaleDataBanner } from './stale-data-banner';
 
 export interface ConnectionBannerProps {
-  /** The `dataUpdatedAt` of the query on screen. */
+  /** The `dataUpdatedAt` of the query on screen. A form, which shows no cached data, omits it. */
   updatedAt?: number;
 }
 
-/** Says why the phone cannot reach the server. Renders nothing while it can. */
+/** Says why the phone cannot reach the server. While it can, reports a failed refetch. */
 export function PhoneConnectionBanner({ updatedAt }: ConnectionBannerProps): ReactElement | null {
   const { status, isWifi } = useConnection();
   const now = useNow();
 
   if (status === 'online') {
-    return null;
+    return updatedAt ? <StaleDataBanner /> : null;
   }
   const lastUpdated = updatedAt ? ` Last updated ${formatMoment(updatedAt, now)}.` : '';
   if (status === 'offline' || !isWifi) {

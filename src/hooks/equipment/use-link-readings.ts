@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useLocationId } from '@/contexts/current-location-context';
 import type { ApiError } from '@/lib/api/api-error';
+import { SELF_REPORTING_QUERY } from '@/lib/api/failed-refetch';
 import { useReadNodeLinks } from '@/lib/api/generated/endpoints/nodes';
 import type { NodeResponse } from '@/lib/api/generated/models';
 
@@ -16,6 +17,7 @@ export function useLinkReadings(): UseQueryResult<NodeResponse[], ApiError> {
   const { isEnabled } = useManagement();
   return useReadNodeLinks<NodeResponse[]>(useLocationId(), {
     query: {
+      ...SELF_REPORTING_QUERY,
       enabled: isFocused && isEnabled,
       refetchInterval: READING_INTERVAL_MS,
       staleTime: 0,

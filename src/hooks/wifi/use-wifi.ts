@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useLocationId } from '@/contexts/current-location-context';
 import type { ApiError } from '@/lib/api/api-error';
+import { KEYSTORE_BACKED_QUERY } from '@/lib/api/failed-refetch';
 import { useGetWifi } from '@/lib/api/generated/endpoints/wifi';
 import type { WifiResponse } from '@/lib/api/generated/models';
 
@@ -22,7 +23,7 @@ type WifiQuery = Pick<
 
 /** Returns the keystore's copy until the server answers. The passwords rule out `PERSISTED_QUERY`. */
 export function useWifi(): WifiQuery {
-  const query = useGetWifi<WifiResponse>(useLocationId());
+  const query = useGetWifi<WifiResponse>(useLocationId(), { query: KEYSTORE_BACKED_QUERY });
   const { value: stored } = useKeystoreItem<StoredWifi>(KEYSTORE_ITEM_NAME);
 
   return {
@@ -38,7 +39,7 @@ export function useWifi(): WifiQuery {
 /** Fetches the current location's Wi-Fi details, and copies every response to the keystore. */
 export function useWifiKeystoreSync(): void {
   const { data: wifi, dataUpdatedAt } = useGetWifi<WifiResponse>(useLocationId(), {
-    query: { refetchOnMount: 'always' },
+    query: { ...KEYSTORE_BACKED_QUERY, refetchOnMount: 'always' },
   });
   const { saveValue } = useKeystoreItem<StoredWifi>(KEYSTORE_ITEM_NAME);
   const saveCopy = useEffectEvent(saveValue);
