@@ -261,3 +261,39 @@ test('setup: large text on a narrow phone', async ({
     await pressButton(page, 'Back');
   }
 });
+
+test('setup: discarded on another phone', async ({
+  page,
+  account,
+  control,
+  createApiClient,
+  openApp,
+  capture,
+}) => {
+  const api = createApiClient(account);
+  await createSetup(api, await control.createEquipment(), 5);
+  await openApp(account);
+  await resumeSetup(page);
+
+  const [location] = await api.get<[{ id: string }]>('/locations');
+  await api.delete(`/locations/${location.id}/setup`);
+  await page.getByText('This setup was discarded').waitFor();
+  await capture('setup.discarded');
+});
+
+test('setup: unknown time zone', async ({ page, account, openApp, capture }) => {
+  await page.route('**/locations', (route) => {
+    const body = route.request().postDataJSON();
+    if (body?.timeZone !== 'America/New_York') return route.continue();
+    return route.continue({ postData: { ...body, timeZone: 'GMT+05:30' } });
+  });
+  await openApp(account);
+  await pressButton(page, 'Set up my network');
+  await page.getByLabel('Location name').fill('Maple Street');
+  await pressButton(page, 'Continue');
+  await page.getByRole('button', { name: /^Abidjan/ }).waitFor();
+  await capture('setup.1-time-zone');
+
+  await pressButton(page, /^Abidjan/);
+  await page.getByRole('heading', { name: 'Step 2 of 8' }).waitFor();
+});

@@ -1,22 +1,22 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 
+import { useStoreLocation } from '@/hooks/locations/use-store-location';
 import type { ApiError } from '@/lib/api/api-error';
 import { createLocation } from '@/lib/api/generated/endpoints/locations';
-import type { LocationResponse } from '@/lib/api/generated/models';
-import { invalidateTopics } from '@/lib/api/invalidation';
+import type { LocationCreate, LocationResponse } from '@/lib/api/generated/models';
 
-/** Creates a location with the given name, in the phone's time zone. */
-export function useStartSetup(): UseMutationResult<LocationResponse, ApiError, string> {
-  const queryClient = useQueryClient();
+type NewLocation = Required<Pick<LocationCreate, 'name' | 'timeZone'>>;
+
+/** Creates a location and adds it to the cached list. */
+export function useStartSetup(): UseMutationResult<LocationResponse, ApiError, NewLocation> {
+  const storeLocation = useStoreLocation();
   // Every attempt sends the same id, so a retry after a lost reply creates no second location.
   const [id] = useState(() => randomUUID());
 
   return useMutation({
-    mutationFn: (name) =>
-      createLocation({ id, name, timeZone: getCalendars()[0].timeZone ?? undefined }),
-    onSuccess: (location) => void invalidateTopics(queryClient, location.id, ['location']),
+    mutationFn: (location) => createLocation({ id, ...location }),
+    onSuccess: storeLocation,
   });
 }

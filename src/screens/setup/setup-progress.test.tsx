@@ -53,6 +53,26 @@ describe('location name', () => {
     expect(secondBody).toEqual(firstBody);
   });
 
+  it('asks for the time zone when the server does not know the phone’s', async () => {
+    const { api } = await renderNewSetup();
+    api.refuse('POST /locations', 422, {
+      code: 'validation_failed',
+      fields: { timeZone: 'Unknown' },
+    });
+    await fillField('Location name', 'Studio');
+    await pressButton('Continue');
+    await screen.findByText('Choose a time zone');
+
+    api.restore('POST /locations');
+    await pressButton(/^Chicago/);
+
+    await screen.findByText('Step 2 of 8');
+    expect(api.getRequests('POST /locations')[1].body).toMatchObject({
+      name: 'Studio',
+      timeZone: 'America/Chicago',
+    });
+  });
+
   it('renames the location after going back to step 1', async () => {
     const { api } = await renderSetup(2);
     await pressButton('Back');
@@ -146,6 +166,17 @@ describe('leaving', () => {
     await pressButton('Finish later');
 
     expect(await screen.findByText(/Continue at step 5 of 8/)).toBeOnTheScreen();
+  });
+
+  it('closes the wizard when the setup is discarded on another phone', async () => {
+    const { api, location } = await renderSetup(5);
+
+    api.state.locations = [];
+    act(() => api.emitChange(location.id, ['location']));
+    await screen.findByText('This setup was discarded');
+    await pressButton('Go to Locations');
+
+    expect(await screen.findByText('No network yet')).toBeOnTheScreen();
   });
 
   it('deletes the location when the setup is discarded', async () => {
