@@ -8,7 +8,7 @@ import { addAdmin, openAdmins, sendInvite } from '../support/invites';
 import { setConnection } from '../support/phone';
 
 const LONG_NAME = 'The Wolfeschlegelsteinhausen lake cabin';
-const LONG_EMAIL = 'hubert.wolfeschlegelsteinhausen@a-long-company-name.example.com';
+const LONG_EMAIL = 'facilities.and.network.operations@a-long-company-name.example.com';
 const SMALL_PHONE = { width: 320, height: 568 };
 
 async function closeSheet(page: Page, buttonName: string): Promise<void> {

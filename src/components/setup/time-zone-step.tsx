@@ -14,7 +14,7 @@ export function TimeZoneStep(listProps: TimeZoneStepProps): ReactElement {
   return (
     <Screen isScrollable={false}>
       <AutoFocusTitle>Choose a time zone</AutoFocusTitle>
-      <Text color="textMuted">We couldn’t tell it from this phone. Schedules will follow it.</Text>
+      <Text color="textMuted">We couldn’t detect yours. Schedules will follow it.</Text>
       <PhoneConnectionBanner />
       <TimeZoneList {...listProps} isDisabled={!isEnabled} />
     </Screen>

@@ -29,7 +29,7 @@ export function StaleDataBanner(): ReactElement | null {
     <Banner
       tone="warning"
       icon="sync-alert"
-      message="Couldn’t refresh. Some of this may be out of date."
+      message="Couldn’t refresh. This may be out of date."
       action={{ label: 'Refresh', onPress: refetchFailedQueries }}
     />
   );
