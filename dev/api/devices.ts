@@ -19,7 +19,6 @@ export function buildPauseState(overrides: Partial<PauseState> = {}): PauseState
     resumesAt: null,
     allowedUntil: null,
     nextPauseAt: null,
-    boundaryUtcOffsetMinutes: null,
     ...overrides,
   };
 }

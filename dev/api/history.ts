@@ -19,7 +19,6 @@ export function buildActivityEntry(
   return {
     id: createId(),
     createdAt: new Date().toISOString(),
-    utcOffsetMinutes: -300,
     actorName: 'Partner',
     isCurrentUser: false,
     action: 'resumed',
@@ -34,7 +33,6 @@ export function buildOutage(overrides: Partial<OutageResponse> = {}): OutageResp
     id: createId(),
     startedAt: '2025-03-04T15:00:00Z',
     endedAt: '2025-03-04T16:30:00Z',
-    utcOffsetMinutes: -300,
     cause: 'provider',
     ...overrides,
   };

@@ -9,6 +9,12 @@ import type {
 import { createId } from './ids';
 import { findById, type RouteContext, type Routes } from './routes';
 
+export const CHICAGO_UTC_OFFSETS = [
+  { startsAt: '2027-01-01T00:00:00Z', utcOffsetMinutes: -360 },
+  { startsAt: '2027-03-14T08:00:00Z', utcOffsetMinutes: -300 },
+  { startsAt: '2027-11-07T07:00:00Z', utcOffsetMinutes: -360 },
+];
+
 export function buildLocation(overrides: Partial<LocationResponse> = {}): LocationResponse {
   return {
     id: createId(),
@@ -20,7 +26,7 @@ export function buildLocation(overrides: Partial<LocationResponse> = {}): Locati
     setupStep: 8,
     layout: { dwelling: 'house', shape: 'rectangle', floors: 2, size: 2400, unit: 'sqft' },
     timeZone: 'America/Chicago',
-    utcOffsetMinutes: -360,
+    utcOffsetPeriods: CHICAGO_UTC_OFFSETS,
     deviceCount: 23,
     onlineDeviceCount: 21,
     latestSpeed: null,

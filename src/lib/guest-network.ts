@@ -15,8 +15,8 @@ export function getGuestCredentials(
 
 export function describeGuestStatus(
   guest: GuestNetworkResponse,
-  { now, utcOffsetMinutes }: LocationClock,
+  { now, zone }: LocationClock,
 ): string {
   if (!getGuestCredentials(guest, now)) return 'Off';
-  return guest.endsAt ? `On until ${formatMoment(guest.endsAt, now, utcOffsetMinutes)}` : 'On';
+  return guest.endsAt ? `On until ${formatMoment(guest.endsAt, now, zone)}` : 'On';
 }

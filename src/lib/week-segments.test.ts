@@ -6,7 +6,7 @@ import { getManualSegments } from './week-segments';
 const SUNDAY = 0;
 const SATURDAY = 6;
 // Saturday 22:00 on the location's clock.
-const clock = { now: Date.parse('2027-01-17T03:00:00Z'), utcOffsetMinutes: -300 };
+const clock = { now: Date.parse('2027-01-17T03:00:00Z'), zone: -300 };
 
 test('a pause until morning continues on the first day of the next week', () => {
   const profile = buildProfile({ pausedNow: true, pausedUntil: '2027-01-17T11:00:00Z' });

@@ -15,14 +15,14 @@ export interface ManualSegments {
  */
 export function getManualSegments(
   { pausedNow, pausedUntil, pauseState: { allowedUntil } }: ProfileResponse,
-  { now, utcOffsetMinutes }: LocationClock,
+  { now, zone }: LocationClock,
   lastDay: number,
 ): ManualSegments {
-  const start = getMinuteOfWeek(now, utcOffsetMinutes);
+  const start = getMinuteOfWeek(now, zone);
 
   function getSegmentsUntil(end: string | null): WeekSegment[] {
     if (end === null || Date.parse(end) <= now) return [];
-    return splitByDay(start, getMinuteOfWeek(end, utcOffsetMinutes));
+    return splitByDay(start, getMinuteOfWeek(end, zone));
   }
 
   const isOpenEnded = pausedNow && pausedUntil === null;

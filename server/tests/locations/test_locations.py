@@ -29,12 +29,26 @@ async def test_list_counts_the_devices_of_each_location(home):
     ]
 
 
-@pytest.mark.parametrize(("month", "expected_minutes"), [(1, -360), (7, -300)])
-async def test_utc_offset_follows_daylight_saving(clock, sign_in, month, expected_minutes):
-    clock.set(datetime(2027, month, 15, tzinfo=UTC))
-    user = await sign_in()
-    response = await user.post("/locations", json={"name": "Home", "timeZone": "America/Chicago"})
-    assert response.json()["utcOffsetMinutes"] == expected_minutes
+async def list_utc_offsets(user, time_zone):
+    response = await user.post("/locations", json={"name": "Home", "timeZone": time_zone})
+    return [tuple(period.values()) for period in response.json()["utcOffsetPeriods"]]
+
+
+async def test_utc_offsets_follow_daylight_saving_for_three_years(clock, sign_in):
+    clock.set(datetime(2027, 7, 15, tzinfo=UTC))
+    assert await list_utc_offsets(await sign_in(), "America/Chicago") == [
+        ("2026-01-01T00:00:00Z", -360),
+        ("2026-03-08T08:00:00Z", -300),
+        ("2026-11-01T07:00:00Z", -360),
+        ("2027-03-14T08:00:00Z", -300),
+        ("2027-11-07T07:00:00Z", -360),
+        ("2028-03-12T08:00:00Z", -300),
+        ("2028-11-05T07:00:00Z", -360),
+    ]
+
+
+async def test_zone_without_daylight_saving_has_one_utc_offset(user):
+    assert [offset for _, offset in await list_utc_offsets(user, "Asia/Kolkata")] == [330]
 
 
 @pytest.mark.parametrize(

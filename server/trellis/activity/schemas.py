@@ -10,7 +10,6 @@ from trellis.core.schemas import ApiModel
 class ActivityEntryResponse(ApiModel):
     id: UUID
     created_at: datetime
-    utc_offset_minutes: int = Field(description="The location's UTC offset at createdAt.")
     actor_name: str | None = Field(description="Null if the account was deleted.")
     is_current_user: bool
     action: ActivityAction

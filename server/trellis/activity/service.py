@@ -1,7 +1,6 @@
 """Reads the activity log."""
 
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
@@ -12,7 +11,6 @@ from trellis.activity.schemas import ActivityEntryResponse, ActivityPage
 from trellis.admins.models import Invite
 from trellis.core.pagination import select_page, split_page
 from trellis.locations.access import Access
-from trellis.locations.time_zone_catalog import get_utc_offset_minutes
 from trellis.runtime import Runtime
 
 PAGE_SIZE = 30
@@ -38,13 +36,8 @@ async def list_entries(runtime: Runtime, access: Access, cursor: UUID | None) ->
     query = select_page(ENTRIES_QUERY, ActivityEntry.created_at, location.id, cursor, PAGE_SIZE)
     async with runtime.database.read() as session:
         rows = await session.execute(query)
-    time_zone = ZoneInfo(location.time_zone)
     entries = [
-        ActivityEntryResponse(
-            **row._asdict(),
-            is_current_user=row.actor_id == access.user_id,
-            utc_offset_minutes=get_utc_offset_minutes(time_zone, row.created_at),
-        )
+        ActivityEntryResponse(**row._asdict(), is_current_user=row.actor_id == access.user_id)
         for row in rows
     ]
     items, next_cursor = split_page(entries, PAGE_SIZE)

@@ -47,6 +47,11 @@ class TimeZoneResponse(ApiModel):
     utc_offset_minutes: int
 
 
+class UtcOffsetPeriod(ApiModel):
+    starts_at: datetime
+    utc_offset_minutes: int
+
+
 class LocationResponse(ApiModel):
     id: UUID
     name: str
@@ -57,7 +62,9 @@ class LocationResponse(ApiModel):
     setup_step: int = Field(ge=1, le=8)
     layout: Layout | None
     time_zone: str
-    utc_offset_minutes: int
+    utc_offset_periods: list[UtcOffsetPeriod] = Field(
+        description="The offsets of timeZone from last year through next year, oldest first."
+    )
     device_count: int
     online_device_count: int
     latest_speed: SpeedSummary | None = Field(description="The latest finished internet test.")

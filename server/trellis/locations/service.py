@@ -15,7 +15,7 @@ from trellis.locations.access import Access
 from trellis.locations.layout import Layout
 from trellis.locations.models import AdminMembership, AdminRole, Location, LocationStatus
 from trellis.locations.schemas import LocationCreate, LocationResponse
-from trellis.locations.time_zone_catalog import get_utc_offset_minutes
+from trellis.locations.utc_offsets import list_utc_offset_periods
 from trellis.runtime import Runtime
 from trellis.usp.errors import GatewayOfflineError
 
@@ -154,7 +154,7 @@ def build_location_response(
         setup_step=location.setup_step,
         layout=parse_layout(location),
         time_zone=location.time_zone,
-        utc_offset_minutes=get_utc_offset_minutes(ZoneInfo(location.time_zone), now),
+        utc_offset_periods=list_utc_offset_periods(ZoneInfo(location.time_zone), now.year),
         device_count=device_count,
         online_device_count=online_device_count,
         latest_speed=location.latest_speed,

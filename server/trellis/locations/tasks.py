@@ -9,7 +9,7 @@ from trellis.jobs import define_job
 from trellis.locations.gateway_writes import mark_unconfirmed
 from trellis.locations.models import GatewaySetting, Location, LocationStatus
 from trellis.locations.setup import reset_setup
-from trellis.locations.time_zone_catalog import get_utc_offset_minutes
+from trellis.locations.utc_offsets import get_utc_offset_minutes
 from trellis.runtime import Runtime
 
 SETUP_CLAIM_LIFETIME = timedelta(days=7)

@@ -11,7 +11,7 @@ from trellis.gateway.time_zone import apply_time_zone
 from trellis.locations.access import Access
 from trellis.locations.gateway_writes import hold_lease
 from trellis.locations.models import GatewaySetting
-from trellis.locations.time_zone_catalog import get_utc_offset_minutes
+from trellis.locations.utc_offsets import get_utc_offset_minutes
 from trellis.pauses.changes import set_time_zone
 from trellis.pauses.enforcement import commit_access_state, load_leased_state
 from trellis.pauses.state import AccessState

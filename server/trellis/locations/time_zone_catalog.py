@@ -1,12 +1,13 @@
 """The time zones that a user chooses from. Hermes cannot list them on the phone."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from functools import cache
 from importlib.resources import files
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from trellis.locations.schemas import TimeZoneResponse
+from trellis.locations.utc_offsets import get_utc_offset_minutes
 
 
 class CatalogEntry(NamedTuple):
@@ -25,10 +26,6 @@ def list_time_zones(now: datetime) -> list[TimeZoneResponse]:
         )
         for zone, country, region in _load_catalog()
     ]
-
-
-def get_utc_offset_minutes(zone: ZoneInfo, now: datetime) -> int:
-    return (now.astimezone(zone).utcoffset() or timedelta()) // timedelta(minutes=1)
 
 
 @cache

@@ -10,7 +10,6 @@ from trellis.outages.models import OutageCause
 class OutageResponse(ApiModel):
     id: UUID
     started_at: datetime
-    utc_offset_minutes: int = Field(description="The location's UTC offset at startedAt.")
     ended_at: datetime | None = Field(description="Null while the outage is ongoing.")
     cause: OutageCause
 

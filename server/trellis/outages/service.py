@@ -2,14 +2,12 @@
 
 from datetime import timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
 from trellis.core.csv_export import Cell, CsvResponse, build_csv_response, format_local_time
 from trellis.core.pagination import select_page, split_page
 from trellis.locations.models import Location
-from trellis.locations.time_zone_catalog import get_utc_offset_minutes
 from trellis.outages.models import Outage, OutageCause
 from trellis.outages.schemas import OutagePage, OutageResponse
 from trellis.runtime import Runtime
@@ -29,12 +27,10 @@ async def list_outages(runtime: Runtime, location: Location, cursor: UUID | None
     query = select_page(select(Outage), Outage.started_at, location.id, cursor, PAGE_SIZE)
     async with runtime.database.read() as session:
         outages = await session.scalars(query)
-    time_zone = ZoneInfo(location.time_zone)
     responses = [
         OutageResponse(
             id=outage.id,
             started_at=outage.started_at,
-            utc_offset_minutes=get_utc_offset_minutes(time_zone, outage.started_at),
             ended_at=outage.ended_at,
             cause=outage.cause,
         )

@@ -4,7 +4,6 @@ from datetime import UTC, datetime, time, timedelta
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from trellis.locations.time_zone_catalog import get_utc_offset_minutes
 from trellis.pauses.schemas import PauseDuration, PauseReason, PauseState
 from trellis.profiles.schedule import PauseWindow, find_next_schedule_change, is_schedule_active
 
@@ -44,7 +43,6 @@ def compute_pause_state(rules: PauseRules, time_zone: ZoneInfo, now: datetime) -
     allowed_until = rules.allowed_until if is_allowed else None
     resumes_at = _find_resume_time(rules, time_zone, now) if reason else None
     next_pause_at = None if reason else _find_next_pause(rules, time_zone, now)
-    boundary = allowed_until or resumes_at or next_pause_at
     return PauseState(
         is_paused=reason is not None,
         reason=reason,
@@ -54,9 +52,6 @@ def compute_pause_state(rules: PauseRules, time_zone: ZoneInfo, now: datetime) -
         resumes_at=resumes_at,
         allowed_until=allowed_until,
         next_pause_at=next_pause_at,
-        boundary_utc_offset_minutes=(
-            get_utc_offset_minutes(time_zone, boundary) if boundary else None
-        ),
     )
 
 

@@ -22,10 +22,6 @@ class PauseState(ApiModel):
     resumes_at: datetime | None = Field(description="Counts every cause; null without an end.")
     allowed_until: datetime | None = Field(description="The end of the running allowance.")
     next_pause_at: datetime | None = Field(description="Null while paused.")
-    boundary_utc_offset_minutes: int | None = Field(
-        description="The location's UTC offset at the first that is set of allowedUntil, resumesAt "
-        "and nextPauseAt. It differs from the current offset across a daylight-saving change."
-    )
 
 
 class PauseDuration(StrEnum):

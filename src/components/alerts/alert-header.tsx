@@ -13,7 +13,7 @@ import { CATEGORY_LABELS, SEVERITIES } from './alert-appearance';
 
 export function AlertHeader({ alert }: { alert: AlertResponse }): ReactElement {
   const location = useCurrentLocation();
-  const { now, utcOffsetMinutes } = useLocationClock();
+  const { now, zone } = useLocationClock();
   const severity = SEVERITIES[alert.severity];
 
   return (
@@ -23,7 +23,7 @@ export function AlertHeader({ alert }: { alert: AlertResponse }): ReactElement {
           tone="primary"
           icon="check-circle-outline"
           title={alert.resolution === 'marked' ? 'Marked resolved' : 'Resolved'}
-          message={`${formatDayAndTime(alert.resolvedAt, now, utcOffsetMinutes)}. ${
+          message={`${formatDayAndTime(alert.resolvedAt, now, zone)}. ${
             alert.resolution === 'marked'
               ? 'It returns only if the cause goes away and happens again.'
               : 'There’s nothing more to do.'
@@ -40,10 +40,7 @@ export function AlertHeader({ alert }: { alert: AlertResponse }): ReactElement {
         <Text variant="title">{alert.title}</Text>
         <Text color="textMuted">{alert.summary}</Text>
         <Text variant="caption" color="textMuted">
-          {joinDetails(
-            location?.name,
-            `Started ${formatMoment(alert.startedAt, now, utcOffsetMinutes)}`,
-          )}
+          {joinDetails(location?.name, `Started ${formatMoment(alert.startedAt, now, zone)}`)}
         </Text>
       </View>
     </>

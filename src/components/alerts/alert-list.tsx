@@ -25,15 +25,13 @@ const EMPTY_STATES = {
 
 export function AlertList({ status }: { status: AlertStatus }): ReactElement {
   const query = useAlerts(status);
-  const { now, utcOffsetMinutes } = useLocationClock();
+  const { now, zone } = useLocationClock();
 
   return (
     <PagedList
       query={query}
-      getHeading={(alert) => formatDay(alert.createdAt, now, utcOffsetMinutes)}
-      renderRow={(alert) => (
-        <AlertRow alert={alert} detail={formatTime(alert.createdAt, utcOffsetMinutes)} />
-      )}
+      getHeading={(alert) => formatDay(alert.createdAt, now, zone)}
+      renderRow={(alert) => <AlertRow alert={alert} detail={formatTime(alert.createdAt, zone)} />}
       nextPageLabel="Show older alerts"
       emptyState={<EmptyState {...EMPTY_STATES[status]} />}
       footer={status === 'open' && query.data && <AlertSettings />}

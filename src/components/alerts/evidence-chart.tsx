@@ -22,13 +22,13 @@ interface EvidenceChartProps {
 }
 
 export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElement {
-  const { now, utcOffsetMinutes } = useLocationClock();
+  const { now, zone } = useLocationClock();
   const { kind, threshold } = evidence;
   const values = evidence.points.flatMap((point) => point.value ?? []);
   const commonProps = {
     tone,
     points: evidence.points.map(({ at, value }) => ({ time: Date.parse(at), value })),
-    formatTime: (time: number) => formatDayAndTime(time, now, utcOffsetMinutes),
+    formatTime: (time: number) => formatDayAndTime(time, now, zone),
   };
   const createReference = (describe: (value: number) => string) =>
     threshold === null ? undefined : { value: threshold, label: describe(threshold) };
@@ -46,8 +46,8 @@ export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElem
           // The axis spans 24 hours, so a time at its start would repeat the one at its end.
           formatAxisTime={(time) =>
             time === commonProps.points[0]?.time
-              ? formatDay(time, now, utcOffsetMinutes)
-              : formatTime(time, utcOffsetMinutes)
+              ? formatDay(time, now, zone)
+              : formatTime(time, zone)
           }
         />
       )}
@@ -58,7 +58,7 @@ export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElem
           reference={createReference((value) => `Slow below ${formatMbps(value)}`)}
           formatValue={formatMbps}
           formatAxisValue={formatNumber}
-          formatAxisTime={(time) => formatShortDate(time, utcOffsetMinutes)}
+          formatAxisTime={(time) => formatShortDate(time, zone)}
         />
       )}
       {kind === 'disconnection_count' && (
@@ -70,7 +70,7 @@ export function EvidenceChart({ evidence, tone }: EvidenceChartProps): ReactElem
           )}.`}
           formatValue={(count) => formatCount(count, 'drop')}
           formatAxisValue={(count) => (Number.isInteger(count) ? String(count) : '')}
-          formatAxisTime={(time) => formatTime(time, utcOffsetMinutes)}
+          formatAxisTime={(time) => formatTime(time, zone)}
         />
       )}
     </Card>

@@ -17,8 +17,8 @@ export function NetworkCard({ dashboard }: { dashboard: DashboardResponse }): Re
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const status = useMeshStatus(dashboard.location);
-  const { now, utcOffsetMinutes } = useLocationClock();
-  const localTime = formatTime(now, utcOffsetMinutes);
+  const { now, zone } = useLocationClock();
+  const localTime = formatTime(now, zone);
   const { label, tone } = MESH_STATUSES[status];
   const isOffline = dashboard.location.status === 'offline';
 

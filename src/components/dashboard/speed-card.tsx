@@ -12,9 +12,9 @@ import { describeReadings } from '@/lib/text/speed-text';
 
 export function SpeedCard({ dashboard }: { dashboard: DashboardResponse }): ReactElement {
   const navigation = useNavigation();
-  const { now, utcOffsetMinutes } = useLocationClock();
+  const { now, zone } = useLocationClock();
   const { latestSpeed } = dashboard.location;
-  const testTime = latestSpeed && formatDayAndTime(latestSpeed.at, now, utcOffsetMinutes);
+  const testTime = latestSpeed && formatDayAndTime(latestSpeed.at, now, zone);
 
   return (
     <Card

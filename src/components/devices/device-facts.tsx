@@ -9,7 +9,7 @@ import { formatDayAndTime } from '@/lib/text/format-time';
 import { PrivateAddressRow } from './private-address-row';
 
 export function DeviceFacts({ device }: { device: DeviceResponse }): ReactElement {
-  const { now, utcOffsetMinutes } = useLocationClock();
+  const { now, zone } = useLocationClock();
   // While the phone or the gateway is offline, `device.online` may be out of date.
   const isSeenNow = useManagement().isEnabled && device.online;
   return (
@@ -19,12 +19,9 @@ export function DeviceFacts({ device }: { device: DeviceResponse }): ReactElemen
       {device.isPrivateAddress && <PrivateAddressRow />}
       <FactRow
         label="Last seen"
-        value={isSeenNow ? 'Now' : formatDayAndTime(device.lastSeen, now, utcOffsetMinutes)}
+        value={isSeenNow ? 'Now' : formatDayAndTime(device.lastSeen, now, zone)}
       />
-      <FactRow
-        label="First joined"
-        value={formatDayAndTime(device.firstSeen, now, utcOffsetMinutes)}
-      />
+      <FactRow label="First joined" value={formatDayAndTime(device.firstSeen, now, zone)} />
     </ListGroup>
   );
 }

@@ -26,7 +26,7 @@ interface SummaryContext extends LocationClock {
 
 export function summarizeDevice(
   device: DeviceResponse,
-  { now, utcOffsetMinutes, thisPhoneId, isLive }: SummaryContext,
+  { now, zone, thisPhoneId, isLive }: SummaryContext,
 ): DeviceSummary {
   const status = getDeviceStatus(device, isLive, now);
   const facts = joinDetails(
@@ -39,7 +39,7 @@ export function summarizeDevice(
   const pauseText = describePause(device.pauseState, {
     profileName: device.profileName,
     now,
-    utcOffsetMinutes,
+    zone,
   });
   const pauseAction = getQuickAction(toDeviceSubject(device));
 

@@ -24,11 +24,11 @@ function summarizeSignal(signal: readonly SignalPoint[]): string {
 }
 
 export function SignalChart({ signal, tone }: SignalChartProps): ReactElement {
-  const { now, utcOffsetMinutes } = useLocationClock();
+  const { now, zone } = useLocationClock();
   const points = signal.map(({ at, signalDbm }) => ({ time: Date.parse(at), value: signalDbm }));
 
   function formatAxisTime(time: number): string {
-    return time === points[0]?.time ? '24 hr ago' : formatTime(time, utcOffsetMinutes);
+    return time === points[0]?.time ? '24 hr ago' : formatTime(time, zone);
   }
 
   return (
@@ -39,7 +39,7 @@ export function SignalChart({ signal, tone }: SignalChartProps): ReactElement {
       valueRange={SIGNAL_RANGE_DBM}
       formatValue={formatDbm}
       formatAxisValue={formatSigned}
-      formatTime={(time) => formatDayAndTime(time, now, utcOffsetMinutes)}
+      formatTime={(time) => formatDayAndTime(time, now, zone)}
       formatAxisTime={formatAxisTime}
     />
   );

@@ -20,7 +20,7 @@ interface ExtenderLinkCardProps {
 
 export function ExtenderLinkCard({ node, parentName }: ExtenderLinkCardProps): ReactElement | null {
   const navigation = useNavigation();
-  const { now, utcOffsetMinutes } = useLocationClock();
+  const { now, zone } = useLocationClock();
   const { isEnabled } = useManagement();
   const isLocationOffline = useCurrentLocation()?.status === 'offline';
   const isWeak = node.online && node.linkQuality === 'weak';
@@ -45,7 +45,7 @@ export function ExtenderLinkCard({ node, parentName }: ExtenderLinkCardProps): R
         <CardHeader
           title={
             node.offlineSince
-              ? `Offline since ${formatMoment(node.offlineSince, now, utcOffsetMinutes)}`
+              ? `Offline since ${formatMoment(node.offlineSince, now, zone)}`
               : 'Waiting for it to join'
           }
         />

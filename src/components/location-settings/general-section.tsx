@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { FactRow, ListGroup, TextPromptSheet } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
+import { useNow } from '@/hooks/use-now';
 import { useStoreLocation } from '@/hooks/locations/use-store-location';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useUpdateLocation } from '@/lib/api/generated/endpoints/locations';
@@ -11,6 +12,7 @@ import { formatCount, formatNumber, joinDetails } from '@/lib/text/format-quanti
 import { nameSchema } from '@/lib/schemas/name-schema';
 import { notify } from '@/lib/notify';
 import { formatUtcOffset, getTimeZoneCity } from '@/lib/text/time-zone-text';
+import { getUtcOffsetMinutes } from '@/lib/time-zone';
 
 function describeLayout({ floors, size, unit }: Layout): string {
   return joinDetails(
@@ -22,6 +24,7 @@ function describeLayout({ floors, size, unit }: Layout): string {
 export function GeneralSection({ location }: { location: LocationResponse }): ReactElement {
   const navigation = useNavigation();
   const { isEnabled } = useManagement();
+  const now = useNow();
   const storeLocation = useStoreLocation();
   const [isRenaming, setIsRenaming] = useState(false);
   const update = useUpdateLocation({
@@ -58,7 +61,7 @@ export function GeneralSection({ location }: { location: LocationResponse }): Re
           label="Time zone"
           value={joinDetails(
             getTimeZoneCity(location.timeZone),
-            formatUtcOffset(location.utcOffsetMinutes),
+            formatUtcOffset(getUtcOffsetMinutes(now, location.utcOffsetPeriods)),
           )}
           isDisabled={!isEnabled}
           onPress={() => navigation.navigate('TimeZone')}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { type IconName, ListRow } from '@/components/ui';
 import type { Tone } from '@/design-system';
 import type { OutageCause, OutageResponse } from '@/lib/api/generated/models';
-import { formatDayAndTime, formatDuration } from '@/lib/text/format-time';
+import { formatDayAndTime, formatDuration, type LocationClock } from '@/lib/text/format-time';
 
 const APPEARANCES: Record<OutageCause | 'ongoing', { title: string; icon: IconName; tone: Tone }> =
   {
@@ -19,16 +19,16 @@ interface OutageRowProps {
   outage: OutageResponse;
   /** The time up to which an ongoing outage is known to have lasted. */
   observedAt: number;
-  now: number;
+  clock: LocationClock;
 }
 
-export function OutageRow({ outage, observedAt, now }: OutageRowProps): ReactElement {
+export function OutageRow({ outage, observedAt, clock }: OutageRowProps): ReactElement {
   const { startedAt, endedAt } = outage;
   const seconds = Math.max(differenceInSeconds(endedAt ?? observedAt, startedAt), 0);
   return (
     <ListRow
       {...APPEARANCES[endedAt ? outage.cause : 'ongoing']}
-      subtitle={formatDayAndTime(startedAt, now, outage.utcOffsetMinutes)}
+      subtitle={formatDayAndTime(startedAt, clock.now, clock.zone)}
       value={formatDuration(seconds)}
     />
   );

@@ -13,7 +13,7 @@ export function AllowanceBanner({ pauseState }: { pauseState: PauseState }): Rea
   if (!pauseState.allowedUntil || isOutdated(pauseState, clock.now)) return null;
 
   const remainingMinutes = Math.round((Date.parse(pauseState.allowedUntil) - clock.now) / 60_000);
-  const end = formatBoundary(pauseState.allowedUntil, pauseState, clock);
+  const end = formatBoundary(pauseState.allowedUntil, clock);
   return (
     <Banner
       tone="primary"

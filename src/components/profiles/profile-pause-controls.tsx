@@ -19,9 +19,7 @@ export function ProfilePauseControls({ profile }: { profile: ProfileResponse }):
   const subject = toProfileSubject(profile);
   const status = describeProfileStatus(profile, clock);
   const canAllow = pauseState.isPaused || pauseState.allowedUntil !== null;
-  const manualEnd = pausedUntil
-    ? formatBoundary(pausedUntil, pauseState, clock)
-    : 'you turn it off';
+  const manualEnd = pausedUntil ? formatBoundary(pausedUntil, clock) : 'you turn it off';
 
   return (
     <>

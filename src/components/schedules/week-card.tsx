@@ -20,7 +20,7 @@ export function WeekCard({ profile }: { profile: ProfileResponse }): ReactElemen
   const { colors } = useTheme();
   const clock = useLocationClock();
   const labelWidth = DAY_LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
-  const minuteOfWeek = getMinuteOfWeek(clock.now, clock.utcOffsetMinutes);
+  const minuteOfWeek = getMinuteOfWeek(clock.now, clock.zone);
   const today = Math.floor(minuteOfWeek / MINUTES_PER_DAY);
   const days = getWeekDays();
   const { pause, allowance } = getManualSegments(profile, clock, days.at(-1) ?? 6);
@@ -46,7 +46,7 @@ export function WeekCard({ profile }: { profile: ProfileResponse }): ReactElemen
         title="This week"
         trailing={
           <LegendEntry
-            label={`Now, ${formatTime(clock.now, clock.utcOffsetMinutes)}`}
+            label={`Now, ${formatTime(clock.now, clock.zone)}`}
             color={colors.text}
             width={2}
           />

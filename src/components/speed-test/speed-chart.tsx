@@ -19,14 +19,13 @@ export function SpeedChart({
   tests: readonly SpeedTestResponse[];
 }): ReactElement | null {
   const planSpeedMbps = usePlanSpeed();
-  const { now, utcOffsetMinutes } = useLocationClock();
+  const { now, zone } = useLocationClock();
   const results = tests.filter(isResult).reverse();
   if (results.length < 2) return null;
 
   const speeds = results.map(({ downMbps }) => downMbps);
   const range = `${formatReading(Math.min(...speeds))} to ${formatMbps(Math.max(...speeds))}`;
-  const isOneDay =
-    new Set(results.map(({ at }) => formatDay(at, now, utcOffsetMinutes))).size === 1;
+  const isOneDay = new Set(results.map(({ at }) => formatDay(at, now, zone))).size === 1;
   return (
     <Card>
       <LineChart
@@ -35,8 +34,8 @@ export function SpeedChart({
         valueRange={getValueRange([...speeds, (planSpeedMbps ?? 0) * PLAN_HEADROOM])}
         formatValue={formatMbps}
         formatAxisValue={(value) => formatNumber(value)}
-        formatTime={(time) => formatDayAndTime(time, now, utcOffsetMinutes)}
-        formatAxisTime={(time) => (isOneDay ? formatTime : formatShortDate)(time, utcOffsetMinutes)}
+        formatTime={(time) => formatDayAndTime(time, now, zone)}
+        formatAxisTime={(time) => (isOneDay ? formatTime : formatShortDate)(time, zone)}
         reference={
           planSpeedMbps === null
             ? undefined

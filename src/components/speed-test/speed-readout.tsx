@@ -26,7 +26,7 @@ interface SpeedReadoutProps {
 /** The gauge and the three readings of the running test, or else of the latest result. */
 export function SpeedReadout({ kind, runningTest, latestResult }: SpeedReadoutProps): ReactElement {
   const planSpeedMbps = usePlanSpeed();
-  const { now, utcOffsetMinutes } = useLocationClock();
+  const { now, zone } = useLocationClock();
   const isOnline = useConnectionStatus() === 'online';
   const readings = runningTest ? getLiveReadings(runningTest) : latestResult;
   const isUploading = runningTest?.phase === 'upload';
@@ -34,7 +34,7 @@ export function SpeedReadout({ kind, runningTest, latestResult }: SpeedReadoutPr
 
   function describeStatus(): string {
     if (runningTest) return isOnline ? PHASE_LABELS[runningTest.phase] : 'Reconnecting…';
-    return result ? formatDayAndTime(result.at, now, utcOffsetMinutes) : 'Not tested yet';
+    return result ? formatDayAndTime(result.at, now, zone) : 'Not tested yet';
   }
 
   return (

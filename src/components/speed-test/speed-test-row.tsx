@@ -14,9 +14,9 @@ interface SpeedTestRowProps {
 }
 
 export function SpeedTestRow({ test, clock }: SpeedTestRowProps): ReactElement {
-  const day = formatDay(test.at, clock.now, clock.utcOffsetMinutes);
+  const day = formatDay(test.at, clock.now, clock.zone);
   const details = joinDetails(
-    formatTime(test.at, clock.utcOffsetMinutes),
+    formatTime(test.at, clock.zone),
     test.isNightly && 'Nightly',
     test.isEstimate && 'Estimate',
   );

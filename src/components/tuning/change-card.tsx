@@ -28,7 +28,7 @@ interface ChangeCardProps {
 export function ChangeCard({ change, clock }: ChangeCardProps): ReactElement {
   const outcome = TUNING_OUTCOMES[change.outcome];
   const title = getChangeTitle(change);
-  const time = formatDayAndTime(change.createdAt, clock.now, clock.utcOffsetMinutes);
+  const time = formatDayAndTime(change.createdAt, clock.now, clock.zone);
   const reason = describeChangeReason(change);
   const result = describeChangeResult(change);
 

@@ -1,14 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { startOfHour } from 'date-fns/startOfHour';
 import { type ReactElement, useState } from 'react';
 
 import { TimeFields } from '@/components/time/time-fields';
 import { Button, InlineError, ListGroup, ListRow, Select, Text } from '@/components/ui';
 import { useLocationClock } from '@/hooks/locations/use-location-clock';
-import { formatDay, getZoneOptions } from '@/lib/text/format-time';
+import { formatDay } from '@/lib/text/format-time';
+import { getZoneOptions, parseZonedDateTime } from '@/lib/time-zone';
 
 const DAY_COUNT = 31;
 const DAY_FORMAT = 'yyyy-MM-dd';
@@ -29,15 +29,16 @@ export function GuestEndTimeForm({
   error,
   onSubmit,
 }: GuestEndTimeFormProps): ReactElement {
-  const { now, utcOffsetMinutes } = useLocationClock();
-  const zone = getZoneOptions(utcOffsetMinutes);
-  const initialEnd = endsAt ?? startOfHour(addHours(now, DEFAULT_DURATION_HOURS), zone);
-  const [day, setDay] = useState(format(initialEnd, DAY_FORMAT, zone));
-  const [time, setTime] = useState(format(initialEnd, 'HH:mm', zone));
+  const { now, zone } = useLocationClock();
+  const currentOptions = getZoneOptions(now, zone);
+  const initialEnd = endsAt ?? startOfHour(addHours(now, DEFAULT_DURATION_HOURS), currentOptions);
+  const endOptions = getZoneOptions(initialEnd, zone);
+  const [day, setDay] = useState(format(initialEnd, DAY_FORMAT, endOptions));
+  const [time, setTime] = useState(format(initialEnd, 'HH:mm', endOptions));
 
   const dayOptions = Array.from({ length: DAY_COUNT }, (_, index) => {
-    const date = addDays(now, index, zone);
-    return { value: format(date, DAY_FORMAT, zone), label: formatDay(date, now, utcOffsetMinutes) };
+    const value = format(addDays(now, index, currentOptions), DAY_FORMAT, currentOptions);
+    return { value, label: formatDay(parseZonedDateTime(`${value}T12:00`, zone), now, zone) };
   });
 
   return (
@@ -57,7 +58,7 @@ export function GuestEndTimeForm({
         label="Save"
         isLoading={isLoading}
         isDisabled={isDisabled}
-        onPress={() => onSubmit(parseISO(`${day}T${time}`, zone).toISOString())}
+        onPress={() => onSubmit(parseZonedDateTime(`${day}T${time}`, zone).toISOString())}
       />
       {endsAt && (
         <Button

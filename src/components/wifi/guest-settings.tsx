@@ -20,7 +20,7 @@ interface GuestSettingsProps {
 }
 
 export function GuestSettings({ guest, mainSsid }: GuestSettingsProps): ReactElement {
-  const { now, utcOffsetMinutes } = useLocationClock();
+  const { now, zone } = useLocationClock();
   const isDisabled = !useManagement().isEnabled;
   const [openSetting, setOpenSetting] = useState<Setting | null>(null);
   const { sendChange, isSaving, errorMessage, resetChange } = useGuestChange({
@@ -55,7 +55,7 @@ export function GuestSettings({ guest, mainSsid }: GuestSettingsProps): ReactEle
           <ListRow
             icon="timer-outline"
             title="End time"
-            subtitle={guest.endsAt ? formatDayAndTime(guest.endsAt, now, utcOffsetMinutes) : 'None'}
+            subtitle={guest.endsAt ? formatDayAndTime(guest.endsAt, now, zone) : 'None'}
             isDisabled={isDisabled}
             onPress={() => openSheet('endTime')}
           />

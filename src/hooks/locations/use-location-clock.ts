@@ -9,7 +9,7 @@ import { useCurrentLocation } from './use-current-location';
 export function useLocationClock(): LocationClock {
   const now = useNow();
   const location = useCurrentLocation();
-  // Unlike one offset, the phone's own zone is also right before a daylight-saving change.
+  // The phone's own zone formats faster on Hermes, which rejects an offset as a time zone.
   const isPhoneZone = location?.timeZone === getCalendars()[0].timeZone;
-  return { now, utcOffsetMinutes: isPhoneZone ? undefined : location?.utcOffsetMinutes };
+  return { now, zone: isPhoneZone ? undefined : location?.utcOffsetPeriods };
 }

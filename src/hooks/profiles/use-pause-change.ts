@@ -63,7 +63,7 @@ export function usePauseChange(): UseMutationResult<
   PauseChangeRequest
 > {
   const locationId = useLocationId();
-  const { utcOffsetMinutes } = useLocationClock();
+  const { zone } = useLocationClock();
   const storeDevice = useStoreDevice();
   const { storeProfile } = useProfileCache();
 
@@ -79,7 +79,7 @@ export function usePauseChange(): UseMutationResult<
   return useMutation({
     mutationFn: (request) => sendChange(locationId, request),
     onSuccess(result, { change }) {
-      const context = { now: Date.now(), utcOffsetMinutes };
+      const context = { now: Date.now(), zone };
       notify.success(describePauseOutcome(storeResult(result), change, context));
     },
     onError: (error) => notify.error(getErrorMessage(error)),

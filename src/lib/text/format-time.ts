@@ -1,47 +1,30 @@
-import { tz } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { isSameYear } from 'date-fns/isSameYear';
 import { toDate } from 'date-fns/toDate';
 import { getCalendars } from 'expo-localization';
 
-/** A date, an ISO 8601 timestamp or milliseconds since the epoch. */
-type Instant = Date | string | number;
+import { getUtcOffsetMinutes, getZoneOptions, type Instant, type Zone } from '@/lib/time-zone';
 
 export interface LocationClock {
   now: number;
-  /** Undefined when the location is in the phone's time zone. */
-  utcOffsetMinutes: number | undefined;
+  zone: Zone;
 }
 
 const NEARBY_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /**
- * Returns the date-fns options for a location's UTC offset; without one, the phone's zone applies.
- * An offset is used because the `Intl` of Hermes does not resolve every IANA zone name.
- */
-export function getZoneOptions(utcOffsetMinutes: number | undefined): {
-  in?: ReturnType<typeof tz>;
-} {
-  if (utcOffsetMinutes === undefined) return {};
-  const padNumber = (value: number): string => String(Math.floor(value)).padStart(2, '0');
-  const minutes = Math.abs(utcOffsetMinutes);
-  const sign = utcOffsetMinutes < 0 ? '-' : '+';
-  return { in: tz(`${sign}${padNumber(minutes / 60)}:${padNumber(minutes % 60)}`) };
-}
-
-/**
  * Returns the calendar days from `now` to `instant`. With a zone option, date-fns would construct
  * 20 `Intl.DateTimeFormat` objects, each of which Hermes rejects after a search of all zone names.
  */
-function getDayOffset(instant: Instant, now: Instant, utcOffsetMinutes?: number): number {
-  if (utcOffsetMinutes === undefined) return differenceInCalendarDays(instant, now);
-  const offsetMs = utcOffsetMinutes * millisecondsInMinute;
-  const getDayIndex = (time: Instant): number =>
-    Math.floor((new Date(time).getTime() + offsetMs) / millisecondsInDay);
+function getDayOffset(instant: Instant, now: Instant, zone?: Zone): number {
+  if (zone === undefined) return differenceInCalendarDays(instant, now);
+  const getDayIndex = (time: Instant): number => {
+    const offsetMs = getUtcOffsetMinutes(time, zone) * millisecondsInMinute;
+    return Math.floor((new Date(time).getTime() + offsetMs) / millisecondsInDay);
+  };
   return getDayIndex(instant) - getDayIndex(now);
 }
 
@@ -50,13 +33,13 @@ export function is24HourClock(): boolean {
 }
 
 /** Returns "9:12 PM" or "21:12", by the phone's clock format. */
-export function formatTime(instant: Instant, utcOffsetMinutes?: number): string {
-  return format(instant, is24HourClock() ? 'HH:mm' : 'h:mm a', getZoneOptions(utcOffsetMinutes));
+export function formatTime(instant: Instant, zone?: Zone): string {
+  return format(instant, is24HourClock() ? 'HH:mm' : 'h:mm a', getZoneOptions(instant, zone));
 }
 
 /** Returns the minutes since Sunday 00:00 on the wall clock. */
-export function getMinuteOfWeek(instant: Instant, utcOffsetMinutes?: number): number {
-  const date = toDate(instant, getZoneOptions(utcOffsetMinutes).in);
+export function getMinuteOfWeek(instant: Instant, zone?: Zone): number {
+  const date = toDate(instant, getZoneOptions(instant, zone).in);
   return (date.getDay() * 24 + date.getHours()) * 60 + date.getMinutes();
 }
 
@@ -71,42 +54,38 @@ export function formatWallTime(wallTime: string): string {
 }
 
 /** Returns "Jan 3". */
-export function formatShortDate(instant: Instant, utcOffsetMinutes?: number): string {
-  return format(instant, 'MMM d', getZoneOptions(utcOffsetMinutes));
+export function formatShortDate(instant: Instant, zone?: Zone): string {
+  return format(instant, 'MMM d', getZoneOptions(instant, zone));
 }
 
 /** Returns "January 2027". */
-export function formatMonth(instant: Instant, utcOffsetMinutes?: number): string {
-  return format(instant, 'MMMM yyyy', getZoneOptions(utcOffsetMinutes));
+export function formatMonth(instant: Instant, zone?: Zone): string {
+  return format(instant, 'MMMM yyyy', getZoneOptions(instant, zone));
 }
 
 /** Returns "Today", "Yesterday", "Tomorrow", a weekday within six days of `now`, or else a date. */
-export function formatDay(instant: Instant, now: Instant, utcOffsetMinutes?: number): string {
-  const options = getZoneOptions(utcOffsetMinutes);
-  const dayOffset = getDayOffset(instant, now, utcOffsetMinutes);
+export function formatDay(instant: Instant, now: Instant, zone?: Zone): string {
+  const options = getZoneOptions(instant, zone);
+  const dayOffset = getDayOffset(instant, now, zone);
   if (Math.abs(dayOffset) < 7)
     return NEARBY_DAY_NAMES[dayOffset] ?? format(instant, 'EEEE', options);
-  return format(instant, isSameYear(instant, now, options) ? 'MMM d' : 'MMM d, yyyy', options);
+  const isSameYear =
+    format(instant, 'yyyy', options) === format(now, 'yyyy', getZoneOptions(now, zone));
+  return format(instant, isSameYear ? 'MMM d' : 'MMM d, yyyy', options);
 }
 
 /** Returns "Today, 6:04 AM". */
-export function formatDayAndTime(
-  instant: Instant,
-  now: Instant,
-  utcOffsetMinutes?: number,
-): string {
-  return `${formatDay(instant, now, utcOffsetMinutes)}, ${formatTime(instant, utcOffsetMinutes)}`;
+export function formatDayAndTime(instant: Instant, now: Instant, zone?: Zone): string {
+  return `${formatDay(instant, now, zone)}, ${formatTime(instant, zone)}`;
 }
 
 /** Returns text that can follow "until" or "since": "7:00 AM", "tomorrow 7:00 AM" or "Jan 3, 7:00 AM". */
-export function formatMoment(instant: Instant, now: Instant, utcOffsetMinutes?: number): string {
-  const dayOffset = getDayOffset(instant, now, utcOffsetMinutes);
-  const time = formatTime(instant, utcOffsetMinutes);
+export function formatMoment(instant: Instant, now: Instant, zone?: Zone): string {
+  const dayOffset = getDayOffset(instant, now, zone);
+  const time = formatTime(instant, zone);
   if (dayOffset === 0) return time;
   const dayName = NEARBY_DAY_NAMES[dayOffset];
-  return dayName
-    ? `${dayName.toLowerCase()} ${time}`
-    : formatDayAndTime(instant, now, utcOffsetMinutes);
+  return dayName ? `${dayName.toLowerCase()} ${time}` : formatDayAndTime(instant, now, zone);
 }
 
 /** Returns "just now" or "3 days ago". An `instant` after `now`, which clock skew causes, is "just now". */

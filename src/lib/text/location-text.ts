@@ -17,11 +17,11 @@ export function describeLocation({ deviceCount, role }: LocationResponse): strin
 }
 
 export function describeOutage(
-  { offlineSince, utcOffsetMinutes }: LocationResponse,
+  { offlineSince, utcOffsetPeriods }: LocationResponse,
   now: number,
 ): string {
   return offlineSince
-    ? `Unreachable since ${formatMoment(offlineSince, now, utcOffsetMinutes)}`
+    ? `Unreachable since ${formatMoment(offlineSince, now, utcOffsetPeriods)}`
     : 'Unreachable';
 }
 

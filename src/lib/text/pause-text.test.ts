@@ -1,4 +1,5 @@
 import { buildPauseState } from '@dev/api/devices';
+import { CHICAGO_UTC_OFFSETS } from '@dev/api/locations';
 import { buildProfile } from '@dev/api/profiles';
 
 import { describePause, describeProfileStatus } from './pause-text';
@@ -8,7 +9,7 @@ jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: 
 const context = {
   profileName: 'Kids',
   now: Date.parse('2027-01-12T06:00:00Z'),
-  utcOffsetMinutes: 0,
+  zone: 0,
 };
 const END = '2027-01-12T07:00:00Z';
 
@@ -41,10 +42,9 @@ test.each([
     isPaused: true,
     reason: 'device',
     resumesAt: '2027-11-07T13:00:00Z',
-    boundaryUtcOffsetMinutes: -360,
   });
 
-  expect(describePause(pauseState, { now: Date.parse(now), utcOffsetMinutes: -300 })).toBe(
+  expect(describePause(pauseState, { now: Date.parse(now), zone: CHICAGO_UTC_OFFSETS })).toBe(
     expected,
   );
 });

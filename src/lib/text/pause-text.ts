@@ -11,21 +11,9 @@ interface PauseTextContext extends LocationClock {
   profileName?: string | null;
 }
 
-/** Formats `boundary`, a time of `pauseState`, as the location's clock will read at that time. */
-export function formatBoundary(
-  boundary: string,
-  { boundaryUtcOffsetMinutes }: PauseState,
-  { now, utcOffsetMinutes }: LocationClock,
-): string {
+export function formatBoundary(boundary: string, { now, zone }: LocationClock): string {
   const isNear = Math.abs(Date.parse(boundary) - now) < TIME_ONLY_INTERVAL_MS;
-  if (utcOffsetMinutes === undefined) {
-    return isNear ? formatTime(boundary) : formatMoment(boundary, now);
-  }
-  const boundaryOffset = boundaryUtcOffsetMinutes ?? utcOffsetMinutes;
-  if (isNear) return formatTime(boundary, boundaryOffset);
-  // The shift keeps `now` on its own calendar day when it is read with the boundary's offset.
-  const shiftMinutes = utcOffsetMinutes - boundaryOffset;
-  return formatMoment(boundary, now + shiftMinutes * 60_000, boundaryOffset);
+  return isNear ? formatTime(boundary, zone) : formatMoment(boundary, now, zone);
 }
 
 /** Says why and until when something is paused or allowed. Returns null when it is neither. */
@@ -42,12 +30,10 @@ function describeCurrentPause(pauseState: PauseState, context: PauseTextContext)
   const { profileName } = context;
   const { isPaused, reason, scheduleName, resumesAt, allowedUntil } = pauseState;
   if (!isPaused) {
-    return allowedUntil
-      ? `Allowed until ${formatBoundary(allowedUntil, pauseState, context)}`
-      : null;
+    return allowedUntil ? `Allowed until ${formatBoundary(allowedUntil, context)}` : null;
   }
 
-  const end = resumesAt ? formatBoundary(resumesAt, pauseState, context) : 'you resume it';
+  const end = resumesAt ? formatBoundary(resumesAt, context) : 'you resume it';
   switch (reason) {
     case 'approval':
       return 'Paused until you approve it';
@@ -68,7 +54,7 @@ export function describeProfileStatus(
   const pauseText = describePause(pauseState, context);
   if (pauseText) return pauseText;
   if (pauseState.nextPauseAt) {
-    const start = formatBoundary(pauseState.nextPauseAt, pauseState, context);
+    const start = formatBoundary(pauseState.nextPauseAt, context);
     return isOutdated(pauseState, context.now) ? `A pause was due ${start}` : `Next pause ${start}`;
   }
   return schedules.length > 0 ? 'Schedules are off' : 'No schedules';

@@ -4,19 +4,19 @@ import { ActivityRow } from '@/components/activity/activity-row';
 import { PagedList } from '@/components/history/paged-list';
 import { EmptyState, Screen, Text } from '@/components/ui';
 import { useActivity } from '@/hooks/history/use-activity';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { formatDay } from '@/lib/text/format-time';
 
 export function ActivityScreen(): ReactElement {
   const query = useActivity();
-  const now = useNow();
+  const { now, zone } = useLocationClock();
 
   return (
     <Screen testID="activity" isScrollable={false}>
       <PagedList
         query={query}
-        getHeading={(entry) => formatDay(entry.createdAt, now, entry.utcOffsetMinutes)}
-        renderRow={(entry) => <ActivityRow entry={entry} />}
+        getHeading={(entry) => formatDay(entry.createdAt, now, zone)}
+        renderRow={(entry) => <ActivityRow entry={entry} zone={zone} />}
         nextPageLabel="Show older activity"
         emptyState={
           <EmptyState

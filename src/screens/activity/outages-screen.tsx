@@ -7,7 +7,7 @@ import { OutageSummaryCard } from '@/components/outages/outage-summary-card';
 import { EmptyState, Screen, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
 import { useLocationId } from '@/contexts/current-location-context';
-import { useNow } from '@/hooks/use-now';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useOutages } from '@/hooks/history/use-outages';
 import { exportOutages } from '@/lib/api/generated/endpoints/outages';
 import { formatMonth } from '@/lib/text/format-time';
@@ -15,17 +15,19 @@ import { formatMonth } from '@/lib/text/format-time';
 export function OutagesScreen(): ReactElement {
   const locationId = useLocationId();
   const query = useOutages();
-  const now = useNow();
+  const clock = useLocationClock();
   const observedAt =
-    useConnectionStatus() === 'online' ? Math.max(now, query.dataUpdatedAt) : query.dataUpdatedAt;
+    useConnectionStatus() === 'online'
+      ? Math.max(clock.now, query.dataUpdatedAt)
+      : query.dataUpdatedAt;
   const latestOutage = query.data?.[0];
 
   return (
     <Screen testID="outages" isScrollable={false}>
       <PagedList
         query={query}
-        getHeading={(outage) => formatMonth(outage.startedAt, outage.utcOffsetMinutes)}
-        renderRow={(outage) => <OutageRow outage={outage} observedAt={observedAt} now={now} />}
+        getHeading={(outage) => formatMonth(outage.startedAt, clock.zone)}
+        renderRow={(outage) => <OutageRow outage={outage} observedAt={observedAt} clock={clock} />}
         nextPageLabel="Show older outages"
         emptyState={
           <EmptyState

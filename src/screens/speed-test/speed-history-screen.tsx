@@ -29,7 +29,7 @@ export function SpeedHistoryScreen({
       <PagedList
         query={query}
         getHeading={({ at }) =>
-          joinDetails(`${KIND_LABELS[kind]} tests`, formatMonth(at, clock.utcOffsetMinutes))
+          joinDetails(`${KIND_LABELS[kind]} tests`, formatMonth(at, clock.zone))
         }
         renderRow={(test) => <SpeedTestRow test={test} clock={clock} />}
         nextPageLabel="Show older results"
