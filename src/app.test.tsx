@@ -1,14 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppState } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
+import { saveSession } from '@/lib/storage/session-storage';
 import { FakeApi } from '@dev/api/fake-api';
 import { buildLocation } from '@dev/api/locations';
 import { renderApp } from '@dev/testing/render-app';
 import { waitUntilStored } from '@dev/testing/stored-text';
 import { fillField, findButton, pressButtons } from '@dev/testing/user-actions';
-
-import { saveSession } from '@/lib/storage/session-storage';
 
 const home = buildLocation({ name: 'Maple Street' });
 

@@ -1,14 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { SAVE_INTERVAL_MS } from '@/lib/api/persistence';
+import { REQUEST_TIMEOUT_MS } from '@/lib/api/send-request';
 import { createFullHome } from '@dev/testing/create-full-home';
 import { renderApp } from '@dev/testing/render-app';
 import { openScreen, SCREEN_NAMES } from '@dev/testing/screen-crawler';
 import { readStoredText } from '@dev/testing/stored-text';
 import { advanceTime, settleApp } from '@dev/testing/time';
 import { pressButtons } from '@dev/testing/user-actions';
-
-import { SAVE_INTERVAL_MS } from '@/lib/api/persistence';
-import { REQUEST_TIMEOUT_MS } from '@/lib/api/send-request';
 
 // These show a form or a live reading, and no cached data that would have an age.
 const UNCACHED_SCREENS = [

@@ -1,3 +1,4 @@
+import { createHome } from './create-home';
 import { buildAdmin, buildInvite } from '../api/admins';
 import { buildAlert } from '../api/alerts';
 import { buildPauseState } from '../api/devices';
@@ -10,7 +11,6 @@ import { buildSetupGateway } from '../api/setup';
 import { buildSpeedTest } from '../api/speed-tests';
 import { buildTuningChange } from '../api/tuning';
 import { buildGuestNetwork } from '../api/wifi';
-import { createHome } from './create-home';
 
 interface FullHome {
   api: FakeApi;

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { ProfileResponse } from '@/lib/api/generated/models';
 
-import { buildProfile } from '../api/profiles';
 import { createHome } from './create-home';
 import { renderApp, type RenderedApp } from './render-app';
+import { buildProfile } from '../api/profiles';
 
 type ProfileHome = ReturnType<typeof createHome> & { profile: ProfileResponse; deviceId: string };
 

@@ -3,11 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 import type { LocationResponse } from '@/lib/api/generated/models';
 import { SetupStep } from '@/lib/setup-steps';
 
+import { renderApp, type RenderedApp } from './render-app';
 import { FakeApi } from '../api/fake-api';
 import { buildLocation } from '../api/locations';
 import { buildSetupGateway } from '../api/setup';
 import { FakeLabelScanner } from '../services/fake-label-scanner';
-import { renderApp, type RenderedApp } from './render-app';
 
 interface RenderSetupOptions {
   isConnected?: boolean;

@@ -2,9 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { WifiChangeResponse, WifiResponse } from '@/lib/api/generated/models';
 
-import type { FakeApi } from '../api/fake-api';
 import { createHome } from './create-home';
 import { renderApp, type RenderedApp } from './render-app';
+import type { FakeApi } from '../api/fake-api';
 
 export async function openWifiTab(): Promise<void> {
   fireEvent.press(await screen.findByLabelText('My Wi-Fi'));

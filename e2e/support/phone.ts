@@ -1,5 +1,6 @@
-import type { FakeConnection } from '@dev/services/fake-network-status';
 import type { Page } from '@playwright/test';
+
+import type { FakeConnection } from '@dev/services/fake-network-status';
 
 import type { Label } from './control-api';
 

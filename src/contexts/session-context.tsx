@@ -12,13 +12,13 @@ import {
 import { configureApiClient } from '@/lib/api/send-request';
 import { sendPendingRevocations } from '@/lib/api/session-revocation';
 import { createFailureReporter } from '@/lib/diagnostics/send-report';
+import { notify } from '@/lib/notify';
 import {
   clearAccountData,
   loadSession,
   saveSession,
   type Session,
 } from '@/lib/storage/session-storage';
-import { notify } from '@/lib/notify';
 
 import { useConnectionStatus } from './connection-context';
 import { useServices } from './services-context';

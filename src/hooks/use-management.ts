@@ -1,7 +1,6 @@
 import { useConnectionStatus } from '@/contexts/connection-context';
-import type { ConnectionStatus } from '@/lib/api/connection-monitor';
-
 import { useCurrentLocation } from '@/hooks/locations/use-current-location';
+import type { ConnectionStatus } from '@/lib/api/connection-monitor';
 
 const DISABLED_REASONS: Record<ConnectionStatus, string | null> = {
   online: null,

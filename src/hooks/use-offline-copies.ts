@@ -1,11 +1,10 @@
 import { useLocationId } from '@/contexts/current-location-context';
-
 import { useAccount } from '@/hooks/account/use-account';
-import { useAdmins } from '@/hooks/locations/use-admins';
 import { useAlerts } from '@/hooks/alerts/use-alerts';
 import { useDevices } from '@/hooks/devices/use-devices';
 import { useNewDevicePolicy } from '@/hooks/devices/use-new-device-policy';
 import { useOutages, useOutageSummary } from '@/hooks/history/use-outages';
+import { useAdmins } from '@/hooks/locations/use-admins';
 import { useProfiles } from '@/hooks/profiles/use-profiles';
 import { useSpeedSettings } from '@/hooks/speed-test/use-speed-settings';
 import { useSpeedTests } from '@/hooks/speed-test/use-speed-tests';

@@ -1,9 +1,10 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+
 import { buildOutage } from '@dev/api/history';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { readStoredText } from '@dev/testing/stored-text';
-import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
 
 test('a history that was restored from storage is refetched', async () => {
   const home = createHome();

@@ -1,6 +1,7 @@
-import type { GuestNetworkResponse } from './api/generated/models';
-import { formatMoment, type LocationClock } from '@/lib/text/format-time';
 import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
+import { formatMoment, type LocationClock } from '@/lib/text/format-time';
+
+import type { GuestNetworkResponse } from './api/generated/models';
 
 /** Returns null unless the network is on. A copy stored for offline use can outlive its end time. */
 export function getGuestCredentials(

@@ -1,7 +1,7 @@
+import type { SpeedResult } from '@/lib/text/speed-text';
 import { buildSpeedTest } from '@dev/api/speed-tests';
 
 import { diagnoseSpeed } from './speed-diagnosis';
-import type { SpeedResult } from '@/lib/text/speed-text';
 
 const buildResult = (overrides: Partial<SpeedResult>) => buildSpeedTest(overrides) as SpeedResult;
 

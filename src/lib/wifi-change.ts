@@ -1,5 +1,6 @@
-import type { WifiChangeFailure } from './api/generated/models';
 import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
+
+import type { WifiChangeFailure } from './api/generated/models';
 
 export interface SentChange {
   id: string;

@@ -1,7 +1,7 @@
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import { useOfflineCopies } from '@/hooks/use-offline-copies';
-import { useResumeWifiChange } from '@/hooks/wifi/use-wifi-change';
 import { useWifiKeystoreSync } from '@/hooks/wifi/use-wifi';
+import { useResumeWifiChange } from '@/hooks/wifi/use-wifi-change';
 
 /** Work that runs for as long as a location is open, whichever of its screens is shown. */
 export function LocationEffects(): null {

@@ -1,11 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 import Modal from 'react-native-modal';
 
-import { createHome } from '@dev/testing/create-home';
-import { renderApp } from '@dev/testing/render-app';
-
 import { StatusLight } from '@/components/illustrations/status-light';
 import { Sheet, SkeletonList } from '@/components/ui';
+import { createHome } from '@dev/testing/create-home';
+import { renderApp } from '@dev/testing/render-app';
 
 const reanimated = jest.requireMock('react-native-reanimated');
 const repeatSpy = jest.spyOn(reanimated, 'withRepeat');

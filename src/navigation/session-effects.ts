@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 
 import { useLocationSelection } from '@/contexts/current-location-context';
 import { usePendingLink } from '@/contexts/pending-link-context';
-import { useLiveEvents } from '@/hooks/use-live-events';
-import { useLostLocationCleanup } from '@/hooks/locations/use-lost-location-cleanup';
 import { usePushDelivery } from '@/hooks/alerts/use-push';
+import { useLostLocationCleanup } from '@/hooks/locations/use-lost-location-cleanup';
+import { useLiveEvents } from '@/hooks/use-live-events';
 import { notify } from '@/lib/notify';
 
 import { useAlertNavigation, useOpenAlert } from './alert-navigation';

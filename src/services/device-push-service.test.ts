@@ -1,8 +1,9 @@
-import { buildAlert, buildPushMessage } from '@dev/api/alerts';
-import { createId } from '@dev/api/ids';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
+
+import { buildAlert, buildPushMessage } from '@dev/api/alerts';
+import { createId } from '@dev/api/ids';
 
 import { devicePushService, initializeDevicePush } from './device-push-service';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Avatar, Icon, ListRow, StatusPill } from '@/components/ui';
-import { getAdminName } from '@/lib/text/admin-text';
 import type { Admin } from '@/lib/api/generated/models';
+import { getAdminName } from '@/lib/text/admin-text';
 import { ROLE_LABELS } from '@/lib/text/location-text';
 
 interface AdminRowProps {

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { FactRow, ListGroup, ListRow, Sheet, Text } from '@/components/ui';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
-import { getAdminName } from '@/lib/text/admin-text';
 import { getRefusalMessage } from '@/lib/api/error-messages';
 import type { Admin } from '@/lib/api/generated/models';
+import { getAdminName } from '@/lib/text/admin-text';
 import { formatDay } from '@/lib/text/format-time';
 
 export type AdminAction = 'transfer' | 'remove' | 'leave';

@@ -7,8 +7,8 @@ import type { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage, getRefusalMessage } from '@/lib/api/error-messages';
 import { useSendInvite } from '@/lib/api/generated/endpoints/admins';
 import type { AdminList } from '@/lib/api/generated/models';
-import { inviteeEmailSchema } from '@/lib/schemas/contact-schemas';
 import { notify } from '@/lib/notify';
+import { inviteeEmailSchema } from '@/lib/schemas/contact-schemas';
 import { INVALID_EMAIL_MESSAGE } from '@/lib/schemas/sign-in-schemas';
 import { upsertById } from '@/lib/upsert-by-id';
 

@@ -12,8 +12,8 @@ import {
 } from '@/components/ui';
 import { radius, spacing } from '@/design-system';
 import { useNow } from '@/hooks/use-now';
-import { describeExpiry } from '@/lib/text/admin-text';
 import type { InvitePreview } from '@/lib/api/generated/models';
+import { describeExpiry } from '@/lib/text/admin-text';
 
 export function InviteSummary({ preview }: { preview: InvitePreview }): ReactElement {
   const now = useNow();

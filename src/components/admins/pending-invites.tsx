@@ -5,12 +5,12 @@ import { useUpdateAdminList } from '@/hooks/locations/use-admins';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
 import { useSelection } from '@/hooks/use-selection';
-import { describeExpiry } from '@/lib/text/admin-text';
 import type { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRevokeInvite } from '@/lib/api/generated/endpoints/admins';
 import type { PendingInvite } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
+import { describeExpiry } from '@/lib/text/admin-text';
 
 interface PendingInvitesProps {
   locationId: string;

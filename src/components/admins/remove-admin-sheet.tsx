@@ -4,11 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui';
 import { useUpdateAdminList } from '@/hooks/locations/use-admins';
 import { useManagement } from '@/hooks/use-management';
-import { getAdminName } from '@/lib/text/admin-text';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRemoveAdmin } from '@/lib/api/generated/endpoints/admins';
 import type { Admin, LocationResponse } from '@/lib/api/generated/models';
 import { haptics } from '@/lib/haptics';
+import { getAdminName } from '@/lib/text/admin-text';
 
 interface RemoveAdminSheetProps {
   location: LocationResponse;

@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ui';
 import { useUpdateAdminList } from '@/hooks/locations/use-admins';
 import { useManagement } from '@/hooks/use-management';
-import { getAdminName } from '@/lib/text/admin-text';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useTransferOwnership } from '@/lib/api/generated/endpoints/admins';
 import type { Admin, LocationResponse } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
+import { getAdminName } from '@/lib/text/admin-text';
 
 interface TransferOwnershipSheetProps {
   location: Pick<LocationResponse, 'id' | 'name'>;

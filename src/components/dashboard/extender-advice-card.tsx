@@ -11,10 +11,10 @@ import {
   useDismissExtenderAdvice,
 } from '@/lib/api/generated/endpoints/nodes';
 import type { DashboardResponse, ExtenderAdvice } from '@/lib/api/generated/models';
+import { notify } from '@/lib/notify';
 import { describePlacement } from '@/lib/text/describe-layout-advice';
 import { formatCount } from '@/lib/text/format-quantity';
 import { isAwaitingJoin } from '@/lib/text/node-text';
-import { notify } from '@/lib/notify';
 
 /** Shown until the advised extenders are installed or an admin dismisses it. */
 export function ExtenderAdviceCard({

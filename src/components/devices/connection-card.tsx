@@ -4,8 +4,8 @@ import { Card, CardHeader, Icon, StatusPill, Text } from '@/components/ui';
 import { useDashboard } from '@/hooks/locations/use-dashboard';
 import { useManagement } from '@/hooks/use-management';
 import type { DeviceResponse, SignalPoint } from '@/lib/api/generated/models';
-import { formatDbm, joinDetails } from '@/lib/text/format-quantity';
 import { describeSignal } from '@/lib/signal-quality';
+import { formatDbm, joinDetails } from '@/lib/text/format-quantity';
 
 import { describeLink } from './device-appearance';
 import { LinkIndicator } from './link-indicator';

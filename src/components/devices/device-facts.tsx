@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { FactRow, ListGroup } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
 import { useLocationClock } from '@/hooks/locations/use-location-clock';
+import { useManagement } from '@/hooks/use-management';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { formatDayAndTime } from '@/lib/text/format-time';
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile, StatusPill, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useManagement } from '@/hooks/use-management';
-import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { describePause } from '@/lib/text/pause-text';
 

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { ListItemFrame, useRefreshControl } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useLocationClock } from '@/hooks/locations/use-location-clock';
-import { useManagement } from '@/hooks/use-management';
-import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useManagement } from '@/hooks/use-management';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { prioritizeDevices } from '@/lib/device-filters';
 

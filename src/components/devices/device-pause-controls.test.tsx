@@ -1,12 +1,12 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { DeviceResponse } from '@/lib/api/generated/models';
+import { navigationRef } from '@/navigation/navigation-ref';
 import { buildPauseState } from '@dev/api/devices';
 import { buildProfile } from '@dev/api/profiles';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { pressButton } from '@dev/testing/user-actions';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-import type { DeviceResponse } from '@/lib/api/generated/models';
-import { navigationRef } from '@/navigation/navigation-ref';
 
 const PAUSE_ROUTE = 'POST /locations/:locationId/devices/:deviceId/pause';
 const AWAITING_APPROVAL = { pauseState: buildPauseState({ isPaused: true, reason: 'approval' }) };

@@ -1,7 +1,7 @@
 import type { DeviceResponse, DeviceType, SignalQuality } from '@/lib/api/generated/models';
+import { getQuickAction, type PauseAction, toDeviceSubject } from '@/lib/pause-actions';
 import { joinDetails } from '@/lib/text/format-quantity';
 import { formatTimeAgo, type LocationClock } from '@/lib/text/format-time';
-import { getQuickAction, type PauseAction, toDeviceSubject } from '@/lib/pause-actions';
 import { describePause } from '@/lib/text/pause-text';
 
 import { DEVICE_TYPES, type DeviceStatus, getDeviceStatus } from './device-appearance';

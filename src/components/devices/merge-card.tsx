@@ -12,15 +12,15 @@ import {
   Text,
 } from '@/components/ui';
 import type { MergePair } from '@/hooks/devices/use-device-merges';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
-import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useDismissMergeSuggestion, useMergeDevices } from '@/lib/api/generated/endpoints/devices';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { invalidateTopics } from '@/lib/api/invalidation';
-import { formatTimeAgo } from '@/lib/text/format-time';
 import { notify } from '@/lib/notify';
+import { formatTimeAgo } from '@/lib/text/format-time';
 
 function describeMerge({ name, profileName, paused }: DeviceResponse): string {
   const keptSettings = `its name${profileName ? `, its ${profileName} profile` : ''}${paused ? ', its pause' : ''} and its history`;

@@ -6,8 +6,8 @@ import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useUpdateDevice } from '@/lib/api/generated/endpoints/devices';
 import type { DeviceResponse } from '@/lib/api/generated/models';
-import { nameSchema } from '@/lib/schemas/name-schema';
 import { notify } from '@/lib/notify';
+import { nameSchema } from '@/lib/schemas/name-schema';
 
 export function RenameDeviceButton({ device }: { device: DeviceResponse }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);

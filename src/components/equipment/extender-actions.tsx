@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { Button, ConfirmSheet, ListGroup, ListRow, NumberedSteps, Sheet } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
 import { useNodeCache } from '@/hooks/equipment/use-node-cache';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRemoveExtender } from '@/lib/api/generated/endpoints/nodes';
 import type { NodeResponse } from '@/lib/api/generated/models';

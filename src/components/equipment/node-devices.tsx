@@ -10,8 +10,8 @@ import { useDevices } from '@/hooks/devices/use-devices';
 import { useNow } from '@/hooks/use-now';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { isPausedAt } from '@/lib/pause-boundary';
-import { formatNumber, joinDetails } from '@/lib/text/format-quantity';
 import { describeSignal } from '@/lib/signal-quality';
+import { formatNumber, joinDetails } from '@/lib/text/format-quantity';
 
 const INITIAL_ROW_COUNT = 4;
 // The rows are not virtualized, so a node with hundreds of devices reveals them in pages.

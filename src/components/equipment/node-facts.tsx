@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { FactRow, ListGroup, TextPromptSheet } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
 import { useNodeCache } from '@/hooks/equipment/use-node-cache';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRenameNode } from '@/lib/api/generated/endpoints/nodes';
 import type { NodeResponse } from '@/lib/api/generated/models';
-import { nameSchema } from '@/lib/schemas/name-schema';
 import { notify } from '@/lib/notify';
+import { nameSchema } from '@/lib/schemas/name-schema';
 
 export function NodeFacts({ node }: { node: NodeResponse }): ReactElement {
   const { isEnabled } = useManagement();

@@ -7,10 +7,10 @@ import { Illustration } from '@/components/illustrations/illustration';
 import { Card, StatusPill, Text, useAnnouncement } from '@/components/ui';
 import { spacing, useTheme } from '@/design-system';
 import type { NodeResponse } from '@/lib/api/generated/models';
-import { formatDbm, joinDetails } from '@/lib/text/format-quantity';
 import { haptics } from '@/lib/haptics';
-import { describeNodeLink } from '@/lib/text/node-text';
 import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
+import { formatDbm, joinDetails } from '@/lib/text/format-quantity';
+import { describeNodeLink } from '@/lib/text/node-text';
 
 import { getPlacementAdvice } from './placement-advice';
 

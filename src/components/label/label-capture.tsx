@@ -6,8 +6,8 @@ import { StepScreen } from '@/components/setup/step-screen';
 import { Banner, Button, SkeletonCard } from '@/components/ui';
 import { useServices } from '@/contexts/services-context';
 import type { NodeRole } from '@/lib/api/generated/models';
-import type { LabelDraft, LabelValues } from '@/lib/schemas/label-schema';
 import type { Label } from '@/lib/parse-label';
+import type { LabelDraft, LabelValues } from '@/lib/schemas/label-schema';
 
 import { LabelForm } from './label-form';
 import { ScannerViewport } from './scanner-viewport';

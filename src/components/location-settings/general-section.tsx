@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { FactRow, ListGroup, TextPromptSheet } from '@/components/ui';
+import { useStoreLocation } from '@/hooks/locations/use-store-location';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
-import { useStoreLocation } from '@/hooks/locations/use-store-location';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useUpdateLocation } from '@/lib/api/generated/endpoints/locations';
 import type { Layout, LocationResponse } from '@/lib/api/generated/models';
-import { formatCount, formatNumber, joinDetails } from '@/lib/text/format-quantity';
-import { nameSchema } from '@/lib/schemas/name-schema';
 import { notify } from '@/lib/notify';
+import { nameSchema } from '@/lib/schemas/name-schema';
+import { formatCount, formatNumber, joinDetails } from '@/lib/text/format-quantity';
 import { formatUtcOffset, getTimeZoneCity } from '@/lib/text/time-zone-text';
 import { getUtcOffsetMinutes } from '@/lib/time-zone';
 

@@ -14,9 +14,9 @@ import {
 } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
 import { spacing, useTheme } from '@/design-system';
-import { useManagement } from '@/hooks/use-management';
 import { useNewDevicePolicy } from '@/hooks/devices/use-new-device-policy';
 import { useProfiles } from '@/hooks/profiles/use-profiles';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import {
   getGetNewDevicePolicyQueryKey,

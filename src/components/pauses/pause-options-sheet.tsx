@@ -11,11 +11,11 @@ import {
   Text,
 } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useManagement } from '@/hooks/use-management';
 import { useLocationClock } from '@/hooks/locations/use-location-clock';
+import { useManagement } from '@/hooks/use-management';
 import { AllowanceRequestMinutes, type PauseDuration } from '@/lib/api/generated/models';
-import { formatWallTime } from '@/lib/text/format-time';
 import type { PauseChange, PauseSubject } from '@/lib/pause-actions';
+import { formatWallTime } from '@/lib/text/format-time';
 import { describePause } from '@/lib/text/pause-text';
 
 const MORNING = '06:00';

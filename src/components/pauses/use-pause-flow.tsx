@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { type PauseChangeRequest, usePauseChange } from '@/hooks/profiles/use-pause-change';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
+import { type PauseChangeRequest, usePauseChange } from '@/hooks/profiles/use-pause-change';
 import { isBlockingChange, type PauseChange, type PauseSubject } from '@/lib/pause-actions';
 
 import { PauseOptionsSheet } from './pause-options-sheet';

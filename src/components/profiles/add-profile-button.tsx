@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
 import { useProfiles } from '@/hooks/profiles/use-profiles';
+import { useManagement } from '@/hooks/use-management';
 import { notify } from '@/lib/notify';
 import { MAX_PROFILES, PROFILE_LIMIT_MESSAGE } from '@/lib/profile-limits';
 

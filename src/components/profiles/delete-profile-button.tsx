@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { Button, ConfirmSheet } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
 import { useProfileCache } from '@/hooks/profiles/use-profiles';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useDeleteProfile } from '@/lib/api/generated/endpoints/profiles';
 import type { ProfileResponse } from '@/lib/api/generated/models';

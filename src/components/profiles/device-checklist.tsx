@@ -17,8 +17,8 @@ import { sizes, spacing, useTheme } from '@/design-system';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import type { DeviceResponse } from '@/lib/api/generated/models';
 import { searchDevices } from '@/lib/device-filters';
-import { joinDetails } from '@/lib/text/format-quantity';
 import { haptics } from '@/lib/haptics';
+import { joinDetails } from '@/lib/text/format-quantity';
 
 interface DeviceChecklistProps {
   header: ReactElement;

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { usePauseFlow } from '@/components/pauses/use-pause-flow';
 import { Avatar, Button, Card, Icon, IconButton, PressableScale, Text } from '@/components/ui';
 import { spacing, useIsLargeText } from '@/design-system';
-import { useManagement } from '@/hooks/use-management';
 import { useLocationClock } from '@/hooks/locations/use-location-clock';
+import { useManagement } from '@/hooks/use-management';
 import type { DeviceResponse, ProfileResponse } from '@/lib/api/generated/models';
-import { formatCount } from '@/lib/text/format-quantity';
 import { getQuickAction, toProfileSubject } from '@/lib/pause-actions';
+import { formatCount } from '@/lib/text/format-quantity';
 import { describeDeviceExceptions, describeProfileStatus } from '@/lib/text/pause-text';
 
 import { DeviceTiles } from './device-tiles';

@@ -5,12 +5,12 @@ import { DEVICE_TYPES } from '@/components/devices/device-appearance';
 import { getDeviceIcon } from '@/components/devices/device-icon';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useDevices } from '@/hooks/devices/use-devices';
-import { useManagement } from '@/hooks/use-management';
-import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
+import { useManagement } from '@/hooks/use-management';
 import type { ProfileResponse } from '@/lib/api/generated/models';
-import { formatCount, joinDetails } from '@/lib/text/format-quantity';
 import { isPausedAt } from '@/lib/pause-boundary';
+import { formatCount, joinDetails } from '@/lib/text/format-quantity';
 import { describePause } from '@/lib/text/pause-text';
 
 // The rows are not virtualized; the editor's list, which is, shows the rest.

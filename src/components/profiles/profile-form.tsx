@@ -8,13 +8,13 @@ import { ThisPhoneWarning } from '@/components/pauses/this-phone-warning';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { DiscardGuard } from '@/components/status/discard-guard';
 import { Button, FormTextField, InlineError, Screen } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
-import { useSaveProfile } from '@/hooks/profiles/use-save-profile';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
+import { useSaveProfile } from '@/hooks/profiles/use-save-profile';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { DeviceResponse, ProfileResponse } from '@/lib/api/generated/models';
-import { nameSchema } from '@/lib/schemas/name-schema';
 import { notify } from '@/lib/notify';
+import { nameSchema } from '@/lib/schemas/name-schema';
 
 import { DeviceChecklist } from './device-checklist';
 

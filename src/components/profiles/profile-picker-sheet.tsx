@@ -15,16 +15,16 @@ import {
 } from '@/components/ui';
 import { sizes, spacing, useTheme } from '@/design-system';
 import { useStoreDevice } from '@/hooks/devices/use-devices';
-import { useManagement } from '@/hooks/use-management';
+import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
 import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useProfiles } from '@/hooks/profiles/use-profiles';
-import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useSetDeviceProfile } from '@/lib/api/generated/endpoints/devices';
 import type { DeviceResponse, ProfileResponse } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';
-import { describeProfileStatus } from '@/lib/text/pause-text';
 import { MAX_PROFILES } from '@/lib/profile-limits';
+import { describeProfileStatus } from '@/lib/text/pause-text';
 
 interface ProfilePickerSheetProps {
   device: DeviceResponse;

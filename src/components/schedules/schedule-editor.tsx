@@ -4,9 +4,9 @@ import { useForm, useFormState } from 'react-hook-form';
 
 import { DiscardSheet } from '@/components/status/discard-guard';
 import { Banner, Button, ConfirmSheet, InlineError, Sheet } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
 import { useProfileCache } from '@/hooks/profiles/use-profiles';
 import { useSaveSchedule } from '@/hooks/profiles/use-save-schedule';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useDeleteSchedule } from '@/lib/api/generated/endpoints/profiles';
 import type { ProfileResponse, ScheduleResponse } from '@/lib/api/generated/models';

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import { ListGroup, ListRow, Switch } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
-import { useSaveSchedule } from '@/hooks/profiles/use-save-schedule';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
+import { useSaveSchedule } from '@/hooks/profiles/use-save-schedule';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { ProfileResponse, ScheduleResponse } from '@/lib/api/generated/models';
-import { joinDetails } from '@/lib/text/format-quantity';
 import { notify } from '@/lib/notify';
 import { MAX_SCHEDULES, SCHEDULE_LIMIT_MESSAGE } from '@/lib/profile-limits';
+import { joinDetails } from '@/lib/text/format-quantity';
 import { formatDays, formatTimeRange, isOvernight } from '@/lib/text/schedule-text';
 
 import { ScheduleEditor } from './schedule-editor';

@@ -6,8 +6,8 @@ import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { getGetAccountQueryKey, useUpdateAccount } from '@/lib/api/generated/endpoints/account';
 import type { Account } from '@/lib/api/generated/models';
-import { displayNameSchema, phoneNumberSchema } from '@/lib/schemas/contact-schemas';
 import { notify } from '@/lib/notify';
+import { displayNameSchema, phoneNumberSchema } from '@/lib/schemas/contact-schemas';
 
 const FIELDS = {
   displayName: { title: 'Your name', label: 'Name', schema: displayNameSchema, inputMode: 'text' },

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { ListRow, Separator, Switch } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useManagement } from '@/hooks/use-management';
 import { usePushSetting } from '@/hooks/alerts/use-push';
+import { useManagement } from '@/hooks/use-management';
 
 const LABEL = 'Push notifications';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { HomeSketch } from '@/components/illustrations/home-sketch';
 import { Card, Text, useAnnouncement } from '@/components/ui';
 import { useLayoutAdvice } from '@/hooks/setup/use-layout-advice';
-import { describeLayoutAdvice } from '@/lib/text/describe-layout-advice';
 import { getSquareFeetOffer, layoutSchema, type LayoutValues } from '@/lib/schemas/layout-schema';
+import { describeLayoutAdvice } from '@/lib/text/describe-layout-advice';
 
 const PROMPT_TEXT = {
   title: 'Your coverage plan',

@@ -11,9 +11,9 @@ import {
   useAnnouncement,
 } from '@/components/ui';
 import { useCountdown } from '@/hooks/use-countdown';
-import { formatCountdown } from '@/lib/text/format-time';
 import { haptics } from '@/lib/haptics';
 import { getSetupProgress, SetupStep } from '@/lib/setup-steps';
+import { formatCountdown } from '@/lib/text/format-time';
 
 import { StepScreen } from './step-screen';
 import { SubmitButton, type SubmitState } from './submit-button';

@@ -2,14 +2,14 @@ import { type ReactElement, useState } from 'react';
 
 import { LabelCapture } from '@/components/label/label-capture';
 import { LabelConfirmation } from '@/components/label/label-confirmation';
-import { useManagement } from '@/hooks/use-management';
 import { type SetupChange, useSaveSetup } from '@/hooks/setup/use-save-setup';
 import { useSetupDraft } from '@/hooks/setup/use-setup-draft';
+import { useManagement } from '@/hooks/use-management';
 import type { SetupResponse } from '@/lib/api/generated/models';
 import { EMPTY_LABEL_DRAFT, type LabelDraft } from '@/lib/schemas/label-schema';
 import { toLayoutValues } from '@/lib/schemas/layout-schema';
-import { getAvailableStep, getSetupProgress, SetupStep } from '@/lib/setup-steps';
 import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
+import { getAvailableStep, getSetupProgress, SetupStep } from '@/lib/setup-steps';
 
 import { CoaxStep } from './coax-step';
 import { LayoutStep } from './layout-step';

@@ -5,8 +5,8 @@ import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { Banner, InlineError, Select, Text } from '@/components/ui';
 import { fonts, radius, sizes, spacing, useTheme } from '@/design-system';
 import type { Layout } from '@/lib/api/generated/models';
-import { formatNumber } from '@/lib/text/format-quantity';
 import { getSquareFeetOffer, type LayoutValues } from '@/lib/schemas/layout-schema';
+import { formatNumber } from '@/lib/text/format-quantity';
 
 const UNIT_OPTIONS = [
   { value: 'sqft', label: 'sq ft' },

@@ -7,8 +7,8 @@ import { WifiFields } from '@/components/wifi/wifi-fields';
 import { useFormSubscription } from '@/hooks/use-form-subscription';
 import { useManagement } from '@/hooks/use-management';
 import type { WifiChangeFailure } from '@/lib/api/generated/models';
-import { getSetupProgress, SetupStep } from '@/lib/setup-steps';
 import { type WifiCredentials, wifiCredentialsSchema } from '@/lib/schemas/wifi-schema';
+import { getSetupProgress, SetupStep } from '@/lib/setup-steps';
 
 import { StepScreen } from './step-screen';
 import { SubmitButton, type SubmitState } from './submit-button';

@@ -7,8 +7,8 @@ import { spacing } from '@/design-system';
 import { useCountdown } from '@/hooks/use-countdown';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useRequestCode } from '@/lib/api/generated/endpoints/auth';
-import { formatCountdown, formatDuration } from '@/lib/text/format-time';
 import { notify } from '@/lib/notify';
+import { formatCountdown, formatDuration } from '@/lib/text/format-time';
 
 // The hourly and daily limits cause waits that are too long for minutes and seconds.
 const MAX_COUNTDOWN_SECONDS = 600;

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { ListRow, TextPromptSheet } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
-import { useManagement } from '@/hooks/use-management';
 import { useSaveSpeedSettings } from '@/hooks/speed-test/use-speed-settings';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { notify } from '@/lib/notify';
 import { parsePlanSpeed, planSpeedSchema } from '@/lib/schemas/plan-speed-schema';

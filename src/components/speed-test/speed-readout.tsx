@@ -5,8 +5,8 @@ import { useConnectionStatus } from '@/contexts/connection-context';
 import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { usePlanSpeed } from '@/hooks/speed-test/use-speed-settings';
 import type { SpeedTestKind, SpeedTestResponse } from '@/lib/api/generated/models';
-import { formatDayAndTime } from '@/lib/text/format-time';
 import { getGaugeTicks } from '@/lib/speed-gauge-scale';
+import { formatDayAndTime } from '@/lib/text/format-time';
 import { describeUses, PHASE_LABELS, type SpeedResult } from '@/lib/text/speed-text';
 
 import { SpeedGauge, SpeedGaugeSkeleton } from './speed-gauge';

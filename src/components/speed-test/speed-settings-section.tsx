@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { QueryContent } from '@/components/status/query-content';
 import { ListGroup, ListRow, SkeletonList, Switch } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
-import { useManagement } from '@/hooks/use-management';
 import { useSaveSpeedSettings, useSpeedSettings } from '@/hooks/speed-test/use-speed-settings';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { notify } from '@/lib/notify';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Banner, ListGroup, ListRow, Switch } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
-import { useManagement } from '@/hooks/use-management';
 import { useSaveTuning } from '@/hooks/tuning/use-tuning';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { TuningStatus } from '@/lib/api/generated/models';
 import { notify } from '@/lib/notify';

@@ -1,5 +1,6 @@
-import { selectOption } from '@dev/testing/select-option';
 import { render } from '@testing-library/react-native';
+
+import { selectOption } from '@dev/testing/select-option';
 
 import { Select } from './select';
 

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useRecyclingState } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 

@@ -6,14 +6,14 @@ import { Keyboard } from 'react-native';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { DiscardGuard } from '@/components/status/discard-guard';
 import { Banner, Button, ConfirmSheet, Screen, Text } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
 import { useNewDevicePolicy } from '@/hooks/devices/use-new-device-policy';
 import { useThisPhoneId } from '@/hooks/devices/use-this-phone';
+import { useManagement } from '@/hooks/use-management';
 import { useSendWifiChange } from '@/hooks/wifi/use-wifi-change';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { WifiResponse } from '@/lib/api/generated/models';
-import { isRename } from '@/lib/wifi-change';
 import { ssidSchema, type WifiCredentials, wifiCredentialsSchema } from '@/lib/schemas/wifi-schema';
+import { isRename } from '@/lib/wifi-change';
 
 import { WifiFields } from './wifi-fields';
 

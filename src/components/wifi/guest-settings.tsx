@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet, ListGroup, ListRow, Sheet, TextPromptSheet } from '@/components/ui';
-import { useGuestChange } from '@/hooks/wifi/use-guest-change';
-import { useManagement } from '@/hooks/use-management';
 import { useLocationClock } from '@/hooks/locations/use-location-clock';
+import { useManagement } from '@/hooks/use-management';
+import { useGuestChange } from '@/hooks/wifi/use-guest-change';
 import type { GuestNetworkResponse } from '@/lib/api/generated/models';
-import { formatDayAndTime } from '@/lib/text/format-time';
 import { getGuestCredentials } from '@/lib/guest-network';
 import { notify } from '@/lib/notify';
 import { getSsidWarning, ssidSchema } from '@/lib/schemas/wifi-schema';
+import { formatDayAndTime } from '@/lib/text/format-time';
 
 import { GuestEndTimeForm } from './guest-end-time-form';
 

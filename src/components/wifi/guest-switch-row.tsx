@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ListRow, Switch } from '@/components/ui';
-import { useGuestChange } from '@/hooks/wifi/use-guest-change';
-import { useManagement } from '@/hooks/use-management';
 import { useLocationClock } from '@/hooks/locations/use-location-clock';
+import { useManagement } from '@/hooks/use-management';
+import { useGuestChange } from '@/hooks/wifi/use-guest-change';
 import type { GuestNetworkResponse } from '@/lib/api/generated/models';
 import { describeGuestStatus, getGuestCredentials } from '@/lib/guest-network';
 import { notify } from '@/lib/notify';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, SegmentedControl, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useChangeOutcome } from '@/hooks/wifi/use-change-outcome';
 import { useNow } from '@/hooks/use-now';
+import { useChangeOutcome } from '@/hooks/wifi/use-change-outcome';
 import { useStoredWifiChange } from '@/hooks/wifi/use-wifi-change';
 import type { WifiResponse } from '@/lib/api/generated/models';
 import { getGuestCredentials } from '@/lib/guest-network';

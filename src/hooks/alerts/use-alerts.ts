@@ -6,6 +6,8 @@ import {
 } from '@tanstack/react-query';
 
 import { useLocationId } from '@/contexts/current-location-context';
+import { useDashboard } from '@/hooks/locations/use-dashboard';
+import { usePagedQuery } from '@/hooks/use-paged-query';
 import type { ApiError } from '@/lib/api/api-error';
 import {
   getGetAlertQueryKey,
@@ -24,9 +26,6 @@ import {
 import { invalidateTopics } from '@/lib/api/invalidation';
 import { flattenPages } from '@/lib/api/pagination';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
-
-import { useDashboard } from '@/hooks/locations/use-dashboard';
-import { usePagedQuery } from '@/hooks/use-paged-query';
 
 /** Returns the alerts of one status that have been loaded so far, newest first. */
 export function useAlerts(status: AlertStatus): UseInfiniteQueryResult<AlertResponse[], ApiError> {

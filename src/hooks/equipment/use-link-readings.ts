@@ -2,12 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useLocationId } from '@/contexts/current-location-context';
+import { useManagement } from '@/hooks/use-management';
 import type { ApiError } from '@/lib/api/api-error';
 import { SELF_REPORTING_QUERY } from '@/lib/api/failed-refetch';
 import { useReadNodeLinks } from '@/lib/api/generated/endpoints/nodes';
 import type { NodeResponse } from '@/lib/api/generated/models';
-
-import { useManagement } from '@/hooks/use-management';
 
 const READING_INTERVAL_MS = 2000;
 

@@ -1,11 +1,10 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { useLocationId } from '@/contexts/current-location-context';
+import { usePagedQuery } from '@/hooks/use-paged-query';
 import type { ApiError } from '@/lib/api/api-error';
 import { getListActivityQueryKey, listActivity } from '@/lib/api/generated/endpoints/activity';
 import type { ActivityEntryResponse } from '@/lib/api/generated/models';
-
-import { usePagedQuery } from '@/hooks/use-paged-query';
 
 export function useActivity(): UseInfiniteQueryResult<ActivityEntryResponse[], ApiError> {
   const locationId = useLocationId();

@@ -1,6 +1,7 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useLocationId } from '@/contexts/current-location-context';
+import { usePagedQuery } from '@/hooks/use-paged-query';
 import type { ApiError } from '@/lib/api/api-error';
 import {
   getListOutagesQueryKey,
@@ -9,8 +10,6 @@ import {
 } from '@/lib/api/generated/endpoints/outages';
 import type { OutageResponse, OutageSummary } from '@/lib/api/generated/models';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
-
-import { usePagedQuery } from '@/hooks/use-paged-query';
 
 // The totals grow during an outage without any event.
 const ONGOING_REFETCH_INTERVAL_MS = 30_000;

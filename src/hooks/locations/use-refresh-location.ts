@@ -1,9 +1,8 @@
 import { type Query, useQueryClient } from '@tanstack/react-query';
 
 import { useLocationId } from '@/contexts/current-location-context';
-import { isLocationQuery } from '@/lib/api/invalidation';
-
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { isLocationQuery } from '@/lib/api/invalidation';
 
 /** Returns an `onRefresh` that refetches every mounted query of the current location. */
 export function useRefreshLocation(): () => Promise<void> {

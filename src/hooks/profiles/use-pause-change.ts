@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useLocationId } from '@/contexts/current-location-context';
+import { useStoreDevice } from '@/hooks/devices/use-devices';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import type { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import {
@@ -26,8 +28,6 @@ import {
 } from '@/lib/pause-actions';
 import { describePauseOutcome } from '@/lib/text/pause-text';
 
-import { useLocationClock } from '@/hooks/locations/use-location-clock';
-import { useStoreDevice } from '@/hooks/devices/use-devices';
 import { useProfileCache } from './use-profiles';
 
 export interface PauseChangeRequest {

@@ -1,11 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { invalidateTopics } from '@/lib/api/invalidation';
-import type { SetupResponse } from '@/lib/api/generated/models';
-import { notify } from '@/lib/notify';
-
 import { useOpenLocation } from '@/hooks/locations/use-open-location';
+import type { SetupResponse } from '@/lib/api/generated/models';
+import { invalidateTopics } from '@/lib/api/invalidation';
+import { notify } from '@/lib/notify';
 
 /** Opens the location's Dashboard once the server reports that its setup is complete. */
 export function useSetupCompletion(locationId: string, setup: SetupResponse | undefined): void {

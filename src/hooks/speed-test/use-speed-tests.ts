@@ -11,6 +11,8 @@ import {
 import { useConnectionStatus } from '@/contexts/connection-context';
 import { useLocationId } from '@/contexts/current-location-context';
 import { useServices } from '@/contexts/services-context';
+import { useNow } from '@/hooks/use-now';
+import { usePagedQuery } from '@/hooks/use-paged-query';
 import type { ApiError } from '@/lib/api/api-error';
 import {
   getGetSpeedTestQueryKey,
@@ -24,9 +26,6 @@ import { invalidateTopics } from '@/lib/api/invalidation';
 import { haptics } from '@/lib/haptics';
 import { announceMessage } from '@/lib/screen-reader';
 import { describeReadings, isResult } from '@/lib/text/speed-text';
-
-import { useNow } from '@/hooks/use-now';
-import { usePagedQuery } from '@/hooks/use-paged-query';
 
 const POLL_INTERVAL_MS = 500;
 const TEST_TIMEOUT_MS = 60_000;

@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useLocationId } from '@/contexts/current-location-context';
+import { usePagedQuery } from '@/hooks/use-paged-query';
 import type { ApiError } from '@/lib/api/api-error';
 import {
   getGetTuningQueryKey,
@@ -15,8 +16,6 @@ import {
 } from '@/lib/api/generated/endpoints/tuning';
 import type { TuningChangeResponse, TuningStatus } from '@/lib/api/generated/models';
 import { PERSISTED_QUERY } from '@/lib/api/persistence';
-
-import { usePagedQuery } from '@/hooks/use-paged-query';
 
 export function useTuningStatus(): UseQueryResult<TuningStatus, ApiError> {
   return useGetTuning<TuningStatus>(useLocationId(), { query: PERSISTED_QUERY });

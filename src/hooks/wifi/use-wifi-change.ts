@@ -4,11 +4,10 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useLocationId } from '@/contexts/current-location-context';
+import { useKeystoreItem } from '@/hooks/use-keystore-item';
 import { ApiError } from '@/lib/api/api-error';
 import { startWifiChange } from '@/lib/api/generated/endpoints/wifi';
 import type { StoredWifiChange } from '@/lib/wifi-change';
-
-import { useKeystoreItem } from '@/hooks/use-keystore-item';
 
 const KEYSTORE_ITEM_NAME = 'wifi-change';
 

@@ -2,12 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useLocationId } from '@/contexts/current-location-context';
+import { useKeystoreItem } from '@/hooks/use-keystore-item';
 import type { ApiError } from '@/lib/api/api-error';
 import { KEYSTORE_BACKED_QUERY } from '@/lib/api/failed-refetch';
 import { useGetWifi } from '@/lib/api/generated/endpoints/wifi';
 import type { WifiResponse } from '@/lib/api/generated/models';
-
-import { useKeystoreItem } from '@/hooks/use-keystore-item';
 
 const KEYSTORE_ITEM_NAME = 'wifi';
 

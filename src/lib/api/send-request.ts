@@ -1,6 +1,6 @@
-import type { Transport } from '../../services/transport';
 import { ApiError } from './api-error';
 import type { ErrorBody } from './generated/models';
+import type { Transport } from '../../services/transport';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 

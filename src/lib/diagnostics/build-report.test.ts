@@ -1,5 +1,5 @@
-import { ApiError, type ApiErrorCode } from '../api/api-error';
 import { buildRenderReport, buildRequestReport } from './build-report';
+import { ApiError, type ApiErrorCode } from '../api/api-error';
 
 function buildFailure(path: string, code: ApiErrorCode = 'timeout', status?: number) {
   return { method: 'GET', path, error: new ApiError(code, 'Maple Street', { status }) };

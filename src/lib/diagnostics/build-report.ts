@@ -2,8 +2,8 @@
  * A report is built only from what the program's source determines. An error's message is never
  * included: it can quote a name, a network or an address, and no filter can recognize those.
  */
-import type { RequestFailure } from '../api/send-request';
 import type { DiagnosticUpload } from '../api/generated/models';
+import type { RequestFailure } from '../api/send-request';
 
 export interface ErrorReport extends Pick<
   DiagnosticUpload,

@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { buildRequestReport, type ErrorReport } from './build-report';
+import { loadIsDiagnosticsEnabled } from './preference';
 import type { Transport } from '../../services/transport';
 import { getUploadDiagnosticsUrl } from '../api/generated/endpoints/diagnostics';
 import type { DiagnosticUpload } from '../api/generated/models';
 import type { RequestFailure } from '../api/send-request';
-import { buildRequestReport, type ErrorReport } from './build-report';
-import { loadIsDiagnosticsEnabled } from './preference';
 
 /** Uploads `report` once, unless the user has opted out. A failed upload is dropped. */
 export function sendReport(transport: Transport, report: ErrorReport): void {

@@ -1,9 +1,9 @@
+import { clearAccountData, loadSession } from '@/lib/storage/session-storage';
 import type { Services } from '@/services/services';
 
+import { deliverMessages, loadIsPushEnabled } from './delivery';
 import { getListPushMessagesUrl } from '../api/generated/endpoints/push';
 import { fetchWithTimeout } from '../api/send-request';
-import { clearAccountData, loadSession } from '@/lib/storage/session-storage';
-import { deliverMessages, loadIsPushEnabled } from './delivery';
 
 /** Shows the alerts that opened while the app was closed. It runs without the app's providers. */
 export async function pollPushMessages({

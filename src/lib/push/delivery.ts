@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { PUSH_ENABLED_KEY, SHOWN_MESSAGES_KEY } from '@/lib/storage/storage-keys';
 import type { PushService } from '@/services/push-service';
 
 import type { PushMessage } from '../api/generated/models';
-import { PUSH_ENABLED_KEY, SHOWN_MESSAGES_KEY } from '@/lib/storage/storage-keys';
 
 // Well above the length of the server's list, into which an older message can return.
 const MAX_REMEMBERED_COUNT = 200;

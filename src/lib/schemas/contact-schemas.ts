@@ -4,6 +4,7 @@ import {
   updateAccountBodyPhoneNumberOneMax as MAX_PHONE_NUMBER_LENGTH,
   updateAccountBodyPhoneNumberOneRegExp as PHONE_NUMBER_PATTERN,
 } from '@/lib/api/generated/schemas/account';
+
 import { nameSchema } from './name-schema';
 import { emailSchema } from './sign-in-schemas';
 

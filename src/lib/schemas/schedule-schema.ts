@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { CreateScheduleBody } from '@/lib/api/generated/schemas/profiles';
+
 import { nameSchema } from './name-schema';
 
 export const scheduleSchema = z

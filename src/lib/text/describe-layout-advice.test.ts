@@ -1,4 +1,5 @@
 import type { LayoutAdvice } from '@/lib/api/generated/models';
+
 import { describeLayoutAdvice } from './describe-layout-advice';
 
 function buildAdvice(extenderFloors: number[]): LayoutAdvice {

@@ -1,4 +1,5 @@
 import type { LayoutAdvice } from '@/lib/api/generated/models';
+
 import { formatCount } from './format-quantity';
 
 interface AdviceText {

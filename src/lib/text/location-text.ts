@@ -1,7 +1,8 @@
 import type { AdminRole, LocationResponse } from '@/lib/api/generated/models';
+import { SETUP_STEP_COUNT } from '@/lib/setup-steps';
+
 import { formatCount, joinDetails } from './format-quantity';
 import { formatMoment, formatTimeAgo } from './format-time';
-import { SETUP_STEP_COUNT } from '@/lib/setup-steps';
 import { formatMbps } from './speed-text';
 
 export const ROLE_LABELS: Record<AdminRole, string> = { owner: 'Owner', admin: 'Admin' };

@@ -1,8 +1,9 @@
 import type { DeviceResponse, PauseState, ProfileResponse } from '@/lib/api/generated/models';
-import { formatCount } from './format-quantity';
-import { formatMoment, formatTime, type LocationClock } from './format-time';
 import type { PauseChange, PauseSubject } from '@/lib/pause-actions';
 import { isOutdated } from '@/lib/pause-boundary';
+
+import { formatCount } from './format-quantity';
+import { formatMoment, formatTime, type LocationClock } from './format-time';
 
 // Within this interval, a time without its day is unambiguous: "until 7:00 AM" at bedtime.
 const TIME_ONLY_INTERVAL_MS = 12 * 3_600_000;

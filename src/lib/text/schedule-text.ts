@@ -1,6 +1,7 @@
 import { getCalendars, Weekday } from 'expo-localization';
 
 import type { ScheduleUpdate, WeekSegment } from '@/lib/api/generated/models';
+
 import { formatCount } from './format-quantity';
 import { formatWallTime } from './format-time';
 

@@ -5,6 +5,7 @@ import type {
   SpeedTestPhase,
   SpeedTestResponse,
 } from '@/lib/api/generated/models';
+
 import { formatNumber } from './format-quantity';
 
 export type SpeedResult = SpeedTestResponse & SpeedSummary;

@@ -1,6 +1,7 @@
 import type { TimeZoneResponse } from '@/lib/api/generated/models';
-import { joinDetails } from './format-quantity';
 import { normalizeSearchText } from '@/lib/search-text';
+
+import { joinDetails } from './format-quantity';
 
 /** Returns "New York" for "America/New_York". */
 export function getTimeZoneCity(name: string): string {

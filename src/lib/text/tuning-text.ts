@@ -6,8 +6,9 @@ import type {
   TuningStatus,
   TuningSummary,
 } from '@/lib/api/generated/models';
-import { formatCount } from './format-quantity';
 import { SIGNAL_QUALITIES } from '@/lib/signal-quality';
+
+import { formatCount } from './format-quantity';
 
 interface OutcomeAppearance {
   label: string;

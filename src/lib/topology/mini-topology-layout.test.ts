@@ -1,5 +1,6 @@
-import { buildExtender, buildGateway } from '@dev/api/nodes';
 import * as fc from 'fast-check';
+
+import { buildExtender, buildGateway } from '@dev/api/nodes';
 
 import { layOutMiniTopology } from './mini-topology-layout';
 import { buildNodeTree } from './node-tree';

@@ -1,6 +1,6 @@
+import type { NodeResponse } from '@/lib/api/generated/models';
 import { buildExtender, buildGateway } from '@dev/api/nodes';
 
-import type { NodeResponse } from '@/lib/api/generated/models';
 import { buildNodeTree } from './node-tree';
 
 const gateway = buildGateway({ name: 'Gateway' });

@@ -1,7 +1,7 @@
+import type { DeviceResponse } from '@/lib/api/generated/models';
 import { buildDevice } from '@dev/api/devices';
 import { buildExtender, buildGateway } from '@dev/api/nodes';
 
-import type { DeviceResponse } from '@/lib/api/generated/models';
 import { buildNodeTree } from './node-tree';
 import { buildTopologyItems } from './topology-items';
 

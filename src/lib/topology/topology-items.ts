@@ -1,4 +1,5 @@
 import type { DeviceResponse } from '@/lib/api/generated/models';
+
 import type { TreeEntry } from './node-tree';
 
 const COLLAPSED_DEVICE_COUNT = 12;

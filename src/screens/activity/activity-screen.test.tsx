@@ -1,10 +1,10 @@
-import { buildActivityEntry } from '@dev/api/history';
-import { createHome } from '@dev/testing/create-home';
-import { renderApp } from '@dev/testing/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
 import type { ActivityEntryResponse } from '@/lib/api/generated/models';
+import { buildActivityEntry } from '@dev/api/history';
+import { createHome } from '@dev/testing/create-home';
+import { renderApp } from '@dev/testing/render-app';
 
 const ROUTE = 'GET /locations/:locationId/activity';
 

@@ -1,9 +1,10 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { subSeconds } from 'date-fns/subSeconds';
+
 import { buildOutage, EXPORTED_CSV } from '@dev/api/history';
 import { buildSpeedTest } from '@dev/api/speed-tests';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { subSeconds } from 'date-fns/subSeconds';
 
 const EXPECTED_CONTENT = `\uFEFF${EXPORTED_CSV}`;
 

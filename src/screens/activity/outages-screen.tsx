@@ -7,8 +7,8 @@ import { OutageSummaryCard } from '@/components/outages/outage-summary-card';
 import { EmptyState, Screen, Text } from '@/components/ui';
 import { useConnectionStatus } from '@/contexts/connection-context';
 import { useLocationId } from '@/contexts/current-location-context';
-import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { useOutages } from '@/hooks/history/use-outages';
+import { useLocationClock } from '@/hooks/locations/use-location-clock';
 import { exportOutages } from '@/lib/api/generated/endpoints/outages';
 import { formatMonth } from '@/lib/text/format-time';
 

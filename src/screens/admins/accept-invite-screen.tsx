@@ -6,9 +6,9 @@ import { InviteSummary, InviteSummarySkeleton } from '@/components/admins/invite
 import { PhoneConnectionBanner } from '@/components/status/phone-connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { Button, InlineError, Screen } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
 import { useOpenLocation } from '@/hooks/locations/use-open-location';
 import { useStoreLocation } from '@/hooks/locations/use-store-location';
+import { useManagement } from '@/hooks/use-management';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useAcceptInvite, usePreviewInvite } from '@/lib/api/generated/endpoints/admins';
 import type { InvitePreview } from '@/lib/api/generated/models';

@@ -6,15 +6,15 @@ import { QueryContent } from '@/components/status/query-content';
 import { Button, ListGroup, ListRow, Screen, SkeletonList, Text } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
 import { useAlertCoverage, useInvalidateAlerts } from '@/hooks/alerts/use-alerts';
+import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 import { useManagement } from '@/hooks/use-management';
 import { useNow } from '@/hooks/use-now';
-import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useCheckSecurity } from '@/lib/api/generated/endpoints/alerts';
 import { AlertCategory, type AlertCoverage, AlertRule } from '@/lib/api/generated/models';
+import { notify } from '@/lib/notify';
 import { formatCount } from '@/lib/text/format-quantity';
 import { formatTimeAgo } from '@/lib/text/format-time';
-import { notify } from '@/lib/notify';
 
 export function AlertCoverageScreen(): ReactElement {
   const query = useAlertCoverage();

@@ -1,12 +1,12 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { AlertDetail } from '@/lib/api/generated/models';
+import { navigationRef } from '@/navigation/navigation-ref';
 import { buildAlert } from '@dev/api/alerts';
 import { createId } from '@dev/api/ids';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { pressButton } from '@dev/testing/user-actions';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-import type { AlertDetail } from '@/lib/api/generated/models';
-import { navigationRef } from '@/navigation/navigation-ref';
 
 const FIX_ROUTE = 'POST /locations/:locationId/alerts/:alertId/fix';
 const RESOLVED = { status: 'resolved', resolvedAt: '2027-01-10T10:00:00Z' } as const;

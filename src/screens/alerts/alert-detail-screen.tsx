@@ -11,8 +11,8 @@ import { PhoneConnectionBanner } from '@/components/status/phone-connection-bann
 import { QueryContent } from '@/components/status/query-content';
 import { EmptyState, NumberedSteps, Screen, SkeletonCard, SkeletonList } from '@/components/ui';
 import { useAlert, useInvalidateAlerts } from '@/hooks/alerts/use-alerts';
-import { useManagement } from '@/hooks/use-management';
 import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useManagement } from '@/hooks/use-management';
 import { useMarkAlertRead } from '@/lib/api/generated/endpoints/alerts';
 import type { AlertDetail } from '@/lib/api/generated/models';
 

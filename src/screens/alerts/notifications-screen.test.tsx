@@ -1,10 +1,10 @@
-import { buildAlert } from '@dev/api/alerts';
-import { createHome } from '@dev/testing/create-home';
-import { renderApp } from '@dev/testing/render-app';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 
 import type { AlertDetail } from '@/lib/api/generated/models';
+import { buildAlert } from '@dev/api/alerts';
+import { createHome } from '@dev/testing/create-home';
+import { renderApp } from '@dev/testing/render-app';
 
 const LIST_ROUTE = 'GET /locations/:locationId/alerts';
 

@@ -1,3 +1,7 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { pollPushMessages } from '@/lib/push/background-poll';
+import { loadSession } from '@/lib/storage/session-storage';
 import { buildAlert, buildPushMessage } from '@dev/api/alerts';
 import { createId } from '@dev/api/ids';
 import { buildLocation } from '@dev/api/locations';
@@ -5,10 +9,6 @@ import { FakePushService } from '@dev/services/fake-push-service';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { pressButton } from '@dev/testing/user-actions';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-import { pollPushMessages } from '@/lib/push/background-poll';
-import { loadSession } from '@/lib/storage/session-storage';
 
 const findSwitch = () => screen.findByRole('switch', { name: 'Push notifications' });
 

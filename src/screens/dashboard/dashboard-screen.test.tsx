@@ -1,10 +1,11 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
 import { buildPauseState } from '@dev/api/devices';
 import { buildExtender } from '@dev/api/nodes';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { waitUntilStored } from '@dev/testing/stored-text';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
 
 const DASHBOARD_ROUTE = 'GET /locations/:locationId/dashboard';
 

@@ -1,10 +1,10 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { DeviceResponse, LocationResponse } from '@/lib/api/generated/models';
 import { buildPauseState } from '@dev/api/devices';
 import { createHome } from '@dev/testing/create-home';
 import { openDeviceDetail } from '@dev/testing/open-device';
 import { renderApp } from '@dev/testing/render-app';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import type { DeviceResponse, LocationResponse } from '@/lib/api/generated/models';
 
 const PAUSE_ROUTE = 'POST /locations/:locationId/devices/:deviceId/pause';
 

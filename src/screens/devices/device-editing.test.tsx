@@ -1,9 +1,9 @@
-import { createHome } from '@dev/testing/create-home';
-import { openDeviceDetail } from '@dev/testing/open-device';
-import { selectOption } from '@dev/testing/select-option';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { DeviceResponse } from '@/lib/api/generated/models';
+import { createHome } from '@dev/testing/create-home';
+import { openDeviceDetail } from '@dev/testing/open-device';
+import { selectOption } from '@dev/testing/select-option';
 
 const UPDATE_ROUTE = 'PATCH /locations/:locationId/devices/:deviceId';
 const REMOVE_ROUTE = 'DELETE /locations/:locationId/devices/:deviceId';

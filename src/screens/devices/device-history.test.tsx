@@ -1,6 +1,7 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { createHome } from '@dev/testing/create-home';
 import { openDeviceDetail } from '@dev/testing/open-device';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 const HISTORY_ROUTE = 'GET /locations/:locationId/devices/:deviceId/history';
 

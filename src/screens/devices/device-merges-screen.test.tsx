@@ -1,8 +1,9 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { buildPauseState } from '@dev/api/devices';
 import { createHome } from '@dev/testing/create-home';
 import { openDeviceDetail } from '@dev/testing/open-device';
 import { renderApp } from '@dev/testing/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 const MERGE_ROUTE = 'POST /locations/:locationId/devices/merge-suggestions/accept';
 

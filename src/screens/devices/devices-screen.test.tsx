@@ -1,10 +1,10 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { ListRow } from '@/components/ui/list-row';
 import { buildPauseState } from '@dev/api/devices';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { settleApp } from '@dev/testing/time';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import { ListRow } from '@/components/ui/list-row';
 
 jest.mock('@/components/ui/list-row', () => {
   const actual = jest.requireActual('@/components/ui/list-row');

@@ -1,7 +1,8 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
 import { createHome } from '@dev/testing/create-home';
 import { renderApp, type RenderedApp } from '@dev/testing/render-app';
 import { fillField, pressButton } from '@dev/testing/user-actions';
-import { act, screen, waitFor } from '@testing-library/react-native';
 
 const NEW_MAC = '00:00:5E:00:53:A1';
 

@@ -6,10 +6,10 @@ import { NodeRow } from '@/components/equipment/node-row';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { Button, EmptyState, ListGroup, Screen, SkeletonList } from '@/components/ui';
-import { useDashboard } from '@/hooks/locations/use-dashboard';
 import { useExtenderAdvice } from '@/hooks/equipment/use-extender-advice';
-import { useManagement } from '@/hooks/use-management';
+import { useDashboard } from '@/hooks/locations/use-dashboard';
 import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useManagement } from '@/hooks/use-management';
 import type { NodeResponse } from '@/lib/api/generated/models';
 
 export function EquipmentScreen(): ReactElement {

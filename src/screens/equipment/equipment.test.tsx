@@ -1,10 +1,10 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { LocationResponse, NodeResponse } from '@/lib/api/generated/models';
 import { buildExtender } from '@dev/api/nodes';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { pressButton } from '@dev/testing/user-actions';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import type { LocationResponse, NodeResponse } from '@/lib/api/generated/models';
 
 const RESTART_ROUTE = 'POST /locations/:locationId/gateway/restart';
 const OFFLINE = { online: false, offlineSince: '2027-01-04T09:00:00Z' };

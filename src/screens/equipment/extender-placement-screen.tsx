@@ -9,8 +9,8 @@ import { PlacementMeter } from '@/components/equipment/placement-meter';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { Banner, Button, Screen, SkeletonCard, Text } from '@/components/ui';
-import { useDashboard } from '@/hooks/locations/use-dashboard';
 import { useLinkReadings } from '@/hooks/equipment/use-link-readings';
+import { useDashboard } from '@/hooks/locations/use-dashboard';
 import { useManagement } from '@/hooks/use-management';
 
 export function ExtenderPlacementScreen({

@@ -15,8 +15,8 @@ import { useManagement } from '@/hooks/use-management';
 import { useReplaceGateway } from '@/lib/api/generated/endpoints/nodes';
 import { invalidateTopics } from '@/lib/api/invalidation';
 import { haptics } from '@/lib/haptics';
-import type { LabelValues } from '@/lib/schemas/label-schema';
 import { notify } from '@/lib/notify';
+import type { LabelValues } from '@/lib/schemas/label-schema';
 
 // The label takes two steps: its scan and its confirmation.
 const Step = { intro: 1, label: 2, coax: 4, power: 5 } as const;

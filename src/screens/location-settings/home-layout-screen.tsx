@@ -10,11 +10,11 @@ import { DiscardGuard } from '@/components/status/discard-guard';
 import { Screen } from '@/components/ui';
 import { useLocationId } from '@/contexts/current-location-context';
 import { useCurrentLocation } from '@/hooks/locations/use-current-location';
-import { useManagement } from '@/hooks/use-management';
 import { useStoreLocation } from '@/hooks/locations/use-store-location';
+import { useManagement } from '@/hooks/use-management';
 import { useUpdateLocation } from '@/lib/api/generated/endpoints/locations';
-import { layoutSchema, toLayoutValues } from '@/lib/schemas/layout-schema';
 import { notify } from '@/lib/notify';
+import { layoutSchema, toLayoutValues } from '@/lib/schemas/layout-schema';
 
 export function HomeLayoutScreen(): ReactElement {
   const navigation = useNavigation();

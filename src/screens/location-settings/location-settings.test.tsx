@@ -1,10 +1,10 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { LocationResponse } from '@/lib/api/generated/models';
 import { buildProfile } from '@dev/api/profiles';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { fillField, pressButton } from '@dev/testing/user-actions';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import type { LocationResponse } from '@/lib/api/generated/models';
 
 const POLICY_ROUTE = 'PUT /locations/:locationId/new-device-policy';
 

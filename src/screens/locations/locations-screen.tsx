@@ -8,8 +8,8 @@ import { PhoneConnectionBanner } from '@/components/status/phone-connection-bann
 import { QueryContent } from '@/components/status/query-content';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { useLocations } from '@/hooks/locations/use-locations';
-import { useManagement } from '@/hooks/use-management';
 import { useOpenLocation } from '@/hooks/locations/use-open-location';
+import { useManagement } from '@/hooks/use-management';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import type { LocationResponse } from '@/lib/api/generated/models';
 

@@ -1,8 +1,9 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
 import { buildPauseState } from '@dev/api/devices';
 import { createProfileHome, openProfile } from '@dev/testing/open-profile';
 import { renderApp } from '@dev/testing/render-app';
 import { pressButton } from '@dev/testing/user-actions';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 
 async function openNewProfile(home = createProfileHome()) {
   const app = await renderApp(home);

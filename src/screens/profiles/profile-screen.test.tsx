@@ -1,7 +1,8 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { buildSchedule } from '@dev/api/profiles';
 import { createProfileHome, openProfile } from '@dev/testing/open-profile';
 import { pressButton } from '@dev/testing/user-actions';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const CREATE_ROUTE = 'POST /locations/:locationId/profiles/:profileId/schedules';
 

@@ -10,9 +10,9 @@ import { WeekCard } from '@/components/schedules/week-card';
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { IconButton, Screen, SkeletonCard, SkeletonList } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
-import { useProfiles } from '@/hooks/profiles/use-profiles';
 import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useProfiles } from '@/hooks/profiles/use-profiles';
+import { useManagement } from '@/hooks/use-management';
 
 export function ProfileScreen({ route }: StaticScreenProps<{ profileId: string }>): ReactElement {
   const { profileId } = route.params;

@@ -1,10 +1,11 @@
+import { act, screen } from '@testing-library/react-native';
+
 import { buildPauseState } from '@dev/api/devices';
 import { buildAllowedState, buildProfile } from '@dev/api/profiles';
 import { createHome } from '@dev/testing/create-home';
 import { createProfileHome } from '@dev/testing/open-profile';
 import { renderApp } from '@dev/testing/render-app';
 import { pressButton } from '@dev/testing/user-actions';
-import { act, screen } from '@testing-library/react-native';
 
 const PAUSE_ROUTE = 'POST /locations/:locationId/profiles/:profileId/pause';
 const BEDTIME_PAUSE = buildPauseState({

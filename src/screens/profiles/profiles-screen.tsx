@@ -6,9 +6,9 @@ import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { EmptyState, Screen, SkeletonCard } from '@/components/ui';
 import { useDevices } from '@/hooks/devices/use-devices';
-import { useManagement } from '@/hooks/use-management';
-import { useProfiles } from '@/hooks/profiles/use-profiles';
 import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
+import { useProfiles } from '@/hooks/profiles/use-profiles';
+import { useManagement } from '@/hooks/use-management';
 
 export function ProfilesScreen(): ReactElement {
   const query = useProfiles();

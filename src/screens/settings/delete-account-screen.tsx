@@ -11,8 +11,8 @@ import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { useDeleteAccount, usePreviewAccountDeletion } from '@/lib/api/generated/endpoints/account';
 import type { AffectedLocation } from '@/lib/api/generated/models';
-import { formatCount } from '@/lib/text/format-quantity';
 import { notify } from '@/lib/notify';
+import { formatCount } from '@/lib/text/format-quantity';
 
 export function DeleteAccountScreen(): ReactElement {
   const { endSession } = useSession();

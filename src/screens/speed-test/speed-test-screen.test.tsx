@@ -1,10 +1,10 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { LocationResponse, SpeedTestResponse } from '@/lib/api/generated/models';
 import { buildSpeedTest } from '@dev/api/speed-tests';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { fillField, pressButton } from '@dev/testing/user-actions';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import type { LocationResponse, SpeedTestResponse } from '@/lib/api/generated/models';
 
 const START_ROUTE = 'POST /locations/:locationId/speed-tests';
 

@@ -12,7 +12,6 @@ import {
 import { ConnectionBanner } from '@/components/status/connection-banner';
 import { QueryContent } from '@/components/status/query-content';
 import { Button, ListGroup, Screen, SegmentedControl } from '@/components/ui';
-import { useManagement } from '@/hooks/use-management';
 import { useRefreshLocation } from '@/hooks/locations/use-refresh-location';
 import { useSpeedSettings } from '@/hooks/speed-test/use-speed-settings';
 import {
@@ -20,6 +19,7 @@ import {
   useSpeedTests,
   useStartSpeedTest,
 } from '@/hooks/speed-test/use-speed-tests';
+import { useManagement } from '@/hooks/use-management';
 import { SpeedTestKind } from '@/lib/api/generated/models';
 import { isResult, KIND_LABELS } from '@/lib/text/speed-text';
 

@@ -1,8 +1,9 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
 import { buildPauseState } from '@dev/api/devices';
 import { buildExtender } from '@dev/api/nodes';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 async function openTopology({ api, locationId }: ReturnType<typeof createHome>) {
   const app = await renderApp({ api, locationId });

@@ -7,9 +7,9 @@ import { InternetRow } from '@/components/topology/internet-row';
 import { TopologyList } from '@/components/topology/topology-list';
 import { Screen, SkeletonCard } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useDashboard } from '@/hooks/locations/use-dashboard';
 import { useDevices } from '@/hooks/devices/use-devices';
 import { useMeshStatus } from '@/hooks/equipment/use-mesh-status';
+import { useDashboard } from '@/hooks/locations/use-dashboard';
 import type { DashboardResponse } from '@/lib/api/generated/models';
 
 export function TopologyScreen(): ReactElement {

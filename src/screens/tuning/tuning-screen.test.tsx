@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { TuningChangeResponse, TuningStatus } from '@/lib/api/generated/models';
 import { buildTuningChange, buildTuningStatus } from '@dev/api/tuning';
 import { createHome } from '@dev/testing/create-home';
 import { renderApp } from '@dev/testing/render-app';
 import { pressButton } from '@dev/testing/user-actions';
-import type { TuningChangeResponse, TuningStatus } from '@/lib/api/generated/models';
 
 interface HomeOptions {
   status?: Partial<TuningStatus>;

@@ -8,8 +8,8 @@ import { ChangeWifiForm } from '@/components/wifi/change-wifi-form';
 import { useChangeOutcome } from '@/hooks/wifi/use-change-outcome';
 import { useWifi } from '@/hooks/wifi/use-wifi';
 import { useStoredWifiChange } from '@/hooks/wifi/use-wifi-change';
-import { getEditedFields } from '@/lib/wifi-change';
 import type { WifiCredentials } from '@/lib/schemas/wifi-schema';
+import { getEditedFields } from '@/lib/wifi-change';
 
 /** Shows the form, or else the last change until the user has seen its outcome. */
 export function ChangeWifiScreen(): ReactElement {
